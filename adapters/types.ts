@@ -1,3 +1,6 @@
+import type { LocationAdapter } from "./location";
+import type { NotificationsAdapter } from "./notifications";
+
 /** The subset of AsyncStorage that the local store and the outbox use. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -33,6 +36,11 @@ export interface CrashReporter {
   reportError(error: unknown, metadata?: Record<string, string | number>): void;
 }
 
+export interface BatteryAdapter {
+  /** Resolves to an integer from 0 to 100, or to null when the device does not report a level. */
+  getPercentage(): Promise<number | null>;
+}
+
 export interface AppConfig {
   apiUrl: string;
   appVersion: string;
@@ -46,5 +54,8 @@ export interface Adapters {
   network: NetworkAdapter;
   lifecycle: AppLifecycle;
   crashReporter: CrashReporter;
+  location: LocationAdapter;
+  battery: BatteryAdapter;
+  notifications: NotificationsAdapter;
   createUuid(): string;
 }
