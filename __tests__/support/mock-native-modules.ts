@@ -1,0 +1,18 @@
+import "react-native-gesture-handler/jestSetup";
+
+// expo-router's testing library swaps in this mock, which lacks functions that the sheets need.
+jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
+
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const viewport = { x: 0, y: 0, width: 390, height: 844 };
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: () => viewport,
+    measureFirstChildLayout: () => viewport,
+    measureItemLayout: () => ({ ...viewport, height: 60 }),
+  };
+});

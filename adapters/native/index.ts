@@ -1,0 +1,26 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+
+import type { Adapters } from "@/adapters/types";
+
+import { readBuildConfig } from "./build-config";
+import { startCrashReporter } from "./crash-reporter";
+import { appLifecycle } from "./lifecycle";
+import { createNetworkAdapter } from "./network";
+import { secureStorage } from "./secure-storage";
+
+export function createNativeAdapters(): Adapters {
+  const { apiUrl, appVersion, bugsnagApiKey } = readBuildConfig();
+  // Bugsnag subscribes to NetInfo when it starts, so NetInfo is configured first.
+  const network = createNetworkAdapter(apiUrl);
+  const crashReporter = startCrashReporter(bugsnagApiKey);
+  return {
+    config: { apiUrl, appVersion },
+    storage: AsyncStorage,
+    secureStorage,
+    network,
+    lifecycle: appLifecycle,
+    crashReporter,
+    createUuid: randomUUID,
+  };
+}
