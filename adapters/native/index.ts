@@ -3,10 +3,13 @@ import { randomUUID } from "expo-crypto";
 
 import type { Adapters } from "@/adapters/types";
 
+import { nativeBattery } from "./battery";
 import { readBuildConfig } from "./build-config";
 import { startCrashReporter } from "./crash-reporter";
 import { appLifecycle } from "./lifecycle";
+import { nativeLocation } from "./location";
 import { createNetworkAdapter } from "./network";
+import { nativeNotifications } from "./notifications";
 import { secureStorage } from "./secure-storage";
 
 export function createNativeAdapters(): Adapters {
@@ -21,6 +24,9 @@ export function createNativeAdapters(): Adapters {
     network,
     lifecycle: appLifecycle,
     crashReporter,
+    location: nativeLocation,
+    battery: nativeBattery,
+    notifications: nativeNotifications,
     createUuid: randomUUID,
   };
 }

@@ -1,8 +1,11 @@
 import type { Adapters, KeyValueStorage } from "@/adapters/types";
 
+import { createFakeBattery, type FakeBattery } from "./battery";
 import { createFakeCrashReporter, type FakeCrashReporter } from "./crash-reporter";
 import { createFakeLifecycle, type FakeLifecycle } from "./lifecycle";
+import { createFakeLocation, type FakeLocation } from "./location";
 import { createFakeNetwork, type FakeNetwork, type NetworkTransport } from "./network";
+import { createFakeNotifications, type FakeNotifications } from "./notifications";
 import {
   createFakeSecureStorage,
   createFakeStorage,
@@ -17,6 +20,9 @@ export interface FakeAdapters extends Adapters {
   network: FakeNetwork;
   lifecycle: FakeLifecycle;
   crashReporter: FakeCrashReporter;
+  location: FakeLocation;
+  battery: FakeBattery;
+  notifications: FakeNotifications;
 }
 
 export interface FakeAdapterOptions extends NetworkTransport {
@@ -26,13 +32,19 @@ export interface FakeAdapterOptions extends NetworkTransport {
 }
 
 export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
+  const lifecycle = createFakeLifecycle();
+  const location = createFakeLocation();
+  lifecycle.subscribeToForeground((isForeground) => location.state.setState({ isForeground }));
   return {
     config: { apiUrl: options.apiUrl ?? "https://api.example.com", appVersion: "1.0.0" },
     storage: createFakeStorage(options.openStorage?.("storage")),
     secureStorage: createFakeSecureStorage(options.openStorage?.("secure-storage")),
     network: createFakeNetwork(options),
-    lifecycle: createFakeLifecycle(),
+    lifecycle,
     crashReporter: createFakeCrashReporter(),
+    location,
+    battery: createFakeBattery(),
+    notifications: createFakeNotifications(),
     createUuid: () => crypto.randomUUID(),
   };
 }

@@ -1,12 +1,18 @@
-import type { AppLifecycle } from "@/adapters/types";
+import { createStore } from "zustand/vanilla";
 
-import { createObservableValue } from "./observable-value";
+import type { AppLifecycle } from "@/adapters/types";
 
 export interface FakeLifecycle extends AppLifecycle {
   setForeground(isForeground: boolean): void;
 }
 
 export function createFakeLifecycle(): FakeLifecycle {
-  const isForeground = createObservableValue(true);
-  return { subscribeToForeground: isForeground.subscribe, setForeground: isForeground.set };
+  const state = createStore<boolean>(() => true);
+  return {
+    subscribeToForeground(listener) {
+      listener(state.getState());
+      return state.subscribe((isForeground) => listener(isForeground));
+    },
+    setForeground: (isForeground) => state.setState(isForeground),
+  };
 }

@@ -1,6 +1,7 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
 import type { NetworkAdapter } from "@/adapters/types";
 
-import { createObservableValue } from "./observable-value";
 import { FakeWebSocket } from "./web-socket";
 
 const ABNORMAL_CLOSE_CODE = 1006;
@@ -12,29 +13,38 @@ export interface NetworkTransport {
 }
 
 export interface FakeNetwork extends NetworkAdapter {
+  state: StoreApi<{ isOnline: boolean }>;
   /** Every `FakeWebSocket` that the app has created, oldest first. */
   readonly sockets: FakeWebSocket[];
   setAirplaneMode(isEnabled: boolean): void;
 }
 
 export function createFakeNetwork(transport: NetworkTransport): FakeNetwork {
-  const isOnline = createObservableValue(true);
+  const state = createStore(() => ({ isOnline: true }));
+  const isOnline = (): boolean => state.getState().isOnline;
   const sockets: FakeWebSocket[] = [];
   const connectedSockets = new Set<WebSocket>();
 
   function assertOnline(): void {
     // expo/fetch rejects with a plain Error, not the TypeError of a browser.
-    if (!isOnline.get()) throw new Error("fetch failed: The Internet connection is offline.");
+    if (!isOnline()) throw new Error("fetch failed: The Internet connection is offline.");
   }
 
   function createFakeSocket(url: string): WebSocket {
     const socket = new FakeWebSocket(url);
     sockets.push(socket);
-    if (!isOnline.get()) socket.close(ABNORMAL_CLOSE_CODE);
+    if (!isOnline()) socket.close(ABNORMAL_CLOSE_CODE);
     return socket as unknown as WebSocket;
   }
 
+  state.subscribe(() => {
+    if (isOnline()) return;
+    sockets.forEach((socket) => socket.close(ABNORMAL_CLOSE_CODE));
+    connectedSockets.forEach((socket) => socket.close());
+  });
+
   return {
+    state,
     sockets,
     async fetch(request) {
       assertOnline();
@@ -43,18 +53,16 @@ export function createFakeNetwork(transport: NetworkTransport): FakeNetwork {
       return response;
     },
     createWebSocket(url) {
-      if (!isOnline.get() || !transport.createWebSocket) return createFakeSocket(url);
+      if (!isOnline() || !transport.createWebSocket) return createFakeSocket(url);
       const socket = transport.createWebSocket(url);
       connectedSockets.add(socket);
       socket.addEventListener("close", () => connectedSockets.delete(socket));
       return socket;
     },
-    subscribeToConnectivity: isOnline.subscribe,
-    setAirplaneMode(isEnabled) {
-      isOnline.set(!isEnabled);
-      if (!isEnabled) return;
-      sockets.forEach((socket) => socket.close(ABNORMAL_CLOSE_CODE));
-      connectedSockets.forEach((socket) => socket.close());
+    subscribeToConnectivity(listener) {
+      listener(isOnline());
+      return state.subscribe(() => listener(isOnline()));
     },
+    setAirplaneMode: (isEnabled) => state.setState({ isOnline: !isEnabled }),
   };
 }
