@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   "expo",
   "@expo",
   "standard-navigation",
+  "@notifee",
   "@shopify",
   "@gorhom",
   "victory-native",

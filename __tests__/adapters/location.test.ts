@@ -22,7 +22,6 @@ const FIX = { coords: { latitude: 41.88, longitude: -87.62, accuracy: 12 }, time
 const POSITION = { lat: 41.88, lng: -87.62, accuracyM: 12, timestamp: 1000, mocked: false };
 
 beforeEach(() => {
-  jest.clearAllMocks();
   jest.useFakeTimers();
 });
 

@@ -5,8 +5,6 @@ import { nativeNotifications } from "@/adapters/native/notifications";
 
 jest.mock("@notifee/react-native", () => require("@notifee/react-native/jest-mock"));
 
-beforeEach(() => jest.clearAllMocks());
-
 test.each([
   ["AUTHORIZED", true],
   ["PROVISIONAL", true],

@@ -34,7 +34,7 @@ const DEFAULT_STATE: FakeLocationState = {
   permission: "undetermined",
   promptAnswer: "precise",
   hasServicesEnabled: true,
-  position: { lat: 41.8827, lng: -87.6233, accuracyM: 12, mocked: false },
+  position: { lat: 40.6872, lng: -73.9745, accuracyM: 12, mocked: false },
   isForeground: true,
   trackingNotice: null,
   openedSettings: null,
