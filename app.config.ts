@@ -1,0 +1,109 @@
+import type { ExpoConfig } from "expo/config";
+
+import { version } from "./package.json";
+
+const APPLICATION_ID = "com.fieldround.app";
+const BUILD_NUMBER = 1;
+const BRAND_BACKGROUND_COLOR = "#1C2432";
+
+const LOCATION_EXPLANATION =
+  "Fieldround records where you check in and shares your location with your manager until you check out.";
+
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY || undefined;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY || undefined;
+
+const config: ExpoConfig = {
+  name: "Fieldround",
+  slug: "fieldround",
+  scheme: "fieldround",
+  version,
+  platforms: ["ios", "android"],
+  icon: "./assets/images/icon.png",
+  userInterfaceStyle: "automatic",
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
+    // A restored backup would send another phone's outbox a second time.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/images/adaptive-icon.png",
+      monochromeImage: "./assets/images/monochrome-icon.png",
+      backgroundColor: BRAND_BACKGROUND_COLOR,
+    },
+    permissions: [
+      "android.permission.POST_NOTIFICATIONS",
+      // expo-task-manager persists its job, which crashes without this permission.
+      "android.permission.RECEIVE_BOOT_COMPLETED",
+    ],
+    // Libraries and the project template declare these, and the app uses none of them.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SCHEDULE_EXACT_ALARM",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
+  },
+  plugins: [
+    "expo-router",
+    "expo-font",
+    "expo-localization",
+    "@react-native-community/datetimepicker",
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/images/splash-icon.png",
+        imageWidth: 160,
+        backgroundColor: BRAND_BACKGROUND_COLOR,
+      },
+    ],
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      // Tracking starts in the foreground, so it needs no "always" or background permission.
+      "expo-location",
+      {
+        locationWhenInUsePermission: LOCATION_EXPLANATION,
+        // App Store Connect asks for this text because the library links the API.
+        locationAlwaysAndWhenInUsePermission: LOCATION_EXPLANATION,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: "./assets/images/monochrome-icon.png",
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: "Fieldround uses the camera for photos of visits, receipts and reports.",
+        photosPermission:
+          "Fieldround attaches the photos you pick to visits, receipts and reports.",
+        microphonePermission: false,
+      },
+    ],
+    ["react-native-maps", { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+    [
+      "expo-build-properties",
+      // notifee ships its core library as a Maven directory. The path is relative to android/app.
+      { android: { extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"] } },
+    ],
+    // 20,000 clients and 5,000 products take about 9 MB, and a full sync holds a second copy.
+    ["./plugins/with-async-storage-size", { sizeInMb: 100 }],
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true },
+  extra: {
+    apiUrl: process.env.API_URL || undefined,
+    bugsnag: { apiKey: process.env.BUGSNAG_API_KEY || undefined },
+    hasGoogleMapsKey: {
+      android: androidGoogleMapsApiKey !== undefined,
+      ios: iosGoogleMapsApiKey !== undefined,
+    },
+  },
+};
+
+export default config;
