@@ -1,0 +1,156 @@
+import { FlashList } from "@shopify/flash-list";
+import { useContext, type ReactElement, type ReactNode } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { spacing } from "@/constants/theme";
+import { useTheme } from "@/hooks/theme/use-theme";
+
+import { Banner } from "./Banner";
+import { EmptyState, type EmptyStateProps } from "./EmptyState";
+import { FailureState } from "./FailureState";
+import { GroupedRow } from "./GroupedRow";
+import { SectionHeader } from "./SectionHeader";
+import { SkeletonRows } from "./SkeletonRows";
+import { BottomPaddingContext } from "./screen-context";
+import { useRefreshControl } from "./use-refresh-control";
+
+interface DataListProps<Item> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item, index: number) => ReactElement;
+  /** "rows" joins the items into one card; "cards" spaces items that draw their own Card. */
+  variant?: "rows" | "cards";
+  /** Starts a titled group wherever the result differs from that of the previous item. */
+  getSectionTitle?: (item: Item) => string;
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty: EmptyStateProps;
+  /** Pass while a filter or a search is active; it then replaces `empty`. */
+  noMatch?: { message: string; onClear: () => void };
+  isLoading?: boolean;
+  /** Shown in place of an empty list, or as a banner above stored items. */
+  errorMessage?: string | null;
+  /** Pass while offline: the age of the stored items, such as "5 min ago". */
+  offlineAge?: string | null;
+  /** Pull to refresh, and Retry after an error. */
+  onRefresh?: () => unknown;
+  onLoadMore?: () => void;
+  isLoadingMore?: boolean;
+}
+
+/** A virtualised list with all of its states. Its screen sets `isScrollable={false}`. */
+export function DataList<Item>({
+  items,
+  getKey,
+  renderItem,
+  variant = "rows",
+  getSectionTitle,
+  header,
+  footer,
+  empty,
+  noMatch,
+  isLoading = false,
+  errorMessage,
+  offlineAge,
+  onRefresh,
+  onLoadMore,
+  isLoadingMore = false,
+}: DataListProps<Item>): ReactElement {
+  const { colors } = useTheme();
+  const bottomPadding = useContext(BottomPaddingContext);
+  const refreshControl = useRefreshControl(onRefresh);
+
+  function renderPlaceholder(): ReactElement {
+    if (isLoading) return <SkeletonRows />;
+    if (errorMessage) return <FailureState message={errorMessage} onRetry={onRefresh} />;
+    if (!noMatch) return <EmptyState {...empty} />;
+    return (
+      <EmptyState
+        icon="magnify-close"
+        tone="neutral"
+        title="No matches"
+        message={noMatch.message}
+        action={{ label: "Clear filters", onPress: noMatch.onClear }}
+      />
+    );
+  }
+
+  function renderBanner(): ReactElement | null {
+    if (offlineAge) {
+      return (
+        <Banner
+          tone="neutral"
+          icon="cloud-off-outline"
+          message={`Offline. Updated ${offlineAge}`}
+        />
+      );
+    }
+    if (!errorMessage || items.length === 0) return null;
+    return (
+      <Banner
+        tone="danger"
+        message={errorMessage}
+        action={onRefresh && { label: "Retry", onPress: onRefresh }}
+      />
+    );
+  }
+
+  function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
+    const sectionTitle = getSectionTitle?.(item);
+    const isOutsideSection = (neighbor: Item | undefined): boolean =>
+      neighbor === undefined || getSectionTitle?.(neighbor) !== sectionTitle;
+    const isFirst = isOutsideSection(items[index - 1]);
+    const isLast = isOutsideSection(items[index + 1]);
+    const content = renderItem(item, index);
+    return (
+      <View style={[styles.block, (isLast || variant === "cards") && styles.spaced]}>
+        {isFirst && sectionTitle ? <SectionHeader title={sectionTitle} /> : null}
+        {variant === "rows" ? (
+          <GroupedRow isFirst={isFirst} isLast={isLast}>
+            {content}
+          </GroupedRow>
+        ) : (
+          content
+        )}
+      </View>
+    );
+  }
+
+  const banner = renderBanner();
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={renderRow}
+      ListHeaderComponent={
+        <View style={[styles.block, Boolean(header || banner) && styles.spaced]}>
+          {banner}
+          {header}
+        </View>
+      }
+      ListEmptyComponent={renderPlaceholder()}
+      ListFooterComponent={
+        <View style={styles.block}>
+          {isLoadingMore && <ActivityIndicator aria-label="Loading more" color={colors.accent} />}
+          {footer}
+        </View>
+      }
+      refreshControl={refreshControl}
+      onEndReached={onLoadMore}
+      // FlashList otherwise holds the scroll position, which hides an item added at the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{
+        paddingHorizontal: spacing.lg,
+        paddingTop: spacing.xs,
+        paddingBottom: bottomPadding,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: spacing.md },
+  spaced: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from "react";
+import type { Control, FieldPath, FieldValues } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "@/constants/theme";
+
+import { AppText } from "./AppText";
+import type { Action } from "./SectionHeader";
+import { TextButton } from "./TextButton";
+
+/** What every form field takes. `Output` is the type that the form's zod schema produces. */
+export interface FieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  label: string;
+  hint?: string;
+}
+
+interface FieldFrameProps {
+  label: string;
+  hint?: string;
+  errorMessage?: string;
+  /** A link at the end of the label's line. */
+  labelAction?: Action;
+  children: ReactNode;
+}
+
+/** The label above a control, and the hint or the error under it. */
+export function FieldFrame({
+  label,
+  hint,
+  errorMessage,
+  labelAction,
+  children,
+}: FieldFrameProps): ReactElement {
+  return (
+    <View style={styles.field}>
+      <View style={styles.labelRow}>
+        <AppText variant="label" color="textSecondary" style={styles.text}>
+          {label}
+        </AppText>
+        {labelAction && <TextButton {...labelAction} style={styles.labelAction} />}
+      </View>
+      {children}
+      {errorMessage ? (
+        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
+          {errorMessage}
+        </AppText>
+      ) : null}
+      {hint && !errorMessage ? <AppText variant="caption">{hint}</AppText> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  labelRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+  },
+  text: { flexShrink: 1 },
+  labelAction: { marginVertical: -13 },
+});

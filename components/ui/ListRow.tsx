@@ -1,0 +1,86 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing, type Tone } from "@/constants/theme";
+import { useLayout } from "@/hooks/theme/use-layout";
+
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { TintedIcon } from "./TintedIcon";
+import { Touchable } from "./Touchable";
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** Shorthand for a `leading` TintedIcon. */
+  icon?: IconName;
+  tone?: Tone;
+  leading?: ReactNode;
+  /** A chip or a value that is part of the row. Without it, a pressable row shows a chevron. */
+  trailing?: ReactNode;
+  /** A button beside the row, outside the row's own touch target. */
+  action?: ReactNode;
+  /** Extra lines under the subtitle. */
+  children?: ReactNode;
+  onPress?: () => void;
+  "aria-label"?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  action,
+  children,
+  onPress,
+  "aria-label": ariaLabel,
+}: ListRowProps): ReactElement {
+  const { isStacked } = useLayout();
+  const content = (
+    <>
+      {icon ? <TintedIcon name={icon} tone={tone} /> : leading}
+      <View style={styles.text}>
+        <AppText variant="rowTitle">{title}</AppText>
+        {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+        {children}
+        {isStacked && trailing}
+      </View>
+      {!isStacked && trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {onPress && !trailing && !action && (
+        <Icon name="chevron-right" size={20} color="placeholder" />
+      )}
+    </>
+  );
+  return (
+    <View style={[styles.row, !isStacked && styles.sideBySide]}>
+      {onPress ? (
+        <Touchable aria-label={ariaLabel} onPress={onPress} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action ? <View style={isStacked && styles.stackedAction}>{action}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { columnGap: spacing.sm },
+  sideBySide: { flexDirection: "row", alignItems: "center" },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: 2 },
+  trailing: { maxWidth: "45%", alignItems: "flex-end", gap: spacing.xs },
+  stackedAction: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import type { IconName } from "./Icon";
+import { ListRow } from "./ListRow";
+import type { Action } from "./SectionHeader";
+import { Sheet, type SheetControlProps } from "./Sheet";
+
+export interface MenuAction extends Action {
+  icon: IconName;
+  description?: string;
+  isDestructive?: boolean;
+}
+
+interface MenuSheetProps extends SheetControlProps {
+  actions: readonly MenuAction[];
+}
+
+/** A list of actions. Choosing one closes the sheet, then runs it. */
+export function MenuSheet({ actions, ...sheetProps }: MenuSheetProps): ReactElement {
+  return (
+    <Sheet {...sheetProps}>
+      <View>
+        {actions.map((action) => (
+          <ListRow
+            key={action.label}
+            title={action.label}
+            subtitle={action.description}
+            icon={action.icon}
+            tone={action.isDestructive ? "danger" : "accent"}
+            onPress={() => {
+              sheetProps.onClose();
+              action.onPress();
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,110 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  useBottomSheetTimingConfigs,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from "@gorhom/bottom-sheet";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { BackHandler, Keyboard, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { ANIMATION_DURATION_MS, radius, spacing } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/theme/use-theme";
+
+import { IsInSheetContext } from "./sheet-context";
+
+const TALL_SNAP_POINTS = ["88%"];
+const MAX_SHEET_WIDTH = 560;
+
+interface SheetModalProps {
+  onClose: () => void;
+  isTall: boolean;
+  children: ReactNode;
+}
+
+/** Presents on mount. On unmount, the library animates its last content out. */
+export function SheetModal({ onClose, isTall, children }: SheetModalProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const animationConfigs = useBottomSheetTimingConfigs({ duration: ANIMATION_DURATION_MS });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      modalRef.current?.dismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  function handleDismiss(): void {
+    // onDismiss also fires after an unmount, when `onClose` could close the next sheet.
+    if (modalRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      enableDynamicSizing={!isTall}
+      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+      topInset={insets.top + spacing.sm}
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      animationConfigs={animationConfigs}
+      // An accessible container would hide the sheet's controls from screen readers.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
+    >
+      <IsInSheetContext value>{children}</IsInSheetContext>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Dismiss"
+      style={[style, styles.backdrop]}
+    />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { backgroundColor: colors.backdrop },
+  background: {
+    pointerEvents: "none",
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  handleArea: { alignItems: "center", paddingVertical: spacing.sm },
+  handle: { width: 40, height: 4, borderRadius: radius.pill, backgroundColor: colors.inputBorder },
+}));

@@ -1,0 +1,14 @@
+import type { IconName } from "./Icon";
+
+export interface Option<Value extends string = string> {
+  value: Value;
+  label: string;
+  description?: string;
+  icon?: IconName;
+}
+
+export interface SingleChoiceProps<Value extends string> {
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}

@@ -1,0 +1,19 @@
+import { useWindowDimensions } from "react-native";
+
+import { sizes } from "@/constants/theme";
+
+const MIN_SIDE_BY_SIDE_WIDTH = 280;
+
+export interface Layout {
+  isTablet: boolean;
+  /** True when the font scale leaves too little width for content that sits side by side. */
+  isStacked: boolean;
+}
+
+export function useLayout(): Layout {
+  const { width, fontScale } = useWindowDimensions();
+  return {
+    isTablet: width >= sizes.tabletMinWidth,
+    isStacked: width / fontScale < MIN_SIDE_BY_SIDE_WIDTH,
+  };
+}
