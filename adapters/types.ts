@@ -20,7 +20,7 @@ export interface SecureStorage {
 export type Unsubscribe = () => void;
 
 export interface NetworkAdapter {
-  fetch(request: Request): Promise<Response>;
+  fetch(url: string, init: RequestInit): Promise<Response>;
   createWebSocket(url: string): WebSocket;
   /** Calls `listener` with the current state and on each change. The value is only a hint. */
   subscribeToConnectivity(listener: (isOnline: boolean) => void): Unsubscribe;
