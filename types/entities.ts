@@ -1,0 +1,35 @@
+import type { components, paths } from "@/types/api-schema";
+
+export type Schemas = components["schemas"];
+
+export type RecordSet = Schemas["RecordSet"];
+
+/** The URL segment of an entity, which is also its key in a `RecordSet`. */
+export type EntityName = keyof RecordSet;
+
+export type BaseRecord = { id: string; revision: number };
+
+export type EntityRecord<E extends EntityName> = NonNullable<RecordSet[E]>[number] & BaseRecord;
+
+type JsonBody<Path, Method extends string> = Path extends keyof paths
+  ? paths[Path] extends Record<
+      Method,
+      { requestBody: { content: { "application/json": infer B } } }
+    >
+    ? B
+    : never
+  : never;
+
+export type CreatePayload<E extends EntityName> = JsonBody<`/${E}`, "post">;
+
+export type UpdatePayload<E extends EntityName> = JsonBody<
+  Extract<keyof paths, `/${E}/{${string}}`> extends infer Path
+    ? Exclude<Path, `/${E}/${string}/${string}`>
+    : never,
+  "patch"
+>;
+
+export type Page<T> = { items: T[]; nextCursor: string | null };
+
+export type Company = EntityRecord<"companies">;
+export type Member = EntityRecord<"members">;
