@@ -1,0 +1,26 @@
+import { type ErrorDetails, toErrorDetails } from "@/services/api/errors";
+
+const FALLBACK_MESSAGE = "Something went wrong on our side. Please try again.";
+
+/** The user's words for each error code. The server's own `message` is for developers. */
+const MESSAGES_BY_CODE: Record<string, string> = {
+  network_error: "Can't reach Fieldround. Check your connection and try again.",
+  storage_error: "Couldn't save on this phone. Free up some space and try again.",
+  validation_failed: "Some details weren't accepted. Check them and try again.",
+  not_found: "This record no longer exists, or you no longer have access to it.",
+  forbidden: "Your role doesn't allow this. Ask your admin.",
+  rate_limited: "Too many tries. Wait a few minutes and try again.",
+
+  refresh_token_invalid: "You were signed out. Sign in again to carry on.",
+  member_deactivated: "Your account has been deactivated. Ask your admin to restore it.",
+  member_erased: "Your account and personal data have been deleted.",
+};
+
+export function describeErrorCode({ code }: Pick<ErrorDetails, "code">): string {
+  return MESSAGES_BY_CODE[code] ?? FALLBACK_MESSAGE;
+}
+
+/** Returns what to tell the user about a thrown `error`. */
+export function describeError(error: unknown): string {
+  return describeErrorCode(toErrorDetails(error));
+}

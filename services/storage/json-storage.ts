@@ -1,0 +1,43 @@
+import type { Adapters } from "@/adapters/types";
+import { StorageError } from "@/services/api/errors";
+
+export type StorageAdapters = Pick<Adapters, "storage" | "crashReporter">;
+
+export async function writeText(
+  { storage }: StorageAdapters,
+  key: string,
+  text: string,
+): Promise<void> {
+  try {
+    await storage.setItem(key, text);
+  } catch (cause) {
+    throw new StorageError(`Cannot write ${text.length} characters to storage`, { cause });
+  }
+}
+
+export function writeJson(adapters: StorageAdapters, key: string, value: unknown): Promise<void> {
+  return writeText(adapters, key, JSON.stringify(value));
+}
+
+/** Parses the value stored at `key`. Invalid JSON moves to a `.corrupt` key and reads as null. */
+export async function parseStoredJson<T>(
+  adapters: StorageAdapters,
+  key: string,
+  text: string,
+): Promise<T | null> {
+  try {
+    return JSON.parse(text) as T;
+  } catch {
+    // The SyntaxError is not reported, because its message quotes the stored text.
+    adapters.crashReporter.reportError(new Error("Stored value is not valid JSON"));
+    await writeText(adapters, `${key}.${Date.now()}.corrupt`, text);
+    await adapters.storage.multiRemove([key]);
+    return null;
+  }
+}
+
+/** Resolves with null when `key` is absent, and rejects when storage cannot be read. */
+export async function readJson<T>(adapters: StorageAdapters, key: string): Promise<T | null> {
+  const text = await adapters.storage.getItem(key);
+  return text === null ? null : parseStoredJson<T>(adapters, key, text);
+}

@@ -1,0 +1,50 @@
+import type { Unsubscribe } from "@/adapters/types";
+import type { DeviceStatus } from "@/services/device-status";
+import type { Workspace } from "@/services/workspace";
+
+const POLL_INTERVAL_MS = 30_000;
+
+/** Decides when the workspace sends and downloads. Returns the function that stops it. */
+export function scheduleSync(workspace: Workspace, deviceStatus: DeviceStatus): Unsubscribe {
+  const { queue, sender, downloader, events, teamCache } = workspace;
+  const isActive = (): boolean =>
+    deviceStatus.getState().isOnline && deviceStatus.getState().isForeground;
+
+  function followDeviceStatus(): void {
+    events.setEnabled(isActive());
+    void sender.flushNow();
+    if (isActive()) void downloader.pull();
+  }
+
+  function refreshEverything(): void {
+    void downloader.pull();
+    void teamCache.queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+  }
+
+  const pollTimer = setInterval(() => {
+    if (!isActive()) return;
+    if (events.state.getState().isConnected) void downloader.pull();
+    else refreshEverything();
+  }, POLL_INTERVAL_MS);
+
+  const unsubscribes = [
+    deviceStatus.subscribe(followDeviceStatus),
+    queue.subscribe(() => void sender.flush()),
+    events.subscribe((event) => {
+      if (event.type === "ready") refreshEverything();
+      if (event.type === "changed") {
+        void downloader.pull();
+        void teamCache.invalidate(event.entities);
+      }
+    }),
+  ];
+  followDeviceStatus();
+
+  return () => {
+    clearInterval(pollTimer);
+    unsubscribes.forEach((unsubscribe) => unsubscribe());
+    events.setEnabled(false);
+    sender.stop();
+    downloader.stop();
+  };
+}

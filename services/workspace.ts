@@ -1,0 +1,134 @@
+import type { Adapters } from "@/adapters/types";
+import { type ApiClient, createApiClient } from "@/services/api/api-client";
+import { NetworkError } from "@/services/api/errors";
+import type { Transport } from "@/services/api/transport";
+import type { DeviceStatus } from "@/services/device-status";
+import type { ConflictNotice } from "@/services/outbox/conflict-notices";
+import { Outbox } from "@/services/outbox/outbox";
+import { OutboxQueue } from "@/services/outbox/outbox-queue";
+import { OutboxSender } from "@/services/outbox/outbox-sender";
+import { EventConnection } from "@/services/realtime/event-connection";
+import type { ServerClock } from "@/services/server-clock";
+import type { Credentials } from "@/services/session/credentials";
+import { getMemberPrefix, listKeys } from "@/services/storage/storage-keys";
+import { StoredCollection } from "@/services/storage/stored-collection";
+import { Downloader } from "@/services/sync/downloader";
+import { LocalRecords } from "@/services/sync/local-records";
+import { RecordStore } from "@/services/sync/record-store";
+import { scheduleSync } from "@/services/sync/schedule-sync";
+import { storeResponse } from "@/services/sync/store-response";
+import { TeamCache } from "@/services/sync/team-cache";
+import type { Company, Member } from "@/types/entities";
+
+export type WorkspaceEnvironment = {
+  adapters: Adapters;
+  clock: ServerClock;
+  deviceStatus: DeviceStatus;
+};
+
+/** The member and company as of sign-in, which stand until the store holds them. */
+type Membership = { member: Member; company: Company; credentials: Credentials };
+
+type Draft = { key: string; value: unknown };
+
+/** Everything that belongs to one signed-in member on this phone. */
+export class Workspace {
+  readonly memberId: string;
+  readonly storagePrefix: string;
+  readonly api: ApiClient;
+  readonly records: LocalRecords;
+  readonly teamCache: TeamCache;
+  readonly outbox: Outbox;
+  readonly queue: OutboxQueue;
+  readonly sender: OutboxSender;
+  readonly downloader: Downloader;
+  readonly events: EventConnection;
+  readonly notices: StoredCollection<ConflictNotice>;
+  readonly drafts: StoredCollection<Draft>;
+
+  private isClosed = false;
+  private stopSync: (() => void) | undefined;
+
+  constructor(
+    private readonly environment: WorkspaceEnvironment,
+    readonly membership: Membership,
+  ) {
+    const { adapters, clock, deviceStatus } = environment;
+    const { transport } = this;
+    const memberPrefix = getMemberPrefix(membership.member.id);
+    const store = new RecordStore(adapters, memberPrefix);
+
+    this.memberId = membership.member.id;
+    this.storagePrefix = memberPrefix;
+    this.api = createApiClient(adapters.config.apiUrl, transport);
+    this.queue = new OutboxQueue(adapters, clock, memberPrefix);
+    this.outbox = new Outbox(this.queue);
+    this.records = new LocalRecords(store, this.queue);
+    this.teamCache = new TeamCache(adapters, memberPrefix);
+    this.notices = new StoredCollection(adapters, `${memberPrefix}notices/`, ({ id }) => id);
+    this.drafts = new StoredCollection(adapters, `${memberPrefix}drafts/`, ({ key }) => key);
+    this.downloader = new Downloader({ adapters, clock, transport, store, memberPrefix });
+    this.sender = new OutboxSender({
+      queue: this.queue,
+      transport,
+      crashReporter: adapters.crashReporter,
+      isOnline: () => deviceStatus.getState().isOnline,
+      storeResponse: (item, records) => storeResponse({ ...this, store }, item, records),
+    });
+    this.events = new EventConnection({
+      adapters,
+      getAccessToken: () => membership.credentials.getAccessToken(),
+      onAuthenticationClose: () => void this.downloader.pull(),
+    });
+  }
+
+  /** Sends as this member. Any success queues again the items that failed for network errors. */
+  readonly transport: Transport = async (request) => {
+    const text = await this.membership.credentials.send(request);
+    if (this.isClosed) throw new NetworkError("Response ignored: the workspace is closed");
+    this.queue
+      .retry((item) => item.lastError?.kind === "network")
+      .catch((error) => this.environment.adapters.crashReporter.reportError(error));
+    return text;
+  };
+
+  getMember(): Member {
+    const { member } = this.membership;
+    return this.records.getSnapshot("members").recordsById.get(member.id) ?? member;
+  }
+
+  getCompany(): Company {
+    const { company } = this.membership;
+    return this.records.getSnapshot("companies").recordsById.get(company.id) ?? company;
+  }
+
+  /** Reads what the first screen needs from storage, then starts syncing. */
+  async open(): Promise<void> {
+    await Promise.all([
+      this.queue.load(),
+      this.notices.load(),
+      this.drafts.load(),
+      this.downloader.load(),
+      this.records.load("companies"),
+      this.records.load("members"),
+    ]);
+    this.stopSync = scheduleSync(this, this.environment.deviceStatus);
+  }
+
+  /** Sends what is waiting and downloads what has changed. Never rejects. */
+  async synchronize(): Promise<void> {
+    await Promise.all([this.sender.flushNow(), this.downloader.pull()]);
+  }
+
+  async close(): Promise<void> {
+    this.isClosed = true;
+    this.stopSync?.();
+    this.teamCache.queryClient.clear();
+  }
+
+  /** Deletes everything that this member stored on the phone, the outbox included. */
+  async erase(): Promise<void> {
+    const { storage } = this.environment.adapters;
+    await storage.multiRemove(await listKeys(storage, this.storagePrefix));
+  }
+}
