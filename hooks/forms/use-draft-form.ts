@@ -1,0 +1,43 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect } from "react";
+import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from "react-hook-form";
+import type { ZodType } from "zod";
+
+import { useDraft } from "@/hooks/forms/use-draft";
+
+type DraftFormOptions<Input, Output> = {
+  /** Identifies the form and its record, such as `expense/new`. */
+  draftKey: string;
+  schema: ZodType<Output, Input>;
+  defaultValues: Input;
+};
+
+type DraftForm<Input extends FieldValues, Output> = {
+  form: UseFormReturn<Input, unknown, Output>;
+  /** Call it after the record is saved. */
+  clearDraft(): void;
+};
+
+/** A validated form that stores each edited field and restores it when the form opens again. */
+export function useDraftForm<Input extends FieldValues, Output extends FieldValues>(
+  options: DraftFormOptions<Input, Output>,
+): DraftForm<Input, Output> {
+  const { draftKey, schema, defaultValues } = options;
+  const { storedValue, saveDraft, clearDraft } = useDraft<Partial<Input>>(draftKey);
+  const form = useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues: { ...defaultValues, ...storedValue } as DefaultValues<Input>,
+  });
+
+  useEffect(() => {
+    function saveEditedFields({ values }: { values: Input }): void {
+      const editedEntries = Object.entries(values).filter(
+        ([field, value]) => JSON.stringify(value) !== JSON.stringify(defaultValues[field]),
+      );
+      saveDraft(Object.fromEntries(editedEntries) as Partial<Input>);
+    }
+    return form.subscribe({ formState: { values: true }, callback: saveEditedFields });
+  }, [form, defaultValues, saveDraft]);
+
+  return { form, clearDraft };
+}

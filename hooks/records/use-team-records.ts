@@ -1,0 +1,64 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+
+import { usePendingChanges } from "@/hooks/records/use-pending-changes";
+import type { ReadState } from "@/hooks/records/use-records";
+import { useWorkspace } from "@/hooks/session/use-workspace";
+import { applyChanges } from "@/services/outbox/apply-changes";
+import { getListKey } from "@/services/sync/team-cache";
+import type { EntityName, EntityRecord, Page } from "@/types/entities";
+
+type TeamRecordsOptions<E extends EntityName> = {
+  entity: E;
+  /** Identifies the list in the cache. It holds every value that `fetchPage` depends on. */
+  filters: object;
+  fetchPage(cursor: string | undefined): Promise<Page<EntityRecord<E>>>;
+  /** The same filter as the server's, which places unsent and just-saved records. */
+  matches(record: EntityRecord<E>): boolean;
+  /** The same order as the server's. */
+  compare(a: EntityRecord<E>, b: EntityRecord<E>): number;
+};
+
+export type TeamRecordsResult<T> = ReadState & {
+  records: readonly T[];
+  /** When the shown records were fetched, if they are shown because fetching them again failed. */
+  staleSince: number | null;
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  loadMore(): void;
+};
+
+/** A paged, cached list from the server, with this phone's unsent changes applied. */
+export function useTeamRecords<E extends EntityName>(
+  options: TeamRecordsOptions<E>,
+): TeamRecordsResult<EntityRecord<E>> {
+  const { entity, filters, fetchPage, matches, compare } = options;
+  const { teamCache } = useWorkspace();
+  const changes = usePendingChanges(entity);
+  const query = useInfiniteQuery({
+    queryKey: getListKey(entity, filters),
+    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+
+  const fetched = new Map(query.data?.pages.flatMap(({ items }) => items.map((it) => [it.id, it])));
+  // An unsent change can move a record into this list from another one.
+  for (const { id, op } of changes) {
+    const record = op === "update" && !fetched.has(id) && teamCache.findRecord(entity, id);
+    if (record) fetched.set(id, record);
+  }
+  const records = [...applyChanges(fetched, changes).values()].filter(matches).sort(compare);
+
+  return {
+    records,
+    isLoading: query.isPending,
+    error: query.data || records.length > 0 ? null : query.error,
+    refresh: query.refetch,
+    staleSince: query.isError && query.data ? query.dataUpdatedAt : null,
+    hasMore: query.hasNextPage,
+    isLoadingMore: query.isFetchingNextPage,
+    loadMore: () => {
+      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+    },
+  };
+}
