@@ -1,0 +1,20 @@
+"""The development entry point: `uvicorn dev.main:app`."""
+
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev import mail
+from dev.environment import apply_dev_environment
+from fieldround.app import create_app
+
+apply_dev_environment()
+
+app = create_app(mail_sender=mail.store_mail)
+app.include_router(mail.router)
+# The browser preview runs on another port. Phones need no CORS.
+app.add_middleware(
+    CORSMiddleware,
+    allow_origins=["*"],
+    allow_methods=["*"],
+    allow_headers=["*"],
+    expose_headers=["X-Server-Time", "X-Request-Id", "Retry-After", "Content-Disposition"],
+)

@@ -1,0 +1,48 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from fieldround.core.domains import import_domain_modules
+from fieldround.core.error_handlers import ErrorResponse, add_error_handlers
+from fieldround.core.logs import configure_logging
+from fieldround.core.mail import MailSender
+from fieldround.core.middleware import BodyLimitMiddleware, RequestMiddleware
+from fieldround.core.settings import get_settings
+from fieldround.core.tasks import enqueue_mail
+from fieldround.events.hub import EventHub
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Refuse to start without the required settings.
+    get_settings()
+    configure_logging()
+    app.state.event_hub = EventHub()
+    hub_task = asyncio.create_task(app.state.event_hub.run_forever())
+    yield
+    hub_task.cancel()
+    with suppress(asyncio.CancelledError):
+        await hub_task
+
+
+def create_app(mail_sender: MailSender = enqueue_mail) -> FastAPI:
+    app = FastAPI(
+        title="Fieldround API",
+        version="1.0.0",
+        lifespan=lifespan,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+        generate_unique_id_function=lambda route: route.name,
+        separate_input_output_schemas=False,
+    )
+    app.state.mail_sender = mail_sender
+    add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(RequestMiddleware)
+    import_domain_modules("models")
+    for module in import_domain_modules("router"):
+        app.include_router(module.router)
+    return app

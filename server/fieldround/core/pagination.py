@@ -1,0 +1,78 @@
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Sequence
+from dataclasses import dataclass
+from types import GenericAlias
+from typing import Annotated, Any, TypeVar
+
+from fastapi import Depends, Query
+from pydantic import TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy import ColumnElement, Select, and_, or_
+from sqlalchemy.orm import InstrumentedAttribute, Session
+
+from fieldround.core.errors import InvalidInputError
+from fieldround.core.limits import DEFAULT_PAGE_SIZE, MAX_CURSOR_LENGTH, MAX_PAGE_SIZE
+
+RowT = TypeVar("RowT")
+SortKey = Sequence[InstrumentedAttribute[Any]]
+
+
+@dataclass(frozen=True)
+class PageRequest:
+    cursor: str | None = None
+    limit: int = DEFAULT_PAGE_SIZE
+
+
+async def parse_page_request(
+    cursor: Annotated[str | None, Query(max_length=MAX_CURSOR_LENGTH)] = None,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
+) -> PageRequest:
+    return PageRequest(cursor, limit)
+
+
+PageQuery = Annotated[PageRequest, Depends(parse_page_request)]
+
+
+def encode_cursor(value: object) -> str:
+    return urlsafe_b64encode(to_json(value)).decode()
+
+
+def decode_sort_values(cursor: str, sort_key: SortKey) -> tuple[Any, ...]:
+    value_types = tuple(column.type.python_type for column in sort_key)
+    adapter: TypeAdapter[tuple[Any, ...]] = TypeAdapter(GenericAlias(tuple, value_types))
+    try:
+        return adapter.validate_json(urlsafe_b64decode(cursor))
+    except ValueError as error:
+        raise InvalidInputError.for_field("cursor", "Not a cursor of this list") from error
+
+
+def build_keyset_condition(
+    sort_key: SortKey, values: Sequence[Any], *, descending: bool = False
+) -> ColumnElement[bool]:
+    """Select the rows after `values`. MySQL uses no index range for a row comparison."""
+    column, value = sort_key[0], values[0]
+    is_after: ColumnElement[bool] = column < value if descending else column > value
+    if len(sort_key) == 1:
+        return is_after
+    remainder = build_keyset_condition(sort_key[1:], values[1:], descending=descending)
+    return or_(is_after, and_(column == value, remainder))
+
+
+def fetch_page(
+    session: Session,
+    statement: Select[RowT],
+    page: PageRequest,
+    sort_key: SortKey,
+    *,
+    descending: bool = False,
+) -> tuple[Sequence[RowT], str | None]:
+    """Return one page and the next cursor. `sort_key` has no nullable column and ends in the id."""
+    if page.cursor:
+        values = decode_sort_values(page.cursor, sort_key)
+        statement = statement.where(build_keyset_condition(sort_key, values, descending=descending))
+    ordering = [column.desc() if descending else column.asc() for column in sort_key]
+    rows = session.scalars(statement.order_by(*ordering).limit(page.limit + 1)).all()
+    if len(rows) <= page.limit:
+        return rows, None
+    last_row = rows[page.limit - 1]
+    return rows[: page.limit], encode_cursor([getattr(last_row, c.key) for c in sort_key])

@@ -1,0 +1,66 @@
+"""Scoped reads and creation of records."""
+
+from datetime import date
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select
+
+from fieldround.core.context import Context
+from fieldround.core.errors import ConflictError, InvalidInputError, NotFoundError
+from fieldround.core.limits import MAX_DATE_RANGE_DAYS
+from fieldround.core.models import Record
+
+RecordT = TypeVar("RecordT", bound=Record)
+
+
+def select_in_scope(context: Context, model: type[RecordT]) -> Select[RecordT]:
+    """Start every query for a caller here."""
+    return select(model).where(
+        model.company_id == context.company.id, model.build_scope_condition(context)
+    )
+
+
+def find_record(context: Context, model: type[RecordT], record_id: UUID) -> RecordT | None:
+    return context.session.scalar(select_in_scope(context, model).where(model.id == record_id))
+
+
+def get_record(context: Context, model: type[RecordT], record_id: UUID) -> RecordT:
+    row = find_record(context, model, record_id)
+    if row is None:
+        raise NotFoundError(f"No record with id {record_id} in {model.get_entity_name()}.")
+    return row
+
+
+def get_company_record(context: Context, model: type[RecordT], record_id: UUID) -> RecordT:
+    """Resolve a reference that may point outside the caller's scope. Do not return the row."""
+    row = context.session.get(model, record_id)
+    if row is None or row.company_id != context.company.id:
+        raise NotFoundError(f"No record with id {record_id} in {model.get_entity_name()}.")
+    return row
+
+
+def add_record(context: Context, row: RecordT) -> RecordT:
+    """Insert `row` into the caller's company. A create never updates: a used id is a 409."""
+    model = type(row)
+    if context.session.scalar(select(model.id).where(model.id == row.id)) is not None:
+        raise ConflictError("already_exists", f"The id {row.id} is in use.")
+    row.company_id = context.company.id
+    row.entered_at = context.entered_at
+    row.received_at = context.received_at
+    context.session.add(row)
+    context.session.flush()
+    return row
+
+
+def contains_text(column: SQLColumnExpression[str | None], text: str) -> ColumnElement[bool]:
+    """Match without regard to case or accents. `%` and `_` in `text` match only themselves."""
+    return column.contains(text, autoescape=True)
+
+
+def check_date_range(from_date: date, to_date: date) -> None:
+    """Validate the inclusive query parameters `from` and `to`."""
+    if to_date < from_date:
+        raise InvalidInputError.for_field("to", "Must not be before `from`")
+    if (to_date - from_date).days >= MAX_DATE_RANGE_DAYS:
+        raise InvalidInputError.for_field("to", f"The limit is {MAX_DATE_RANGE_DAYS} days")

@@ -1,0 +1,30 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from fieldround.core.fields import SearchText
+from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.records import contains_text, get_record, select_in_scope
+from fieldround.core.routing import ReadContext, transactional
+from fieldround.core.schemas import Page
+from fieldround.members.models import MemberRow
+from fieldround.members.schemas import Member
+from fieldround.members.sync import MEMBERS
+
+router = APIRouter(prefix="/members", tags=["members"])
+
+
+@router.get("")
+@transactional
+def list_members(context: ReadContext, page: PageQuery, q: SearchText = "") -> Page[Member]:
+    statement = select_in_scope(context, MemberRow)
+    if q:
+        statement = statement.where(contains_text(MemberRow.name, q))
+    rows, next_cursor = fetch_page(context.session, statement, page, [MemberRow.name, MemberRow.id])
+    return Page(items=MEMBERS.serialize_rows(context, rows), next_cursor=next_cursor)
+
+
+@router.get("/{id}")
+@transactional
+def get_member(context: ReadContext, id: UUID) -> Member:
+    return MEMBERS.serialize_row(context, get_record(context, MemberRow, id))

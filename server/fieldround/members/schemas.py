@@ -1,0 +1,15 @@
+from uuid import UUID
+
+from fieldround.core.schemas import RecordSchema
+from fieldround.members.models import Role
+
+
+class Member(RecordSchema):
+    company_id: UUID
+    name: str
+    email: str | None
+    phone: str | None
+    role: Role
+    territory_id: UUID | None
+    manager_id: UUID | None
+    active: bool

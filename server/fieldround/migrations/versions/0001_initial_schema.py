@@ -1,0 +1,206 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import mysql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "accounts",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("name", sa.String(length=120), nullable=False),
+        sa.Column(
+            "email",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=254),
+            nullable=True,
+        ),
+        sa.Column("password_hash", sa.String(length=255), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("erased_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("email", name=op.f("uq_accounts_email")),
+    )
+    op.create_table(
+        "companies",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("name", sa.String(length=120), nullable=False),
+        sa.Column("currency", sa.String(length=3), nullable=False),
+        sa.Column("timezone", sa.String(length=64), nullable=False),
+        sa.Column("invite_code", sa.String(length=8), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("field_changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("invite_code", name=op.f("uq_companies_invite_code")),
+    )
+    op.create_table(
+        "password_resets",
+        sa.Column("account_id", sa.BINARY(16), nullable=False),
+        sa.Column("code_hash", sa.String(length=64), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_password_resets_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("account_id"),
+    )
+    op.create_table(
+        "refresh_tokens",
+        sa.Column("token_hash", sa.String(length=64), nullable=False),
+        sa.Column("account_id", sa.BINARY(16), nullable=False),
+        sa.Column("sign_in_id", sa.BINARY(16), nullable=False),
+        sa.Column("generation", sa.Integer(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_refresh_tokens_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash"),
+    )
+    op.create_index(
+        op.f("ix_refresh_tokens_expires_at"), "refresh_tokens", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_refresh_tokens_sign_in_id"), "refresh_tokens", ["sign_in_id"], unique=False
+    )
+    op.create_table(
+        "revision_counters",
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_revision_counters_company_id")
+        ),
+        sa.PrimaryKeyConstraint("company_id"),
+    )
+    op.create_table(
+        "territories",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("name", sa.String(length=120), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("field_changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_territories_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_territories_company_id_revision"),
+        "territories",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
+        "members",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("account_id", sa.BINARY(16), nullable=True),
+        sa.Column("name", sa.String(length=120), nullable=False),
+        sa.Column("email", sa.String(length=254), nullable=True),
+        sa.Column("phone", sa.String(length=32), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "manager", "rep", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("territory_id", sa.BINARY(16), nullable=True),
+        sa.Column("manager_id", sa.BINARY(16), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("push_token", sa.String(length=512), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("field_changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_members_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_members_company_id")
+        ),
+        sa.ForeignKeyConstraint(["manager_id"], ["members.id"], name=op.f("fk_members_manager_id")),
+        sa.ForeignKeyConstraint(
+            ["territory_id"], ["territories.id"], name=op.f("fk_members_territory_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("account_id", name=op.f("uq_members_account_id")),
+    )
+    op.create_index(
+        op.f("ix_members_company_id_name"), "members", ["company_id", "name"], unique=False
+    )
+    op.create_index(
+        op.f("ix_members_company_id_revision"), "members", ["company_id", "revision"], unique=False
+    )
+    op.create_table(
+        "idempotent_responses",
+        sa.Column("member_id", sa.BINARY(16), nullable=False),
+        sa.Column(
+            "idempotency_key",
+            mysql.VARCHAR(charset="utf8mb4", collation="utf8mb4_bin", length=128),
+            nullable=False,
+        ),
+        sa.Column("operation", sa.Text(), nullable=False),
+        sa.Column("status_code", sa.Integer(), nullable=False),
+        sa.Column("body", mysql.LONGTEXT(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_idempotent_responses_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", "idempotency_key"),
+    )
+    op.create_index(
+        op.f("ix_idempotent_responses_created_at"),
+        "idempotent_responses",
+        ["created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "tombstones",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("member_id", sa.BINARY(16), nullable=True),
+        sa.Column("entity", sa.String(length=64), nullable=False),
+        sa.Column("record_id", sa.BINARY(16), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_tombstones_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_tombstones_member_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_tombstones_company_id_revision"),
+        "tombstones",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_tombstones_created_at"), "tombstones", ["created_at"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_table("tombstones")
+    op.drop_table("idempotent_responses")
+    op.drop_table("members")
+    op.drop_table("territories")
+    op.drop_table("revision_counters")
+    op.drop_table("refresh_tokens")
+    op.drop_table("password_resets")
+    op.drop_table("companies")
+    op.drop_table("accounts")

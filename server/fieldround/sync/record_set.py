@@ -1,0 +1,34 @@
+"""The registry of synced entities. Each field of `RecordSet` registers one."""
+
+from typing import Annotated, Any
+
+from pydantic import ConfigDict, Field
+
+from fieldround.companies.schemas import Company
+from fieldround.companies.sync import COMPANIES
+from fieldround.core.schemas import Schema
+from fieldround.members.schemas import Member
+from fieldround.members.sync import MEMBERS
+from fieldround.sync.entity import SyncedEntity
+from fieldround.territories.schemas import Territory
+from fieldround.territories.sync import TERRITORIES
+
+EMPTY: Any = Field(default_factory=list, exclude_if=lambda records: not records)
+
+
+class RecordSet(Schema):
+    """Records by entity name. An entity without records is absent."""
+
+    model_config = ConfigDict(alias_generator=lambda name: name.replace("_", "-"))
+
+    companies: Annotated[list[Company], COMPANIES] = EMPTY
+    members: Annotated[list[Member], MEMBERS] = EMPTY
+    territories: Annotated[list[Territory], TERRITORIES] = EMPTY
+
+
+SYNCED_ENTITIES: dict[str, SyncedEntity[Any, Any]] = {
+    entity.model.get_entity_name(): entity
+    for field in RecordSet.model_fields.values()
+    for entity in field.metadata
+    if isinstance(entity, SyncedEntity)
+}

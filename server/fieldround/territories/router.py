@@ -1,0 +1,28 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.records import get_record, select_in_scope
+from fieldround.core.routing import ReadContext, transactional
+from fieldround.core.schemas import Page
+from fieldround.territories.models import TerritoryRow
+from fieldround.territories.schemas import Territory
+from fieldround.territories.sync import TERRITORIES
+
+router = APIRouter(prefix="/territories", tags=["territories"])
+
+
+@router.get("")
+@transactional
+def list_territories(context: ReadContext, page: PageQuery) -> Page[Territory]:
+    statement = select_in_scope(context, TerritoryRow)
+    sort_key = (TerritoryRow.name, TerritoryRow.id)
+    rows, next_cursor = fetch_page(context.session, statement, page, sort_key)
+    return Page(items=TERRITORIES.serialize_rows(context, rows), next_cursor=next_cursor)
+
+
+@router.get("/{id}")
+@transactional
+def get_territory(context: ReadContext, id: UUID) -> Territory:
+    return TERRITORIES.serialize_row(context, get_record(context, TerritoryRow, id))

@@ -1,0 +1,107 @@
+"""Tests run on real MySQL and Redis, at TEST_DATABASE_URL and TEST_REDIS_URL."""
+
+import os
+
+import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy import make_url
+
+from dev.database import create_database
+from fieldround.app import create_app
+from fieldround.core.database import get_engine
+from fieldround.core.models import Base
+from fieldround.core.redis import get_redis, get_redis_prefix
+from fieldround.core.settings import get_settings
+from fieldround.members.models import Role
+from fieldround.migrate import upgrade_database
+from tests.factories import create_company, create_member
+
+DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/fieldround_test"
+
+
+def pytest_configure():
+    url = make_url(os.environ.get("TEST_DATABASE_URL", DEFAULT_DATABASE_URL))
+    url = url.set(database=f"{url.database}_{os.environ.get('PYTEST_XDIST_WORKER', 'main')}")
+    os.environ.update(
+        DATABASE_URL=url.render_as_string(hide_password=False),
+        REDIS_URL=os.environ.get("TEST_REDIS_URL", "redis://127.0.0.1:6379/1"),
+        SECRET_KEY="test-secret-key-of-at-least-32-characters",
+        BCRYPT_ROUNDS="4",
+        # Tests that move the clock keep their tokens.
+        ACCESS_TOKEN_LIFETIME_SECONDS=str(20 * 365 * 24 * 60 * 60),
+    )
+
+
+@pytest.fixture(scope="session")
+def migrated_database():
+    create_database(get_settings().database_url, reset=True)
+    upgrade_database()
+
+
+@pytest.fixture
+def database(migrated_database):
+    """Empty tables and no Redis keys."""
+    with get_engine().begin() as connection:
+        connection.exec_driver_sql("SET foreign_key_checks = 0")
+        for table in Base.metadata.tables.values():
+            connection.execute(table.delete())
+        connection.exec_driver_sql("SET foreign_key_checks = 1")
+    for key in get_redis().scan_iter(f"{get_redis_prefix()}*"):
+        get_redis().delete(key)
+
+
+@pytest.fixture(scope="session")
+def app():
+    return create_app()
+
+
+@pytest.fixture(scope="session")
+def running_client(app, migrated_database):
+    with TestClient(app) as client:
+        yield client
+
+
+@pytest.fixture
+def sent_mail(app):
+    messages = []
+    app.state.mail_sender = messages.append
+    return messages
+
+
+@pytest.fixture
+def client(running_client, database, sent_mail):
+    """Act as a member with `headers=build_headers(member)`."""
+    return running_client
+
+
+@pytest.fixture
+def company(app, database):
+    return create_company()
+
+
+@pytest.fixture
+def admin(company):
+    return create_member(company, role=Role.ADMIN, name="Asha Admin")
+
+
+@pytest.fixture
+def manager(company):
+    return create_member(company, role=Role.MANAGER, name="Manu Manager")
+
+
+@pytest.fixture
+def rep(company, manager):
+    """Reports to `manager`."""
+    return create_member(company, name="Ravi Rep", manager_id=manager.id)
+
+
+@pytest.fixture
+def other_rep(company):
+    """Reports to nobody, so only admins have this rep in scope."""
+    return create_member(company, name="Omar Other")
+
+
+@pytest.fixture
+def foreign_admin(app, database):
+    """The admin of another company."""
+    return create_member(create_company(name="Other Company"), role=Role.ADMIN)
