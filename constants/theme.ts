@@ -150,6 +150,7 @@ export const sizes = {
   touchTarget: 44,
   control: 52,
   contentMaxWidth: 720,
+  formMaxWidth: 480,
   tabletMinWidth: 768,
 } as const;
 

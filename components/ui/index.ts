@@ -1,6 +1,7 @@
 export { AppText } from "./AppText";
 export { Avatar } from "./Avatar";
 export { Banner } from "./Banner";
+export { BrandMark } from "./BrandMark";
 export { Button } from "./Button";
 export { ButtonRow } from "./ButtonRow";
 export { Card } from "./Card";

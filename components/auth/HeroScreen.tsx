@@ -1,0 +1,57 @@
+import { useIsFocused } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppText, Card, TextButton, type Action } from "@/components/ui";
+import { radius, sizes, spacing } from "@/constants/theme";
+import { useTheme } from "@/hooks/theme/use-theme";
+
+import { AuthHero, HERO_CARD_OVERLAP } from "./AuthHero";
+
+/** Keeps the submit button visible under the last field. */
+const KEYBOARD_OFFSET = 104;
+
+interface HeroScreenProps {
+  title: string;
+  children: ReactNode;
+  /** The question and link under the card. */
+  prompt: string;
+  promptAction: Action;
+}
+
+/** The brand header with a card over its lower edge. */
+export function HeroScreen({ title, children, prompt, promptAction }: HeroScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  return (
+    <>
+      {isFocused && <StatusBar style="light" />}
+      <KeyboardAwareScrollView bottomOffset={KEYBOARD_OFFSET} bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}>
+        <AuthHero />
+        <View style={styles.column}>
+          <Card style={styles.card}>
+            <AppText role="heading" variant="heading">{title}</AppText>
+            {children}
+          </Card>
+          <View style={styles.prompt}>
+            <AppText color="textSecondary" align="center" style={styles.promptText}>{prompt}</AppText>
+            <TextButton {...promptAction} />
+          </View>
+        </View>
+      </KeyboardAwareScrollView>
+      <View style={[styles.statusBarCover, { height: insets.top, backgroundColor: colors.hero }]} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: "100%", maxWidth: sizes.formMaxWidth, alignSelf: "center", gap: spacing.md, marginTop: -HERO_CARD_OVERLAP, paddingHorizontal: spacing.lg },
+  card: { padding: spacing.xl, gap: spacing.lg, borderRadius: radius.sheet },
+  prompt: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "center", columnGap: spacing.xs },
+  promptText: { flexShrink: 1, fontSize: 14 },
+  statusBarCover: { position: "absolute", top: 0, left: 0, right: 0 },
+});

@@ -1,0 +1,18 @@
+import type { IconName } from "@/components/ui";
+import type { Role } from "@/constants/roles";
+import { ALL_ROLES, MANAGER_ROLES } from "@/constants/roles";
+
+interface TabDefinition {
+  /** The route's file name in app/(app)/(tabs)/. */
+  name: string;
+  title: string;
+  icon: IconName;
+  roles: readonly Role[];
+}
+
+/** In display order. */
+export const TABS: readonly TabDefinition[] = [
+  { name: "today", title: "Today", icon: "calendar-today", roles: ["rep"] },
+  { name: "live-map", title: "Live Map", icon: "map-marker-radius-outline", roles: MANAGER_ROLES },
+  { name: "more", title: "More", icon: "dots-horizontal", roles: ALL_ROLES },
+];
