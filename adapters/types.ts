@@ -1,3 +1,4 @@
+import type { DatePickerAdapter } from "./date-picker";
 import type { LocationAdapter } from "./location";
 import type { NotificationsAdapter } from "./notifications";
 
@@ -57,5 +58,6 @@ export interface Adapters {
   location: LocationAdapter;
   battery: BatteryAdapter;
   notifications: NotificationsAdapter;
+  datePicker: DatePickerAdapter;
   createUuid(): string;
 }

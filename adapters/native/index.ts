@@ -6,6 +6,7 @@ import type { Adapters } from "@/adapters/types";
 import { nativeBattery } from "./battery";
 import { readBuildConfig } from "./build-config";
 import { startCrashReporter } from "./crash-reporter";
+import { nativeDatePicker } from "./date-picker";
 import { appLifecycle } from "./lifecycle";
 import { nativeLocation } from "./location";
 import { createNetworkAdapter } from "./network";
@@ -27,6 +28,7 @@ export function createNativeAdapters(): Adapters {
     location: nativeLocation,
     battery: nativeBattery,
     notifications: nativeNotifications,
+    datePicker: nativeDatePicker,
     createUuid: randomUUID,
   };
 }

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
@@ -17,9 +16,8 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
       <KeyboardProvider>
         <ThemeProvider value={navigationTheme}>
           <StatusBar style="auto" />
-          {/* Toasts draw above sheets, and a sheet's content can show one. */}
           <ToastProvider>
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            {children}
           </ToastProvider>
         </ThemeProvider>
       </KeyboardProvider>

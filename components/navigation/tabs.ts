@@ -1,6 +1,5 @@
 import type { IconName } from "@/components/ui";
-import type { Role } from "@/constants/roles";
-import { ALL_ROLES, MANAGER_ROLES } from "@/constants/roles";
+import { ALL_ROLES, MANAGER_ROLES, type Role } from "@/constants/roles";
 
 interface TabDefinition {
   /** The route's file name in app/(app)/(tabs)/. */

@@ -2,6 +2,7 @@ import type { Adapters, KeyValueStorage } from "@/adapters/types";
 
 import { createFakeBattery, type FakeBattery } from "./battery";
 import { createFakeCrashReporter, type FakeCrashReporter } from "./crash-reporter";
+import { fakeDatePicker } from "./date-picker";
 import { createFakeLifecycle, type FakeLifecycle } from "./lifecycle";
 import { createFakeLocation, type FakeLocation } from "./location";
 import { createFakeNetwork, type FakeNetwork, type NetworkTransport } from "./network";
@@ -45,6 +46,7 @@ export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
     location,
     battery: createFakeBattery(),
     notifications: createFakeNotifications(),
+    datePicker: fakeDatePicker,
     createUuid: () => crypto.randomUUID(),
   };
 }

@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+
+import { InviteCodeCard } from "@/components/more/InviteCodeCard";
+import { MemberCard } from "@/components/more/MemberCard";
+import { MoreMenu } from "@/components/more/MoreMenu";
+import { SignOutRow } from "@/components/more/SignOutRow";
+import { SyncRow } from "@/components/more/SyncRow";
+import { AppText, RowGroup, TabScreen } from "@/components/ui";
+import { useCompany } from "@/hooks/session/use-workspace";
+import { useAdapters } from "@/hooks/use-app-services";
+
+export default function MoreScreen(): ReactElement {
+  const company = useCompany();
+  const { appVersion } = useAdapters().config;
+  return (
+    <TabScreen eyebrow={company.name} title="More">
+      <MemberCard />
+      <MoreMenu />
+      {company.inviteCode !== null && <InviteCodeCard companyName={company.name} inviteCode={company.inviteCode} />}
+      <RowGroup>
+        <SyncRow />
+        <SignOutRow />
+      </RowGroup>
+      <AppText variant="caption" align="center">Fieldround {appVersion}</AppText>
+    </TabScreen>
+  );
+}

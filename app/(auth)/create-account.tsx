@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+
+import { EmailField } from "@/components/auth/EmailField";
+import { FormIntro } from "@/components/auth/FormIntro";
+import { NewPasswordField } from "@/components/auth/NewPasswordField";
+import { OnlineSubmit } from "@/components/auth/OnlineSubmit";
+import { Card, StackScreen, TextField } from "@/components/ui";
+import { useOnlineForm } from "@/hooks/forms/use-online-form";
+import { useAccountActions } from "@/hooks/session/use-account-actions";
+import { createAccountSchema } from "@/utils/account-schemas";
+
+export default function CreateAccountScreen(): ReactElement {
+  const form = useOnlineForm({ schema: createAccountSchema, defaultValues: { name: "", email: "", password: "" }, onSubmit: useAccountActions().createAccount });
+  return (
+    <StackScreen title="Create an account" footer={<OnlineSubmit label="Create account" form={form} />}>
+      <Card>
+        <FormIntro icon="account-plus-outline" title="Welcome to Fieldround" message="Next you'll create your company, or join one with its code." />
+        <TextField control={form.control} name="name" label="Full name" icon="account-outline" autoComplete="name" autoCapitalize="words" returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => form.setFocus("email")} />
+        <EmailField control={form.control} name="email" returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => form.setFocus("password")} />
+        <NewPasswordField control={form.control} name="password" label="Password" onSubmitEditing={form.submit} />
+      </Card>
+    </StackScreen>
+  );
+}

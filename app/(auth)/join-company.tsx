@@ -1,0 +1,20 @@
+import type { ReactElement } from "react";
+
+import { FormIntro } from "@/components/auth/FormIntro";
+import { OnlineSubmit } from "@/components/auth/OnlineSubmit";
+import { Card, StackScreen, TextField } from "@/components/ui";
+import { useOnlineForm } from "@/hooks/forms/use-online-form";
+import { useAccountActions } from "@/hooks/session/use-account-actions";
+import { joinCompanySchema } from "@/utils/account-schemas";
+
+export default function JoinCompanyScreen(): ReactElement {
+  const form = useOnlineForm({ schema: joinCompanySchema, defaultValues: { inviteCode: "" }, onSubmit: useAccountActions().joinCompany });
+  return (
+    <StackScreen title="Join a company" footer={<OnlineSubmit label="Join" form={form} />}>
+      <Card>
+        <FormIntro icon="account-group-outline" title="Enter your code" message="Your manager finds it in Fieldround under More." />
+        <TextField control={form.control} name="inviteCode" label="Invite code" icon="key-outline" autoCapitalize="characters" autoComplete="off" autoCorrect={false} returnKeyType="go" onSubmitEditing={form.submit} />
+      </Card>
+    </StackScreen>
+  );
+}

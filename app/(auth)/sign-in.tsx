@@ -1,0 +1,31 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { EmailField } from "@/components/auth/EmailField";
+import { HeroScreen } from "@/components/auth/HeroScreen";
+import { OnlineSubmit } from "@/components/auth/OnlineSubmit";
+import { Banner, PasswordField } from "@/components/ui";
+import { useOnlineForm } from "@/hooks/forms/use-online-form";
+import { useAccountActions } from "@/hooks/session/use-account-actions";
+import { useSession } from "@/hooks/session/use-session";
+import { describeErrorCode } from "@/services/api/error-messages";
+import { signInSchema } from "@/utils/account-schemas";
+
+export default function SignInScreen(): ReactElement {
+  const state = useSession();
+  const form = useOnlineForm({ schema: signInSchema, defaultValues: { email: "", password: "" }, onSubmit: useAccountActions().signIn });
+  const signOutReason = state.status === "signedOut" ? state.reason : null;
+
+  function openForgotPassword(): void {
+    router.push({ pathname: "/forgot-password", params: { email: form.getValues("email") } });
+  }
+
+  return (
+    <HeroScreen title="Sign in" prompt="New here?" promptAction={{ label: "Create an account", onPress: () => router.push("/create-account") }}>
+      {signOutReason && !form.errorMessage && <Banner tone="warning" message={describeErrorCode({ code: signOutReason })} />}
+      <EmailField control={form.control} name="email" returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => form.setFocus("password")} />
+      <PasswordField control={form.control} name="password" label="Password" labelAction={{ label: "Forgot password?", onPress: openForgotPassword }} returnKeyType="go" onSubmitEditing={form.submit} />
+      <OnlineSubmit label="Sign in" form={form} />
+    </HeroScreen>
+  );
+}

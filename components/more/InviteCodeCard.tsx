@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { Share, StyleSheet, View } from "react-native";
+
+import { AppText, Button, Card } from "@/components/ui";
+import { spacing } from "@/constants/theme";
+import { useToast } from "@/hooks/feedback/use-toast";
+
+interface InviteCodeCardProps {
+  companyName: string;
+  inviteCode: string;
+}
+
+export function InviteCodeCard({ companyName, inviteCode }: InviteCodeCardProps): ReactElement {
+  const showToast = useToast();
+
+  function shareInviteCode(): void {
+    const message = `Join ${companyName} on Fieldround: create an account, choose "Join a company" and enter the code ${inviteCode}`;
+    Share.share({ message }).catch(() => showToast("Couldn't open sharing. Copy the code instead.", { tone: "error" }));
+  }
+
+  return (
+    <Card>
+      <View style={styles.row}>
+        <View>
+          <AppText variant="label" color="textSecondary">Invite code</AppText>
+          <AppText testID="invite-code" variant="heading" selectable style={styles.code}>{inviteCode}</AppText>
+        </View>
+        <Button label="Share" aria-label="Share invite code" icon="share-variant-outline" variant="tinted" size="compact" onPress={shareInviteCode} />
+      </View>
+      <AppText variant="caption">Anyone with this code can join as a sales rep.</AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", gap: spacing.sm },
+  code: { letterSpacing: 2 },
+});

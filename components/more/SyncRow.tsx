@@ -1,0 +1,11 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { summarizeSync } from "@/components/sync/sync-summary";
+import { ListRow } from "@/components/ui";
+import { useSyncStatus } from "@/hooks/sync/use-sync-status";
+
+export function SyncRow(): ReactElement {
+  const { message, icon, tone } = summarizeSync(useSyncStatus());
+  return <ListRow title="Sync" subtitle={message} icon={icon} tone={tone} onPress={() => router.push("/sync")} />;
+}

@@ -1,0 +1,24 @@
+import type { Href } from "expo-router";
+
+import type { IconName } from "@/components/ui";
+import type { Role } from "@/constants/roles";
+
+interface MenuItem {
+  title: string;
+  subtitle: string;
+  icon: IconName;
+  href: Href;
+  roles: readonly Role[];
+}
+
+/** The rows of More, in display order. A section with no row for the member's role is hidden. */
+export const MENU_SECTIONS: readonly { title: string; items: readonly MenuItem[] }[] = [
+  {
+    title: "My work",
+    items: [],
+  },
+  {
+    title: "Team",
+    items: [],
+  },
+];

@@ -1,0 +1,20 @@
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+
+import { MANAGER_ROLES } from "@/constants/roles";
+import { useCurrentMember } from "@/hooks/session/use-workspace";
+
+/** The stack routes that only managers and admins can open. Every role can open the others. */
+const MANAGER_ROUTES: readonly string[] = [];
+
+export function AppStack(): ReactElement {
+  const { role } = useCurrentMember();
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Protected guard={MANAGER_ROLES.includes(role)}>
+        {MANAGER_ROUTES.map((name) => <Stack.Screen key={name} name={name} />)}
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from "react";
+
+import { ListRow, RowGroup } from "@/components/ui";
+import { useSyncStatus } from "@/hooks/sync/use-sync-status";
+import { useNow } from "@/hooks/use-company-time";
+import { formatAge } from "@/utils/formatters";
+
+import { summarizeSync } from "./sync-summary";
+
+export function SyncOverview(): ReactElement {
+  const status = useSyncStatus();
+  const now = useNow();
+  const { message, icon, tone } = summarizeSync(status);
+  const age = status.syncedAt === null ? "Not updated yet" : `Last updated ${formatAge(now - status.syncedAt)}`;
+  return (
+    <RowGroup>
+      <ListRow title={message} subtitle={age} icon={icon} tone={tone} />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,41 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm, type DefaultValues, type FieldPath, type FieldValues, type UseFormReturn } from "react-hook-form";
+import { z } from "zod";
+
+import { Input } from "@/components/ui";
+import { describeError } from "@/services/api/error-messages";
+import { toErrorDetails } from "@/services/api/errors";
+
+interface OnlineFormOptions<Input, Output> {
+  schema: z.ZodType<Output, Input>;
+  defaultValues: DefaultValues<Input>;
+  onSubmit: (values: Output) => Promise<unknown>;
+}
+
+interface OnlineForm<Input extends FieldValues, Output> extends Pick<UseFormReturn<Input, unknown, Output>, "control" | "setFocus" | "getValues"> {
+  submit: () => void;
+  isSubmitting: boolean;
+  /** Why the last request failed, unless that is shown under a field. */
+  errorMessage: string | undefined;
+}
+
+/** A form that calls the API directly, not through the outbox, and keeps its input on failure. */
+export function useOnlineForm<Input extends FieldValues, Output extends FieldValues>({ schema, defaultValues, onSubmit }: OnlineFormOptions<Input, Output>): OnlineForm<Input, Output> {
+  const { control, setFocus, getValues, setError, handleSubmit, formState } = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const { isSubmitting, errors } = formState;
+
+  async function sendValues(values: Output): Promise<void> {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      const refusedField = Object.keys(toErrorDetails(error).fields).find((name) => name in values);
+      setError((refusedField as FieldPath<Input> | undefined) ?? "root", { message: describeError(error) }, { shouldFocus: true });
+    }
+  }
+
+  function submit(): void {
+    if (!isSubmitting) void handleSubmit(sendValues)();
+  }
+
+  return { control, setFocus, getValues, submit, isSubmitting, errorMessage: errors.root?.message };
+}
