@@ -23,7 +23,13 @@ export default function RootLayout(): ReactElement | null {
 
   if (!isReady) return null;
   if (state.status === "restoring") {
-    return <FullScreenFailure title="Couldn't open your data" message="This phone's storage couldn't be read. Nothing was deleted." onRetry={() => void session.restore()} />;
+    return (
+      <FullScreenFailure
+        title="Couldn't open your data"
+        message="This phone's storage couldn't be read. Nothing was deleted."
+        onRetry={() => void session.restore()}
+      />
+    );
   }
   return (
     <AppProviders>

@@ -11,7 +11,7 @@ export type BaseRecord = { id: string; revision: number };
 
 export type EntityRecord<E extends EntityName> = NonNullable<RecordSet[E]>[number] & BaseRecord;
 
-type JsonBody<Path, Method extends string> = Path extends keyof paths
+export type JsonBody<Path, Method extends string> = Path extends keyof paths
   ? paths[Path] extends Record<
       Method,
       { requestBody: { content: { "application/json": infer B } } }

@@ -6,7 +6,11 @@ export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_BYTES = 72;
 
 function createNameSchema(requiredMessage: string): z.ZodString {
-  return z.string().trim().min(1, requiredMessage).max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
+  return z
+    .string()
+    .trim()
+    .min(1, requiredMessage)
+    .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
 }
 
 const email = z.string().trim().pipe(z.email("Enter an email address, like you@example.com."));
@@ -14,15 +18,28 @@ const email = z.string().trim().pipe(z.email("Enter an email address, like you@e
 const newPassword = z
   .string()
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
-  .refine((password) => new TextEncoder().encode(password).length <= MAX_PASSWORD_BYTES, `Use at most ${MAX_PASSWORD_BYTES} characters, or fewer with accents or emoji.`);
+  .refine(
+    (password) => new TextEncoder().encode(password).length <= MAX_PASSWORD_BYTES,
+    `Use at most ${MAX_PASSWORD_BYTES} characters, or fewer with accents or emoji.`,
+  );
 
-export const signInSchema = z.object({ email, password: z.string().min(1, "Enter your password.") });
+export const signInSchema = z.object({
+  email,
+  password: z.string().min(1, "Enter your password."),
+});
 
-export const createAccountSchema = z.object({ name: createNameSchema("Enter your name."), email, password: newPassword });
+export const createAccountSchema = z.object({
+  name: createNameSchema("Enter your name."),
+  email,
+  password: newPassword,
+});
 
 export const forgotPasswordSchema = z.object({ email });
 
-export const resetPasswordSchema = z.object({ code: z.string().trim().min(1, "Enter the code from the email."), password: newPassword });
+export const resetPasswordSchema = z.object({
+  code: z.string().trim().min(1, "Enter the code from the email."),
+  password: newPassword,
+});
 
 export const createCompanySchema = z.object({
   name: createNameSchema("Enter the company's name."),
@@ -30,4 +47,6 @@ export const createCompanySchema = z.object({
   timezone: z.string().min(1, "Choose a timezone."),
 });
 
-export const joinCompanySchema = z.object({ inviteCode: z.string().trim().min(1, "Enter the invite code.") });
+export const joinCompanySchema = z.object({
+  inviteCode: z.string().trim().min(1, "Enter the invite code."),
+});

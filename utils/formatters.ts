@@ -17,6 +17,8 @@ export interface Formatters {
   /** `date` is a company date, `YYYY-MM-DD`. */
   formatDate(date: string, style?: DateStyle): string;
   formatTime(instant: Instant): string;
+  /** `time` is `HH:mm`. */
+  formatWallClockTime(time: string): string;
   formatDateTime(instant: Instant): string;
   formatNumber(value: number | string, fractionDigits?: number): string;
   /** `amount` is a decimal string. */
@@ -73,6 +75,7 @@ export function createFormatters(options: FormatterOptions): Formatters {
   const formatters: Formatters = {
     formatDate: (date, style = "dayMonth") => getDateFormat(style).format(Date.parse(date)),
     formatTime: (instant) => timeFormat.format(companyTime.toWallClock(instant).valueOf()),
+    formatWallClockTime: (time) => timeFormat.format(Date.parse(`1970-01-01T${time}Z`)),
     formatDateTime: (instant) =>
       `${formatters.formatDate(companyTime.getDate(instant), "short")}, ${formatters.formatTime(instant)}`,
     formatNumber: (value, digits = 0) => getNumberFormat(digits).format(Number(value)),

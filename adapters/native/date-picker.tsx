@@ -19,25 +19,43 @@ interface NativeOptions {
 }
 
 /** The native pickers work in the phone's timezone, so values are read and written in it. */
-function toNativeOptions({ mode, value, minDate, maxDate, onChange }: DatePickerProps): NativeOptions {
+function toNativeOptions({
+  mode,
+  value,
+  minDate,
+  maxDate,
+  onChange,
+}: DatePickerProps): NativeOptions {
   return {
     mode,
     value: dayjs(mode === "date" ? `${value}T12:00` : `${TIME_REFERENCE_DATE}T${value}`).toDate(),
     minimumDate: minDate ? dayjs(minDate).toDate() : undefined,
     maximumDate: maxDate ? dayjs(maxDate).endOf("day").toDate() : undefined,
-    onValueChange: (_event, date) => onChange(dayjs(date).format(mode === "date" ? "YYYY-MM-DD" : "HH:mm")),
+    onValueChange: (_event, date) =>
+      onChange(dayjs(date).format(mode === "date" ? "YYYY-MM-DD" : "HH:mm")),
   };
 }
 
 function InlinePicker(props: DatePickerProps): ReactElement {
   const { colors } = useTheme();
-  return <DateTimePicker {...toNativeOptions(props)} display={props.mode === "date" ? "inline" : "spinner"} accentColor={colors.accent} style={{ alignSelf: "center" }} />;
+  return (
+    <DateTimePicker
+      {...toNativeOptions(props)}
+      display={props.mode === "date" ? "inline" : "spinner"}
+      accentColor={colors.accent}
+      style={{ alignSelf: "center" }}
+    />
+  );
 }
 
 /** Opens the dialog once. The library's component resets the selection on each render. */
 function DialogPicker(props: DatePickerProps): null {
   const openDialog = useEffectEvent(() =>
-    DateTimePickerAndroid.open({ ...toNativeOptions(props), is24Hour: getCalendars()[0].uses24hourClock ?? undefined, onDismiss: props.onDismiss }),
+    DateTimePickerAndroid.open({
+      ...toNativeOptions(props),
+      is24Hour: getCalendars()[0].uses24hourClock ?? undefined,
+      onDismiss: props.onDismiss,
+    }),
   );
   useEffect(() => {
     openDialog();
@@ -46,4 +64,7 @@ function DialogPicker(props: DatePickerProps): null {
   return null;
 }
 
-export const nativeDatePicker: DatePickerAdapter = Platform.OS === "android" ? { presentation: "dialog", Picker: DialogPicker } : { presentation: "inline", Picker: InlinePicker };
+export const nativeDatePicker: DatePickerAdapter =
+  Platform.OS === "android"
+    ? { presentation: "dialog", Picker: DialogPicker }
+    : { presentation: "inline", Picker: InlinePicker };

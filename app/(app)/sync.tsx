@@ -20,7 +20,11 @@ export default function SyncScreen(): ReactElement {
   const itemToDiscard = items.find((item) => item.id === itemIdToDiscard && item.isFailed);
 
   const showError = (error: unknown): void => showToast(describeError(error), { tone: "error" });
-  const syncAll = useMutation({ mutationFn: actions.retryAll, onError: showError, networkMode: "always" });
+  const syncAll = useMutation({
+    mutationFn: actions.retryAll,
+    onError: showError,
+    networkMode: "always",
+  });
 
   function discardItem(item: OutboxItem): void {
     setItemIdToDiscard(null);
@@ -31,24 +35,59 @@ export default function SyncScreen(): ReactElement {
     <StackScreen
       title="Sync"
       isScrollable={false}
-      footer={<Button label={isOnline ? "Sync now" : "Waiting for a connection"} icon="sync" isDisabled={!isOnline} isLoading={syncAll.isPending} onPress={() => syncAll.mutate()} />}
+      footer={
+        <Button
+          label={isOnline ? "Sync now" : "Waiting for a connection"}
+          icon="sync"
+          isDisabled={!isOnline}
+          isLoading={syncAll.isPending}
+          onPress={() => syncAll.mutate()}
+        />
+      }
     >
       <DataList
         variant="cards"
-        items={[...items.filter((item) => item.isFailed), ...items.filter((item) => !item.isFailed)]}
+        items={[
+          ...items.filter((item) => item.isFailed),
+          ...items.filter((item) => !item.isFailed),
+        ]}
         getKey={(item) => item.id}
         getSectionTitle={(item) => (item.isFailed ? "Needs your attention" : "Waiting")}
-        renderItem={(item) => <OutboxItemCard item={item} onRetry={() => actions.retryItem(item).catch(showError)} onDiscard={() => setItemIdToDiscard(item.id)} />}
+        renderItem={(item) => (
+          <OutboxItemCard
+            item={item}
+            onRetry={() => actions.retryItem(item).catch(showError)}
+            onDiscard={() => setItemIdToDiscard(item.id)}
+          />
+        )}
         header={
           <>
             <SyncOverview />
-            {notices.map((notice) => <NoticeCard key={notice.id} notice={notice} onDismiss={() => actions.dismissNotice(notice.id).catch(showError)} />)}
+            {notices.map((notice) => (
+              <NoticeCard
+                key={notice.id}
+                notice={notice}
+                onDismiss={() => actions.dismissNotice(notice.id).catch(showError)}
+              />
+            ))}
           </>
         }
-        empty={{ icon: "tray-full", tone: "neutral", title: "Nothing waiting", message: "What you save without a connection waits here and is sent automatically." }}
+        empty={{
+          icon: "tray-full",
+          tone: "neutral",
+          title: "Nothing waiting",
+          message: "What you save without a connection waits here and is sent automatically.",
+        }}
         onRefresh={() => actions.retryAll().catch(showError)}
       />
-      {itemToDiscard && <DiscardSheet item={itemToDiscard} dependents={actions.listDependents(itemToDiscard)} onConfirm={() => discardItem(itemToDiscard)} onClose={() => setItemIdToDiscard(null)} />}
+      {itemToDiscard && (
+        <DiscardSheet
+          item={itemToDiscard}
+          dependents={actions.listDependents(itemToDiscard)}
+          onConfirm={() => discardItem(itemToDiscard)}
+          onClose={() => setItemIdToDiscard(null)}
+        />
+      )}
     </StackScreen>
   );
 }

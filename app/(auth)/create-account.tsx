@@ -10,14 +10,46 @@ import { useAccountActions } from "@/hooks/session/use-account-actions";
 import { createAccountSchema } from "@/utils/account-schemas";
 
 export default function CreateAccountScreen(): ReactElement {
-  const form = useOnlineForm({ schema: createAccountSchema, defaultValues: { name: "", email: "", password: "" }, onSubmit: useAccountActions().createAccount });
+  const form = useOnlineForm({
+    schema: createAccountSchema,
+    defaultValues: { name: "", email: "", password: "" },
+    onSubmit: useAccountActions().createAccount,
+  });
   return (
-    <StackScreen title="Create an account" footer={<OnlineSubmit label="Create account" form={form} />}>
+    <StackScreen
+      title="Create an account"
+      footer={<OnlineSubmit label="Create account" form={form} />}
+    >
       <Card>
-        <FormIntro icon="account-plus-outline" title="Welcome to Fieldround" message="Next you'll create your company, or join one with its code." />
-        <TextField control={form.control} name="name" label="Full name" icon="account-outline" autoComplete="name" autoCapitalize="words" returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => form.setFocus("email")} />
-        <EmailField control={form.control} name="email" returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => form.setFocus("password")} />
-        <NewPasswordField control={form.control} name="password" label="Password" onSubmitEditing={form.submit} />
+        <FormIntro
+          icon="account-plus-outline"
+          title="Welcome to Fieldround"
+          message="Next you'll create your company, or join one with its code."
+        />
+        <TextField
+          control={form.control}
+          name="name"
+          label="Full name"
+          icon="account-outline"
+          autoComplete="name"
+          autoCapitalize="words"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("email")}
+        />
+        <EmailField
+          control={form.control}
+          name="email"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("password")}
+        />
+        <NewPasswordField
+          control={form.control}
+          name="password"
+          label="Password"
+          onSubmitEditing={form.submit}
+        />
       </Card>
     </StackScreen>
   );

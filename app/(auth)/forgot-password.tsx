@@ -23,8 +23,17 @@ export default function ForgotPasswordScreen(): ReactElement {
   return (
     <StackScreen title="Forgot password" footer={<OnlineSubmit label="Send code" form={form} />}>
       <Card>
-        <FormIntro icon="lock-reset" title="Get back in" message="We'll email you a code to set a new password." />
-        <EmailField control={form.control} name="email" returnKeyType="send" onSubmitEditing={form.submit} />
+        <FormIntro
+          icon="lock-reset"
+          title="Get back in"
+          message="We'll email you a code to set a new password."
+        />
+        <EmailField
+          control={form.control}
+          name="email"
+          returnKeyType="send"
+          onSubmitEditing={form.submit}
+        />
       </Card>
     </StackScreen>
   );

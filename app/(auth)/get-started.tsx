@@ -12,11 +12,26 @@ export default function GetStartedScreen(): ReactElement {
   const signOut = useSignOut();
   const email = state.status === "withoutCompany" ? state.account.email : "";
   return (
-    <HeroScreen title="Set up your team" prompt={`Not ${email}?`} promptAction={{ label: "Sign out", onPress: signOut }}>
+    <HeroScreen
+      title="Set up your team"
+      prompt={`Not ${email}?`}
+      promptAction={{ label: "Sign out", onPress: signOut }}
+    >
       <View>
-        <ListRow title="Create a company" subtitle="You become its admin and invite your reps." icon="domain" onPress={() => router.push("/create-company")} />
+        <ListRow
+          title="Create a company"
+          subtitle="You become its admin and invite your reps."
+          icon="domain"
+          onPress={() => router.push("/create-company")}
+        />
         <Divider />
-        <ListRow title="Join a company" subtitle="Use the invite code from your manager." icon="account-group-outline" tone="info" onPress={() => router.push("/join-company")} />
+        <ListRow
+          title="Join a company"
+          subtitle="Use the invite code from your manager."
+          icon="account-group-outline"
+          tone="info"
+          onPress={() => router.push("/join-company")}
+        />
       </View>
     </HeroScreen>
   );

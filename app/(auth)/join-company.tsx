@@ -8,12 +8,30 @@ import { useAccountActions } from "@/hooks/session/use-account-actions";
 import { joinCompanySchema } from "@/utils/account-schemas";
 
 export default function JoinCompanyScreen(): ReactElement {
-  const form = useOnlineForm({ schema: joinCompanySchema, defaultValues: { inviteCode: "" }, onSubmit: useAccountActions().joinCompany });
+  const form = useOnlineForm({
+    schema: joinCompanySchema,
+    defaultValues: { inviteCode: "" },
+    onSubmit: useAccountActions().joinCompany,
+  });
   return (
     <StackScreen title="Join a company" footer={<OnlineSubmit label="Join" form={form} />}>
       <Card>
-        <FormIntro icon="account-group-outline" title="Enter your code" message="Your manager finds it in Fieldround under More." />
-        <TextField control={form.control} name="inviteCode" label="Invite code" icon="key-outline" autoCapitalize="characters" autoComplete="off" autoCorrect={false} returnKeyType="go" onSubmitEditing={form.submit} />
+        <FormIntro
+          icon="account-group-outline"
+          title="Enter your code"
+          message="Your manager finds it in Fieldround under More."
+        />
+        <TextField
+          control={form.control}
+          name="inviteCode"
+          label="Invite code"
+          icon="key-outline"
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="go"
+          onSubmitEditing={form.submit}
+        />
       </Card>
     </StackScreen>
   );

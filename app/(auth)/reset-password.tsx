@@ -36,11 +36,35 @@ function ResetPasswordForm({ email }: { email: string }): ReactElement {
   }
 
   return (
-    <StackScreen title="Reset password" footer={<OnlineSubmit label="Save and sign in" form={form} />}>
+    <StackScreen
+      title="Reset password"
+      footer={<OnlineSubmit label="Save and sign in" form={form} />}
+    >
       <Card>
-        <FormIntro icon="email-check-outline" title="Check your email" message={`If ${email} has an account, a code is on its way.`} />
-        <TextField control={form.control} name="code" label="Code" labelAction={{ label: "Send again", onPress: resendCode }} icon="key-outline" autoComplete="one-time-code" autoCapitalize="characters" autoCorrect={false} returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => form.setFocus("password")} />
-        <NewPasswordField control={form.control} name="password" label="New password" onSubmitEditing={form.submit} />
+        <FormIntro
+          icon="email-check-outline"
+          title="Check your email"
+          message={`If ${email} has an account, a code is on its way.`}
+        />
+        <TextField
+          control={form.control}
+          name="code"
+          label="Code"
+          labelAction={{ label: "Send again", onPress: resendCode }}
+          icon="key-outline"
+          autoComplete="one-time-code"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("password")}
+        />
+        <NewPasswordField
+          control={form.control}
+          name="password"
+          label="New password"
+          onSubmitEditing={form.submit}
+        />
       </Card>
     </StackScreen>
   );

@@ -13,7 +13,11 @@ import { signInSchema } from "@/utils/account-schemas";
 
 export default function SignInScreen(): ReactElement {
   const state = useSession();
-  const form = useOnlineForm({ schema: signInSchema, defaultValues: { email: "", password: "" }, onSubmit: useAccountActions().signIn });
+  const form = useOnlineForm({
+    schema: signInSchema,
+    defaultValues: { email: "", password: "" },
+    onSubmit: useAccountActions().signIn,
+  });
   const signOutReason = state.status === "signedOut" ? state.reason : null;
 
   function openForgotPassword(): void {
@@ -21,10 +25,29 @@ export default function SignInScreen(): ReactElement {
   }
 
   return (
-    <HeroScreen title="Sign in" prompt="New here?" promptAction={{ label: "Create an account", onPress: () => router.push("/create-account") }}>
-      {signOutReason && !form.errorMessage && <Banner tone="warning" message={describeErrorCode({ code: signOutReason })} />}
-      <EmailField control={form.control} name="email" returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => form.setFocus("password")} />
-      <PasswordField control={form.control} name="password" label="Password" labelAction={{ label: "Forgot password?", onPress: openForgotPassword }} returnKeyType="go" onSubmitEditing={form.submit} />
+    <HeroScreen
+      title="Sign in"
+      prompt="New here?"
+      promptAction={{ label: "Create an account", onPress: () => router.push("/create-account") }}
+    >
+      {signOutReason && !form.errorMessage && (
+        <Banner tone="warning" message={describeErrorCode({ code: signOutReason })} />
+      )}
+      <EmailField
+        control={form.control}
+        name="email"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("password")}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="Password"
+        labelAction={{ label: "Forgot password?", onPress: openForgotPassword }}
+        returnKeyType="go"
+        onSubmitEditing={form.submit}
+      />
       <OnlineSubmit label="Sign in" form={form} />
     </HeroScreen>
   );

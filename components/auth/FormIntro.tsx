@@ -14,7 +14,9 @@ export function FormIntro({ icon, title, message }: FormIntroProps): ReactElemen
   return (
     <View style={{ gap: spacing.xs, marginBottom: spacing.xs }}>
       <TintedIcon name={icon} size={48} />
-      <AppText variant="heading" style={{ marginTop: spacing.sm }}>{title}</AppText>
+      <AppText variant="heading" style={{ marginTop: spacing.sm }}>
+        {title}
+      </AppText>
       <AppText color="textSecondary">{message}</AppText>
     </View>
   );

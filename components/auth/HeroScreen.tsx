@@ -23,22 +23,36 @@ interface HeroScreenProps {
 }
 
 /** The brand header with a card over its lower edge. */
-export function HeroScreen({ title, children, prompt, promptAction }: HeroScreenProps): ReactElement {
+export function HeroScreen({
+  title,
+  children,
+  prompt,
+  promptAction,
+}: HeroScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   return (
     <>
       {isFocused && <StatusBar style="light" />}
-      <KeyboardAwareScrollView bottomOffset={KEYBOARD_OFFSET} bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_OFFSET}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+      >
         <AuthHero />
         <View style={styles.column}>
           <Card style={styles.card}>
-            <AppText role="heading" variant="heading">{title}</AppText>
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
             {children}
           </Card>
           <View style={styles.prompt}>
-            <AppText color="textSecondary" align="center" style={styles.promptText}>{prompt}</AppText>
+            <AppText color="textSecondary" align="center" style={styles.promptText}>
+              {prompt}
+            </AppText>
             <TextButton {...promptAction} />
           </View>
         </View>
@@ -49,9 +63,22 @@ export function HeroScreen({ title, children, prompt, promptAction }: HeroScreen
 }
 
 const styles = StyleSheet.create({
-  column: { width: "100%", maxWidth: sizes.formMaxWidth, alignSelf: "center", gap: spacing.md, marginTop: -HERO_CARD_OVERLAP, paddingHorizontal: spacing.lg },
+  column: {
+    width: "100%",
+    maxWidth: sizes.formMaxWidth,
+    alignSelf: "center",
+    gap: spacing.md,
+    marginTop: -HERO_CARD_OVERLAP,
+    paddingHorizontal: spacing.lg,
+  },
   card: { padding: spacing.xl, gap: spacing.lg, borderRadius: radius.sheet },
-  prompt: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "center", columnGap: spacing.xs },
+  prompt: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    columnGap: spacing.xs,
+  },
   promptText: { flexShrink: 1, fontSize: 14 },
   statusBarCover: { position: "absolute", top: 0, left: 0, right: 0 },
 });

@@ -14,7 +14,13 @@ export function OnlineSubmit({ label, form }: OnlineSubmitProps): ReactElement {
   return (
     <>
       {form.errorMessage && <Banner tone="danger" message={form.errorMessage} />}
-      {!form.errorMessage && !isOnline && <Banner tone="warning" icon="cloud-off-outline" message="You're offline. This step needs a connection." />}
+      {!form.errorMessage && !isOnline && (
+        <Banner
+          tone="warning"
+          icon="cloud-off-outline"
+          message="You're offline. This step needs a connection."
+        />
+      )}
       <Button label={label} isLoading={form.isSubmitting} onPress={form.submit} />
     </>
   );

@@ -15,17 +15,30 @@ export function InviteCodeCard({ companyName, inviteCode }: InviteCodeCardProps)
 
   function shareInviteCode(): void {
     const message = `Join ${companyName} on Fieldround: create an account, choose "Join a company" and enter the code ${inviteCode}`;
-    Share.share({ message }).catch(() => showToast("Couldn't open sharing. Copy the code instead.", { tone: "error" }));
+    Share.share({ message }).catch(() =>
+      showToast("Couldn't open sharing. Copy the code instead.", { tone: "error" }),
+    );
   }
 
   return (
     <Card>
       <View style={styles.row}>
         <View>
-          <AppText variant="label" color="textSecondary">Invite code</AppText>
-          <AppText testID="invite-code" variant="heading" selectable style={styles.code}>{inviteCode}</AppText>
+          <AppText variant="label" color="textSecondary">
+            Invite code
+          </AppText>
+          <AppText testID="invite-code" variant="heading" selectable style={styles.code}>
+            {inviteCode}
+          </AppText>
         </View>
-        <Button label="Share" aria-label="Share invite code" icon="share-variant-outline" variant="tinted" size="compact" onPress={shareInviteCode} />
+        <Button
+          label="Share"
+          aria-label="Share invite code"
+          icon="share-variant-outline"
+          variant="tinted"
+          size="compact"
+          onPress={shareInviteCode}
+        />
       </View>
       <AppText variant="caption">Anyone with this code can join as a sales rep.</AppText>
     </Card>
@@ -33,6 +46,12 @@ export function InviteCodeCard({ companyName, inviteCode }: InviteCodeCardProps)
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", gap: spacing.sm },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+  },
   code: { letterSpacing: 2 },
 });

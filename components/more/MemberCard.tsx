@@ -14,9 +14,17 @@ export function MemberCard(): ReactElement {
     <HeroCard style={styles.card}>
       <Avatar name={name} size={56} tone="accent" />
       <View style={styles.text}>
-        <AppText variant="section" color="onHero">{name}</AppText>
-        <AppText variant="label" color="onHeroAccent">{ROLE_LABELS[role]}</AppText>
-        {state.status === "signedIn" && <AppText variant="caption" color="onHeroSecondary">{state.account.email}</AppText>}
+        <AppText variant="section" color="onHero">
+          {name}
+        </AppText>
+        <AppText variant="label" color="onHeroAccent">
+          {ROLE_LABELS[role]}
+        </AppText>
+        {state.status === "signedIn" && (
+          <AppText variant="caption" color="onHeroSecondary">
+            {state.account.email}
+          </AppText>
+        )}
       </View>
     </HeroCard>
   );

@@ -18,7 +18,14 @@ export function MoreMenu(): ReactElement {
             <SectionHeader title={title} />
             <RowGroup>
               {visibleItems.map((item) => (
-                <ListRow key={item.title} aria-label={item.title} title={item.title} subtitle={item.subtitle} icon={item.icon} onPress={() => router.push(item.href)} />
+                <ListRow
+                  key={item.title}
+                  aria-label={item.title}
+                  title={item.title}
+                  subtitle={item.subtitle}
+                  icon={item.icon}
+                  onPress={() => router.push(item.href)}
+                />
               ))}
             </RowGroup>
           </Fragment>

@@ -12,7 +12,12 @@ export function SignOutRow(): ReactElement {
   const hasUnsentRecords = pendingCount > 0;
   return (
     <>
-      <ListRow title="Sign out" icon="logout" tone="neutral" onPress={() => setIsConfirming(true)} />
+      <ListRow
+        title="Sign out"
+        icon="logout"
+        tone="neutral"
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
@@ -23,7 +28,11 @@ export function SignOutRow(): ReactElement {
         onConfirm={signOut}
       >
         {hasUnsentRecords && (
-          <Banner tone="warning" icon="cloud-upload-outline" message={`${formatCount(pendingCount, "record")} not sent yet. Unsent work stays on this phone until you sign in here again.`} />
+          <Banner
+            tone="warning"
+            icon="cloud-upload-outline"
+            message={`${formatCount(pendingCount, "record")} not sent yet. Unsent work stays on this phone until you sign in here again.`}
+          />
         )}
       </ConfirmSheet>
     </>

@@ -7,5 +7,13 @@ import { useSyncStatus } from "@/hooks/sync/use-sync-status";
 
 export function SyncRow(): ReactElement {
   const { message, icon, tone } = summarizeSync(useSyncStatus());
-  return <ListRow title="Sync" subtitle={message} icon={icon} tone={tone} onPress={() => router.push("/sync")} />;
+  return (
+    <ListRow
+      title="Sync"
+      subtitle={message}
+      icon={icon}
+      tone={tone}
+      onPress={() => router.push("/sync")}
+    />
+  );
 }

@@ -10,15 +10,16 @@ import { useTheme } from "@/hooks/theme/use-theme";
 export function AppProviders({ children }: { children: ReactNode }): ReactElement {
   const { isDark, colors } = useTheme();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
-  const navigationTheme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
+  const navigationTheme = {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: colors.page },
+  };
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ThemeProvider value={navigationTheme}>
           <StatusBar style="auto" />
-          <ToastProvider>
-            {children}
-          </ToastProvider>
+          <ToastProvider>{children}</ToastProvider>
         </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

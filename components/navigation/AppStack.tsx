@@ -13,7 +13,9 @@ export function AppStack(): ReactElement {
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
       <Stack.Protected guard={MANAGER_ROLES.includes(role)}>
-        {MANAGER_ROUTES.map((name) => <Stack.Screen key={name} name={name} />)}
+        {MANAGER_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
       </Stack.Protected>
     </Stack>
   );

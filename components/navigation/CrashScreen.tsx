@@ -12,5 +12,11 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
     crashReporter.reportError(error);
     SplashScreen.hide();
   }, [crashReporter, error]);
-  return <FullScreenFailure title="Something went wrong" message="Everything you saved is still on this phone." onRetry={retry} />;
+  return (
+    <FullScreenFailure
+      title="Something went wrong"
+      message="Everything you saved is still on this phone."
+      onRetry={retry}
+    />
+  );
 }

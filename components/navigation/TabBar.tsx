@@ -20,7 +20,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   }
 
   return (
-    <View role="tablist" style={isTablet ? [styles.rail, { paddingTop: insets.top + spacing.lg }] : [styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={
+        isTablet
+          ? [styles.rail, { paddingTop: insets.top + spacing.lg }]
+          : [styles.bar, { paddingBottom: insets.bottom }]
+      }
+    >
       {isTablet && <BrandMark size={44} style={styles.railMark} />}
       {TABS.map((tab) => {
         const route = state.routes.find(({ name }) => name === tab.name);
@@ -28,10 +35,29 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         const isSelected = route === state.routes[state.index];
         const color = LABEL_COLORS[isTablet ? "rail" : "bar"][isSelected ? "selected" : "idle"];
         return (
-          <Touchable key={tab.name} role="tab" aria-label={tab.title} aria-selected={isSelected} onPress={() => selectRoute(route)} style={[styles.tab, isTablet ? styles.railTab : styles.barTab, isTablet && isSelected && styles.selectedRailTab]}>
+          <Touchable
+            key={tab.name}
+            role="tab"
+            aria-label={tab.title}
+            aria-selected={isSelected}
+            onPress={() => selectRoute(route)}
+            style={[
+              styles.tab,
+              isTablet ? styles.railTab : styles.barTab,
+              isTablet && isSelected && styles.selectedRailTab,
+            ]}
+          >
             {!isTablet && isSelected && <View style={styles.indicator} />}
             <Icon name={tab.icon} size={24} color={color} />
-            <AppText variant="chip" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.label}>{tab.title}</AppText>
+            <AppText
+              variant="chip"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+              style={styles.label}
+            >
+              {tab.title}
+            </AppText>
           </Touchable>
         );
       })}
@@ -45,13 +71,26 @@ const LABEL_COLORS = {
 } as const;
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  bar: { flexDirection: "row", backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
+  bar: {
+    flexDirection: "row",
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   rail: { width: 96, gap: spacing.sm, paddingHorizontal: spacing.sm, backgroundColor: colors.hero },
   railMark: { alignSelf: "center", marginBottom: spacing.lg },
   tab: { alignItems: "center", gap: 2, paddingVertical: 10 },
   barTab: { flex: 1 },
   railTab: { borderRadius: radius.button },
   selectedRailTab: { backgroundColor: colors.heroEnd },
-  indicator: { position: "absolute", top: 0, width: 28, height: 3, borderBottomLeftRadius: 3, borderBottomRightRadius: 3, backgroundColor: colors.brand },
+  indicator: {
+    position: "absolute",
+    top: 0,
+    width: 28,
+    height: 3,
+    borderBottomLeftRadius: 3,
+    borderBottomRightRadius: 3,
+    backgroundColor: colors.brand,
+  },
   label: { fontSize: 11 },
 }));

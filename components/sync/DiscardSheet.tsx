@@ -12,7 +12,12 @@ interface DiscardSheetProps {
   onClose: () => void;
 }
 
-export function DiscardSheet({ item, dependents, onConfirm, onClose }: DiscardSheetProps): ReactElement {
+export function DiscardSheet({
+  item,
+  dependents,
+  onConfirm,
+  onClose,
+}: DiscardSheetProps): ReactElement {
   return (
     <ConfirmSheet
       isOpen
@@ -26,8 +31,18 @@ export function DiscardSheet({ item, dependents, onConfirm, onClose }: DiscardSh
     >
       {dependents.length > 0 && (
         <View>
-          <AppText variant="label" color="danger">These depend on it and will be discarded too:</AppText>
-          {dependents.map(({ id, label }) => <ListRow key={id} title={label.title} subtitle={label.detail} icon="link-variant" tone="danger" />)}
+          <AppText variant="label" color="danger">
+            These depend on it and will be discarded too:
+          </AppText>
+          {dependents.map(({ id, label }) => (
+            <ListRow
+              key={id}
+              title={label.title}
+              subtitle={label.detail}
+              icon="link-variant"
+              tone="danger"
+            />
+          ))}
         </View>
       )}
     </ConfirmSheet>

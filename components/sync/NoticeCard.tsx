@@ -3,11 +3,23 @@ import type { ReactElement } from "react";
 import { AppText, ListRow, RowGroup, TextButton } from "@/components/ui";
 import type { ConflictNotice } from "@/services/outbox/conflict-notices";
 
-export function NoticeCard({ notice, onDismiss }: { notice: ConflictNotice; onDismiss: () => void }): ReactElement {
+export function NoticeCard({
+  notice,
+  onDismiss,
+}: {
+  notice: ConflictNotice;
+  onDismiss: () => void;
+}): ReactElement {
   const { title, detail } = notice.label;
   return (
     <RowGroup>
-      <ListRow title={title} subtitle={detail} icon="account-edit-outline" tone="info" action={<TextButton label="Got it" aria-label={`Got it: ${title}`} onPress={onDismiss} />}>
+      <ListRow
+        title={title}
+        subtitle={detail}
+        icon="account-edit-outline"
+        tone="info"
+        action={<TextButton label="Got it" aria-label={`Got it: ${title}`} onPress={onDismiss} />}
+      >
         <AppText variant="caption" color="info">
           {`Your manager marked this as ${notice.status.replaceAll("_", " ")}, which replaces your change.`}
         </AppText>

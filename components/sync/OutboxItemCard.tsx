@@ -20,13 +20,24 @@ export function OutboxItemCard({ item, onRetry, onDiscard }: OutboxItemCardProps
   const canCorrect = isRefused(item) && correctionRoute !== undefined;
   return (
     <Card aria-label={title} style={styles.card}>
-      <ListRow title={title} subtitle={detail} icon={item.isFailed ? "cloud-alert-outline" : "cloud-upload-outline"} tone={item.isFailed ? "danger" : "warning"}>
+      <ListRow
+        title={title}
+        subtitle={detail}
+        icon={item.isFailed ? "cloud-alert-outline" : "cloud-upload-outline"}
+        tone={item.isFailed ? "danger" : "warning"}
+      >
         <AppText variant="caption">Saved {formatDateTime(item.enteredAt)}</AppText>
       </ListRow>
       {item.isFailed && (
         <View style={styles.failure}>
           {item.lastError && <Banner tone="danger" message={describeErrorCode(item.lastError)} />}
-          {canCorrect && <Button label="Correct" size="compact" onPress={() => router.push(correctionRoute as Href)} />}
+          {canCorrect && (
+            <Button
+              label="Correct"
+              size="compact"
+              onPress={() => router.push(correctionRoute as Href)}
+            />
+          )}
           <ButtonRow>
             <Button label="Discard" variant="secondary" size="compact" onPress={onDiscard} />
             <Button label="Retry" variant="tinted" size="compact" onPress={onRetry} />

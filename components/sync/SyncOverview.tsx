@@ -11,7 +11,10 @@ export function SyncOverview(): ReactElement {
   const status = useSyncStatus();
   const now = useNow();
   const { message, icon, tone } = summarizeSync(status);
-  const age = status.syncedAt === null ? "Not updated yet" : `Last updated ${formatAge(now - status.syncedAt)}`;
+  const age =
+    status.syncedAt === null
+      ? "Not updated yet"
+      : `Last updated ${formatAge(now - status.syncedAt)}`;
   return (
     <RowGroup>
       <ListRow title={message} subtitle={age} icon={icon} tone={tone} />

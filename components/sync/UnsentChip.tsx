@@ -7,6 +7,7 @@ import { useRecordSyncState } from "@/hooks/sync/use-sync-status";
 export function UnsentChip({ id }: { id: string }): ReactElement | null {
   const syncState = useRecordSyncState(id);
   if (syncState === "synced") return null;
-  if (syncState === "failed") return <StatusChip label="Couldn't send" tone="danger" icon="cloud-alert-outline" />;
+  if (syncState === "failed")
+    return <StatusChip label="Couldn't send" tone="danger" icon="cloud-alert-outline" />;
   return <StatusChip label="Not sent yet" tone="warning" icon="cloud-upload-outline" />;
 }

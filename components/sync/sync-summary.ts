@@ -3,7 +3,10 @@ import type { Tone } from "@/constants/theme";
 import { useSyncStatus } from "@/hooks/sync/use-sync-status";
 import { formatCount } from "@/utils/formatters";
 
-type SyncCounts = Pick<ReturnType<typeof useSyncStatus>, "isOnline" | "pendingCount" | "failedCount" | "notices">;
+type SyncCounts = Pick<
+  ReturnType<typeof useSyncStatus>,
+  "isOnline" | "pendingCount" | "failedCount" | "notices"
+>;
 
 interface SyncSummary {
   message: string;
@@ -12,18 +15,35 @@ interface SyncSummary {
 }
 
 /** Describes the most urgent part of the sync status. The tone is "success" when there is none. */
-export function summarizeSync({ isOnline, pendingCount, failedCount, notices }: SyncCounts): SyncSummary {
+export function summarizeSync({
+  isOnline,
+  pendingCount,
+  failedCount,
+  notices,
+}: SyncCounts): SyncSummary {
   if (failedCount > 0) {
-    const waitingSuffix = pendingCount > failedCount ? `, ${pendingCount - failedCount} waiting` : "";
-    return { message: `${formatCount(failedCount, "record")} couldn't be sent${waitingSuffix}`, icon: "cloud-alert-outline", tone: "danger" };
+    const waitingSuffix =
+      pendingCount > failedCount ? `, ${pendingCount - failedCount} waiting` : "";
+    return {
+      message: `${formatCount(failedCount, "record")} couldn't be sent${waitingSuffix}`,
+      icon: "cloud-alert-outline",
+      tone: "danger",
+    };
   }
   if (pendingCount > 0) {
     const message = `${formatCount(pendingCount, "record")} waiting to sync`;
-    return isOnline ? { message, icon: "cloud-upload-outline", tone: "warning" } : { message: `Offline. ${message}`, icon: "cloud-off-outline", tone: "warning" };
+    return isOnline
+      ? { message, icon: "cloud-upload-outline", tone: "warning" }
+      : { message: `Offline. ${message}`, icon: "cloud-off-outline", tone: "warning" };
   }
   if (notices.length > 0) {
-    return { message: `Your manager changed ${formatCount(notices.length, "record")}`, icon: "account-edit-outline", tone: "info" };
+    return {
+      message: `Your manager changed ${formatCount(notices.length, "record")}`,
+      icon: "account-edit-outline",
+      tone: "info",
+    };
   }
-  if (!isOnline) return { message: "Offline. You can keep working", icon: "cloud-off-outline", tone: "neutral" };
+  if (!isOnline)
+    return { message: "Offline. You can keep working", icon: "cloud-off-outline", tone: "neutral" };
   return { message: "Everything is synced", icon: "cloud-check-outline", tone: "success" };
 }

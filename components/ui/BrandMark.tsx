@@ -7,5 +7,11 @@ interface BrandMarkProps {
 }
 
 export function BrandMark({ size, style }: BrandMarkProps): ReactElement {
-  return <Image aria-hidden source={require("../../assets/images/icon.png")} style={[{ width: size, height: size, borderRadius: size * 0.28 }, style]} />;
+  return (
+    <Image
+      aria-hidden
+      source={require("../../assets/images/icon.png")}
+      style={[{ width: size, height: size, borderRadius: size * 0.28 }, style]}
+    />
+  );
 }

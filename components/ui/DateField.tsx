@@ -15,15 +15,44 @@ interface DateFieldProps<Values extends FieldValues, Output> extends FieldProps<
 }
 
 /** Holds a company date as 'YYYY-MM-DD'. */
-export function DateField<Values extends FieldValues, Output>({ control, name, label, hint, minDate, maxDate, isClearable = false }: DateFieldProps<Values, Output>): ReactElement {
-  const { field: { ref, value, onChange }, fieldState } = useController({ control, name });
+export function DateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  minDate,
+  maxDate,
+  isClearable = false,
+}: DateFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   const { formatDate } = useFormatters();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
-      <PickerBox ref={ref} label={label} valueText={value ? formatDate(value, "withYear") : undefined} placeholder="Choose a date" icon="calendar-outline" isInvalid={fieldState.invalid} onPress={() => setIsOpen(true)} onClear={isClearable ? () => onChange(null) : undefined} />
-      <DateTimeSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={label} mode="date" value={clampDate(value || today, minDate, maxDate)} minDate={minDate} maxDate={maxDate} onSelect={onChange} />
+      <PickerBox
+        ref={ref}
+        label={label}
+        valueText={value ? formatDate(value, "withYear") : undefined}
+        placeholder="Choose a date"
+        icon="calendar-outline"
+        isInvalid={fieldState.invalid}
+        onPress={() => setIsOpen(true)}
+        onClear={isClearable ? () => onChange(null) : undefined}
+      />
+      <DateTimeSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={label}
+        mode="date"
+        value={clampDate(value || today, minDate, maxDate)}
+        minDate={minDate}
+        maxDate={maxDate}
+        onSelect={onChange}
+      />
     </FieldFrame>
   );
 }

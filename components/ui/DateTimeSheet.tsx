@@ -11,7 +11,13 @@ interface PickerProps extends Pick<DatePickerProps, "mode" | "value" | "minDate"
 }
 
 /** Picks a 'YYYY-MM-DD' date or an 'HH:mm' time with the platform's picker, then closes. */
-export function DateTimeSheet({ isOpen, onClose, title, onSelect, ...pickerProps }: SheetControlProps & PickerProps): ReactElement | null {
+export function DateTimeSheet({
+  isOpen,
+  onClose,
+  title,
+  onSelect,
+  ...pickerProps
+}: SheetControlProps & PickerProps): ReactElement | null {
   const { presentation, Picker } = useAdapters().datePicker;
 
   function selectValue(value: string): void {
@@ -29,7 +35,11 @@ export function DateTimeSheet({ isOpen, onClose, title, onSelect, ...pickerProps
   );
 }
 
-function InlinePicker({ value, onSelect, ...pickerProps }: PickerProps & Pick<DatePickerProps, "onDismiss">): ReactElement {
+function InlinePicker({
+  value,
+  onSelect,
+  ...pickerProps
+}: PickerProps & Pick<DatePickerProps, "onDismiss">): ReactElement {
   const { Picker } = useAdapters().datePicker;
   const [draftValue, setDraftValue] = useState(value);
   return (

@@ -15,14 +15,40 @@ interface TimeFieldProps<Values extends FieldValues, Output> extends FieldProps<
 }
 
 /** Holds a wall-clock time as 'HH:mm'. */
-export function TimeField<Values extends FieldValues, Output>({ control, name, label, hint, suggestedTime = "09:00", isClearable = false }: TimeFieldProps<Values, Output>): ReactElement {
-  const { field: { ref, value, onChange }, fieldState } = useController({ control, name });
+export function TimeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  suggestedTime = "09:00",
+  isClearable = false,
+}: TimeFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   const { formatWallClockTime } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
-      <PickerBox ref={ref} label={label} valueText={value ? formatWallClockTime(value) : undefined} placeholder="Choose a time" icon="clock-outline" isInvalid={fieldState.invalid} onPress={() => setIsOpen(true)} onClear={isClearable ? () => onChange(null) : undefined} />
-      <DateTimeSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={label} mode="time" value={value || suggestedTime} onSelect={onChange} />
+      <PickerBox
+        ref={ref}
+        label={label}
+        valueText={value ? formatWallClockTime(value) : undefined}
+        placeholder="Choose a time"
+        icon="clock-outline"
+        isInvalid={fieldState.invalid}
+        onPress={() => setIsOpen(true)}
+        onClear={isClearable ? () => onChange(null) : undefined}
+      />
+      <DateTimeSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={label}
+        mode="time"
+        value={value || suggestedTime}
+        onSelect={onChange}
+      />
     </FieldFrame>
   );
 }

@@ -22,7 +22,10 @@ function TextPicker(props: DatePickerProps): ReactElement {
   }
 
   return (
-    <FieldFrame label={label} errorMessage={isValid ? undefined : "The picker does not offer this value."}>
+    <FieldFrame
+      label={label}
+      errorMessage={isValid ? undefined : "The picker does not offer this value."}
+    >
       <Input aria-label={label} value={text} onChangeText={handleChangeText} isInvalid={!isValid} />
     </FieldFrame>
   );

@@ -1,5 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm, type DefaultValues, type FieldPath, type FieldValues, type UseFormReturn } from "react-hook-form";
+import {
+  useForm,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from "react-hook-form";
 import { z } from "zod";
 
 import { Input } from "@/components/ui";
@@ -12,7 +18,10 @@ interface OnlineFormOptions<Input, Output> {
   onSubmit: (values: Output) => Promise<unknown>;
 }
 
-interface OnlineForm<Input extends FieldValues, Output> extends Pick<UseFormReturn<Input, unknown, Output>, "control" | "setFocus" | "getValues"> {
+interface OnlineForm<Input extends FieldValues, Output> extends Pick<
+  UseFormReturn<Input, unknown, Output>,
+  "control" | "setFocus" | "getValues"
+> {
   submit: () => void;
   isSubmitting: boolean;
   /** Why the last request failed, unless that is shown under a field. */
@@ -20,8 +29,16 @@ interface OnlineForm<Input extends FieldValues, Output> extends Pick<UseFormRetu
 }
 
 /** A form that calls the API directly, not through the outbox, and keeps its input on failure. */
-export function useOnlineForm<Input extends FieldValues, Output extends FieldValues>({ schema, defaultValues, onSubmit }: OnlineFormOptions<Input, Output>): OnlineForm<Input, Output> {
-  const { control, setFocus, getValues, setError, handleSubmit, formState } = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+export function useOnlineForm<Input extends FieldValues, Output extends FieldValues>({
+  schema,
+  defaultValues,
+  onSubmit,
+}: OnlineFormOptions<Input, Output>): OnlineForm<Input, Output> {
+  const { control, setFocus, getValues, setError, handleSubmit, formState } = useForm<
+    Input,
+    unknown,
+    Output
+  >({ resolver: zodResolver(schema), defaultValues });
   const { isSubmitting, errors } = formState;
 
   async function sendValues(values: Output): Promise<void> {
@@ -29,7 +46,11 @@ export function useOnlineForm<Input extends FieldValues, Output extends FieldVal
       await onSubmit(values);
     } catch (error) {
       const refusedField = Object.keys(toErrorDetails(error).fields).find((name) => name in values);
-      setError((refusedField as FieldPath<Input> | undefined) ?? "root", { message: describeError(error) }, { shouldFocus: true });
+      setError(
+        (refusedField as FieldPath<Input> | undefined) ?? "root",
+        { message: describeError(error) },
+        { shouldFocus: true },
+      );
     }
   }
 

@@ -1,5 +1,6 @@
 import type { paths } from "@/types/api-schema";
 import { useAppServices } from "@/hooks/use-app-services";
+import type { JsonBody } from "@/types/entities";
 import { readData } from "@/services/api/api-client";
 
 type Request<Path extends keyof paths> = (body: JsonBody<Path, "post">) => Promise<void>;
@@ -19,10 +20,15 @@ export function useAccountActions(): AccountActions {
   const { api } = session;
   return {
     signIn: async (body) => session.start(await readData(api.POST("/auth/session", { body }))),
-    createAccount: async (body) => session.start(await readData(api.POST("/auth/register", { body }))),
-    requestPasswordReset: async (body) => { await api.POST("/auth/password-reset", { body }); },
-    resetPassword: async (body) => session.start(await readData(api.POST("/auth/password-reset/confirm", { body }))),
+    createAccount: async (body) =>
+      session.start(await readData(api.POST("/auth/register", { body }))),
+    requestPasswordReset: async (body) => {
+      await api.POST("/auth/password-reset", { body });
+    },
+    resetPassword: async (body) =>
+      session.start(await readData(api.POST("/auth/password-reset/confirm", { body }))),
     createCompany: async (body) => session.enter(await readData(api.POST("/companies", { body }))),
-    joinCompany: async (body) => session.enter(await readData(api.POST("/companies/join", { body }))),
+    joinCompany: async (body) =>
+      session.enter(await readData(api.POST("/companies/join", { body }))),
   };
 }

@@ -7,6 +7,12 @@ import { useFonts } from "expo-font";
 
 /** Returns true once loading has ended. After a load error, text uses the system font. */
 export function useAppFonts(): boolean {
-  const [isLoaded, error] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold, ...MaterialCommunityIcons.font });
+  const [isLoaded, error] = useFonts({
+    Inter_400Regular,
+    Inter_600SemiBold,
+    Inter_700Bold,
+    Inter_800ExtraBold,
+    ...MaterialCommunityIcons.font,
+  });
   return isLoaded || error !== null;
 }

@@ -10,7 +10,10 @@ export default function TabsLayout(): ReactElement {
   const { role } = useCurrentMember();
   const { isTablet } = useLayout();
   return (
-    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false, tabBarPosition: isTablet ? "left" : "bottom" }}>
+    <Tabs
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, tabBarPosition: isTablet ? "left" : "bottom" }}
+    >
       {TABS.map(({ name, roles }) => (
         <Tabs.Protected key={name} guard={roles.includes(role)}>
           <Tabs.Screen name={name} />

@@ -16,12 +16,16 @@ export default function MoreScreen(): ReactElement {
     <TabScreen eyebrow={company.name} title="More">
       <MemberCard />
       <MoreMenu />
-      {company.inviteCode !== null && <InviteCodeCard companyName={company.name} inviteCode={company.inviteCode} />}
+      {company.inviteCode !== null && (
+        <InviteCodeCard companyName={company.name} inviteCode={company.inviteCode} />
+      )}
       <RowGroup>
         <SyncRow />
         <SignOutRow />
       </RowGroup>
-      <AppText variant="caption" align="center">Fieldround {appVersion}</AppText>
+      <AppText variant="caption" align="center">
+        Fieldround {appVersion}
+      </AppText>
     </TabScreen>
   );
 }
