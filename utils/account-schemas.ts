@@ -2,8 +2,7 @@ import { z } from "zod";
 
 const MAX_NAME_LENGTH = 120;
 export const MIN_PASSWORD_LENGTH = 8;
-/** bcrypt's limit. */
-const MAX_PASSWORD_BYTES = 72;
+const MAX_PASSWORD_LENGTH = 128;
 
 function createNameSchema(requiredMessage: string): z.ZodString {
   return z
@@ -18,10 +17,7 @@ const email = z.string().trim().pipe(z.email("Enter an email address, like you@e
 const newPassword = z
   .string()
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
-  .refine(
-    (password) => new TextEncoder().encode(password).length <= MAX_PASSWORD_BYTES,
-    `Use at most ${MAX_PASSWORD_BYTES} characters, or fewer with accents or emoji.`,
-  );
+  .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
 
 export const signInSchema = z.object({
   email,
@@ -37,7 +33,10 @@ export const createAccountSchema = z.object({
 export const forgotPasswordSchema = z.object({ email });
 
 export const resetPasswordSchema = z.object({
-  code: z.string().trim().min(1, "Enter the code from the email."),
+  code: z
+    .string()
+    .trim()
+    .regex(/^\d{6}$/, "Enter the 6-digit code from the email."),
   password: newPassword,
 });
 

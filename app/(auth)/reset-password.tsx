@@ -44,7 +44,7 @@ function ResetPasswordForm({ email }: { email: string }): ReactElement {
         <FormIntro
           icon="email-check-outline"
           title="Check your email"
-          message={`If ${email} has an account, a code is on its way.`}
+          message={`If ${email} has an account, a 6-digit code is on its way.`}
         />
         <TextField
           control={form.control}
@@ -53,8 +53,7 @@ function ResetPasswordForm({ email }: { email: string }): ReactElement {
           labelAction={{ label: "Send again", onPress: resendCode }}
           icon="key-outline"
           autoComplete="one-time-code"
-          autoCapitalize="characters"
-          autoCorrect={false}
+          inputMode="numeric"
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus("password")}

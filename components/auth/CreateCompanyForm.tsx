@@ -1,19 +1,14 @@
 import { useCalendars, useLocales } from "expo-localization";
 import type { ReactElement } from "react";
 
-import { Card, SelectField, StackScreen, TextField, type Option } from "@/components/ui";
+import { Card, SelectField, StackScreen, TextField } from "@/components/ui";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { useAccountActions } from "@/hooks/session/use-account-actions";
 import { createCompanySchema } from "@/utils/account-schemas";
-import type { RegionOptions } from "@/utils/regions";
+import { promoteTimezone, type RegionOptions } from "@/utils/regions";
 
 import { FormIntro } from "./FormIntro";
 import { OnlineSubmit } from "./OnlineSubmit";
-
-/** Returns `value` if the server offers it, or else "", which makes the user choose. */
-function findOffered(options: readonly Option[], value: string | null): string {
-  return options.find((option) => option.value === value)?.value ?? "";
-}
 
 export function CreateCompanyForm({ currencies, timezones }: RegionOptions): ReactElement {
   const [{ currencyCode }] = useLocales();
@@ -22,8 +17,8 @@ export function CreateCompanyForm({ currencies, timezones }: RegionOptions): Rea
     schema: createCompanySchema,
     defaultValues: {
       name: "",
-      currency: findOffered(currencies, currencyCode),
-      timezone: findOffered(timezones, timeZone),
+      currency: currencies.find(({ value }) => value === currencyCode)?.value ?? "",
+      timezone: timeZone ?? "",
     },
     onSubmit: useAccountActions().createCompany,
   });
@@ -58,7 +53,7 @@ export function CreateCompanyForm({ currencies, timezones }: RegionOptions): Rea
           control={form.control}
           name="timezone"
           label="Timezone"
-          options={timezones}
+          options={timeZone ? promoteTimezone(timezones, timeZone) : timezones}
           searchPlaceholder="Search timezones"
           hint="Each working day ends at 23:59 in this timezone."
         />

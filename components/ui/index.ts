@@ -47,7 +47,7 @@ export { StatusChip } from "./StatusChip";
 export { SwitchRow } from "./SwitchRow";
 export { TabScreen } from "./TabScreen";
 export { TextButton } from "./TextButton";
-export { TextField } from "./TextField";
+export { TextField, type TextFieldProps } from "./TextField";
 export { TileRow } from "./TileRow";
 export { TimeField } from "./TimeField";
 export { TintedIcon } from "./TintedIcon";

@@ -11,6 +11,12 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   forbidden: "Your role doesn't allow this. Ask your admin.",
   rate_limited: "Too many tries. Wait a few minutes and try again.",
 
+  invalid_credentials: "That email and password don't match. Try again, or reset your password.",
+  email_taken: "This email already has an account. Sign in instead.",
+  reset_code_invalid: "This code is wrong or has expired. Check it, or send a new one.",
+  invite_code_invalid: "No company has this code. Check it with your manager.",
+  already_in_company: "Your account already belongs to a company. Sign out, then sign in again.",
+
   refresh_token_invalid: "You were signed out. Sign in again to carry on.",
   member_deactivated: "Your account has been deactivated. Ask your admin to restore it.",
   member_erased: "Your account and personal data have been deleted.",

@@ -1,0 +1,2 @@
+// These fakes import React Native, which the node project does not load.
+jest.mock("@/dev/fakes/date-picker", () => ({}));
