@@ -1,0 +1,34 @@
+import { createCompanyTime } from "@/utils/company-time";
+import { createFormatters, formatAge, formatDuration } from "@/utils/formatters";
+
+const companyTime = createCompanyTime([{ from: "2025-01-01T00:00:00Z", offsetMinutes: 330 }]);
+const german = createFormatters({
+  locale: "de-DE",
+  uses24HourClock: true,
+  currency: "EUR",
+  companyTime,
+});
+
+test("a time is shown in the company's timezone", () => {
+  expect(german.formatTime("2027-03-01T03:30:00Z")).toBe("09:00");
+});
+
+test("money uses the phone's separators and the company's currency", () => {
+  expect(german.formatMoney("1234.50")).toBe("1.234,50\u00a0€");
+});
+
+test.each([
+  [143, "140 m"],
+  [998, "1,0 km"],
+  [11_420, "11,4 km"],
+])("%i meters is %s", (meters, expected) => {
+  expect(german.formatDistance(meters)).toBe(expected);
+});
+
+test("a duration shows hours and whole minutes", () => {
+  expect(formatDuration((162 * 60 + 59) * 1000)).toBe("2 h 42 min");
+});
+
+test("a time in the future has the age 'just now'", () => {
+  expect(formatAge(-5_000)).toBe("just now");
+});
