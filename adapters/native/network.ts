@@ -9,7 +9,7 @@ export function createNetworkAdapter(apiUrl: string): NetworkAdapter {
     reachabilityTest: async (response) => response.status === 204,
   });
   return {
-    fetch: (request) => fetch(request),
+    fetch: (url, init) => fetch(url, init),
     createWebSocket: (url) => new WebSocket(url),
     subscribeToConnectivity: (listener) =>
       // Both values are null until they are known, and an unknown state must not hold back a sync.

@@ -7,7 +7,7 @@ import { FakeWebSocket } from "./web-socket";
 const ABNORMAL_CLOSE_CODE = 1006;
 
 export interface NetworkTransport {
-  fetch(request: Request): Promise<Response>;
+  fetch(url: string, init: RequestInit): Promise<Response>;
   /** Without it, the app gets a `FakeWebSocket`. */
   createWebSocket?(url: string): WebSocket;
 }
@@ -46,9 +46,9 @@ export function createFakeNetwork(transport: NetworkTransport): FakeNetwork {
   return {
     state,
     sockets,
-    async fetch(request) {
+    async fetch(url, init) {
       assertOnline();
-      const response = await transport.fetch(request);
+      const response = await transport.fetch(url, init);
       assertOnline();
       return response;
     },

@@ -85,8 +85,8 @@ export class Downloader {
     const page = JSON.parse(text) as Schemas["SyncPage"];
 
     if (page.isReset) this.fullDownload = { receivedIds: new Set() };
-    await store.remove(page.removed);
     await store.put(page.records, (record, stored) => this.shouldStore(record, stored));
+    await store.remove(page.removed);
     if (this.fullDownload && !page.hasMore) {
       await store.removeAllExcept(
         new Set([...this.fullDownload.receivedIds, ...this.acknowledgedIds]),
