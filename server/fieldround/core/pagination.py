@@ -1,20 +1,23 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from types import GenericAlias
 from typing import Annotated, Any, TypeVar
 
 from fastapi import Depends, Query
-from pydantic import TypeAdapter
+from pydantic import AfterValidator, AwareDatetime, ConfigDict, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import ColumnElement, Select, and_, or_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from fieldround.core.errors import InvalidInputError
+from fieldround.core.fields import check_year
 from fieldround.core.limits import DEFAULT_PAGE_SIZE, MAX_CURSOR_LENGTH, MAX_PAGE_SIZE
 
 RowT = TypeVar("RowT")
 SortKey = Sequence[InstrumentedAttribute[Any]]
+CursorInstant = Annotated[AwareDatetime, AfterValidator(check_year)]
 
 
 @dataclass(frozen=True)
@@ -38,8 +41,12 @@ def encode_cursor(value: object) -> str:
 
 
 def decode_sort_values(cursor: str, sort_key: SortKey) -> tuple[Any, ...]:
-    value_types = tuple(column.type.python_type for column in sort_key)
-    adapter: TypeAdapter[tuple[Any, ...]] = TypeAdapter(GenericAlias(tuple, value_types))
+    column_types = [column.type.python_type for column in sort_key]
+    value_types = tuple(CursorInstant if item is datetime else item for item in column_types)
+    tuple_type: Any = GenericAlias(tuple, value_types)
+    adapter: TypeAdapter[tuple[Any, ...]] = TypeAdapter(
+        tuple_type, config=ConfigDict(allow_inf_nan=False)
+    )
     try:
         return adapter.validate_json(urlsafe_b64decode(cursor))
     except ValueError as error:

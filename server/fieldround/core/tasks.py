@@ -44,7 +44,7 @@ def send_mail(to: str, subject: str, body: str) -> None:
 
 def enqueue_mail(mail: Mail) -> None:
     """The production `MailSender`. `argsrepr` keeps mailed codes out of the worker's log."""
-    send_mail.apply_async((mail.to, mail.subject, mail.body), argsrepr="(redacted)")
+    send_mail.s(mail.to, mail.subject, mail.body).set(argsrepr="(redacted)").delay()
 
 
 @celery_app.task
