@@ -1,6 +1,7 @@
 import type { ComponentType, ReactNode } from "react";
 
-import type { Coordinate, Region, Size } from "@/utils/map-projection";
+import type { Coordinates } from "@/utils/distance";
+import type { Region, Size } from "@/utils/map-projection";
 
 export interface MapViewProps {
   /** The view starts at this region, and moves to it whenever the object's identity changes. */
@@ -12,11 +13,11 @@ export interface MapViewProps {
   /** Called when the view has settled after a gesture or a move to `targetRegion`. */
   onRegionChange(region: Region): void;
   /** Called for a press on the map itself, not on a marker. */
-  onPress?(coordinate: Coordinate): void;
+  onPress?(coordinate: Coordinates): void;
   children?: ReactNode;
 }
 
-export interface MapMarkerProps extends Coordinate {
+export interface MapMarkerProps extends Coordinates {
   /** Native maps draw a marker into a bitmap of this size, and clip what lies outside it. */
   size: Size;
   /** The point of the marker that sits on the coordinate. The default is `center`. */
@@ -30,13 +31,13 @@ export interface MapMarkerProps extends Coordinate {
 }
 
 export interface MapPolylineProps {
-  coordinates: readonly Coordinate[];
+  coordinates: readonly Coordinates[];
   color: string;
   width: number;
 }
 
 export interface MapCircleProps {
-  center: Coordinate;
+  center: Coordinates;
   radiusM: number;
   strokeColor: string;
   fillColor: string;

@@ -1,5 +1,6 @@
 import type { DatePickerAdapter } from "./date-picker";
 import type { LocationAdapter } from "./location";
+import type { MapAdapter } from "./map";
 import type { NotificationsAdapter } from "./notifications";
 
 /** The subset of AsyncStorage that the local store and the outbox use. */
@@ -59,5 +60,6 @@ export interface Adapters {
   battery: BatteryAdapter;
   notifications: NotificationsAdapter;
   datePicker: DatePickerAdapter;
+  map: MapAdapter;
   createUuid(): string;
 }

@@ -1,13 +1,13 @@
+import type { Coordinates } from "./distance";
 import {
   getMapScale,
   getStreetLevelExtent,
   projectCoordinate,
   unprojectPoint,
-  type Coordinate,
   type Region,
 } from "./map-projection";
 
-export interface Pin extends Coordinate {
+export interface Pin extends Coordinates {
   id: string;
 }
 
@@ -33,7 +33,7 @@ const NEIGHBOR_KEY_OFFSETS = [-1, 0, 1].flatMap((column) =>
 );
 
 /** The test includes half a view on every side, so that a short pan reveals no missing pins. */
-function isNearRegion({ lat, lng }: Coordinate, region: Region): boolean {
+function isNearRegion({ lat, lng }: Coordinates, region: Region): boolean {
   const lngDistance = Math.abs(lng - region.lng);
   return (
     Math.abs(lat - region.lat) <= region.latDelta &&

@@ -1,10 +1,7 @@
-export interface Coordinate {
-  lat: number;
-  lng: number;
-}
+import type { Coordinates } from "./distance";
 
 /** The centre of a map view and the degrees that it spans. */
-export interface Region extends Coordinate {
+export interface Region extends Coordinates {
   latDelta: number;
   lngDelta: number;
 }
@@ -33,7 +30,7 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 const MAX_FIT_SCALE = 256 * 2 ** 16;
 const MIN_FIT_AREA_SIDE = 40;
 
-export function projectCoordinate({ lat, lng }: Coordinate): WorldPoint {
+export function projectCoordinate({ lat, lng }: Coordinates): WorldPoint {
   const clampedLat = Math.max(-MAX_MERCATOR_LAT, Math.min(MAX_MERCATOR_LAT, lat));
   return {
     x: lng / 360 + 0.5,
@@ -41,7 +38,7 @@ export function projectCoordinate({ lat, lng }: Coordinate): WorldPoint {
   };
 }
 
-export function unprojectPoint({ x, y }: WorldPoint): Coordinate {
+export function unprojectPoint({ x, y }: WorldPoint): Coordinates {
   return {
     lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
     lng: (x - 0.5) * 360,
@@ -65,7 +62,7 @@ export function getVisibleRegion(center: WorldPoint, scale: number, size: Size):
   };
 }
 
-function getBounds(coordinates: readonly Coordinate[]): { min: WorldPoint; max: WorldPoint } {
+function getBounds(coordinates: readonly Coordinates[]): { min: WorldPoint; max: WorldPoint } {
   const northWest = { lat: -90, lng: 180 };
   const southEast = { lat: 90, lng: -180 };
   for (const { lat, lng } of coordinates) {
@@ -78,14 +75,14 @@ function getBounds(coordinates: readonly Coordinate[]): { min: WorldPoint; max: 
 }
 
 /** Returns the longer side, in points, of the box around `coordinates` at the closest fit. */
-export function getStreetLevelExtent(coordinates: readonly Coordinate[]): number {
+export function getStreetLevelExtent(coordinates: readonly Coordinates[]): number {
   const { min, max } = getBounds(coordinates);
   return Math.max(max.x - min.x, max.y - min.y) * MAX_FIT_SCALE;
 }
 
 /** Returns the region that shows `coordinates` inside `padding`, or the world if there are none. */
 export function getFittingRegion(
-  coordinates: readonly Coordinate[],
+  coordinates: readonly Coordinates[],
   size: Size,
   padding: EdgePadding,
 ): Region {

@@ -1,11 +1,13 @@
 import Constants from "expo-constants";
+import { Platform } from "react-native";
 
 import { readBuildConfig } from "@/adapters/native/build-config";
 
 jest.mock("expo-constants", () => ({ __esModule: true, default: {} }));
 
 function setExpoConfig({ apiUrl, hostUri }) {
-  Constants.expoConfig = { version: "1.2.0", hostUri, extra: { apiUrl, bugsnag: {} } };
+  const extra = { apiUrl, bugsnag: {}, hasGoogleMapsKey: { android: false, ios: true } };
+  Constants.expoConfig = { version: "1.2.0", hostUri, extra };
 }
 
 test("uses the build's API address without its trailing slash", () => {
@@ -24,4 +26,10 @@ test("a release build without an API address names the missing setting", () => {
   setExpoConfig({});
 
   expect(readBuildConfig).toThrow("API_URL");
+});
+
+test("reports the Google Maps key of the current platform", () => {
+  setExpoConfig({ apiUrl: "https://api.example.com" });
+
+  expect(readBuildConfig().hasGoogleMapsKey).toBe(Platform.OS === "ios");
 });

@@ -1,4 +1,5 @@
 import Constants from "expo-constants";
+import { Platform } from "react-native";
 import { z } from "zod";
 
 /** The values that app.config.ts embeds in a build. */
@@ -7,6 +8,7 @@ const expoConfigSchema = z.object({
   extra: z.object({
     apiUrl: z.url().optional(),
     bugsnag: z.object({ apiKey: z.string().optional() }),
+    hasGoogleMapsKey: z.object({ android: z.boolean(), ios: z.boolean() }),
   }),
 });
 
@@ -16,6 +18,7 @@ export interface BuildConfig {
   apiUrl: string;
   appVersion: string;
   bugsnagApiKey: string | undefined;
+  hasGoogleMapsKey: boolean;
 }
 
 /** Returns the API address on the computer whose Metro server this development build uses. */
@@ -31,5 +34,6 @@ export function readBuildConfig(): BuildConfig {
     apiUrl: (extra.apiUrl ?? getDevelopmentApiUrl()).replace(/\/$/, ""),
     appVersion: version,
     bugsnagApiKey: extra.bugsnag.apiKey,
+    hasGoogleMapsKey: extra.hasGoogleMapsKey[Platform.OS === "ios" ? "ios" : "android"],
   };
 }

@@ -9,12 +9,13 @@ import { startCrashReporter } from "./crash-reporter";
 import { nativeDatePicker } from "./date-picker";
 import { appLifecycle } from "./lifecycle";
 import { nativeLocation } from "./location";
+import { createNativeMap } from "./map";
 import { createNetworkAdapter } from "./network";
 import { nativeNotifications } from "./notifications";
 import { secureStorage } from "./secure-storage";
 
 export function createNativeAdapters(): Adapters {
-  const { apiUrl, appVersion, bugsnagApiKey } = readBuildConfig();
+  const { apiUrl, appVersion, bugsnagApiKey, hasGoogleMapsKey } = readBuildConfig();
   // Bugsnag subscribes to NetInfo when it starts, so NetInfo is configured first.
   const network = createNetworkAdapter(apiUrl);
   const crashReporter = startCrashReporter(bugsnagApiKey);
@@ -29,6 +30,7 @@ export function createNativeAdapters(): Adapters {
     battery: nativeBattery,
     notifications: nativeNotifications,
     datePicker: nativeDatePicker,
+    map: createNativeMap({ hasGoogleMapsKey }),
     createUuid: randomUUID,
   };
 }

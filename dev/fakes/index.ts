@@ -5,6 +5,7 @@ import { createFakeCrashReporter, type FakeCrashReporter } from "./crash-reporte
 import { fakeDatePicker } from "./date-picker";
 import { createFakeLifecycle, type FakeLifecycle } from "./lifecycle";
 import { createFakeLocation, type FakeLocation } from "./location";
+import { fakeMap } from "./map";
 import { createFakeNetwork, type FakeNetwork, type NetworkTransport } from "./network";
 import { createFakeNotifications, type FakeNotifications } from "./notifications";
 import {
@@ -47,6 +48,7 @@ export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
     battery: createFakeBattery(),
     notifications: createFakeNotifications(),
     datePicker: fakeDatePicker,
+    map: fakeMap,
     createUuid: () => crypto.randomUUID(),
   };
 }
