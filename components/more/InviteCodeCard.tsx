@@ -1,25 +1,16 @@
 import type { ReactElement } from "react";
-import { Share, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText, Button, Card } from "@/components/ui";
 import { spacing } from "@/constants/theme";
-import { useToast } from "@/hooks/feedback/use-toast";
+import { useShareInviteCode } from "@/hooks/team/use-share-invite-code";
 
 interface InviteCodeCardProps {
-  companyName: string;
   inviteCode: string;
 }
 
-export function InviteCodeCard({ companyName, inviteCode }: InviteCodeCardProps): ReactElement {
-  const showToast = useToast();
-
-  function shareInviteCode(): void {
-    const message = `Join ${companyName} on Fieldround: create an account, choose "Join a company" and enter the code ${inviteCode}`;
-    Share.share({ message }).catch(() =>
-      showToast("Couldn't open sharing. Copy the code instead.", { tone: "error" }),
-    );
-  }
-
+export function InviteCodeCard({ inviteCode }: InviteCodeCardProps): ReactElement {
+  const shareInviteCode = useShareInviteCode();
   return (
     <Card>
       <View style={styles.row}>

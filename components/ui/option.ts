@@ -9,6 +9,7 @@ export interface Option<Value extends string = string> {
 
 export interface SingleChoiceProps<Value extends string> {
   options: readonly Option<Value>[];
-  value: Value;
+  /** Null selects no option. */
+  value: Value | null;
   onChange: (value: Value) => void;
 }

@@ -17,7 +17,7 @@ export default function MoreScreen(): ReactElement {
       <MemberCard />
       <MoreMenu />
       {company.inviteCode !== null && (
-        <InviteCodeCard companyName={company.name} inviteCode={company.inviteCode} />
+        <InviteCodeCard inviteCode={company.inviteCode} />
       )}
       <RowGroup>
         <SyncRow />

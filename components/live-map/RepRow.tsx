@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+
+import { MockLocationChip } from "@/components/attendance/MockLocationChip";
+import { Avatar, ListRow } from "@/components/ui";
+import { useRepSummary } from "@/hooks/live-map/use-rep-summary";
+import type { LiveRep } from "@/utils/live-team";
+
+import { PresenceChip } from "./PresenceChip";
+
+interface RepRowProps {
+  rep: LiveRep;
+  onPress: (memberId: string) => void;
+}
+
+export function RepRow({ rep, onPress }: RepRowProps): ReactElement {
+  const { member, presence } = rep;
+  return (
+    <ListRow
+      leading={<Avatar name={member.name} size={40} />}
+      title={member.name}
+      subtitle={useRepSummary(rep)}
+      trailing={<PresenceChip presence={presence} />}
+      onPress={() => onPress(member.id)}
+    >
+      {presence?.mocked && <MockLocationChip />}
+    </ListRow>
+  );
+}

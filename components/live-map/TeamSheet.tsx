@@ -1,0 +1,73 @@
+import { BottomSheetFlatList, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useFocusEffect } from "expo-router";
+import { useCallback, type ReactElement } from "react";
+import { BackHandler, Keyboard, StyleSheet } from "react-native";
+
+import { MapSheet } from "@/components/map/MapSheet";
+import { Divider } from "@/components/ui";
+import { spacing } from "@/constants/theme";
+import type { LiveMapState } from "@/hooks/live-map/use-live-map";
+import type { LiveRep } from "@/utils/live-team";
+
+import { RepCard } from "./RepCard";
+import { RepListPlaceholder } from "./RepListPlaceholder";
+import { RepRow } from "./RepRow";
+
+/** An empty or error state needs this much more height than a rep's card. */
+const PLACEHOLDER_EXTRA_HEIGHT = 90;
+
+interface TeamSheetProps {
+  state: LiveMapState;
+  topInset: number;
+  collapsedHeight: number;
+}
+
+/** The list of reps, or the card of the selected one. */
+export function TeamSheet({ state, topInset, collapsedHeight }: TeamSheetProps): ReactElement {
+  const { listedReps, selectedRep, isSearching, filter, selectRep } = state;
+  const hasSelection = selectedRep !== null;
+  const hasPlaceholder = !hasSelection && !state.isLoading && listedReps.length === 0;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!hasSelection) return;
+      Keyboard.dismiss();
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        selectRep(null);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [hasSelection, selectRep]),
+  );
+
+  return (
+    <MapSheet
+      topInset={topInset}
+      collapsedHeight={collapsedHeight + (hasPlaceholder ? PLACEHOLDER_EXTRA_HEIGHT : 0)}
+      // The keyboard would cover collapsed search results, and off-duty reps have no pins.
+      isExpanded={!hasSelection && (isSearching || filter === "offDuty")}
+      contentKey={selectedRep?.member.id}
+    >
+      {selectedRep ? (
+        <BottomSheetScrollView contentContainerStyle={styles.content}>
+          <RepCard rep={selectedRep} trail={state.trail} />
+        </BottomSheetScrollView>
+      ) : (
+        <BottomSheetFlatList<LiveRep>
+          data={listedReps}
+          keyExtractor={({ member }: LiveRep) => member.id}
+          renderItem={({ item }: { item: LiveRep }) => <RepRow rep={item} onPress={selectRep} />}
+          ItemSeparatorComponent={Divider}
+          ListEmptyComponent={<RepListPlaceholder state={state} />}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.content}
+        />
+      )}
+    </MapSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,24 @@
+import { useQuery } from "@tanstack/react-query";
+
+import type { ReadState } from "@/hooks/records/use-records";
+import { useWorkspace } from "@/hooks/session/use-workspace";
+import { readData } from "@/services/api/api-client";
+import type { Schemas } from "@/types/entities";
+
+export type Trail = Schemas["Trail"];
+
+/** A member's route on a company `date`. Nothing is fetched while `memberId` is null. */
+export function useTrail(
+  memberId: string | null,
+  date: string,
+): ReadState & { trail: Trail | undefined } {
+  const { api } = useWorkspace();
+  const { data, isLoading, error, refetch } = useQuery({
+    queryKey: ["trails", memberId, date],
+    queryFn: () =>
+      readData(api.GET("/trails", { params: { query: { memberId: memberId ?? "", date } } })),
+    enabled: memberId !== null,
+    meta: { entities: ["attendance"] },
+  });
+  return { trail: data, isLoading, error: data ? null : error, refresh: refetch };
+}
