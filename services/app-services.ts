@@ -3,11 +3,12 @@ import { createTransport } from "@/services/api/transport";
 import { createDeviceStatus } from "@/services/device-status";
 import { ServerClock } from "@/services/server-clock";
 import { Session } from "@/services/session/session";
+import { defineLocationTask } from "@/services/tracking/location-task";
 import type { WorkspaceEnvironment } from "@/services/workspace";
 
 export type AppServices = WorkspaceEnvironment & { session: Session };
 
-/** Called once by each entry point. The screens and the headless location task share the result. */
+/** Each entry point calls this once while it loads, so a headless start finds the location task. */
 export function createAppServices(adapters: Adapters): AppServices {
   const clock = new ServerClock(adapters);
   const environment = { adapters, clock, deviceStatus: createDeviceStatus(adapters) };
@@ -17,6 +18,7 @@ export function createAppServices(adapters: Adapters): AppServices {
     onServerTime: (serverTimeMs) => clock.recordServerTime(serverTimeMs),
   });
   const session = new Session(environment, transport);
+  defineLocationTask(adapters, session);
   void session.restore();
   return { ...environment, session };
 }

@@ -2,6 +2,7 @@ import type { Adapters } from "@/adapters/types";
 import { type ApiClient, createApiClient } from "@/services/api/api-client";
 import { NetworkError } from "@/services/api/errors";
 import type { Transport } from "@/services/api/transport";
+import { AttendanceRecorder } from "@/services/attendance/attendance-recorder";
 import type { DeviceStatus } from "@/services/device-status";
 import type { ConflictNotice } from "@/services/outbox/conflict-notices";
 import { Outbox } from "@/services/outbox/outbox";
@@ -18,6 +19,7 @@ import { RecordStore } from "@/services/sync/record-store";
 import { scheduleSync } from "@/services/sync/schedule-sync";
 import { storeResponse } from "@/services/sync/store-response";
 import { TeamCache } from "@/services/sync/team-cache";
+import { Tracker } from "@/services/tracking/tracker";
 import type { Company, Member } from "@/types/entities";
 
 export type WorkspaceEnvironment = {
@@ -45,6 +47,8 @@ export class Workspace {
   readonly events: EventConnection;
   readonly notices: StoredCollection<ConflictNotice>;
   readonly drafts: StoredCollection<Draft>;
+  readonly tracker: Tracker;
+  readonly attendance: AttendanceRecorder;
 
   private isClosed = false;
   private stopSync: (() => void) | undefined;
@@ -75,6 +79,8 @@ export class Workspace {
       isOnline: () => deviceStatus.getState().isOnline,
       storeResponse: (item, records) => storeResponse({ ...this, store }, item, records),
     });
+    this.tracker = new Tracker(environment, this);
+    this.attendance = new AttendanceRecorder(environment, this);
     this.events = new EventConnection({
       adapters,
       getAccessToken: () => membership.credentials.getAccessToken(),
@@ -113,6 +119,7 @@ export class Workspace {
       this.records.load("members"),
     ]);
     this.stopSync = scheduleSync(this, this.environment.deviceStatus);
+    this.tracker.open();
   }
 
   /** Sends what is waiting and downloads what has changed. Never rejects. */
@@ -124,6 +131,7 @@ export class Workspace {
     this.isClosed = true;
     this.stopSync?.();
     this.teamCache.queryClient.clear();
+    await this.tracker.close();
   }
 
   /** Deletes everything that this member stored on the phone, the outbox included. */

@@ -33,3 +33,4 @@ export type Page<T> = { items: T[]; nextCursor: string | null };
 
 export type Company = EntityRecord<"companies">;
 export type Member = EntityRecord<"members">;
+export type Attendance = EntityRecord<"attendance">;
