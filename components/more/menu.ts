@@ -1,7 +1,7 @@
 import type { Href } from "expo-router";
 
 import type { IconName } from "@/components/ui";
-import type { Role } from "@/constants/roles";
+import { ALL_ROLES, MANAGER_ROLES, type Role } from "@/constants/roles";
 
 interface MenuItem {
   title: string;
@@ -15,7 +15,22 @@ interface MenuItem {
 export const MENU_SECTIONS: readonly { title: string; items: readonly MenuItem[] }[] = [
   {
     title: "My work",
-    items: [],
+    items: [
+      {
+        title: "My day",
+        subtitle: "Check in and out",
+        icon: "calendar-today",
+        href: "/my-day",
+        roles: MANAGER_ROLES,
+      },
+      {
+        title: "My attendance",
+        subtitle: "Your days and hours",
+        icon: "calendar-clock-outline",
+        href: "/my-attendance",
+        roles: ALL_ROLES,
+      },
+    ],
   },
   {
     title: "Team",

@@ -1,0 +1,55 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AttendanceStatusChip } from "@/components/attendance/AttendanceStatusChip";
+import { UnsentChip } from "@/components/sync/UnsentChip";
+import { AppText, ListRow, StatusChip } from "@/components/ui";
+import { spacing } from "@/constants/theme";
+import { useFormatters } from "@/hooks/use-company-time";
+import type { Attendance } from "@/types/entities";
+import { calculateHours, type CompanyNow } from "@/utils/attendance";
+
+interface SessionRowProps {
+  session: Attendance;
+  current: CompanyNow;
+  /** Titles the row with its date, for a list that spans several days. */
+  hasDate?: boolean;
+}
+
+/** One of the member's own sessions, which opens its detail screen. */
+export function SessionRow({ session, current, hasDate = false }: SessionRowProps): ReactElement {
+  const { formatDate, formatTime, formatNumber } = useFormatters();
+  const { id, date, status, checkInAt, checkOutAt } = session;
+  const isAwaitingAutoClose = !checkOutAt && date !== current.today;
+  const times = checkOutAt
+    ? `${formatTime(checkInAt)} to ${formatTime(checkOutAt)}`
+    : `From ${formatTime(checkInAt)}`;
+  return (
+    <ListRow
+      icon={checkOutAt ? "clock-check-outline" : "clock-outline"}
+      tone={checkOutAt || isAwaitingAutoClose ? "neutral" : "success"}
+      title={hasDate ? formatDate(date, "medium") : times}
+      subtitle={hasDate ? times : undefined}
+      onPress={() => router.push(`/attendance/${id}`)}
+      trailing={
+        isAwaitingAutoClose ? (
+          <StatusChip label="No check-out" tone="warning" />
+        ) : (
+          <View style={styles.trailing}>
+            <AppText variant="rowTitle" isNumeric>
+              {formatNumber(calculateHours([session], current), 2)} h
+            </AppText>
+            {hasDate && status !== "closed" && <AttendanceStatusChip status={status} />}
+          </View>
+        )
+      }
+    >
+      <UnsentChip id={id} />
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  trailing: { alignItems: "flex-end", gap: spacing.xs },
+});

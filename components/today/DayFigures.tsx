@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { HeroFigure } from "@/components/today/HeroFigure";
+import { spacing } from "@/constants/theme";
+import { useMyAttendance } from "@/hooks/attendance/use-my-attendance";
+import { useTrail } from "@/hooks/attendance/use-trail";
+import { useCurrentMember } from "@/hooks/session/use-workspace";
+import { useFormatters } from "@/hooks/use-company-time";
+import { calculateHours } from "@/utils/attendance";
+
+/** The hero card's row of today's totals. */
+export function DayFigures(): ReactElement {
+  const { todaySessions, current } = useMyAttendance();
+  const { trail } = useTrail(useCurrentMember().id, current.today);
+  const { formatNumber } = useFormatters();
+  const sessionCount = todaySessions.length;
+  return (
+    <View style={styles.row}>
+      <HeroFigure
+        label="Hours today"
+        value={formatNumber(calculateHours(todaySessions, current), 2)}
+      />
+      <HeroFigure
+        label="Travelled"
+        value={trail ? `${formatNumber(trail.distanceKm, 1)} km` : "–"}
+      />
+      <HeroFigure
+        label={sessionCount === 1 ? "Check-in" : "Check-ins"}
+        value={formatNumber(sessionCount)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
+});

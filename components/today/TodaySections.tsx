@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { SyncBanner } from "@/components/sync/SyncBanner";
+import { AttendanceHero } from "@/components/today/AttendanceHero";
+import { SessionsSection } from "@/components/today/SessionsSection";
+import { WeekSection } from "@/components/today/WeekSection";
+import { FailureState, Skeleton } from "@/components/ui";
+import { radius, spacing } from "@/constants/theme";
+import { useRecords } from "@/hooks/records/use-records";
+import { describeError } from "@/services/api/error-messages";
+
+/** The content of a rep's Today tab and of a manager's My day screen. */
+export function TodaySections(): ReactElement {
+  const { isLoading, error, refresh } = useRecords("attendance");
+
+  if (isLoading) {
+    return (
+      <View role="progressbar" aria-label="Loading" style={{ gap: spacing.lg }}>
+        <Skeleton height={180} borderRadius={radius.card} />
+        <Skeleton width={120} height={20} />
+        <Skeleton height={210} borderRadius={radius.card} />
+      </View>
+    );
+  }
+
+  // The hero card stays after a failed first download, because a check-in needs no network.
+  return (
+    <>
+      <SyncBanner />
+      <AttendanceHero />
+      <SessionsSection />
+      {error ? <FailureState message={describeError(error)} onRetry={refresh} /> : <WeekSection />}
+    </>
+  );
+}
