@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -29,3 +30,7 @@ class MemberRow(Record):
     manager_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
     active: Mapped[bool] = mapped_column(default=True)
     push_token: Mapped[str | None] = mapped_column(String(limits.MAX_TOKEN_LENGTH))
+
+    @property
+    def joined_at(self) -> datetime:
+        return self.entered_at

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from fieldround.core.fields import Instant
 from fieldround.core.schemas import RecordSchema
 from fieldround.members.models import Role
 
@@ -13,3 +14,4 @@ class Member(RecordSchema):
     territory_id: UUID | None
     manager_id: UUID | None
     active: bool
+    joined_at: Instant
