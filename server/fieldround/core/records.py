@@ -4,7 +4,9 @@ from datetime import date
 from typing import TypeVar
 from uuid import UUID
 
+from pydantic.alias_generators import to_camel
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select
+from sqlalchemy.orm import InstrumentedAttribute
 
 from fieldround.core.context import Context
 from fieldround.core.errors import ConflictError, InvalidInputError, NotFoundError
@@ -51,6 +53,25 @@ def add_record(context: Context, row: RecordT) -> RecordT:
     context.session.add(row)
     context.session.flush()
     return row
+
+
+def check_unique_value(
+    context: Context,
+    row: Record,
+    column: InstrumentedAttribute[str] | InstrumentedAttribute[str | None],
+    value: str | None,
+    error_code: str,
+) -> None:
+    """Raise a 409 if another record of the company has `value`. Requires the company's lock."""
+    if value is None:
+        return
+    model = type(row)
+    duplicates = select(model.id).where(
+        model.company_id == context.company.id, column == value, model.id != row.id
+    )
+    if context.session.scalar(duplicates) is not None:
+        field = to_camel(column.key)
+        raise ConflictError(error_code, f"{field}: {value!r} is in use.", {field: "Already in use"})
 
 
 def contains_text(column: SQLColumnExpression[str | None], text: str) -> ColumnElement[bool]:

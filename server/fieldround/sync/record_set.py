@@ -4,11 +4,15 @@ from typing import Annotated, Any
 
 from pydantic import ConfigDict, Field
 
+from fieldround.clients.schemas import Client
+from fieldround.clients.sync import CLIENTS
 from fieldround.companies.schemas import Company
 from fieldround.companies.sync import COMPANIES
 from fieldround.core.schemas import Schema
 from fieldround.members.schemas import Member
 from fieldround.members.sync import MEMBERS
+from fieldround.products.schemas import Product
+from fieldround.products.sync import PRODUCTS
 from fieldround.sync.entity import SyncedEntity
 from fieldround.territories.schemas import Territory
 from fieldround.territories.sync import TERRITORIES
@@ -24,6 +28,8 @@ class RecordSet(Schema):
     companies: Annotated[list[Company], COMPANIES] = EMPTY
     members: Annotated[list[Member], MEMBERS] = EMPTY
     territories: Annotated[list[Territory], TERRITORIES] = EMPTY
+    clients: Annotated[list[Client], CLIENTS] = EMPTY
+    products: Annotated[list[Product], PRODUCTS] = EMPTY
 
 
 SYNCED_ENTITIES: dict[str, SyncedEntity[Any, Any]] = {

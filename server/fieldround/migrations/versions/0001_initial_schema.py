@@ -53,6 +53,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("account_id"),
     )
     op.create_table(
+        "products",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("sku", sa.String(length=40), nullable=False),
+        sa.Column("name", sa.String(length=120), nullable=False),
+        sa.Column("category", sa.String(length=60), nullable=True),
+        sa.Column("unit_price", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("tax_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("field_changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_products_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("company_id", "sku", name=op.f("uq_products_company_id_sku")),
+    )
+    op.create_index(
+        op.f("ix_products_company_id_name"), "products", ["company_id", "name"], unique=False
+    )
+    op.create_index(
+        op.f("ix_products_company_id_revision"),
+        "products",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
         "refresh_tokens",
         sa.Column("token_hash", sa.String(length=64), nullable=False),
         sa.Column("account_id", sa.BINARY(16), nullable=False),
@@ -143,6 +172,61 @@ def upgrade() -> None:
         op.f("ix_members_company_id_revision"), "members", ["company_id", "revision"], unique=False
     )
     op.create_table(
+        "clients",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("name", sa.String(length=120), nullable=False),
+        sa.Column("code", sa.String(length=40), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "retailer",
+                "distributor",
+                "clinic",
+                "other",
+                name="clienttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("address", sa.String(length=300), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("territory_id", sa.BINARY(16), nullable=True),
+        sa.Column("contact_name", sa.String(length=120), nullable=True),
+        sa.Column("phone", sa.String(length=32), nullable=True),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "approved", "rejected", name="clientstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_by", sa.BINARY(16), nullable=True),
+        sa.Column("summary", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("field_changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_clients_company_id")
+        ),
+        sa.ForeignKeyConstraint(["created_by"], ["members.id"], name=op.f("fk_clients_created_by")),
+        sa.ForeignKeyConstraint(
+            ["territory_id"], ["territories.id"], name=op.f("fk_clients_territory_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("company_id", "code", name=op.f("uq_clients_company_id_code")),
+    )
+    op.create_index(
+        op.f("ix_clients_company_id_name"), "clients", ["company_id", "name"], unique=False
+    )
+    op.create_index(
+        op.f("ix_clients_company_id_revision"), "clients", ["company_id", "revision"], unique=False
+    )
+    op.create_table(
         "idempotent_responses",
         sa.Column("member_id", sa.BINARY(16), nullable=False),
         sa.Column(
@@ -197,10 +281,12 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("tombstones")
     op.drop_table("idempotent_responses")
+    op.drop_table("clients")
     op.drop_table("members")
     op.drop_table("territories")
     op.drop_table("revision_counters")
     op.drop_table("refresh_tokens")
+    op.drop_table("products")
     op.drop_table("password_resets")
     op.drop_table("companies")
     op.drop_table("accounts")

@@ -1,0 +1,64 @@
+from enum import StrEnum
+from typing import TYPE_CHECKING, Any
+from uuid import UUID
+
+from sqlalchemy import JSON, ColumnElement, ForeignKey, Index, String, UniqueConstraint, or_, true
+from sqlalchemy.orm import Mapped, mapped_column
+
+from fieldround.core import limits
+from fieldround.core.models import Record
+
+if TYPE_CHECKING:
+    from fieldround.core.context import Context
+
+MAX_CODE_LENGTH = 40
+MAX_ADDRESS_LENGTH = 300
+
+
+class ClientType(StrEnum):
+    RETAILER = "retailer"
+    DISTRIBUTOR = "distributor"
+    CLINIC = "clinic"
+    OTHER = "other"
+
+
+class ClientStatus(StrEnum):
+    """The review status. Only a client that a rep adds starts as pending."""
+
+    PENDING = "pending"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+
+
+class ClientRow(Record):
+    __tablename__ = "clients"
+    __table_args__ = (UniqueConstraint("company_id", "code"), Index(None, "company_id", "name"))
+
+    scope_attributes = ("territory_id",)
+
+    name: Mapped[str] = mapped_column(String(limits.MAX_NAME_LENGTH))
+    code: Mapped[str | None] = mapped_column(String(MAX_CODE_LENGTH))
+    type: Mapped[ClientType] = mapped_column(default=ClientType.RETAILER)
+    address: Mapped[str] = mapped_column(String(MAX_ADDRESS_LENGTH), default="")
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    territory_id: Mapped[UUID | None] = mapped_column(ForeignKey("territories.id"))
+    contact_name: Mapped[str | None] = mapped_column(String(limits.MAX_NAME_LENGTH))
+    phone: Mapped[str | None] = mapped_column(String(limits.MAX_PHONE_LENGTH))
+    archived: Mapped[bool] = mapped_column(default=False)
+    status: Mapped[ClientStatus] = mapped_column(default=ClientStatus.APPROVED)
+    created_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
+    # A `ClientSummary` as JSON. Only clients.summary writes it.
+    summary: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))
+
+    @classmethod
+    def build_scope_condition(cls, context: "Context") -> ColumnElement[bool]:
+        """Managers, and reps with no territory, have every client of the company."""
+        member = context.member
+        if context.is_manager or member.territory_id is None:
+            return true()
+        return or_(
+            cls.territory_id == member.territory_id,
+            cls.territory_id.is_(None),
+            cls.created_by == member.id,
+        )

@@ -1,0 +1,61 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from fieldround.clients import service
+from fieldround.clients.models import ClientRow
+from fieldround.clients.schemas import Client, ClientCreate, ClientReview, ClientUpdate
+from fieldround.clients.sync import CLIENTS
+from fieldround.core.fields import SearchText
+from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.records import get_record, select_in_scope
+from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.schemas import Page
+from fieldround.sync.record_set import RecordSet
+
+router = APIRouter(prefix="/clients", tags=["clients"])
+
+SORT_KEY = (ClientRow.name, ClientRow.id)
+
+
+@router.get("")
+@transactional
+def list_clients(context: ReadContext, page: PageQuery) -> Page[Client]:
+    statement = select_in_scope(context, ClientRow)
+    rows, next_cursor = fetch_page(context.session, statement, page, SORT_KEY)
+    return Page(items=CLIENTS.serialize_rows(context, rows), next_cursor=next_cursor)
+
+
+@router.get("/search")
+@transactional
+def search_clients(context: ReadContext, q: SearchText, page: PageQuery) -> Page[Client]:
+    """The active clients that match `q`, for address suggestions."""
+    statement = service.select_matching_clients(context, q)
+    rows, next_cursor = fetch_page(context.session, statement, page, SORT_KEY)
+    return Page(items=CLIENTS.serialize_rows(context, rows), next_cursor=next_cursor)
+
+
+@router.get("/{id}")
+@transactional
+def get_client(context: ReadContext, id: UUID) -> Client:
+    return CLIENTS.serialize_row(context, get_record(context, ClientRow, id))
+
+
+@router.post("", status_code=201)
+@transactional
+def create_client(context: WriteContext, body: ClientCreate) -> Client:
+    return CLIENTS.serialize_row(context, service.create_client(context, body))
+
+
+@router.patch("/{id}")
+@transactional
+def update_client(context: WriteContext, id: UUID, body: ClientUpdate) -> Client:
+    """Restoring a rejected client also approves it."""
+    return CLIENTS.serialize_row(context, service.update_client(context, id, body))
+
+
+@router.post("/review")
+@transactional
+def review_clients(context: WriteContext, body: ClientReview) -> RecordSet:
+    """Approve or reject clients that the caller's team added. Rejecting archives."""
+    return RecordSet(clients=CLIENTS.serialize_rows(context, service.review_clients(context, body)))

@@ -1,0 +1,78 @@
+from typing import Annotated, Literal, Self
+from uuid import UUID
+
+from pydantic import Field, model_validator
+
+from fieldround.clients.models import MAX_ADDRESS_LENGTH, MAX_CODE_LENGTH, ClientStatus, ClientType
+from fieldround.clients.summary import ClientSummary
+from fieldround.core.fields import Instant, Latitude, Longitude, Name, Phone, limit_text
+from fieldround.core.schemas import OMITTED, PatchSchema, RecordSchema, Schema
+
+MAX_REVIEW_BATCH_SIZE = 500
+
+ClientCode = Annotated[str, limit_text(MAX_CODE_LENGTH, min_length=1)]
+Address = Annotated[str, limit_text(MAX_ADDRESS_LENGTH)]
+
+
+class Client(RecordSchema):
+    name: str
+    code: str | None
+    type: ClientType
+    address: str
+    lat: float | None
+    lng: float | None
+    territory_id: UUID | None
+    contact_name: str | None
+    phone: str | None
+    archived: bool
+    status: ClientStatus
+    created_by: UUID | None
+    entered_at: Instant
+    summary: ClientSummary | None = Field(description="Null until the client has any history.")
+
+
+def check_pin(client: "ClientCreate | ClientUpdate") -> None:
+    fields = client.model_fields_set
+    if ("lat" in fields) != ("lng" in fields) or (client.lat is None) != (client.lng is None):
+        raise ValueError("`lat` and `lng` must be given together")
+
+
+class ClientCreate(Schema):
+    id: UUID
+    name: Name
+    code: ClientCode | None = None
+    type: ClientType
+    address: Address = ""
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    territory_id: UUID | None = Field(None, description="A rep's default is their own territory.")
+    contact_name: Name | None = None
+    phone: Phone | None = None
+
+    @model_validator(mode="after")
+    def validate_pin(self) -> Self:
+        check_pin(self)
+        return self
+
+
+class ClientUpdate(PatchSchema):
+    name: Name = OMITTED
+    code: ClientCode | None = OMITTED
+    type: ClientType = OMITTED
+    address: Address = OMITTED
+    lat: Latitude | None = OMITTED
+    lng: Longitude | None = OMITTED
+    territory_id: UUID | None = OMITTED
+    contact_name: Name | None = OMITTED
+    phone: Phone | None = OMITTED
+    archived: bool = OMITTED
+
+    @model_validator(mode="after")
+    def validate_pin(self) -> Self:
+        check_pin(self)
+        return self
+
+
+class ClientReview(Schema):
+    client_ids: list[UUID] = Field(min_length=1, max_length=MAX_REVIEW_BATCH_SIZE)
+    status: Literal[ClientStatus.APPROVED, ClientStatus.REJECTED]

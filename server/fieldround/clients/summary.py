@@ -1,0 +1,21 @@
+"""What a phone knows about a client's history, whichever colleague recorded it.
+
+The summary is stored on the client's row, so that sync needs no further query. A domain adds its
+part as an optional field of `ClientSummary`, and calls `update_summary` in each transaction that
+changes that part. A part holds no member's id or name.
+"""
+
+from pydantic import ConfigDict
+
+from fieldround.clients.models import ClientRow
+from fieldround.core.schemas import Schema
+
+
+class ClientSummary(Schema):
+    model_config = ConfigDict(json_schema_serialization_defaults_required=True)
+
+
+def update_summary(client: ClientRow, **parts: object) -> None:
+    """Replace the given fields. If a value differs, the next flush sends `client` to phones."""
+    stored_parts = dict(ClientSummary.model_validate(client.summary or {}))
+    client.summary = ClientSummary.model_validate(stored_parts | parts).model_dump(mode="json")

@@ -1,0 +1,41 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.records import get_record, select_in_scope
+from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.schemas import Page
+from fieldround.products import service
+from fieldround.products.models import ProductRow
+from fieldround.products.schemas import Product, ProductCreate, ProductUpdate
+from fieldround.products.sync import PRODUCTS
+
+router = APIRouter(prefix="/products", tags=["products"])
+
+
+@router.get("")
+@transactional
+def list_products(context: ReadContext, page: PageQuery) -> Page[Product]:
+    statement = select_in_scope(context, ProductRow)
+    sort_key = (ProductRow.name, ProductRow.id)
+    rows, next_cursor = fetch_page(context.session, statement, page, sort_key)
+    return Page(items=PRODUCTS.serialize_rows(context, rows), next_cursor=next_cursor)
+
+
+@router.get("/{id}")
+@transactional
+def get_product(context: ReadContext, id: UUID) -> Product:
+    return PRODUCTS.serialize_row(context, get_record(context, ProductRow, id))
+
+
+@router.post("", status_code=201)
+@transactional
+def create_product(context: WriteContext, body: ProductCreate) -> Product:
+    return PRODUCTS.serialize_row(context, service.create_product(context, body))
+
+
+@router.patch("/{id}")
+@transactional
+def update_product(context: WriteContext, id: UUID, body: ProductUpdate) -> Product:
+    return PRODUCTS.serialize_row(context, service.update_product(context, id, body))
