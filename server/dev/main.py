@@ -2,13 +2,14 @@
 
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev import mail
+from dev import day_end, mail
 from dev.environment import apply_dev_environment
 from fieldround.app import create_app
 
 apply_dev_environment()
 
 app = create_app(mail_sender=mail.store_mail)
+app.include_router(day_end.router)
 app.include_router(mail.router)
 # The browser preview runs on another port. Phones need no CORS.
 app.add_middleware(

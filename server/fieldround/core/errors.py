@@ -1,6 +1,8 @@
 """Errors that services raise. `code` is stable, and the app turns it into the user's words."""
 
-from typing import Self
+from typing import Self, TypeVar
+
+ValueT = TypeVar("ValueT")
 
 
 class ApiError(Exception):
@@ -57,3 +59,10 @@ class RateLimitedError(ApiError):
             f"The limit of {max_attempts} attempts is reached. Retry in {retry_after_seconds} s.",
         )
         self.headers["Retry-After"] = str(retry_after_seconds)
+
+
+def require_field(field: str, value: ValueT | None) -> ValueT:
+    """Return the `value` of a request field that is optional in its schema but required here."""
+    if value is None:
+        raise InvalidInputError.for_field(field, "Field required")
+    return value

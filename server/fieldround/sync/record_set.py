@@ -4,6 +4,8 @@ from typing import Annotated, Any
 
 from pydantic import ConfigDict, Field
 
+from fieldround.attendance.schemas import Attendance
+from fieldround.attendance.sync import ATTENDANCE
 from fieldround.clients.schemas import Client
 from fieldround.clients.sync import CLIENTS
 from fieldround.companies.schemas import Company
@@ -28,6 +30,7 @@ class RecordSet(Schema):
     companies: Annotated[list[Company], COMPANIES] = EMPTY
     members: Annotated[list[Member], MEMBERS] = EMPTY
     territories: Annotated[list[Territory], TERRITORIES] = EMPTY
+    attendance: Annotated[list[Attendance], ATTENDANCE] = EMPTY
     clients: Annotated[list[Client], CLIENTS] = EMPTY
     products: Annotated[list[Product], PRODUCTS] = EMPTY
 

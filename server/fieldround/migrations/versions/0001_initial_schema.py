@@ -172,6 +172,77 @@ def upgrade() -> None:
         op.f("ix_members_company_id_revision"), "members", ["company_id", "revision"], unique=False
     )
     op.create_table(
+        "attendance",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("member_id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "closed",
+                "auto_closed",
+                "corrected",
+                name="attendancestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "open_flag",
+            sa.Integer(),
+            sa.Computed("CASE WHEN status = 'open' THEN 1 END", persisted=True),
+            nullable=True,
+        ),
+        sa.Column("check_in_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("check_in_lat", sa.Double(), nullable=True),
+        sa.Column("check_in_lng", sa.Double(), nullable=True),
+        sa.Column("check_in_accuracy_m", sa.Double(), nullable=True),
+        sa.Column("check_in_mocked", sa.Boolean(), nullable=False),
+        sa.Column("check_out_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("check_out_lat", sa.Double(), nullable=True),
+        sa.Column("check_out_lng", sa.Double(), nullable=True),
+        sa.Column("check_out_received_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("reported_check_out_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("hours_worked", sa.Numeric(precision=20, scale=2), nullable=True),
+        sa.Column("correction_note", sa.Text(), nullable=True),
+        sa.Column("history", sa.JSON(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("field_changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_attendance_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_attendance_member_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "member_id", "date", "open_flag", name=op.f("uq_attendance_member_id_date_open_flag")
+        ),
+    )
+    op.create_index(
+        op.f("ix_attendance_company_id_date_check_in_at"),
+        "attendance",
+        ["company_id", "date", "check_in_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_attendance_company_id_revision"),
+        "attendance",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_attendance_company_id_status_date"),
+        "attendance",
+        ["company_id", "status", "date"],
+        unique=False,
+    )
+    op.create_table(
         "clients",
         sa.Column("id", sa.BINARY(16), nullable=False),
         sa.Column("company_id", sa.BINARY(16), nullable=False),
@@ -253,6 +324,39 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "latest_positions",
+        sa.Column("member_id", sa.BINARY(16), nullable=False),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("attendance_id", sa.BINARY(16), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("accuracy_m", sa.Double(), nullable=False),
+        sa.Column("battery", sa.SmallInteger(), nullable=True),
+        sa.Column("mocked", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_latest_positions_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id"),
+    )
+    op.create_table(
+        "pings",
+        sa.Column("member_id", sa.BINARY(16), nullable=False),
+        sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("attendance_id", sa.BINARY(16), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("accuracy_m", sa.Double(), nullable=False),
+        sa.Column("battery", sa.SmallInteger(), nullable=True),
+        sa.Column("mocked", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_pings_member_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("member_id", "at"),
+    )
+    op.create_table(
         "tombstones",
         sa.Column("id", sa.BINARY(16), nullable=False),
         sa.Column("company_id", sa.BINARY(16), nullable=False),
@@ -280,8 +384,11 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("tombstones")
+    op.drop_table("pings")
+    op.drop_table("latest_positions")
     op.drop_table("idempotent_responses")
     op.drop_table("clients")
+    op.drop_table("attendance")
     op.drop_table("members")
     op.drop_table("territories")
     op.drop_table("revision_counters")
