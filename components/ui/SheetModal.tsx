@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from "react";
 import { BackHandler, Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -30,14 +30,21 @@ export function SheetModal({ onClose, isTall, children }: SheetModalProps): Reac
   const modalRef = useRef<BottomSheetModal>(null);
   const animationConfigs = useBottomSheetTimingConfigs({ duration: ANIMATION_DURATION_MS });
 
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      modalRef.current?.dismiss();
-      return true;
-    });
-    return () => subscription.remove();
+    modal?.present();
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
+    return () => {
+      subscription.remove();
+      // An unmount alone leaves the portal mounted when the opening animation has not started.
+      modal?.dismiss();
+    };
   }, []);
 
   function handleDismiss(): void {
