@@ -16,3 +16,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ ...viewport, height: 60 }),
   };
 });
+
+// The real sheet needs native layout events, and its worklets throw under Jest.
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+}));
