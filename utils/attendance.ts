@@ -65,3 +65,13 @@ export function groupByDate<Session extends AttendanceTimes>(
     .map(([date, daySessions]) => ({ date, sessions: daySessions }))
     .reverse();
 }
+
+/** Formats "09:00 to 17:30", or "From 09:00" while the session is open. */
+export function formatSessionTimes(
+  { checkInAt, checkOutAt }: Omit<AttendanceTimes, "date">,
+  formatTime: (instant: string) => string,
+): string {
+  return checkOutAt
+    ? `${formatTime(checkInAt)} to ${formatTime(checkOutAt)}`
+    : `From ${formatTime(checkInAt)}`;
+}

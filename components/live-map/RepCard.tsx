@@ -83,7 +83,7 @@ export function RepCard({ rep, trail }: { rep: LiveRep; trail: Trail | undefined
           <ListRow
             icon="calendar-clock-outline"
             title="Attendance"
-            subtitle="Times and hours this week"
+            subtitle="Times and hours by day"
             onPress={() =>
               router.push({ pathname: "/attendance", params: { memberId: member.id } })
             }

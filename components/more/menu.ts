@@ -34,6 +34,14 @@ export const MENU_SECTIONS: readonly { title: string; items: readonly MenuItem[]
   },
   {
     title: "Team",
-    items: [],
+    items: [
+      {
+        title: "Attendance Board",
+        subtitle: "Times and hours of your team",
+        icon: "calendar-clock-outline",
+        href: "/attendance",
+        roles: MANAGER_ROLES,
+      },
+    ],
   },
 ];

@@ -5,7 +5,11 @@ import { MANAGER_ROLES } from "@/constants/roles";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
 
 /** The stack routes that only managers and admins can open. Every role can open the others. */
-const MANAGER_ROUTES: readonly string[] = [];
+const MANAGER_ROUTES: readonly string[] = [
+  "attendance/index",
+  "attendance/new",
+  "attendance/correct",
+];
 
 export function AppStack(): ReactElement {
   const { role } = useCurrentMember();

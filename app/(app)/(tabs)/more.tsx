@@ -16,9 +16,7 @@ export default function MoreScreen(): ReactElement {
     <TabScreen eyebrow={company.name} title="More">
       <MemberCard />
       <MoreMenu />
-      {company.inviteCode !== null && (
-        <InviteCodeCard inviteCode={company.inviteCode} />
-      )}
+      {company.inviteCode !== null && <InviteCodeCard inviteCode={company.inviteCode} />}
       <RowGroup>
         <SyncRow />
         <SignOutRow />

@@ -1,0 +1,82 @@
+import type { ReactElement } from "react";
+
+import { AppText, ListRow, RowGroup } from "@/components/ui";
+import { useFormatters } from "@/hooks/use-company-time";
+import type { Attendance } from "@/types/entities";
+import { isLateArrival } from "@/utils/attendance-board";
+
+import { MockLocationChip } from "./MockLocationChip";
+
+const CHECK_OUT_DESCRIPTIONS: Record<Attendance["status"], string> = {
+  open: "Still checked in",
+  closed: "Recorded on the phone",
+  auto_closed: "No check-out. Closed at the last known position.",
+  corrected: "Set by a manager",
+};
+
+interface LateArrivalNoteProps {
+  enteredAt: string | null;
+  receivedAt: string | null;
+}
+
+/** A time comes from the phone, so a long delay is shown with the server's own time. */
+function LateArrivalNote({ enteredAt, receivedAt }: LateArrivalNoteProps): ReactElement | null {
+  const { formatTime, formatDateTime } = useFormatters();
+  if (!enteredAt || !receivedAt || !isLateArrival(enteredAt, receivedAt)) return null;
+  return (
+    <AppText variant="caption" color="warning">
+      Entered {formatTime(enteredAt)}, received {formatDateTime(receivedAt)}
+    </AppText>
+  );
+}
+
+export function SessionTimes({ session }: { session: Attendance }): ReactElement {
+  const { formatTime } = useFormatters();
+  const { status, checkInAt, checkInAccuracyM, checkOutAt, reportedCheckOutAt, history } = session;
+  // The first correction holds the check-in time that came from the phone, or null if none did.
+  const reportedCheckInAt = history[0] ? history[0].previousCheckInAt : checkInAt;
+  const isCheckOutOverridden = reportedCheckOutAt !== null && reportedCheckOutAt !== checkOutAt;
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon="login"
+        tone="success"
+        title="Check-in"
+        subtitle={
+          checkInAccuracyM === null
+            ? "Added by a manager"
+            : `Location accurate to ${Math.round(checkInAccuracyM)} m`
+        }
+        trailing={
+          <AppText variant="section" isNumeric>
+            {formatTime(checkInAt)}
+          </AppText>
+        }
+      >
+        <LateArrivalNote enteredAt={reportedCheckInAt} receivedAt={session.receivedAt} />
+        {session.checkInMocked && <MockLocationChip />}
+      </ListRow>
+      <ListRow
+        icon="logout"
+        tone={status === "auto_closed" ? "warning" : "neutral"}
+        title="Check-out"
+        subtitle={
+          status === "corrected" && reportedCheckOutAt === checkOutAt
+            ? CHECK_OUT_DESCRIPTIONS.closed
+            : CHECK_OUT_DESCRIPTIONS[status]
+        }
+        trailing={
+          <AppText variant="section" isNumeric>
+            {checkOutAt ? formatTime(checkOutAt) : "–"}
+          </AppText>
+        }
+      >
+        {isCheckOutOverridden && (
+          <AppText variant="caption">The phone recorded {formatTime(reportedCheckOutAt)}</AppText>
+        )}
+        <LateArrivalNote enteredAt={reportedCheckOutAt} receivedAt={session.checkOutReceivedAt} />
+      </ListRow>
+    </RowGroup>
+  );
+}
