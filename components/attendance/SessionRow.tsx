@@ -8,7 +8,7 @@ import { AppText, ListRow, StatusChip } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Attendance } from "@/types/entities";
-import { calculateHours, type CompanyNow } from "@/utils/attendance";
+import { calculateHours, type CompanyNow, formatSessionTimes } from "@/utils/attendance";
 
 interface SessionRowProps {
   session: Attendance;
@@ -20,11 +20,9 @@ interface SessionRowProps {
 /** One of the member's own sessions, which opens its detail screen. */
 export function SessionRow({ session, current, hasDate = false }: SessionRowProps): ReactElement {
   const { formatDate, formatTime, formatNumber } = useFormatters();
-  const { id, date, status, checkInAt, checkOutAt } = session;
+  const { id, date, status, checkOutAt } = session;
   const isAwaitingAutoClose = !checkOutAt && date !== current.today;
-  const times = checkOutAt
-    ? `${formatTime(checkInAt)} to ${formatTime(checkOutAt)}`
-    : `From ${formatTime(checkInAt)}`;
+  const times = formatSessionTimes(session, formatTime);
   return (
     <ListRow
       icon={checkOutAt ? "clock-check-outline" : "clock-outline"}

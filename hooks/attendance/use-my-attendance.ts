@@ -1,4 +1,5 @@
 import { type ReadState, useRecords } from "@/hooks/records/use-records";
+import { useWorkspace } from "@/hooks/session/use-workspace";
 import { useCompanyTime, useNow } from "@/hooks/use-company-time";
 import type { Attendance } from "@/types/entities";
 import { type CompanyNow, findOpenSession, sortByCheckIn } from "@/utils/attendance";
@@ -13,9 +14,11 @@ interface MyAttendance extends ReadState {
 
 export function useMyAttendance(): MyAttendance {
   const { records, isLoading, error, refresh } = useRecords("attendance");
+  const { memberId } = useWorkspace();
   const now = useNow();
   const today = useCompanyTime().getDate(now);
-  const sessions = sortByCheckIn(records);
+  // Until it is sent, a day that a manager added for a rep is among the records too.
+  const sessions = sortByCheckIn(records.filter((session) => session.memberId === memberId));
   return {
     sessions,
     todaySessions: sessions.filter((session) => session.date === today),
