@@ -1,6 +1,7 @@
 """Tests run on real MySQL and Redis, at TEST_DATABASE_URL and TEST_REDIS_URL."""
 
 import os
+import socket
 
 import pytest
 from fastapi.testclient import TestClient
@@ -105,3 +106,19 @@ def other_rep(company):
 def foreign_admin(app, database):
     """The admin of another company."""
     return create_member(create_company(name="Other Company"), role=Role.ADMIN)
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that refuses connections."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        yield reserved_socket.getsockname()[1]
+
+
+@pytest.fixture
+def redis_outage(client, closed_port, monkeypatch):
+    monkeypatch.setattr(get_settings(), "redis_url", f"redis://127.0.0.1:{closed_port}/0")
+    get_redis.cache_clear()
+    yield
+    get_redis.cache_clear()

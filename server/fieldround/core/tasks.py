@@ -1,5 +1,6 @@
 import asyncio
 from datetime import timedelta
+from typing import Any
 
 from celery.schedules import crontab
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
@@ -44,7 +45,8 @@ def send_mail(to: str, subject: str, body: str) -> None:
 
 def enqueue_mail(mail: Mail) -> None:
     """The production `MailSender`. `argsrepr` keeps mailed codes out of the worker's log."""
-    send_mail.s(mail.to, mail.subject, mail.body).set(argsrepr="(redacted)").delay()
+    options: dict[str, Any] = {"argsrepr": "(redacted)"}
+    send_mail.apply_async((mail.to, mail.subject, mail.body), **options)
 
 
 @celery_app.task
