@@ -5,12 +5,13 @@ The position is a function of the rep and the time, so the simulator continues a
 
 from bisect import bisect_right
 from collections.abc import Iterator
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from functools import lru_cache
 from random import Random
 from typing import NamedTuple
 
 from dev.roster import COMPANY_TIMEZONE, DemoRep
+from fieldround.core.company_time import get_business_date, get_day_start
 from fieldround.core.geo import calculate_distance_m
 
 PING_INTERVAL = timedelta(minutes=2)
@@ -34,19 +35,19 @@ class DemoPing(NamedTuple):
 
 
 def get_midnight(day: date) -> datetime:
-    return datetime.combine(day, time(), COMPANY_TIMEZONE)
+    return get_day_start(day, COMPANY_TIMEZONE)
 
 
 def choose_check_in_time(rep: DemoRep, now: datetime) -> datetime:
     """Return a time two to four hours before `now`, but on the same date."""
-    today = now.astimezone(COMPANY_TIMEZONE).date()
+    today = get_business_date(now, COMPANY_TIMEZONE)
     elapsed = timedelta(minutes=Random(f"{rep.email} {today}").randint(120, 240))
     return max(now - elapsed, get_midnight(today))
 
 
 def build_ping(rep: DemoRep, at: datetime) -> DemoPing:
-    local_time = at.astimezone(COMPANY_TIMEZONE)
-    route = _plan_route(rep, local_time.date())
+    route = _plan_route(rep, get_business_date(at, COMPANY_TIMEZONE))
+    hours_since_midnight = (at - route[0].at) / timedelta(hours=1)
     index = bisect_right(route, at, key=lambda waypoint: waypoint.at)
     start, end = route[index - 1], route[index]
     progress = (at - start.at) / (end.at - start.at)
@@ -54,13 +55,13 @@ def build_ping(rep: DemoRep, at: datetime) -> DemoPing:
         at=at,
         lat=round(start.lat + (end.lat - start.lat) * progress, 6),
         lng=round(start.lng + (end.lng - start.lng) * progress, 6),
-        accuracy_m=6 + local_time.minute % 9,
-        battery=100 - 2 * local_time.hour - sum(rep.email.encode()) % 40,
+        accuracy_m=6 + at.minute % 9,
+        battery=100 - round(2 * hours_since_midnight) - sum(rep.email.encode()) % 40,
     )
 
 
 def generate_pings(rep: DemoRep, start: datetime, end: datetime) -> Iterator[DemoPing]:
-    """Yield a ping for every `PING_INTERVAL` after `start`, and a last one at `end`."""
+    """Yield pings `PING_INTERVAL` apart, the last at `end` and none before `start`."""
     for steps_back in range((end - start) // PING_INTERVAL, -1, -1):
         yield build_ping(rep, end - steps_back * PING_INTERVAL)
 

@@ -5,13 +5,12 @@ from dataclasses import dataclass
 from datetime import timedelta
 from enum import Enum, auto
 from pathlib import Path
-from zoneinfo import ZoneInfo
 
 ACCOUNTS_PATH = Path(__file__).parents[2] / "dev" / "demo-accounts.json"
 
 COMPANY_NAME = "Harbor & Vine Distribution"
 COMPANY_CURRENCY = "USD"
-COMPANY_TIMEZONE = ZoneInfo("America/New_York")
+COMPANY_TIMEZONE = "America/New_York"
 
 
 @dataclass(frozen=True)

@@ -1,0 +1,35 @@
+"""Adds the demo company to the database at DATABASE_URL, once: `python -m dev.seed`."""
+
+from collections.abc import Callable
+
+from dev.environment import apply_dev_environment
+from dev.roster import COMPANY_NAME, read_accounts
+from dev.seed.attendance import seed_attendance
+from dev.seed.company import DemoCompany, seed_company
+from fieldround.accounts.service import find_account
+from fieldround.core.clock import get_now
+from fieldround.core.database import open_transaction
+from fieldround.core.domains import import_domain_modules
+
+# In order: a step can read the rows of the steps before it.
+SEED_STEPS: list[Callable[[DemoCompany], None]] = [
+    seed_attendance,
+]
+
+
+def seed_database() -> bool:
+    """Return False if the demo company exists already. One transaction writes all of it."""
+    import_domain_modules("models")
+    with open_transaction() as session:
+        if any(find_account(session, account.email) for account in read_accounts()):
+            return False
+        demo = seed_company(session, get_now())
+        for seed_step in SEED_STEPS:
+            seed_step(demo)
+            session.flush()
+    return True
+
+
+if __name__ == "__main__":
+    apply_dev_environment()
+    print(f"Seeded {COMPANY_NAME}." if seed_database() else f"{COMPANY_NAME} is already seeded.")
