@@ -5,10 +5,11 @@ from fastapi import APIRouter
 from fieldround.core.fields import SearchText
 from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import contains_text, get_record, select_in_scope
-from fieldround.core.routing import ReadContext, transactional
+from fieldround.core.routing import ReadContext, WriteContext, transactional
 from fieldround.core.schemas import Page
+from fieldround.members import service
 from fieldround.members.models import MemberRow
-from fieldround.members.schemas import Member
+from fieldround.members.schemas import Member, MemberUpdate
 from fieldround.members.sync import MEMBERS
 
 router = APIRouter(prefix="/members", tags=["members"])
@@ -28,3 +29,9 @@ def list_members(context: ReadContext, page: PageQuery, q: SearchText = "") -> P
 @transactional
 def get_member(context: ReadContext, id: UUID) -> Member:
     return MEMBERS.serialize_row(context, get_record(context, MemberRow, id))
+
+
+@router.patch("/{id}")
+@transactional
+def update_member(context: WriteContext, id: UUID, body: MemberUpdate) -> Member:
+    return MEMBERS.serialize_row(context, service.update_member(context, id, body))

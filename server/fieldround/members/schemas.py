@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from fieldround.core.fields import Instant
-from fieldround.core.schemas import RecordSchema
+from fieldround.core.schemas import OMITTED, PatchSchema, RecordSchema
 from fieldround.members.models import Role
 
 
@@ -15,3 +15,9 @@ class Member(RecordSchema):
     manager_id: UUID | None
     active: bool
     joined_at: Instant
+
+
+class MemberUpdate(PatchSchema):
+    role: Role = OMITTED
+    territory_id: UUID | None = OMITTED
+    manager_id: UUID | None = OMITTED
