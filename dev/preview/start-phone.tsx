@@ -1,0 +1,35 @@
+import { registerRootComponent } from "expo";
+import { router, type Href } from "expo-router";
+import { TextInput } from "react-native";
+
+import { AppRoot } from "@/components/AppRoot";
+import { readData } from "@/services/api/api-client";
+import { createAppServices } from "@/services/app-services";
+
+import { mountDrawer } from "./controls/mount";
+import { PHONE_STARTED_EVENT } from "./phone";
+import { createPreviewAdapters } from "./preview-adapters";
+
+// BottomSheetTextInput calls this function, which react-native-web has only under its old name.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+export function startPhone({ hasControls }: { hasControls: boolean }): void {
+  const adapters = createPreviewAdapters();
+  const services = createAppServices(adapters);
+  registerRootComponent(() => <AppRoot services={services} />);
+
+  window.previewPhone = {
+    adapters,
+    async signIn(body) {
+      const { session } = services;
+      await session.restore();
+      const tokens = await readData(session.api.POST("/auth/session", { body }));
+      await session.signOut();
+      await session.start(tokens);
+    },
+    navigate: (route) => router.navigate(route as Href),
+    restart: () => location.replace("/"),
+  };
+  window.parent.dispatchEvent(new Event(PHONE_STARTED_EVENT));
+  if (hasControls) mountDrawer(window.previewPhone);
+}

@@ -1,0 +1,17 @@
+import type { Phone } from "../support/phone";
+
+export interface Screen {
+  route: string;
+  /** The file name. The default is made from `route`. */
+  name?: string;
+  /** Runs after `route` opens, to reach a sheet, a detail screen or another state. */
+  prepare?(phone: Phone): Promise<void>;
+}
+
+/** The screens that `npm run screenshots` captures, as the first demo account of each role. */
+export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
+  "signed-out": [{ route: "/sign-in" }],
+  rep: [{ route: "/", name: "home" }, { route: "/more" }],
+  manager: [{ route: "/", name: "home" }],
+  admin: [{ route: "/more" }],
+};

@@ -1,0 +1,60 @@
+import { test as baseTest, expect, type BrowserContext } from "@playwright/test";
+
+import type { FakeLocationState } from "@/dev/fakes/location";
+import { PREVIEW_OPTIONS_KEY, type PreviewOptions } from "@/dev/preview/options";
+import type { Credentials } from "@/dev/preview/phone";
+
+import { getApiUrl } from "./api";
+import { createCompany, type TestCompany } from "./company";
+import { Phone } from "./phone";
+
+/** Chromium logs each refused request, such as a wrong password, as a console error. */
+const REFUSED_REQUEST_PATTERN = /^Failed to load resource: .* status of 4\d\d/;
+
+interface PhoneOptions {
+  route?: string;
+  location?: Partial<FakeLocationState>;
+}
+
+interface Fixtures {
+  /** A new company with an admin, a manager and a rep. */
+  company: TestCompany;
+  /** Opens a fresh install in its own browser context, signed in when `user` is given. */
+  openPhone(user?: Credentials, options?: PhoneOptions): Promise<Phone>;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  company: async ({}, use) => use(await createCompany()),
+
+  openPhone: async ({ browser, baseURL }, use) => {
+    const contexts: BrowserContext[] = [];
+    const consoleErrors: string[] = [];
+    const previewOptions: PreviewOptions = { apiUrl: getApiUrl(), hasControls: false };
+    const localStorage = [{ name: PREVIEW_OPTIONS_KEY, value: JSON.stringify(previewOptions) }];
+
+    await use(async (user, { route, location } = {}) => {
+      const context = await browser.newContext({
+        storageState: { cookies: [], origins: [{ origin: baseURL!, localStorage }] },
+      });
+      contexts.push(context);
+      context.on("weberror", (event) => consoleErrors.push(String(event.error().stack)));
+      context.on("console", (message) => {
+        if (message.type() === "error" && !REFUSED_REQUEST_PATTERN.test(message.text())) {
+          consoleErrors.push(message.text());
+        }
+      });
+
+      const phone = new Phone(await context.newPage());
+      await phone.restart();
+      if (location) await phone.setLocationState(location);
+      if (user) await phone.signIn(user);
+      if (route) await phone.navigate(route);
+      return phone;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(consoleErrors, "console errors").toEqual([]);
+  },
+});
+
+export { expect };
