@@ -15,6 +15,8 @@ def build_celery_settings() -> dict[str, Any]:
         "broker_transport_options": {
             "global_keyprefix": get_redis_prefix(),
             "socket_connect_timeout": TIMEOUT_SECONDS,
+            # A request that enqueues a job must not wait for Redis. Workers still reconnect.
+            "max_retries": 0,
         },
         "broker_connection_max_retries": None,
         "task_ignore_result": True,
