@@ -6,14 +6,16 @@ import { spacing } from "@/constants/theme";
 import { useMyAttendance } from "@/hooks/attendance/use-my-attendance";
 import { useTrail } from "@/hooks/attendance/use-trail";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
+import { useIsOnline } from "@/hooks/sync/use-sync-status";
 import { useFormatters } from "@/hooks/use-company-time";
 import { calculateHours } from "@/utils/attendance";
 
-/** The hero card's row of today's totals. */
+/** The hero card's row of today's totals. The distance is the server's, as on the Live Map. */
 export function DayFigures(): ReactElement {
   const { todaySessions, current } = useMyAttendance();
-  const { trail } = useTrail(useCurrentMember().id, current.today);
-  const { formatNumber } = useFormatters();
+  const { trail, fetchedAt } = useTrail(useCurrentMember().id, current.today);
+  const { formatNumber, formatTime } = useFormatters();
+  const isOnline = useIsOnline();
   const sessionCount = todaySessions.length;
   return (
     <View style={styles.row}>
@@ -22,7 +24,7 @@ export function DayFigures(): ReactElement {
         value={formatNumber(calculateHours(todaySessions, current), 2)}
       />
       <HeroFigure
-        label="Travelled"
+        label={trail && !isOnline ? `Travelled by ${formatTime(fetchedAt)}` : "Travelled"}
         value={trail ? `${formatNumber(trail.distanceKm, 1)} km` : "–"}
       />
       <HeroFigure

@@ -11,7 +11,7 @@ export interface Screen {
 /** The screens that `npm run screenshots` captures, as the first demo account of each role. */
 export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
   "signed-out": [{ route: "/sign-in" }],
-  rep: [{ route: "/", name: "home" }, { route: "/more" }],
+  rep: [{ route: "/", name: "home" }, { route: "/my-attendance" }, { route: "/more" }],
   manager: [{ route: "/", name: "home" }],
   admin: [{ route: "/more" }],
 };

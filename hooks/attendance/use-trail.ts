@@ -11,14 +11,20 @@ export type Trail = Schemas["Trail"];
 export function useTrail(
   memberId: string | null,
   date: string,
-): ReadState & { trail: Trail | undefined } {
+): ReadState & { trail: Trail | undefined; fetchedAt: number } {
   const { api } = useWorkspace();
-  const { data, isLoading, error, refetch } = useQuery({
+  const {
+    data,
+    dataUpdatedAt: fetchedAt,
+    isLoading,
+    error,
+    refetch,
+  } = useQuery({
     queryKey: ["trails", memberId, date],
     queryFn: () =>
       readData(api.GET("/trails", { params: { query: { memberId: memberId ?? "", date } } })),
     enabled: memberId !== null,
     meta: { entities: ["attendance"] },
   });
-  return { trail: data, isLoading, error: data ? null : error, refresh: refetch };
+  return { trail: data, fetchedAt, isLoading, error: data ? null : error, refresh: refetch };
 }

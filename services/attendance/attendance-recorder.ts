@@ -67,7 +67,7 @@ export class AttendanceRecorder {
       checkInAccuracyM: position.accuracyM,
       checkInMocked: position.mocked,
     };
-    const localFields = { memberId, date, checkInReceivedAt: enteredAt, history: [] };
+    const localFields = { memberId, date, enteredAt, receivedAt: enteredAt, history: [] };
     await outbox.create({
       entity: "attendance",
       label: { title: "Check-in" },

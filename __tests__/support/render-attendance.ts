@@ -1,0 +1,38 @@
+import { act, fireEvent, screen } from "expo-router/testing-library";
+
+import { addAttendanceRoutes, putSession } from "./attendance-routes";
+import { buildMember } from "./records";
+import { advanceAppTime, renderApp } from "./render-app";
+
+/** Renders the app for a member who has `sessions`, with the fake location in `location`. */
+export async function renderWithAttendance({
+  role = "rep",
+  sessions = [],
+  location = { permission: "precise" },
+  distanceKm = 0,
+  ...options
+} = {}) {
+  const member = buildMember({ role });
+  const app = await renderApp({
+    ...options,
+    member,
+    prepare({ server, adapters }) {
+      addAttendanceRoutes(server, member.id);
+      server.addRoute("GET /trails", () => ({ status: 200, body: { segments: [], distanceKm } }));
+      sessions.forEach((session) => putSession(server, { memberId: member.id, ...session }));
+      adapters.location.state.setState(location);
+    },
+  });
+  await advanceAppTime();
+  return {
+    ...app,
+    listServerSessions: () => app.server.records.list("attendance"),
+    setLocationState: (changes) => act(() => app.adapters.location.state.setState(changes)),
+  };
+}
+
+/** Presses the last button called `name`, which is a sheet's when one is open. */
+export async function pressButton(name) {
+  fireEvent.press(screen.getAllByRole("button", { name }).at(-1));
+  await advanceAppTime(10);
+}
