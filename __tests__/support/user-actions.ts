@@ -1,0 +1,17 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { advanceAppTime } from "./render-app";
+
+/** Presses the button called `name`, and renders the result. */
+export async function pressButton(name) {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await advanceAppTime();
+}
+
+/** Types each value of `textsByLabel` into the field with that label. */
+export async function fillFields(textsByLabel) {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    fireEvent.changeText(screen.getByLabelText(label), text);
+    await advanceAppTime();
+  }
+}
