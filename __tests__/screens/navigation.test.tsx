@@ -14,7 +14,7 @@ test.each([
 
 test.each(["/live-map", "/attendance"])("a rep's link to %s opens Today", async (route) => {
   await renderApp({ route });
-  expect(screen).toHavePathname("/today");
+  expect(screen.getByRole("heading", { name: "Today" })).toBeOnTheScreen();
 });
 
 test("a link to a signed-in screen opens Sign in when signed out", async () => {
