@@ -17,7 +17,9 @@ class AccessScope:
     def has_member(self, member_id: UUID) -> bool:
         return self.member_ids is None or member_id in self.member_ids
 
-    def build_condition(self, member_id_column: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    def build_condition(
+        self, member_id_column: SQLColumnExpression[UUID | None]
+    ) -> ColumnElement[bool]:
         """The condition does not restrict the company. Combine it with one that does."""
         return true() if self.member_ids is None else member_id_column.in_(self.member_ids)
 
