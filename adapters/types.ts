@@ -61,5 +61,7 @@ export interface Adapters {
   notifications: NotificationsAdapter;
   datePicker: DatePickerAdapter;
   map: MapAdapter;
+  /** The ISO 4217 code of the phone's region, or null when the phone does not report one. */
+  getCurrencyCode(): string | null;
   createUuid(): string;
 }

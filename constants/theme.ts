@@ -152,6 +152,7 @@ export const sizes = {
   contentMaxWidth: 720,
   formMaxWidth: 480,
   tabletMinWidth: 768,
+  tabletMinHeight: 600,
 } as const;
 
 export const ANIMATION_DURATION_MS = 240;

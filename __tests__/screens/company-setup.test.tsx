@@ -5,7 +5,7 @@ import { advanceAppTime, renderApp } from "@/__tests__/support/render-app";
 import { fillFields, pressButton } from "@/__tests__/support/user-actions";
 
 jest.mock("expo-localization", () => ({
-  useLocales: () => [{ languageTag: "en-IN", currencyCode: "INR" }],
+  useLocales: () => [{ languageTag: "en-IN" }],
   useCalendars: () => [{ timeZone: "Asia/Kolkata", uses24hourClock: true }],
 }));
 
@@ -21,7 +21,8 @@ async function renderWithoutCompany(role) {
   const member = buildMember({ role });
   const me = { account: { id: "account", email: member.email }, member, company: buildCompany() };
   const handlers = { "GET /regions": REGIONS, "POST /companies": me, "POST /companies/join": me };
-  return renderApp({ hasCompany: false, member, handlers });
+  const prepare = ({ adapters }) => jest.spyOn(adapters, "getCurrencyCode").mockReturnValue("INR");
+  return renderApp({ hasCompany: false, member, handlers, prepare });
 }
 
 test("a company is created with the phone's currency and timezone", async () => {

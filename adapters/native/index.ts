@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
+import { getLocales } from "expo-localization";
 
 import type { Adapters } from "@/adapters/types";
 
@@ -31,6 +32,7 @@ export function createNativeAdapters(): Adapters {
     notifications: nativeNotifications,
     datePicker: nativeDatePicker,
     map: createNativeMap({ hasGoogleMapsKey }),
+    getCurrencyCode: () => getLocales()[0].currencyCode,
     createUuid: randomUUID,
   };
 }

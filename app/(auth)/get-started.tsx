@@ -20,14 +20,14 @@ export default function GetStartedScreen(): ReactElement {
       <View>
         <ListRow
           title="Create a company"
-          subtitle="You become its admin and invite your reps."
+          subtitle="You become its admin"
           icon="domain"
           onPress={() => router.push("/create-company")}
         />
         <Divider />
         <ListRow
           title="Join a company"
-          subtitle="Use the invite code from your manager."
+          subtitle="With your manager’s invite code"
           icon="account-group-outline"
           tone="info"
           onPress={() => router.push("/join-company")}

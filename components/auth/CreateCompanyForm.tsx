@@ -1,9 +1,10 @@
-import { useCalendars, useLocales } from "expo-localization";
+import { useCalendars } from "expo-localization";
 import type { ReactElement } from "react";
 
 import { Card, SelectField, StackScreen, TextField } from "@/components/ui";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { useAccountActions } from "@/hooks/session/use-account-actions";
+import { useAdapters } from "@/hooks/use-app-services";
 import { createCompanySchema } from "@/utils/account-schemas";
 import { promoteTimezone, type RegionOptions } from "@/utils/regions";
 
@@ -11,7 +12,7 @@ import { FormIntro } from "./FormIntro";
 import { OnlineSubmit } from "./OnlineSubmit";
 
 export function CreateCompanyForm({ currencies, timezones }: RegionOptions): ReactElement {
-  const [{ currencyCode }] = useLocales();
+  const currencyCode = useAdapters().getCurrencyCode();
   const [{ timeZone }] = useCalendars();
   const form = useOnlineForm({
     schema: createCompanySchema,

@@ -30,7 +30,12 @@ export function OptionRow({ option, role, isSelected, onPress }: OptionRowProps)
         title={option.label}
         subtitle={option.description}
         icon={option.icon}
-        trailing={isSelected && <Icon name="check" color="accent" />}
+        trailing={
+          <Icon
+            name={isSelected ? "radiobox-marked" : "radiobox-blank"}
+            color={isSelected ? "accent" : "placeholder"}
+          />
+        }
       />
     </Touchable>
   );

@@ -30,7 +30,7 @@ export function ReasonSheet({
   ...formProps
 }: SheetControlProps & ReasonFormProps): ReactElement {
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
+    <Sheet isOpen={isOpen} onClose={onClose} title={title} hasForm>
       <ReasonForm {...formProps} />
     </Sheet>
   );

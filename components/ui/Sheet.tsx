@@ -19,6 +19,8 @@ interface SheetProps extends SheetControlProps {
   subtitle?: string;
   /** Fixes the height at 88% and leaves scrolling to the child, such as a BottomSheetFlatList. */
   isTall?: boolean;
+  /** Protects typed text: a swipe or a tap outside does not close the sheet. */
+  hasForm?: boolean;
   children: ReactNode;
 }
 
@@ -32,6 +34,7 @@ export function Sheet({
   title,
   subtitle,
   isTall = false,
+  hasForm = false,
   children,
 }: SheetProps): ReactElement | null {
   const insets = useSafeAreaInsets();
@@ -63,7 +66,7 @@ export function Sheet({
     </View>
   );
   return (
-    <SheetModal onClose={onClose} isTall={isTall}>
+    <SheetModal onClose={onClose} isTall={isTall} hasForm={hasForm}>
       {isTall ? (
         content
       ) : (

@@ -5,7 +5,14 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from "react";
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { BackHandler, Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -20,11 +27,12 @@ const MAX_SHEET_WIDTH = 560;
 interface SheetModalProps {
   onClose: () => void;
   isTall: boolean;
+  hasForm: boolean;
   children: ReactNode;
 }
 
 /** Presents on mount. On unmount, the library animates its last content out. */
-export function SheetModal({ onClose, isTall, children }: SheetModalProps): ReactElement {
+export function SheetModal({ onClose, isTall, hasForm, children }: SheetModalProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -67,7 +75,8 @@ export function SheetModal({ onClose, isTall, children }: SheetModalProps): Reac
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
-      backdropComponent={SheetBackdrop}
+      enablePanDownToClose={!hasForm}
+      backdropComponent={hasForm ? FormBackdrop : SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
@@ -77,7 +86,10 @@ export function SheetModal({ onClose, isTall, children }: SheetModalProps): Reac
   );
 }
 
-function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactElement {
+function SheetBackdrop({
+  style,
+  ...backdropProps
+}: ComponentProps<typeof BottomSheetBackdrop>): ReactElement {
   const styles = useStyles();
   return (
     <BottomSheetBackdrop
@@ -88,6 +100,11 @@ function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps): R
       style={[style, styles.backdrop]}
     />
   );
+}
+
+function FormBackdrop(backdropProps: BottomSheetBackdropProps): ReactElement {
+  // A snap index as `pressBehavior` keeps the sheet open and still blocks the screen under it.
+  return <SheetBackdrop {...backdropProps} pressBehavior={0} onPress={() => Keyboard.dismiss()} />;
 }
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {

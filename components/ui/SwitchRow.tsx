@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
-import { Switch } from "react-native";
+import { View } from "react-native";
 
-import { spacing } from "@/constants/theme";
-import { useTheme } from "@/hooks/theme/use-theme";
+import { radius } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/theme/use-theme";
 
 import type { IconName } from "./Icon";
 import { ListRow } from "./ListRow";
+import { Touchable } from "./Touchable";
 
 interface SwitchRowProps {
   label: string;
@@ -15,6 +16,7 @@ interface SwitchRowProps {
   icon?: IconName;
 }
 
+/** The whole row is the switch, so the touch target is the row and not only the thumb. */
 export function SwitchRow({
   label,
   isOn,
@@ -22,22 +24,25 @@ export function SwitchRow({
   description,
   icon,
 }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
+  const styles = useStyles();
   return (
-    <ListRow
-      title={label}
-      subtitle={description}
-      icon={icon}
-      trailing={
-        <Switch
-          aria-label={label}
-          value={isOn}
-          onValueChange={onChange}
-          hitSlop={spacing.md}
-          thumbColor={colors.onFill}
-          trackColor={{ false: colors.inputBorder, true: colors.accentFill }}
-        />
-      }
-    />
+    <Touchable role="switch" aria-label={label} aria-checked={isOn} onPress={() => onChange(!isOn)}>
+      <ListRow
+        title={label}
+        subtitle={description}
+        icon={icon}
+        trailing={
+          <View style={[styles.track, isOn && styles.activeTrack]}>
+            <View style={styles.thumb} />
+          </View>
+        }
+      />
+    </Touchable>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: { width: 50, padding: 3, borderRadius: radius.pill, backgroundColor: colors.placeholder },
+  activeTrack: { alignItems: "flex-end", backgroundColor: colors.accentFill },
+  thumb: { width: 24, height: 24, borderRadius: radius.pill, backgroundColor: colors.onFill },
+}));

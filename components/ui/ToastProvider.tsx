@@ -14,8 +14,8 @@ import { TextButton } from "./TextButton";
 
 const DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
-/** Clears the tab bar and a pinned footer with one button. */
-const BOTTOM_OFFSET = 88;
+/** Clears a pinned footer, and the tab bar with a floating button above it. */
+const BOTTOM_OFFSET = 140;
 
 const APPEARANCES = {
   success: {

@@ -49,6 +49,7 @@ export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
     notifications: createFakeNotifications(),
     datePicker: fakeDatePicker,
     map: fakeMap,
+    getCurrencyCode: () => "USD",
     createUuid: () => crypto.randomUUID(),
   };
 }

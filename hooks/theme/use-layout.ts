@@ -11,9 +11,9 @@ export interface Layout {
 }
 
 export function useLayout(): Layout {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   return {
-    isTablet: width >= sizes.tabletMinWidth,
+    isTablet: width >= sizes.tabletMinWidth && height >= sizes.tabletMinHeight,
     isStacked: width / fontScale < MIN_SIDE_BY_SIDE_WIDTH,
   };
 }
