@@ -6,6 +6,13 @@ import { getApiUrl } from "./support/api";
 import { createAccount, createCredentials } from "./support/company";
 import { expect, test } from "./support/fixtures";
 
+/** The empty state that each list shows to the admin of a new company. */
+const EMPTY_TITLES_BY_ROUTE = {
+  "/live-map": "No reps yet",
+  "/attendance": "No reps yet",
+  "/my-attendance": "No attendance yet",
+};
+
 async function fillField(page: Page, label: string, text: string): Promise<void> {
   await page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
 }
@@ -23,7 +30,8 @@ async function submitSignIn(page: Page, { email, password }: Credentials): Promi
 test("acceptance 1: a new user creates a company, becomes its admin and has empty lists", async ({
   openPhone,
 }) => {
-  const { page } = await openPhone();
+  const phone = await openPhone();
+  const { page } = phone;
   const { email, password } = createCredentials();
 
   await pressButton(page, "Create an account");
@@ -44,6 +52,10 @@ test("acceptance 1: a new user creates a company, becomes its admin and has empt
   await page.getByRole("tab", { name: "More" }).click();
   await expect(page.getByText("Épicerie Étoile")).toBeVisible();
   await expect(page.getByText("Admin", { exact: true })).toBeVisible();
+  for (const [route, title] of Object.entries(EMPTY_TITLES_BY_ROUTE)) {
+    await phone.restart(route);
+    await expect(page.getByText(title).filter({ visible: true }), route).toBeVisible();
+  }
 });
 
 test("a new user joins as a rep with the code on the admin's More screen", async ({

@@ -10,8 +10,12 @@ export interface Screen {
 
 /** The screens that `npm run screenshots` captures, as the first demo account of each role. */
 export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
-  "signed-out": [{ route: "/sign-in" }],
+  "signed-out": [
+    { route: "/sign-in" },
+    { route: "/create-account" },
+    { route: "/forgot-password" },
+  ],
   rep: [{ route: "/", name: "home" }, { route: "/my-attendance" }, { route: "/more" }],
   manager: [{ route: "/", name: "home" }],
-  admin: [{ route: "/more" }],
+  admin: [{ route: "/more" }, { route: "/sync" }],
 };
