@@ -48,11 +48,12 @@ async function startDev(): Promise<void> {
   printAddresses();
 
   // The API listens on every interface so that a phone on the same network can reach it.
-  const apiOptions = `--host 0.0.0.0 --port ${API_PORT} --reload --no-access-log`;
+  const apiOptions = `--host 0.0.0.0 --port ${API_PORT} --reload --log-level warning`;
   runCommands([
     createServerCommand("api", `uvicorn dev.main:app ${apiOptions}`, DEVELOPMENT_URLS),
-    createServerCommand("worker", "dev.worker", DEVELOPMENT_URLS),
-    createServerCommand("scheduler", "dev.scheduler", DEVELOPMENT_URLS),
+    // Celery prints its banner to stdout and its log to stderr.
+    createServerCommand("worker", "dev.worker > /dev/null", DEVELOPMENT_URLS),
+    createServerCommand("scheduler", "dev.scheduler > /dev/null", DEVELOPMENT_URLS),
     createSimulationCommand(API_PORT, DEVELOPMENT_URLS),
     { name: "metro", command: `expo start --dev-client --offline --port ${METRO_PORT}` },
     {

@@ -23,7 +23,7 @@ async function startIsolatedServer(): Promise<void> {
   if (hasDemoData) runServerModule(["dev.seed"], urls);
 
   runCommands([
-    createServerCommand("api", `uvicorn dev.main:app --port ${port} --no-access-log`, urls),
+    createServerCommand("api", `uvicorn dev.main:app --port ${port} --log-level warning`, urls),
     hasDemoData
       ? createSimulationCommand(port, urls)
       : createServerCommand("worker", "dev.worker", urls),

@@ -1,5 +1,7 @@
 """The development entry point: `uvicorn dev.main:app`."""
 
+import logging
+
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev import day_end, mail
@@ -7,6 +9,8 @@ from dev.environment import apply_dev_environment
 from fieldround.app import create_app
 
 apply_dev_environment()
+# The simulated reps would log several lines a second.
+logging.getLogger("fieldround.requests").setLevel(logging.WARNING)
 
 app = create_app(mail_sender=mail.store_mail)
 app.include_router(day_end.router)

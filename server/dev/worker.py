@@ -5,4 +5,4 @@ from fieldround import worker
 
 if __name__ == "__main__":
     apply_dev_environment()
-    worker.main("--pool=solo")
+    worker.main("--pool=solo", "--loglevel=WARNING")
