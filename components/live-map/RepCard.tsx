@@ -58,7 +58,11 @@ export function RepCard({ rep, trail }: { rep: LiveRep; trail: Trail | undefined
               variant="inset"
               icon="crosshairs-gps"
               label="Accuracy"
-              value={`${formatNumber(presence.accuracyM)} m`}
+              value={
+                presence.accuracyM === null
+                  ? UNKNOWN_VALUE
+                  : `${formatNumber(presence.accuracyM)} m`
+              }
             />
             {routeTile}
           </TileRow>

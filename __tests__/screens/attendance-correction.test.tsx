@@ -1,0 +1,106 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+
+import { buildSession, DEV, pressElement, renderAttendance } from "../support/attendance-board";
+import { advanceAppTime } from "../support/render-app";
+
+async function pickTime(label, time) {
+  await pressElement(screen.getByLabelText(new RegExp(`^${label}:`)));
+  fireEvent.changeText(screen.getByLabelText("HH:mm"), time);
+  await pressElement(screen.getByText("Done"));
+}
+
+async function submitForm(buttonLabel, reason) {
+  fireEvent.changeText(screen.getByLabelText("Reason"), reason);
+  await pressElement(screen.getByText(buttonLabel));
+}
+
+async function openCorrectionForm() {
+  const session = buildSession();
+  const app = await renderAttendance(`/attendance/${session.id}`, [session]);
+  await pressElement(screen.getByText("Correct times"));
+  return app;
+}
+
+async function addDayForDev() {
+  await pressElement(screen.getByText("Dev Kapoor"));
+  await pressElement(screen.getByText("Add a forgotten day"));
+  await pickTime("Check-in", "08:00");
+  await pickTime("Check-out", "12:15");
+  await submitForm("Add day", "Phone was out of battery");
+}
+
+test("a correction without a reason is not sent", async () => {
+  const { server } = await openCorrectionForm();
+
+  await submitForm("Save correction", " ");
+
+  expect(screen.getByText("Enter a reason.")).toBeOnTheScreen();
+  expect(server.listRequests("PATCH /attendance/*")).toEqual([]);
+});
+
+test("a correction sends the times and the reason", async () => {
+  const { server } = await openCorrectionForm();
+
+  await pickTime("Check-out", "18:00");
+  await submitForm("Save correction", "Stayed for the stock count");
+
+  expect(server.listRequests("PATCH /attendance/*").map(({ body }) => body)).toEqual([
+    {
+      checkInAt: "2027-03-01T09:00:00.000Z",
+      checkOutAt: "2027-03-01T18:00:00.000Z",
+      correctionNote: "Stayed for the stock count",
+      status: "corrected",
+    },
+  ]);
+});
+
+test("an offline correction shows at once, marked as not sent", async () => {
+  const { adapters } = await openCorrectionForm();
+  act(() => adapters.network.setAirplaneMode(true));
+
+  await pickTime("Check-out", "18:00");
+  await submitForm("Save correction", "Stayed for the stock count");
+
+  for (const text of ["9.00", "Not sent yet", "Corrected by Miguel Santos"]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+test("a day added offline shows on the board", async () => {
+  const { adapters } = await renderAttendance("/attendance", []);
+  act(() => adapters.network.setAirplaneMode(true));
+
+  await addDayForDev();
+
+  expect(screen.getByText("4.25 h")).toBeOnTheScreen();
+});
+
+test("a day added offline is sent for that rep when the network returns", async () => {
+  const { adapters, server } = await renderAttendance("/attendance", []);
+  server.addRoute("POST /attendance", ({ body }) => ({
+    status: 201,
+    body: server.records.put("attendance", buildSession(body)),
+  }));
+  act(() => adapters.network.setAirplaneMode(true));
+  await addDayForDev();
+
+  act(() => adapters.network.setAirplaneMode(false));
+  await advanceAppTime(200);
+
+  expect(server.listRequests("POST /attendance")).toMatchObject([
+    { body: { memberId: DEV.id, checkInAt: "2027-03-01T08:00:00.000Z" } },
+  ]);
+});
+
+test("an unsent day of a rep is not in the manager's own attendance", async () => {
+  const { adapters } = await renderAttendance("/attendance", []);
+  act(() => adapters.network.setAirplaneMode(true));
+  await addDayForDev();
+
+  act(() => router.push("/my-attendance"));
+  await advanceAppTime(200);
+
+  expect(screen.getByText("My attendance")).toBeOnTheScreen();
+  expect(screen.queryByText("4.25 h")).toBeNull();
+});
