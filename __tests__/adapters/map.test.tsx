@@ -22,11 +22,15 @@ jest.mock("react-native-maps", () => {
   function Marker(props) {
     return <View testID="marker" {...props} />;
   }
-  return { __esModule: true, default: MapView, Marker, PROVIDER_GOOGLE: "google" };
+  function Shape(props) {
+    return <View testID="shape" {...props} />;
+  }
+  const components = { default: MapView, Marker, Polyline: Shape, Circle: Shape };
+  return { __esModule: true, ...components, PROVIDER_GOOGLE: "google" };
 });
 
 const REGION = { lat: 41.88, lng: -87.63, latDelta: 0.2, lngDelta: 0.1 };
-const { MapView, Marker } = createNativeMap({ hasGoogleMapsKey: true });
+const { MapView, Marker, Polyline, Circle } = createNativeMap({ hasGoogleMapsKey: true });
 
 function renderMap(props = {}) {
   const defaults = { targetRegion: REGION, isInteractive: true, bottomInset: 0 };
@@ -146,5 +150,20 @@ describe("Marker", () => {
     screen.rerender(createMarker("fresh", 41.9));
 
     expect(isMarkerTracked()).toBe(false);
+  });
+});
+
+test("Polyline passes its points as latitude and longitude", () => {
+  render(<Polyline coordinates={[{ lat: 1, lng: 2 }]} color="red" width={4} />);
+
+  expect(screen.getByTestId("shape").props.coordinates).toEqual([{ latitude: 1, longitude: 2 }]);
+});
+
+test("Circle passes its centre and its radius in metres", () => {
+  render(<Circle center={{ lat: 1, lng: 2 }} radiusM={300} strokeColor="red" fillColor="red" />);
+
+  expect(screen.getByTestId("shape").props).toMatchObject({
+    center: { latitude: 1, longitude: 2 },
+    radius: 300,
   });
 });

@@ -72,7 +72,10 @@ test("an older fetched position does not replace a newer pushed one", async () =
 });
 
 test("positions are polled while the socket is down", async () => {
-  const { setServerPositions } = await renderRecordedMap();
+  const { services, setServerPositions } = await renderRecordedMap();
+  // renderRouter replaces the fake timers, which drops the poll timer that sign-in started.
+  await act(() => services.session.workspace.open());
+  await advanceAppTime(1);
   setServerPositions([MOVED_POSITION]);
 
   await advanceAppTime(POLL_INTERVAL_MS);

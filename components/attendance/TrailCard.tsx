@@ -12,7 +12,7 @@ import type { Attendance } from "@/types/entities";
 import type { Coordinates } from "@/utils/distance";
 import { formatCount } from "@/utils/formatters";
 
-const MAP_HEIGHT = 200;
+const MAP_HEIGHT = 280;
 const FOOTER_HEIGHT = 64;
 
 function toCoordinates(lat: number | null, lng: number | null): Coordinates | null {

@@ -6,11 +6,19 @@ import type { Presence } from "@/utils/live-team";
 
 import { FRESHNESS_STYLES } from "./freshness-style";
 
-export function PresenceChip({ presence }: { presence: Presence | null }): ReactElement {
+interface PresenceChipProps {
+  presence: Presence | null;
+  /** Replaces the word "Updated" with an icon, for rows. */
+  isCompact?: boolean;
+}
+
+export function PresenceChip({ presence, isCompact = false }: PresenceChipProps): ReactElement {
   if (!presence) return <StatusChip label="Off duty" />;
+  const age = formatAge(presence.ageMs);
   return (
     <StatusChip
-      label={`Updated ${formatAge(presence.ageMs)}`}
+      label={isCompact ? age : `Updated ${age}`}
+      icon={isCompact ? "access-point" : undefined}
       tone={FRESHNESS_STYLES[presence.freshness].tone}
     />
   );

@@ -4,9 +4,10 @@ import { StyleSheet, View } from "react-native";
 
 import { CallButton } from "@/components/team/CallButton";
 import { AppText, Avatar, ListRow, MetricTile, TileRow } from "@/components/ui";
+import { ROLE_LABELS } from "@/constants/roles";
 import { spacing } from "@/constants/theme";
 import type { Trail } from "@/hooks/attendance/use-trail";
-import { useRepSummary } from "@/hooks/live-map/use-rep-summary";
+import { useTerritoryName } from "@/hooks/team/use-territory-name";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { LiveRep } from "@/utils/live-team";
 
@@ -18,7 +19,7 @@ const LOW_BATTERY_PERCENTAGE = 15;
 export function RepCard({ rep, trail }: { rep: LiveRep; trail: Trail | undefined }): ReactElement {
   const { member, presence } = rep;
   const { formatNumber, formatTime } = useFormatters();
-  const summary = useRepSummary(rep);
+  const territoryName = useTerritoryName(member.territoryId);
   const battery = presence?.battery ?? null;
   const isBatteryLow = battery !== null && battery <= LOW_BATTERY_PERCENTAGE;
   const callButton = member.phone && <CallButton name={member.name} phone={member.phone} />;
@@ -40,7 +41,7 @@ export function RepCard({ rep, trail }: { rep: LiveRep; trail: Trail | undefined
             <AppText role="heading" variant="section">
               {member.name}
             </AppText>
-            <AppText variant="caption">{summary}</AppText>
+            <AppText variant="caption">{territoryName ?? ROLE_LABELS[member.role]}</AppText>
           </View>
           <PresenceChip presence={presence} />
         </View>
@@ -57,11 +58,11 @@ export function RepCard({ rep, trail }: { rep: LiveRep; trail: Trail | undefined
             <MetricTile
               variant="inset"
               icon="crosshairs-gps"
-              label="Accuracy"
+              label="GPS"
               value={
                 presence.accuracyM === null
                   ? UNKNOWN_VALUE
-                  : `${formatNumber(presence.accuracyM)} m`
+                  : `±${formatNumber(presence.accuracyM)} m`
               }
             />
             {routeTile}
@@ -74,7 +75,7 @@ export function RepCard({ rep, trail }: { rep: LiveRep; trail: Trail | undefined
             }
             subtitle={
               presence.mocked
-                ? "An app on the phone set this position"
+                ? "Set by an app, not by GPS"
                 : `Last position at ${formatTime(presence.at)}`
             }
             onPress={() => router.push(`/attendance/${presence.attendanceId}`)}

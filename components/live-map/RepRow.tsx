@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { MockLocationChip } from "@/components/attendance/MockLocationChip";
 import { Avatar, ListRow } from "@/components/ui";
-import { useRepSummary } from "@/hooks/live-map/use-rep-summary";
+import { useTerritoryName } from "@/hooks/team/use-territory-name";
 import type { LiveRep } from "@/utils/live-team";
 
 import { PresenceChip } from "./PresenceChip";
@@ -18,8 +18,8 @@ export function RepRow({ rep, onPress }: RepRowProps): ReactElement {
     <ListRow
       leading={<Avatar name={member.name} size={40} />}
       title={member.name}
-      subtitle={useRepSummary(rep)}
-      trailing={<PresenceChip presence={presence} />}
+      subtitle={useTerritoryName(member.territoryId)}
+      trailing={<PresenceChip presence={presence} isCompact />}
       onPress={() => onPress(member.id)}
     >
       {presence?.mocked && <MockLocationChip />}

@@ -1,7 +1,7 @@
 import { BottomSheetFlatList, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "expo-router";
 import { useCallback, type ReactElement } from "react";
-import { BackHandler, Keyboard, StyleSheet } from "react-native";
+import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 
 import { MapSheet } from "@/components/map/MapSheet";
 import { Divider } from "@/components/ui";
@@ -13,17 +13,23 @@ import { RepCard } from "./RepCard";
 import { RepListPlaceholder } from "./RepListPlaceholder";
 import { RepRow } from "./RepRow";
 
-/** An empty or error state needs this much more height than a rep's card. */
+/** An empty or error state needs this much more height than the list. */
 const PLACEHOLDER_EXTRA_HEIGHT = 90;
 
 interface TeamSheetProps {
   state: LiveMapState;
   topInset: number;
   collapsedHeight: number;
+  onCardHeightChange: (height: number) => void;
 }
 
 /** The list of reps, or the card of the selected one. */
-export function TeamSheet({ state, topInset, collapsedHeight }: TeamSheetProps): ReactElement {
+export function TeamSheet({
+  state,
+  topInset,
+  collapsedHeight,
+  onCardHeightChange,
+}: TeamSheetProps): ReactElement {
   const { listedReps, selectedRep, isSearching, filter, selectRep } = state;
   const hasSelection = selectedRep !== null;
   const hasPlaceholder = !hasSelection && !state.isLoading && listedReps.length === 0;
@@ -49,8 +55,13 @@ export function TeamSheet({ state, topInset, collapsedHeight }: TeamSheetProps):
       contentKey={selectedRep?.member.id}
     >
       {selectedRep ? (
-        <BottomSheetScrollView contentContainerStyle={styles.content}>
-          <RepCard rep={selectedRep} trail={state.trail} />
+        <BottomSheetScrollView>
+          <View
+            style={styles.content}
+            onLayout={({ nativeEvent }) => onCardHeightChange(nativeEvent.layout.height)}
+          >
+            <RepCard rep={selectedRep} trail={state.trail} />
+          </View>
         </BottomSheetScrollView>
       ) : (
         <BottomSheetFlatList<LiveRep>
@@ -69,5 +80,5 @@ export function TeamSheet({ state, topInset, collapsedHeight }: TeamSheetProps):
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });

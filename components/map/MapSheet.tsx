@@ -10,6 +10,7 @@ import { ANIMATION_DURATION_MS, radius, sizes, spacing } from "@/constants/theme
 import { createThemedStyles } from "@/hooks/theme/use-theme";
 import { useAdapters } from "@/hooks/use-app-services";
 
+export const MAP_SHEET_HANDLE_HEIGHT = 24;
 const COLLAPSED_INDEX = 0;
 const EXPANDED_INDEX = 1;
 
@@ -94,6 +95,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     // The bottom corners are outside the screen.
     bottom: -radius.sheet,
   },
-  handleArea: { alignItems: "center", paddingVertical: 10 },
+  handleArea: { alignItems: "center", justifyContent: "center", height: MAP_SHEET_HANDLE_HEIGHT },
   handle: { width: 40, height: 4, borderRadius: radius.pill, backgroundColor: colors.inputBorder },
 }));

@@ -8,6 +8,10 @@ export interface Screen {
   prepare?(phone: Phone): Promise<void>;
 }
 
+function openFirstRow({ page }: Phone, name: RegExp): Promise<void> {
+  return page.getByRole("button", { name }).first().click();
+}
+
 /** The screens that `npm run screenshots` captures, as the first demo account of each role. */
 export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
   "signed-out": [
@@ -16,6 +20,20 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     { route: "/forgot-password" },
   ],
   rep: [{ route: "/", name: "home" }, { route: "/my-attendance" }, { route: "/more" }],
-  manager: [{ route: "/", name: "home" }],
+  manager: [
+    { route: "/", name: "home" },
+    {
+      route: "/live-map",
+      name: "rep-card",
+      prepare: (phone) => openFirstRow(phone, /just now/),
+    },
+    { route: "/attendance" },
+    {
+      route: "/attendance",
+      name: "attendance-detail",
+      prepare: (phone) => openFirstRow(phone, /Checked in/),
+    },
+    { route: "/attendance/new" },
+  ],
   admin: [{ route: "/more" }, { route: "/sync" }],
 };

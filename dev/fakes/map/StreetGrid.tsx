@@ -25,7 +25,7 @@ export function StreetGrid({ bottomInset }: { bottomInset: number }): ReactEleme
   const { colors } = useTheme();
 
   // The grid grows with the zoom, and returns to its base size at every whole zoom level.
-  const gridScale = 0.8 * 2 ** (Math.log2(scale) % 1);
+  const gridScale = 0.65 * 2 ** (Math.log2(scale) % 1);
   const angle = (-ROTATION_DEGREES * Math.PI) / 180;
   const x = ((center.x * Math.cos(angle) - center.y * Math.sin(angle)) * scale) / gridScale;
   const y = ((center.x * Math.sin(angle) + center.y * Math.cos(angle)) * scale) / gridScale;
