@@ -7,12 +7,13 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.mysql import Insert, insert
+from sqlalchemy.orm import Session
 
 from fieldround.attendance.auto_close import recompute_auto_close
 from fieldround.attendance.models import AttendanceRow, AttendanceStatus
 from fieldround.core.company_time import get_day_end
-from fieldround.core.context import Context
 from fieldround.core.events import publish_positions
+from fieldround.core.identity import MembershipSummary
 from fieldround.core.revisions import lock_company
 from fieldround.tracking.models import LatestPositionRow, PingRow
 from fieldround.tracking.schemas import LivePosition, PingBatchResult, PingCreate
@@ -57,6 +58,13 @@ SESSIONS_QUERY = (
 
 
 @dataclass(frozen=True)
+class PingContext:
+    session: Session
+    sender: MembershipSummary
+    received_at: datetime
+
+
+@dataclass(frozen=True)
 class TrackedSession:
     check_in_at: datetime
     accepts_until: datetime
@@ -67,7 +75,7 @@ class TrackedSession:
     is_provisional: bool
 
 
-def ingest_pings(context: Context, pings: list[PingCreate]) -> PingBatchResult:
+def ingest_pings(context: PingContext, pings: list[PingCreate]) -> PingBatchResult:
     sessions = load_sessions(context, {ping.attendance_id for ping in pings})
     rows = [
         values
@@ -85,12 +93,12 @@ def is_usable(ping: PingCreate) -> bool:
     return 0 <= ping.accuracy_m <= MAX_ACCURACY_M and abs(ping.lat) <= 90 and abs(ping.lng) <= 180
 
 
-def build_ping_values(context: Context, ping: PingCreate) -> PingValues:
+def build_ping_values(context: PingContext, ping: PingCreate) -> PingValues:
     battery = ping.battery
     return {
-        "member_id": context.member.id,
+        "member_id": context.sender.member_id,
         "attendance_id": ping.attendance_id,
-        "at": context.clamp_to_arrival(ping.at),
+        "at": min(ping.at, context.received_at),
         "lat": ping.lat,
         "lng": ping.lng,
         "accuracy_m": ping.accuracy_m,
@@ -100,12 +108,12 @@ def build_ping_values(context: Context, ping: PingCreate) -> PingValues:
     }
 
 
-def load_sessions(context: Context, attendance_ids: set[UUID]) -> dict[UUID, TrackedSession]:
+def load_sessions(context: PingContext, attendance_ids: set[UUID]) -> dict[UUID, TrackedSession]:
     """Return those of `attendance_ids` that belong to the caller."""
-    parameters = {"member_id": context.member.id, "attendance_ids": list(attendance_ids)}
+    parameters = {"member_id": context.sender.member_id, "attendance_ids": list(attendance_ids)}
     sessions = {}
     for row in context.session.connection().execute(SESSIONS_QUERY, parameters):
-        day_end = get_day_end(row.date, context.company.timezone)
+        day_end = get_day_end(row.date, context.sender.timezone)
         is_open = row.status is AttendanceStatus.OPEN
         is_auto_closed = row.status is AttendanceStatus.AUTO_CLOSED
         is_day_ending = context.received_at >= day_end - DAY_END_MARGIN
@@ -120,13 +128,13 @@ def load_sessions(context: Context, attendance_ids: set[UUID]) -> dict[UUID, Tra
 
 
 def store_pings(
-    context: Context, sessions: dict[UUID, TrackedSession], rows: list[PingValues]
+    context: PingContext, sessions: dict[UUID, TrackedSession], rows: list[PingValues]
 ) -> int:
     """Return the number of `rows` that were not stored before."""
     provisional_ids = [id for id, tracked in sessions.items() if tracked.is_provisional]
     if provisional_ids:
         # Only late batches take the lock. It orders them against the day-end job.
-        lock_company(context.session, context.company.id)
+        lock_company(context.session, context.sender.company_id)
     inserted_count = context.session.connection().execute(PING_INSERT, rows).rowcount
     if provisional_ids:
         recompute_auto_close(context.session, provisional_ids)
@@ -136,9 +144,9 @@ def store_pings(
     return inserted_count
 
 
-def move_pin(context: Context, tracked: TrackedSession, values: PingValues) -> None:
+def move_pin(context: PingContext, tracked: TrackedSession, values: PingValues) -> None:
     if tracked.latest_position_at and values["at"] <= tracked.latest_position_at:
         return
     context.session.connection().execute(POSITION_UPSERT, values)
     position = LivePosition(check_in_at=tracked.check_in_at, **values)
-    publish_positions(context.session, context.company.id, [position])
+    publish_positions(context.session, context.sender.company_id, [position])

@@ -1,21 +1,28 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
+from fieldround.core.clock import get_now
+from fieldround.core.database import open_transaction
 from fieldround.core.fields import BusinessDate
-from fieldround.core.routing import ReadContext, UnlockedWriteContext, transactional
+from fieldround.core.identity import load_membership_summary
+from fieldround.core.routing import ReadContext, render_result, transactional
+from fieldround.core.tokens import Claims
 from fieldround.tracking import ingest, live_positions, trails
 from fieldround.tracking.schemas import LivePositionList, PingBatch, PingBatchResult, Trail
 
 router = APIRouter(tags=["tracking"])
 
 
-@router.post("/pings")
-@transactional
-def create_pings(context: UnlockedWriteContext, body: PingBatch) -> PingBatchResult:
+@router.post("/pings", response_model=PingBatchResult)
+def create_pings(claims: Claims, body: PingBatch) -> Response:
     """Safe to repeat without an idempotency key, because duplicates are discarded."""
-    return ingest.ingest_pings(context, body.pings)
+    with open_transaction() as session:
+        sender = load_membership_summary(session, claims.account_id)
+        result = ingest.ingest_pings(ingest.PingContext(session, sender, get_now()), body.pings)
+    # FastAPI would validate a returned model in a second thread call.
+    return render_result(result, 200)
 
 
 @router.get("/live-positions")

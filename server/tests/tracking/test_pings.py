@@ -3,10 +3,13 @@ from uuid import uuid4
 
 import pytest
 
+from fieldround.accounts.models import AccountRow
+from fieldround.core.clock import get_now
 from fieldround.core.database import open_transaction
 from fieldround.core.revisions import lock_company
 from tests.attendance.support import build_ping, check_in, check_out, post_pings, set_clock
-from tests.helpers import run_concurrently
+from tests.factories import update_row
+from tests.helpers import get_error, run_concurrently
 
 
 @pytest.fixture
@@ -91,3 +94,19 @@ def test_pings_do_not_wait_for_the_company_lock(client, company, rep, session):
         lock_company(other_transaction, company.id)
 
         assert get_counts(post_pings(client, rep, build_ping(session, "09:02"))) == (1, 0)
+
+
+def test_deactivated_member_cannot_send_pings(client, rep, session):
+    update_row(rep, active=False)
+
+    response = post_pings(client, rep, build_ping(session, "09:02"))
+
+    assert get_error(response) == (403, "member_deactivated")
+
+
+def test_erased_account_cannot_send_pings(client, rep, session):
+    update_row(AccountRow(id=rep.account_id), erased_at=get_now())
+
+    response = post_pings(client, rep, build_ping(session, "09:02"))
+
+    assert get_error(response) == (403, "member_erased")
