@@ -2,7 +2,6 @@ import { SplashScreen, Stack } from "expo-router";
 import { useEffect, type ReactElement } from "react";
 
 import { AppProviders } from "@/components/navigation/AppProviders";
-import { CrashScreen } from "@/components/navigation/CrashScreen";
 import { FullScreenFailure } from "@/components/navigation/FullScreenFailure";
 import { useSession } from "@/hooks/session/use-session";
 import { useAppFonts } from "@/hooks/theme/use-app-fonts";

@@ -2,10 +2,10 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import dayjs from "dayjs";
 import { getCalendars } from "expo-localization";
 import { useEffect, useEffectEvent, type ReactElement } from "react";
-import { Platform } from "react-native";
+import { Platform, useColorScheme } from "react-native";
 
 import type { DatePickerAdapter, DatePickerProps } from "@/adapters/date-picker";
-import { useTheme } from "@/hooks/theme/use-theme";
+import { darkTheme, lightTheme } from "@/constants/theme";
 
 /** A time is shown on this date, on which no timezone skips an hour. */
 const TIME_REFERENCE_DATE = "2001-01-10";
@@ -37,7 +37,7 @@ function toNativeOptions({
 }
 
 function InlinePicker(props: DatePickerProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useColorScheme() === "dark" ? darkTheme : lightTheme;
   return (
     <DateTimePicker
       {...toNativeOptions(props)}

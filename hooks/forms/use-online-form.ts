@@ -8,7 +8,6 @@ import {
 } from "react-hook-form";
 import { z } from "zod";
 
-import { Input } from "@/components/ui";
 import { describeError } from "@/services/api/error-messages";
 import { toErrorDetails } from "@/services/api/errors";
 
