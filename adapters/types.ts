@@ -1,4 +1,6 @@
 import type { DatePickerAdapter } from "./date-picker";
+import type { CameraAdapter } from "./camera";
+import type { DocumentPickerAdapter, FilesAdapter, PrinterAdapter, SharingAdapter } from "./files";
 import type { LocationAdapter } from "./location";
 import type { MapAdapter } from "./map";
 import type { NotificationsAdapter } from "./notifications";
@@ -63,5 +65,10 @@ export interface Adapters {
   map: MapAdapter;
   /** The ISO 4217 code of the phone's region, or null when the phone does not report one. */
   getCurrencyCode(): string | null;
+  files: FilesAdapter;
+  camera: CameraAdapter;
+  documentPicker: DocumentPickerAdapter;
+  sharing: SharingAdapter;
+  printer: PrinterAdapter;
   createUuid(): string;
 }

@@ -4,10 +4,18 @@ import { NetworkError } from "@/services/api/errors";
 import type { Transport } from "@/services/api/transport";
 import { AttendanceRecorder } from "@/services/attendance/attendance-recorder";
 import type { DeviceStatus } from "@/services/device-status";
+import { startFileCleanup } from "@/services/files/file-cleanup";
+import { FileExporter } from "@/services/files/file-exporter";
+import { FileTransfer } from "@/services/files/file-transfer";
+import { getMemberDirectories, type MemberDirectories } from "@/services/files/member-directories";
 import type { ConflictNotice } from "@/services/outbox/conflict-notices";
+import { findNextItem, findNextUpload } from "@/services/outbox/dependencies";
 import { Outbox } from "@/services/outbox/outbox";
 import { OutboxQueue } from "@/services/outbox/outbox-queue";
 import { OutboxSender } from "@/services/outbox/outbox-sender";
+import { sendItem } from "@/services/outbox/send-item";
+import { getUploadPhotoId } from "@/services/outbox/upload-items";
+import { PhotoStore } from "@/services/photos/photo-store";
 import { EventConnection } from "@/services/realtime/event-connection";
 import type { ServerClock } from "@/services/server-clock";
 import type { Credentials } from "@/services/session/credentials";
@@ -42,16 +50,22 @@ export class Workspace {
   readonly teamCache: TeamCache;
   readonly outbox: Outbox;
   readonly queue: OutboxQueue;
-  readonly sender: OutboxSender;
+  /** One for records and one for photos, so that a slow upload delays nothing unrelated. */
+  readonly senders: readonly OutboxSender[];
   readonly downloader: Downloader;
   readonly events: EventConnection;
   readonly notices: StoredCollection<ConflictNotice>;
   readonly drafts: StoredCollection<Draft>;
+  readonly directories: MemberDirectories;
+  readonly transfer: FileTransfer;
+  readonly photos: PhotoStore;
+  readonly exporter: FileExporter;
   readonly tracker: Tracker;
   readonly attendance: AttendanceRecorder;
 
   private isClosed = false;
   private stopSync: (() => void) | undefined;
+  private stopFileCleanup: (() => void) | undefined;
 
   constructor(
     private readonly environment: WorkspaceEnvironment,
@@ -65,20 +79,38 @@ export class Workspace {
     this.memberId = membership.member.id;
     this.storagePrefix = memberPrefix;
     this.api = createApiClient(adapters.config.apiUrl, transport);
-    this.queue = new OutboxQueue(adapters, clock, memberPrefix);
+    this.directories = getMemberDirectories(adapters.files, this.memberId);
+    this.transfer = new FileTransfer(adapters.files, transport);
+    this.photos = new PhotoStore(adapters, this.transfer, this.directories);
+    this.exporter = new FileExporter(adapters, this.transfer, this.directories.exports);
+    this.queue = new OutboxQueue(adapters, clock, memberPrefix, this.photos.isUnsent);
     this.outbox = new Outbox(this.queue);
     this.records = new LocalRecords(store, this.queue);
     this.teamCache = new TeamCache(adapters, memberPrefix);
     this.notices = new StoredCollection(adapters, `${memberPrefix}notices/`, ({ id }) => id);
     this.drafts = new StoredCollection(adapters, `${memberPrefix}drafts/`, ({ key }) => key);
     this.downloader = new Downloader({ adapters, clock, transport, store, memberPrefix });
-    this.sender = new OutboxSender({
+    const senderOptions = {
       queue: this.queue,
-      transport,
       crashReporter: adapters.crashReporter,
       isOnline: () => deviceStatus.getState().isOnline,
-      storeResponse: (item, records) => storeResponse({ ...this, store }, item, records),
-    });
+    };
+    this.senders = [
+      new OutboxSender({
+        ...senderOptions,
+        findNextItem,
+        sendItem: (item) => sendItem(transport, item),
+        storeResponse: (item, records) => storeResponse({ ...this, store }, item, records),
+      }),
+      new OutboxSender({
+        ...senderOptions,
+        findNextItem: findNextUpload,
+        sendItem: async (item) => {
+          await this.photos.uploadPhoto(getUploadPhotoId(item));
+          return { records: {}, recordId: item.recordId };
+        },
+      }),
+    ];
     this.tracker = new Tracker(environment, this);
     this.attendance = new AttendanceRecorder(environment, this);
     this.events = new EventConnection({
@@ -114,29 +146,34 @@ export class Workspace {
       this.queue.load(),
       this.notices.load(),
       this.drafts.load(),
+      this.photos.load(),
       this.downloader.load(),
       this.records.load("companies"),
       this.records.load("members"),
     ]);
+    this.stopFileCleanup = startFileCleanup(this, this.environment.adapters);
     this.stopSync = scheduleSync(this, this.environment.deviceStatus);
     this.tracker.open();
   }
 
-  /** Sends what is waiting and downloads what has changed. Never rejects. */
+  /** Sends what is waiting and downloads what has changed, without awaiting photos. Never rejects. */
   async synchronize(): Promise<void> {
-    await Promise.all([this.sender.flushNow(), this.downloader.pull()]);
+    const [recordFlush] = this.senders.map((sender) => sender.flushNow());
+    await Promise.all([recordFlush, this.downloader.pull()]);
   }
 
   async close(): Promise<void> {
     this.isClosed = true;
     this.stopSync?.();
+    this.stopFileCleanup?.();
     this.teamCache.queryClient.clear();
     await this.tracker.close();
   }
 
   /** Deletes everything that this member stored on the phone, the outbox included. */
   async erase(): Promise<void> {
-    const { storage } = this.environment.adapters;
+    const { storage, files } = this.environment.adapters;
+    await Promise.all(Object.values(this.directories).map((uri) => files.deleteDirectory(uri)));
     await storage.multiRemove(await listKeys(storage, this.storagePrefix));
   }
 }

@@ -6,8 +6,11 @@ import type { Adapters } from "@/adapters/types";
 
 import { nativeBattery } from "./battery";
 import { readBuildConfig } from "./build-config";
+import { nativeCamera } from "./camera";
 import { startCrashReporter } from "./crash-reporter";
 import { nativeDatePicker } from "./date-picker";
+import { nativeDocumentPicker, nativePrinter, nativeSharing } from "./documents";
+import { nativeFiles } from "./files";
 import { appLifecycle } from "./lifecycle";
 import { nativeLocation } from "./location";
 import { createNativeMap } from "./map";
@@ -33,6 +36,11 @@ export function createNativeAdapters(): Adapters {
     datePicker: nativeDatePicker,
     map: createNativeMap({ hasGoogleMapsKey }),
     getCurrencyCode: () => getLocales()[0].currencyCode,
+    files: nativeFiles,
+    camera: nativeCamera,
+    documentPicker: nativeDocumentPicker,
+    sharing: nativeSharing,
+    printer: nativePrinter,
     createUuid: randomUUID,
   };
 }

@@ -1,8 +1,11 @@
 import type { Adapters, KeyValueStorage } from "@/adapters/types";
 
 import { createFakeBattery, type FakeBattery } from "./battery";
+import { createFakeCamera, type FakeCamera } from "./camera";
 import { createFakeCrashReporter, type FakeCrashReporter } from "./crash-reporter";
 import { fakeDatePicker } from "./date-picker";
+import { createFakeDocumentPicker, createFakePrinter, createFakeSharing, type FakeDocument, type FakeDocumentPicker, type FakeSharing } from "./documents";
+import { createFakeFiles, type FakeFiles } from "./files";
 import { createFakeLifecycle, type FakeLifecycle } from "./lifecycle";
 import { createFakeLocation, type FakeLocation } from "./location";
 import { fakeMap } from "./map";
@@ -25,23 +28,32 @@ export interface FakeAdapters extends Adapters {
   location: FakeLocation;
   battery: FakeBattery;
   notifications: FakeNotifications;
+  files: FakeFiles;
+  camera: FakeCamera;
+  documentPicker: FakeDocumentPicker;
+  sharing: FakeSharing;
 }
 
 export interface FakeAdapterOptions extends NetworkTransport {
   apiUrl?: string;
   /** Returns the store behind the fake called `name`. The default is a new store in memory. */
   openStorage?(name: string): KeyValueStorage;
+  /** Returns the JPEG that the camera takes. */
+  drawPhoto?(): Promise<Uint8Array>;
+  chooseDocument?(): Promise<FakeDocument | null>;
 }
 
 export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
   const lifecycle = createFakeLifecycle();
   const location = createFakeLocation();
   lifecycle.subscribeToForeground((isForeground) => location.state.setState({ isForeground }));
+  const network = createFakeNetwork(options);
+  const files = createFakeFiles(network, options.openStorage?.("files"));
   return {
     config: { apiUrl: options.apiUrl ?? "https://api.example.com", appVersion: "1.0.0" },
     storage: createFakeStorage(options.openStorage?.("storage")),
     secureStorage: createFakeSecureStorage(options.openStorage?.("secure-storage")),
-    network: createFakeNetwork(options),
+    network,
     lifecycle,
     crashReporter: createFakeCrashReporter(),
     location,
@@ -50,6 +62,11 @@ export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
     datePicker: fakeDatePicker,
     map: fakeMap,
     getCurrencyCode: () => "USD",
+    files,
+    camera: createFakeCamera(files, options.drawPhoto),
+    documentPicker: createFakeDocumentPicker(files, options.chooseDocument),
+    sharing: createFakeSharing(files),
+    printer: createFakePrinter(files),
     createUuid: () => crypto.randomUUID(),
   };
 }

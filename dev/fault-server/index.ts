@@ -31,6 +31,11 @@ export function createErrorReply(status: number, code: string, fields = {}): Rep
   return { status, body: { code, message: code, fields } };
 }
 
+function parseBody(body: RequestInit["body"]): Record<string, unknown> {
+  if (body instanceof FormData) return Object.fromEntries(body);
+  return typeof body === "string" ? JSON.parse(body) : {};
+}
+
 /** `route` is a method and a path, in which `*` matches any text: "PATCH /attendance/*". */
 function matchesRoute(route: string, { method, path }: ReceivedRequest): boolean {
   return new RegExp(`^${route.replaceAll("*", ".*")}$`).test(`${method} ${path}`);
@@ -90,7 +95,7 @@ export class FaultServer {
 
   readonly fetch = async (url: string, init: RequestInit): Promise<Response> => {
     const { pathname: path, searchParams: query } = new URL(url);
-    const body = typeof init.body === "string" ? JSON.parse(init.body) : {};
+    const body = parseBody(init.body);
     const headers = new Headers(init.headers);
     const request = { method: init.method ?? "GET", path, query, headers, body };
     this.requests.push(request);
@@ -142,6 +147,8 @@ export class FaultServer {
     const [, entity = "", id] = path.split("/");
     if (entity === "auth") return { status: 200, body: this.issueTokens() };
     if (entity === "me") return { status: 200, body: this.identity };
+    if (entity === "media" && id) return { status: 200, body: `photo ${id}` };
+    if (entity === "media") return { status: 201, body: { url: `/media/${body.id}` } };
     if (entity === "sync") {
       return { status: 200, body: records.getSyncPage(query.get("cursor"), memberId) };
     }

@@ -5,6 +5,7 @@ import { useWorkspace } from "@/hooks/session/use-workspace";
 import { useAppServices } from "@/hooks/use-app-services";
 import type { ConflictNotice } from "@/services/outbox/conflict-notices";
 import { countRecords, type OutboxItem } from "@/services/outbox/outbox-item";
+import { isUpload } from "@/services/outbox/upload-items";
 
 type SyncStatus = {
   isOnline: boolean;
@@ -39,7 +40,8 @@ export function useSyncStatus(): SyncStatus {
 export function useRecordSyncState(recordId: string): "synced" | "waiting" | "failed" {
   const { queue } = useWorkspace();
   return useSyncExternalStore(queue.subscribe, () => {
-    const items = queue.items.filter((item) => item.changes.some(({ id }) => id === recordId));
+    const items = queue.items.filter((item) =>
+ isUpload(item) ? item.recordId === recordId : item.changes.some(({ id }) => id === recordId));
     if (items.length === 0) return "synced";
     return items.some((item) => item.isFailed) ? "failed" : "waiting";
   });

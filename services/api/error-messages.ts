@@ -16,6 +16,9 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   reset_code_invalid: "This code is wrong or has expired. Check it, or send a new one.",
   invite_code_invalid: "No company has this code. Check it with your manager.",
   already_in_company: "Your account already belongs to a company. Sign out, then sign in again.",
+  image_invalid: "This file isn't a photo that Fieldround can read. Take it again.",
+  image_too_large: "This photo is too large. The limit is 10 MB and 25 megapixels.",
+  photo_not_found: "A photo didn't reach the server. Remove it and add it again.",
 
   refresh_token_invalid: "You were signed out. Sign in again to carry on.",
   member_deactivated: "Your account has been deactivated. Ask your admin to restore it.",

@@ -1,5 +1,5 @@
 import type { NetworkAdapter } from "@/adapters/types";
-import { ApiError, type ErrorDetails, NetworkError } from "@/services/api/errors";
+import { ApiError, type ErrorDetails, NetworkError, StorageError } from "@/services/api/errors";
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 
@@ -8,9 +8,13 @@ export type ApiRequest = {
   /** Starts with a slash and includes the query string. */
   path: string;
   headers?: Record<string, string>;
-  /** A string is sent as JSON. */
-  body?: string | FormData;
+  /** JSON text. */
+  body?: string;
   timeoutMs?: number;
+  /** Sends the request in place of the network adapter, as a file upload does. */
+  fetch?: NetworkAdapter["fetch"];
+  /** Reads the body of a 2xx response. The transport then resolves with an empty string. */
+  consumeBody?(response: Response): Promise<void>;
 };
 
 /** Resolves with the body of a 2xx response. Rejects with `ApiError` or `NetworkError`. */
@@ -28,18 +32,21 @@ export function createTransport({ apiUrl, network, onServerTime }: TransportOpti
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), timeoutMs);
     try {
-      const response = await network.fetch(apiUrl + path, {
+      const response = await (request.fetch ?? network.fetch)(apiUrl + path, {
         method,
-        headers:
-          typeof body === "string" ? { ...headers, "content-type": "application/json" } : headers,
+        headers: body ? { ...headers, "content-type": "application/json" } : headers,
         body,
         signal: controller.signal,
       });
       const serverTime = response.headers.get("X-Server-Time");
       if (!serverTime) throw new Error(`Response ${response.status} has no X-Server-Time header`);
       onServerTime(Date.parse(serverTime));
-      return { status: response.status, text: await response.text() };
+      const { ok, status } = response;
+      if (!ok || !request.consumeBody) return { status, text: await response.text() };
+      await request.consumeBody(response);
+      return { status, text: "" };
     } catch (cause) {
+      if (cause instanceof StorageError) throw cause;
       throw new NetworkError(`${method} request got no response from the API`, { cause });
     } finally {
       clearTimeout(timer);

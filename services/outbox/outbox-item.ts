@@ -33,7 +33,7 @@ export type OutboxItem = {
   sequence: number;
   entity: EntityName;
   recordId: string;
-  op: "create" | "update" | "delete" | "action";
+  op: "create" | "update" | "delete" | "action" | "upload";
   path: string;
   payload?: unknown;
   enteredAt: string;

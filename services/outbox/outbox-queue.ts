@@ -1,8 +1,10 @@
 import type { Adapters, Unsubscribe } from "@/adapters/types";
 import { findDependentItems } from "@/services/outbox/dependencies";
 import { findReferencedIds, type OutboxItem } from "@/services/outbox/outbox-item";
+import { createUploadContent, findUnusedUploads, listQueuedPhotoIds } from "@/services/outbox/upload-items";
 import type { ServerClock } from "@/services/server-clock";
 import { StoredCollection } from "@/services/storage/stored-collection";
+import { findPhotoIds } from "@/utils/photo-url";
 
 export type ItemContent = Omit<
   OutboxItem,
@@ -28,6 +30,7 @@ export class OutboxQueue {
     private readonly adapters: Adapters,
     private readonly clock: ServerClock,
     prefix: string,
+    private readonly isPhotoUnsent: (photoId: string) => boolean,
   ) {
     this.collection = new StoredCollection(adapters, `${prefix}outbox/`, getStorageKey);
     this.adoptions = new StoredCollection(adapters, `${prefix}adoptions/`, (a) => a.localId);
@@ -50,19 +53,25 @@ export class OutboxQueue {
     return lastEntryTime > now ? lastEntryTime : now;
   }
 
-  /** Resolves when the item is in storage. */
+  /** Resolves when the item, and an upload for each unsent photo in its payload, is in storage. */
   append(content: ItemContent): Promise<void> {
     const enteredAt = content.enteredAt ?? this.getEntryTime();
     return this.collection.change(() => {
-      const sequence = (this.items.at(-1)?.sequence ?? 0) + 1;
-      return { put: [this.createItem({ ...content, enteredAt }, sequence)] };
+      const contents = [...this.listMissingUploads(content), content];
+      return { put: this.createLastItems(contents, enteredAt) };
     });
   }
 
   /** Stores edited `items` under new idempotency keys, each with its position and entry time. */
   replace(items: readonly OutboxItem[]): Promise<void> {
-    const put = items.map((item) => this.createItem(item, item.sequence));
-    return this.collection.change(() => ({ put }));
+    const edited = items.map((item) => this.createItem(item, item.sequence));
+    return this.collection.change(() => {
+      const uploadContents = edited.flatMap((item) => this.listMissingUploads(item));
+      const uploads = this.createLastItems(uploadContents, this.getEntryTime());
+      const kept = this.items.filter((item) => !edited.some((it) => it.sequence === item.sequence));
+      const remove = findUnusedUploads([...kept, ...edited]).map(getStorageKey);
+      return { put: [...uploads, ...edited], remove };
+    });
   }
 
   recordAttempt(
@@ -87,14 +96,15 @@ export class OutboxQueue {
     return this.collection.change(() => ({ remove: this.findCurrent(item).map(getStorageKey) }));
   }
 
-  /** Removes `item` and the items that refer to a record it creates, newest first. */
+  /** Removes `item` and the items that refer to what it creates, newest first, then their uploads. */
   discard(item: OutboxItem): Promise<void> {
-    return this.collection.change(() => ({
-      remove: this.findCurrent(item)
+    return this.collection.change(() => {
+      const discarded = this.findCurrent(item)
         .flatMap((root) => [root, ...findDependentItems(this.items, root)])
-        .map(getStorageKey)
-        .reverse(),
-    }));
+        .reverse();
+      const uploads = findUnusedUploads(this.items.filter((it) => !discarded.includes(it)));
+      return { remove: [...discarded, ...uploads].map(getStorageKey) };
+    });
   }
 
   /** Makes the items after `item` refer to `serverId`, the record that the server used instead. */
@@ -116,6 +126,18 @@ export class OutboxQueue {
 
   private findCurrent({ id }: OutboxItem): OutboxItem[] {
     return this.items.filter((item) => item.id === id);
+  }
+
+  private listMissingUploads(owner: ItemContent): ItemContent[] {
+    const queuedIds = listQueuedPhotoIds(this.items);
+    return findPhotoIds(owner.payload)
+      .filter((id) => this.isPhotoUnsent(id) && !queuedIds.includes(id))
+      .map((id) => createUploadContent(owner, id));
+  }
+
+  private createLastItems(contents: ItemContent[], enteredAt: string): OutboxItem[] {
+    const firstSequence = (this.items.at(-1)?.sequence ?? 0) + 1;
+    return contents.map((content, index) => this.createItem({ ...content, enteredAt }, firstSequence + index));
   }
 
   private createItem(content: ItemContent & { enteredAt: string }, sequence: number): OutboxItem {

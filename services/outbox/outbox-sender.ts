@@ -1,10 +1,8 @@
 import type { CrashReporter } from "@/adapters/types";
 import { ApiError, NetworkError, toErrorDetails } from "@/services/api/errors";
-import type { Transport } from "@/services/api/transport";
-import { findNextItem } from "@/services/outbox/dependencies";
 import type { FailureKind, OutboxItem } from "@/services/outbox/outbox-item";
 import type { OutboxQueue } from "@/services/outbox/outbox-queue";
-import { sendItem } from "@/services/outbox/send-item";
+import type { SendResult } from "@/services/outbox/send-item";
 import { getSignOutCode } from "@/services/session/credentials";
 import type { RecordSet } from "@/types/entities";
 import { computeBackoffMs } from "@/utils/backoff";
@@ -22,11 +20,13 @@ function classifyFailure(error: unknown): FailureKind {
 
 type SenderOptions = {
   queue: OutboxQueue;
-  transport: Transport;
   crashReporter: CrashReporter;
   isOnline(): boolean;
+  /** Selects the next item of this sender's lane. */
+  findNextItem(items: readonly OutboxItem[]): OutboxItem | undefined;
+  sendItem(item: OutboxItem): Promise<SendResult>;
   /** Stores the server's answer. The item is deleted only after this resolves. */
-  storeResponse(item: OutboxItem, records: RecordSet): Promise<void>;
+  storeResponse?(item: OutboxItem, records: RecordSet): Promise<void>;
 };
 
 /** Sends outbox items one at a time, oldest first, and backs off after a failure. */
@@ -62,16 +62,16 @@ export class OutboxSender {
 
   private getNextItem(): OutboxItem | undefined {
     const canSend = !this.isStopped && !this.backoffTimer && this.options.isOnline();
-    return canSend ? findNextItem(this.options.queue.items) : undefined;
+    return canSend ? this.options.findNextItem(this.options.queue.items) : undefined;
   }
 
   private async attempt(item: OutboxItem): Promise<void> {
-    const { queue, transport, storeResponse } = this.options;
-    const result = await sendItem(transport, item).catch((error) =>
+    const { queue, sendItem, storeResponse } = this.options;
+    const result = await sendItem(item).catch((error) =>
       this.recordFailure(item, error),
     );
     if (!result || this.isStopped) return;
-    await storeResponse(item, result.records);
+    await storeResponse?.(item, result.records);
     if (result.recordId !== item.recordId) await queue.adoptRecord(item, result.recordId);
     await queue.remove(item);
   }

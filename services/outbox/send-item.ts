@@ -3,9 +3,9 @@ import type { ApiRequest, Transport } from "@/services/api/transport";
 import type { OutboxItem } from "@/services/outbox/outbox-item";
 import type { BaseRecord, RecordSet } from "@/types/entities";
 
-const METHODS = { create: "POST", update: "PATCH", delete: "DELETE", action: "POST" };
+const METHODS = { create: "POST", update: "PATCH", delete: "DELETE", action: "POST", upload: "POST" };
 
-type SendResult = {
+export type SendResult = {
   records: RecordSet;
   /** Differs from the item's `recordId` when the server used another record for the change. */
   recordId: string;

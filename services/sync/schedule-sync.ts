@@ -6,13 +6,13 @@ const POLL_INTERVAL_MS = 30_000;
 
 /** Decides when the workspace sends and downloads. Returns the function that stops it. */
 export function scheduleSync(workspace: Workspace, deviceStatus: DeviceStatus): Unsubscribe {
-  const { queue, sender, downloader, events, teamCache } = workspace;
+  const { queue, senders, downloader, events, teamCache } = workspace;
   const isActive = (): boolean =>
     deviceStatus.getState().isOnline && deviceStatus.getState().isForeground;
 
   function followDeviceStatus(): void {
     events.setEnabled(isActive());
-    void sender.flushNow();
+    senders.forEach((sender) => void sender.flushNow());
     if (isActive()) void downloader.pull();
   }
 
@@ -29,7 +29,7 @@ export function scheduleSync(workspace: Workspace, deviceStatus: DeviceStatus): 
 
   const unsubscribes = [
     deviceStatus.subscribe(followDeviceStatus),
-    queue.subscribe(() => void sender.flush()),
+    queue.subscribe(() => senders.forEach((sender) => void sender.flush())),
     events.subscribe((event) => {
       if (event.type === "ready") refreshEverything();
       if (event.type === "changed") {
@@ -44,7 +44,7 @@ export function scheduleSync(workspace: Workspace, deviceStatus: DeviceStatus): 
     clearInterval(pollTimer);
     unsubscribes.forEach((unsubscribe) => unsubscribe());
     events.setEnabled(false);
-    sender.stop();
+    senders.forEach((sender) => sender.stop());
     downloader.stop();
   };
 }
