@@ -21,5 +21,11 @@ app.add_middleware(
     allow_origins=["*"],
     allow_methods=["*"],
     allow_headers=["*"],
-    expose_headers=["X-Server-Time", "X-Request-Id", "Retry-After", "Content-Disposition"],
+    expose_headers=[
+        "X-Server-Time",
+        "X-File-Size",
+        "X-Request-Id",
+        "Retry-After",
+        "Content-Disposition",
+    ],
 )

@@ -40,7 +40,13 @@ def migrated_database():
 
 
 @pytest.fixture
-def database(migrated_database):
+def media_directory(tmp_path, monkeypatch):
+    monkeypatch.setattr(get_settings(), "media_directory", tmp_path / "media")
+    return tmp_path / "media"
+
+
+@pytest.fixture
+def database(migrated_database, media_directory):
     """Empty tables and no Redis keys."""
     with get_engine().begin() as connection:
         connection.exec_driver_sql("SET foreign_key_checks = 0")

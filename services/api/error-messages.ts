@@ -19,6 +19,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   image_invalid: "This file isn't a photo that Fieldround can read. Take it again.",
   image_too_large: "This photo is too large. The limit is 10 MB and 25 megapixels.",
   photo_not_found: "A photo didn't reach the server. Remove it and add it again.",
+  too_many_photos: "A record can hold at most 20 photos.",
 
   refresh_token_invalid: "You were signed out. Sign in again to carry on.",
   member_deactivated: "Your account has been deactivated. Ask your admin to restore it.",

@@ -1,4 +1,5 @@
 from functools import cache
+from pathlib import Path
 
 from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -13,6 +14,8 @@ class Settings(BaseSettings):
     database_url: str
     database_pool_size: int = 10
     redis_url: str = "redis://127.0.0.1:6379/0"
+    # Uploaded photos. Every API process must see the same directory.
+    media_directory: Path = Path("var/media")
 
     access_token_lifetime_seconds: int = 15 * 60
     bcrypt_rounds: int = 12

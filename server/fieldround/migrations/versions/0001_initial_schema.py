@@ -342,6 +342,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("member_id"),
     )
     op.create_table(
+        "media",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("member_id", sa.BINARY(16), nullable=False),
+        sa.Column("file_name", sa.String(length=32), nullable=False),
+        sa.Column("content_type", sa.String(length=32), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_media_company_id")),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_media_member_id")),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
         "pings",
         sa.Column("member_id", sa.BINARY(16), nullable=False),
         sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
@@ -380,11 +392,26 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_tombstones_created_at"), "tombstones", ["created_at"], unique=False)
+    op.create_table(
+        "media_attachments",
+        sa.Column("media_id", sa.BINARY(16), nullable=False),
+        sa.Column("entity", sa.String(length=64), nullable=False),
+        sa.Column("record_id", sa.BINARY(16), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_id"],
+            ["media.id"],
+            name=op.f("fk_media_attachments_media_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("media_id", "entity", "record_id"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("media_attachments")
     op.drop_table("tombstones")
     op.drop_table("pings")
+    op.drop_table("media")
     op.drop_table("latest_positions")
     op.drop_table("idempotent_responses")
     op.drop_table("clients")
