@@ -50,8 +50,9 @@ export class Workspace {
   readonly teamCache: TeamCache;
   readonly outbox: Outbox;
   readonly queue: OutboxQueue;
-  /** One for records and one for photos, so that a slow upload delays nothing unrelated. */
-  readonly senders: readonly OutboxSender[];
+  readonly sender: OutboxSender;
+  /** Photos have their own sender, so that a slow upload delays nothing unrelated. */
+  readonly uploadSender: OutboxSender;
   readonly downloader: Downloader;
   readonly events: EventConnection;
   readonly notices: StoredCollection<ConflictNotice>;
@@ -95,22 +96,20 @@ export class Workspace {
       crashReporter: adapters.crashReporter,
       isOnline: () => deviceStatus.getState().isOnline,
     };
-    this.senders = [
-      new OutboxSender({
-        ...senderOptions,
-        findNextItem,
-        sendItem: (item) => sendItem(transport, item),
-        storeResponse: (item, records) => storeResponse({ ...this, store }, item, records),
-      }),
-      new OutboxSender({
-        ...senderOptions,
-        findNextItem: findNextUpload,
-        sendItem: async (item) => {
-          await this.photos.uploadPhoto(getUploadPhotoId(item));
-          return { records: {}, recordId: item.recordId };
-        },
-      }),
-    ];
+    this.sender = new OutboxSender({
+      ...senderOptions,
+      findNextItem,
+      sendItem: (item) => sendItem(transport, item),
+      storeResponse: (item, records) => storeResponse({ ...this, store }, item, records),
+    });
+    this.uploadSender = new OutboxSender({
+      ...senderOptions,
+      findNextItem: findNextUpload,
+      sendItem: async (item) => {
+        await this.photos.uploadPhoto(getUploadPhotoId(item));
+        return { records: {}, recordId: item.recordId };
+      },
+    });
     this.tracker = new Tracker(environment, this);
     this.attendance = new AttendanceRecorder(environment, this);
     this.events = new EventConnection({
@@ -158,8 +157,8 @@ export class Workspace {
 
   /** Sends what is waiting and downloads what has changed, without awaiting photos. Never rejects. */
   async synchronize(): Promise<void> {
-    const [recordFlush] = this.senders.map((sender) => sender.flushNow());
-    await Promise.all([recordFlush, this.downloader.pull()]);
+    void this.uploadSender.flushNow();
+    await Promise.all([this.sender.flushNow(), this.downloader.pull()]);
   }
 
   async close(): Promise<void> {

@@ -56,7 +56,11 @@ export function PhotoGrid({
         <Touchable
           aria-label={addLabel}
           onPress={onAdd}
-          style={[styles.addButton, urls.length > 0 ? { width: tileSize } : styles.wideAddButton, { minHeight: tileSize }]}
+          style={[
+            styles.addButton,
+            urls.length > 0 ? { width: tileSize } : styles.wideAddButton,
+            { minHeight: tileSize },
+          ]}
         >
           <Icon name="camera-plus-outline" size={24} color="accent" />
           {urls.length === 0 && (

@@ -51,7 +51,13 @@ export function PhotoPage({ url, label, ...zoomProps }: PhotoPageProps): ReactEl
         <ActivityIndicator aria-label="Loading photo" size="large" color={colors.onHero} />
       )}
       {status === "failed" && (
-        <Button label="Retry" variant="onHero" size="compact" style={styles.retry} onPress={retry} />
+        <Button
+          label="Retry"
+          variant="onHero"
+          size="compact"
+          style={styles.retry}
+          onPress={retry}
+        />
       )}
     </View>
   );

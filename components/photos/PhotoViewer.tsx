@@ -19,7 +19,12 @@ interface PhotoViewerProps {
   onClose: () => void;
 }
 
-export function PhotoViewer({ urls, label, initialIndex, onClose }: PhotoViewerProps): ReactElement {
+export function PhotoViewer({
+  urls,
+  label,
+  initialIndex,
+  onClose,
+}: PhotoViewerProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -73,7 +78,14 @@ export function PhotoViewer({ urls, label, initialIndex, onClose }: PhotoViewerP
           )}
         />
         <View style={[styles.bar, { top: insets.top + spacing.sm }]}>
-          <IconButton icon="close" label="Close" variant="plain" color="onHero" style={styles.control} onPress={onClose} />
+          <IconButton
+            icon="close"
+            label="Close"
+            variant="plain"
+            color="onHero"
+            style={styles.control}
+            onPress={onClose}
+          />
           {uploadState && <StatusChip {...UPLOAD_STATES[uploadState]} />}
         </View>
         {urls.length > 1 && (

@@ -1,7 +1,12 @@
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { ANIMATION_DURATION_MS } from "@/constants/theme";
@@ -20,7 +25,13 @@ export interface ZoomViewProps {
 }
 
 /** Zooms its content with a pinch or a double tap. */
-export function ZoomView({ width, height, isZoomed, onZoomChange, children }: ZoomViewProps): ReactElement {
+export function ZoomView({
+  width,
+  height,
+  isZoomed,
+  onZoomChange,
+  children,
+}: ZoomViewProps): ReactElement {
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
@@ -69,13 +80,15 @@ export function ZoomView({ width, height, isZoomed, onZoomChange, children }: Zo
     });
 
   const zoomStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }, { scale: scale.get() }],
+    transform: [
+      { translateX: offsetX.get() },
+      { translateY: offsetY.get() },
+      { scale: scale.get() },
+    ],
   }));
 
   return (
-    <GestureDetector
-      gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}
-    >
+    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
       <View collapsable={false} style={[styles.viewport, { width, height }]}>
         <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>{children}</Animated.View>
       </View>

@@ -4,7 +4,14 @@ import { createFakeBattery, type FakeBattery } from "./battery";
 import { createFakeCamera, type FakeCamera } from "./camera";
 import { createFakeCrashReporter, type FakeCrashReporter } from "./crash-reporter";
 import { fakeDatePicker } from "./date-picker";
-import { createFakeDocumentPicker, createFakePrinter, createFakeSharing, type FakeDocument, type FakeDocumentPicker, type FakeSharing } from "./documents";
+import {
+  createFakeDocumentPicker,
+  createFakePrinter,
+  createFakeSharing,
+  type FakeDocument,
+  type FakeDocumentPicker,
+  type FakeSharing,
+} from "./documents";
 import { createFakeFiles, type FakeFiles } from "./files";
 import { createFakeLifecycle, type FakeLifecycle } from "./lifecycle";
 import { createFakeLocation, type FakeLocation } from "./location";

@@ -2,6 +2,8 @@ import type { StoreApi } from "zustand/vanilla";
 
 import { createFakeAdapters, type FakeAdapters } from "@/dev/fakes";
 
+import { chooseDocument, downloadSharedFiles } from "./browser-files";
+import { drawPhoto } from "./draw-photo";
 import { openIndexedDbStorage } from "./indexed-db-storage";
 import { INITIAL_POSITION, readPreviewOptions } from "./options";
 
@@ -26,9 +28,13 @@ export function createPreviewAdapters(): FakeAdapters {
     fetch: (url, init) => fetch(url, init),
     createWebSocket: (url) => new WebSocket(url),
     openStorage: (name) => openIndexedDbStorage(getStorageName(name)),
+    drawPhoto,
+    chooseDocument,
   });
+  downloadSharedFiles(adapters.sharing);
   adapters.location.state.setState({ position: INITIAL_POSITION });
   persistState("network", adapters.network.state, ["isOnline"]);
+  persistState("camera", adapters.camera.state, ["isPermitted", "pendingUris"]);
   persistState("battery", adapters.battery.state, ["percentage"]);
   persistState("notifications", adapters.notifications.state, ["permission", "promptAnswer"]);
   persistState("location", adapters.location.state, [

@@ -41,7 +41,8 @@ export function useRecordSyncState(recordId: string): "synced" | "waiting" | "fa
   const { queue } = useWorkspace();
   return useSyncExternalStore(queue.subscribe, () => {
     const items = queue.items.filter((item) =>
- isUpload(item) ? item.recordId === recordId : item.changes.some(({ id }) => id === recordId));
+      isUpload(item) ? item.recordId === recordId : item.changes.some(({ id }) => id === recordId),
+    );
     if (items.length === 0) return "synced";
     return items.some((item) => item.isFailed) ? "failed" : "waiting";
   });

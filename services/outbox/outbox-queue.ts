@@ -1,7 +1,11 @@
 import type { Adapters, Unsubscribe } from "@/adapters/types";
 import { findDependentItems } from "@/services/outbox/dependencies";
 import { findReferencedIds, type OutboxItem } from "@/services/outbox/outbox-item";
-import { createUploadContent, findUnusedUploads, listQueuedPhotoIds } from "@/services/outbox/upload-items";
+import {
+  createUploadContent,
+  findUnusedUploads,
+  listQueuedPhotoIds,
+} from "@/services/outbox/upload-items";
 import type { ServerClock } from "@/services/server-clock";
 import { StoredCollection } from "@/services/storage/stored-collection";
 import { findPhotoIds } from "@/utils/photo-url";
@@ -137,7 +141,9 @@ export class OutboxQueue {
 
   private createLastItems(contents: ItemContent[], enteredAt: string): OutboxItem[] {
     const firstSequence = (this.items.at(-1)?.sequence ?? 0) + 1;
-    return contents.map((content, index) => this.createItem({ ...content, enteredAt }, firstSequence + index));
+    return contents.map((content, index) =>
+      this.createItem({ ...content, enteredAt }, firstSequence + index),
+    );
   }
 
   private createItem(content: ItemContent & { enteredAt: string }, sequence: number): OutboxItem {

@@ -67,9 +67,7 @@ export class OutboxSender {
 
   private async attempt(item: OutboxItem): Promise<void> {
     const { queue, sendItem, storeResponse } = this.options;
-    const result = await sendItem(item).catch((error) =>
-      this.recordFailure(item, error),
-    );
+    const result = await sendItem(item).catch((error) => this.recordFailure(item, error));
     if (!result || this.isStopped) return;
     await storeResponse?.(item, result.records);
     if (result.recordId !== item.recordId) await queue.adoptRecord(item, result.recordId);

@@ -3,7 +3,13 @@ import type { ApiRequest, Transport } from "@/services/api/transport";
 import type { OutboxItem } from "@/services/outbox/outbox-item";
 import type { BaseRecord, RecordSet } from "@/types/entities";
 
-const METHODS = { create: "POST", update: "PATCH", delete: "DELETE", action: "POST", upload: "POST" };
+const METHODS = {
+  create: "POST",
+  update: "PATCH",
+  delete: "DELETE",
+  action: "POST",
+  upload: "POST",
+};
 
 export type SendResult = {
   records: RecordSet;

@@ -6,7 +6,8 @@ const POLL_INTERVAL_MS = 30_000;
 
 /** Decides when the workspace sends and downloads. Returns the function that stops it. */
 export function scheduleSync(workspace: Workspace, deviceStatus: DeviceStatus): Unsubscribe {
-  const { queue, senders, downloader, events, teamCache } = workspace;
+  const { queue, downloader, events, teamCache } = workspace;
+  const senders = [workspace.sender, workspace.uploadSender];
   const isActive = (): boolean =>
     deviceStatus.getState().isOnline && deviceStatus.getState().isForeground;
 

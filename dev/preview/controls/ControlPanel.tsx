@@ -13,8 +13,9 @@ interface ControlPanelProps {
 }
 
 export function ControlPanel({ title, phone }: ControlPanelProps): ReactElement {
-  const { network, location } = phone.adapters;
+  const { network, location, camera } = phone.adapters;
   const { isOnline } = useStore(network.state);
+  const { isPermitted } = useStore(camera.state);
   return (
     <aside className="panel" aria-label={title}>
       <h2>{title}</h2>
@@ -22,6 +23,11 @@ export function ControlPanel({ title, phone }: ControlPanelProps): ReactElement 
       <fieldset>
         <legend>Device</legend>
         <Checkbox label="Airplane mode" isChecked={!isOnline} onChange={network.setAirplaneMode} />
+        <Checkbox
+          label="Camera access"
+          isChecked={isPermitted}
+          onChange={(isChecked) => camera.state.setState({ isPermitted: isChecked })}
+        />
         <button onClick={phone.restart}>Restart the app</button>
       </fieldset>
       <LocationControls location={location} />
