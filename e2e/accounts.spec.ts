@@ -11,6 +11,9 @@ const EMPTY_TITLES_BY_ROUTE = {
   "/live-map": "No reps yet",
   "/attendance": "No reps yet",
   "/my-attendance": "No attendance yet",
+  "/all-clients": "No clients yet",
+  "/products": "No products yet",
+  "/approvals": "No new clients to review",
 };
 
 async function fillField(page: Page, label: string, text: string): Promise<void> {

@@ -32,5 +32,7 @@ export type UpdatePayload<E extends EntityName> = JsonBody<
 export type Page<T> = { items: T[]; nextCursor: string | null };
 
 export type Company = EntityRecord<"companies">;
+export type Client = EntityRecord<"clients">;
+export type Product = EntityRecord<"products">;
 export type Member = EntityRecord<"members">;
 export type Attendance = EntityRecord<"attendance">;

@@ -20,11 +20,13 @@ export function createDecimalSchema({
   max,
   maxDecimalPlaces = 2,
 }: DecimalLimits): z.ZodType<string, string> {
-  function findProblem(decimal: Big): string | null {
+  function findProblem(decimal: Big, text: string): string | null {
     if (decimal.lt(min))
       return `Enter ${min.toLocaleString(undefined, { maximumFractionDigits: maxDecimalPlaces })} or more.`;
     if (decimal.gt(max)) return `Enter ${max.toLocaleString()} or less.`;
-    if (decimal.round(maxDecimalPlaces).eq(decimal)) return null;
+    // In "1,000" the comma may group thousands, so it must not be read as 1.
+    const isAmbiguous = maxDecimalPlaces < 3 && /^-?[1-9]\d{0,2}[.,]\d{3}$/.test(text.trim());
+    if (!isAmbiguous && decimal.round(maxDecimalPlaces).eq(decimal)) return null;
     return maxDecimalPlaces === 0
       ? "Enter a whole number."
       : `Use at most ${maxDecimalPlaces} decimal places.`;
@@ -32,7 +34,7 @@ export function createDecimalSchema({
 
   return z.string().transform((text, context) => {
     const decimal = parseDecimalInput(text);
-    const message = decimal === null ? "Enter a number." : findProblem(new Big(decimal));
+    const message = decimal === null ? "Enter a number." : findProblem(new Big(decimal), text);
     if (message) context.addIssue({ code: "custom", message });
     return decimal ?? z.NEVER;
   });

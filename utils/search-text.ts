@@ -1,9 +1,26 @@
-/** Lower-cases `text` and removes its diacritics, so that "epicerie" matches "Épicerie". */
+/** Letters that Unicode does not decompose into a base letter and a diacritic. */
+const BASE_LETTERS: Record<string, string> = {
+  æ: "ae",
+  đ: "d",
+  ı: "i",
+  ł: "l",
+  ø: "o",
+  œ: "oe",
+  ß: "ss",
+  ς: "σ",
+};
+
+/** Lower-cases `text` and removes diacritics and apostrophes: "L’Épicerie" becomes "lepicerie". */
 export function normalizeSearchText(text: string): string {
   return text
     .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
+    .replace(/[\u0300-\u036f'’]/g, "")
+    .toLowerCase()
+    .replace(/[æđıłøœßς]/g, (letter) => BASE_LETTERS[letter] ?? letter);
+}
+
+export function splitSearchWords(query: string): string[] {
+  return normalizeSearchText(query).split(/\s+/).filter(Boolean);
 }
 
 /** Returns the items whose text contains every word of `query`. */
@@ -12,7 +29,7 @@ export function filterByQuery<Item>(
   query: string,
   getText: (item: Item) => string,
 ): readonly Item[] {
-  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  const words = splitSearchWords(query);
   if (words.length === 0) return items;
   return items.filter((item) => {
     const text = normalizeSearchText(getText(item));

@@ -44,4 +44,23 @@ export const MENU_SECTIONS: readonly { title: string; items: readonly MenuItem[]
       },
     ],
   },
+  {
+    title: "Company",
+    items: [
+      {
+        title: "Clients",
+        subtitle: "Shops, distributors and clinics",
+        icon: "storefront-outline",
+        href: "/all-clients",
+        roles: MANAGER_ROLES,
+      },
+      {
+        title: "Catalog",
+        subtitle: "Products, prices and tax",
+        icon: "package-variant-closed",
+        href: "/products",
+        roles: ["admin"],
+      },
+    ],
+  },
 ];

@@ -9,7 +9,11 @@ const MANAGER_ROUTES: readonly string[] = [
   "attendance/index",
   "attendance/new",
   "attendance/correct",
+  "all-clients",
 ];
+
+/** The stack routes that only admins can open. */
+const ADMIN_ROUTES: readonly string[] = ["products/index", "products/new", "products/[id]"];
 
 export function AppStack(): ReactElement {
   const { role } = useCurrentMember();
@@ -18,6 +22,11 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="(tabs)" />
       <Stack.Protected guard={MANAGER_ROLES.includes(role)}>
         {MANAGER_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+      </Stack.Protected>
+      <Stack.Protected guard={role === "admin"}>
+        {ADMIN_ROUTES.map((name) => (
           <Stack.Screen key={name} name={name} />
         ))}
       </Stack.Protected>

@@ -49,6 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           >
             {!isTablet && isSelected && <View style={styles.indicator} />}
             <Icon name={tab.icon} size={24} color={color} />
+            {tab.Badge && <tab.Badge />}
             <AppText
               variant="chip"
               color={color}

@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import { useContext, type ReactElement, type ReactNode } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { spacing } from "@/constants/theme";
@@ -14,7 +14,7 @@ import { SkeletonRows } from "./SkeletonRows";
 import { BottomPaddingContext } from "./screen-context";
 import { useRefreshControl } from "./use-refresh-control";
 
-interface DataListProps<Item> {
+export interface DataListProps<Item> {
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderItem: (item: Item, index: number) => ReactElement;
@@ -22,6 +22,8 @@ interface DataListProps<Item> {
   variant?: "rows" | "cards";
   /** Starts a titled group wherever the result differs from that of the previous item. */
   getSectionTitle?: (item: Item) => string;
+  /** The list scrolls to its top when this changes, as it should after a new search. */
+  scrollResetKey?: string;
   header?: ReactNode;
   footer?: ReactNode;
   empty: EmptyStateProps;
@@ -45,6 +47,7 @@ export function DataList<Item>({
   renderItem,
   variant = "rows",
   getSectionTitle,
+  scrollResetKey,
   header,
   footer,
   empty,
@@ -59,6 +62,11 @@ export function DataList<Item>({
   const { colors } = useTheme();
   const bottomPadding = useContext(BottomPaddingContext);
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   function renderPlaceholder(): ReactElement {
     if (isLoading) return <SkeletonRows />;
@@ -119,6 +127,7 @@ export function DataList<Item>({
   const banner = renderBanner();
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={renderRow}

@@ -19,6 +19,8 @@ interface SheetProps extends SheetControlProps {
   subtitle?: string;
   /** Fixes the height at 88% and leaves scrolling to the child, such as a BottomSheetFlatList. */
   isTall?: boolean;
+  /** Set to false when the content handles drags itself, as a map does. */
+  isContentDraggable?: boolean;
   /** Protects typed text: a swipe or a tap outside does not close the sheet. */
   hasForm?: boolean;
   children: ReactNode;
@@ -34,6 +36,7 @@ export function Sheet({
   title,
   subtitle,
   isTall = false,
+  isContentDraggable = true,
   hasForm = false,
   children,
 }: SheetProps): ReactElement | null {
@@ -66,7 +69,12 @@ export function Sheet({
     </View>
   );
   return (
-    <SheetModal onClose={onClose} isTall={isTall} hasForm={hasForm}>
+    <SheetModal
+      onClose={onClose}
+      isTall={isTall}
+      hasForm={hasForm}
+      isContentDraggable={isContentDraggable}
+    >
       {isTall ? (
         content
       ) : (

@@ -27,12 +27,19 @@ const MAX_SHEET_WIDTH = 560;
 interface SheetModalProps {
   onClose: () => void;
   isTall: boolean;
+  isContentDraggable: boolean;
   hasForm: boolean;
   children: ReactNode;
 }
 
 /** Presents on mount. On unmount, the library animates its last content out. */
-export function SheetModal({ onClose, isTall, hasForm, children }: SheetModalProps): ReactElement {
+export function SheetModal({
+  onClose,
+  isTall,
+  isContentDraggable,
+  hasForm,
+  children,
+}: SheetModalProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -65,6 +72,7 @@ export function SheetModal({ onClose, isTall, hasForm, children }: SheetModalPro
       ref={modalRef}
       onDismiss={handleDismiss}
       stackBehavior="push"
+      enableContentPanningGesture={isContentDraggable}
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       topInset={insets.top + spacing.sm}

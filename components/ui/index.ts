@@ -38,6 +38,7 @@ export { RowGroup } from "./RowGroup";
 export { SearchField } from "./SearchField";
 export { SectionHeader, type Action } from "./SectionHeader";
 export { SegmentedControl } from "./SegmentedControl";
+export { SelectChip } from "./SelectChip";
 export { SelectField } from "./SelectField";
 export { Sheet } from "./Sheet";
 export { Skeleton } from "./Skeleton";

@@ -21,6 +21,9 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   photo_not_found: "A photo didn't reach the server. Remove it and add it again.",
   too_many_photos: "A record can hold at most 20 photos.",
 
+  client_code_taken: "Another client already has this code.",
+  sku_taken: "Another product already has this SKU.",
+
   refresh_token_invalid: "You were signed out. Sign in again to carry on.",
   member_deactivated: "Your account has been deactivated. Ask your admin to restore it.",
   member_erased: "Your account and personal data have been deleted.",

@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+
+import { ProductForm } from "@/components/products/ProductForm";
+
+export default function NewProductScreen(): ReactElement {
+  return <ProductForm />;
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { DataList, TextButton } from "@/components/ui";
+import type { DataListProps } from "@/components/ui/DataList";
+import { spacing } from "@/constants/theme";
+import { useSelection } from "@/hooks/approvals/use-selection";
+
+import type { ApprovalControls } from "./ApprovalCard";
+import { DecisionButtons, type DecisionLabels } from "./DecisionButtons";
+import { SelectionBar } from "./SelectionBar";
+
+const DEFAULT_LABELS: DecisionLabels = { approve: "Approve", reject: "Reject" };
+
+interface ApprovalListProps<Item> extends Omit<
+  DataListProps<Item>,
+  "getKey" | "renderItem" | "variant"
+> {
+  /** Returns an ApprovalCard that receives `controls`. */
+  renderCard: (item: Item, controls: ApprovalControls) => ReactElement;
+  labels?: DecisionLabels;
+  onApprove: (items: readonly Item[]) => void;
+  onReject: (items: readonly Item[]) => void;
+}
+
+/** A DataList of records that wait for a decision, on one record or on a selection of them. */
+export function ApprovalList<Item extends { id: string }>({
+  renderCard,
+  labels = DEFAULT_LABELS,
+  onApprove,
+  onReject,
+  header,
+  ...listProps
+}: ApprovalListProps<Item>): ReactElement {
+  const { items } = listProps;
+  const selection = useSelection(items);
+  const { isActive, selectedItems } = selection;
+
+  function renderItem(item: Item): ReactElement {
+    return renderCard(item, {
+      labels,
+      isSelecting: isActive,
+      isSelected: selection.isSelected(item),
+      onToggle: () => selection.toggle(item),
+      onApprove: () => onApprove([item]),
+      onReject: () => onReject([item]),
+    });
+  }
+
+  return (
+    <View style={styles.list}>
+      <DataList
+        {...listProps}
+        variant="cards"
+        getKey={(item) => item.id}
+        renderItem={renderItem}
+        header={
+          <>
+            {header}
+            {items.length > 1 && (
+              <TextButton
+                label={isActive ? "Done" : "Select several"}
+                onPress={isActive ? selection.stop : selection.selectNone}
+                style={styles.selectButton}
+              />
+            )}
+          </>
+        }
+      />
+      {isActive && (
+        <SelectionBar selection={selection} itemCount={items.length}>
+          <DecisionButtons
+            labels={labels}
+            subject="selected"
+            isDisabled={selectedItems.length === 0}
+            onApprove={() => onApprove(selectedItems)}
+            onReject={() => onReject(selectedItems)}
+          />
+        </SelectionBar>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  selectButton: { alignSelf: "flex-end", marginTop: -spacing.xs, marginBottom: -spacing.sm },
+});

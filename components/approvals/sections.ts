@@ -1,0 +1,30 @@
+import type { ComponentType } from "react";
+
+import { NewClientApprovals } from "@/components/clients/NewClientApprovals";
+import { useNewClients } from "@/hooks/clients/use-new-clients";
+import { formatCount } from "@/utils/formatters";
+
+export interface ApprovalSection {
+  /** The value of the route's `section` parameter. */
+  key: string;
+  label: string;
+  /** The number of records that wait. Null while it is unknown. */
+  count: number | null;
+  /** The line above the screen's title while `count` is above 0. */
+  summary: string;
+  List: ComponentType;
+}
+
+/** The sections of the Approvals tab, in display order. */
+export function useApprovalSections(): [ApprovalSection, ...ApprovalSection[]] {
+  const newClients = useNewClients();
+  return [
+    {
+      key: "clients",
+      label: "New clients",
+      count: newClients.isLoading ? null : newClients.clients.length,
+      summary: `${formatCount(newClients.clients.length, "new client")} waiting`,
+      List: NewClientApprovals,
+    },
+  ];
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+
+import { RowGroup, SectionHeader, ValueRow } from "@/components/ui";
+import { useRecords } from "@/hooks/records/use-records";
+import { useCompanyTime, useFormatters } from "@/hooks/use-company-time";
+import type { Client } from "@/types/entities";
+
+export function ClientDetailsSection({ client }: { client: Client }): ReactElement {
+  const { formatDate } = useFormatters();
+  const addedDate = formatDate(useCompanyTime().getDate(client.enteredAt), "withYear");
+  const territory = useRecords("territories").recordsById.get(client.territoryId ?? "");
+  const creator = useRecords("members").recordsById.get(client.createdBy ?? "");
+  return (
+    <>
+      <SectionHeader title="Details" />
+      <RowGroup>
+        {client.contactName ? <ValueRow label="Contact person" value={client.contactName} /> : null}
+        {client.phone ? <ValueRow label="Phone" value={client.phone} /> : null}
+        {client.code ? <ValueRow label="Code" value={client.code} /> : null}
+        <ValueRow label="Territory" value={territory?.name ?? "None"} />
+        <ValueRow label="Added" value={addedDate} />
+        {creator && <ValueRow label="Added by" value={creator.name} />}
+      </RowGroup>
+    </>
+  );
+}
