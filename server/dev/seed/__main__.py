@@ -5,7 +5,9 @@ from collections.abc import Callable
 from dev.environment import apply_dev_environment
 from dev.roster import COMPANY_NAME, read_accounts
 from dev.seed.attendance import seed_attendance
+from dev.seed.clients import seed_clients
 from dev.seed.company import DemoCompany, seed_company
+from dev.seed.products import seed_products
 from fieldround.accounts.service import find_account
 from fieldround.core.clock import get_now
 from fieldround.core.database import open_transaction
@@ -14,6 +16,8 @@ from fieldround.core.domains import import_domain_modules
 # In order: a step can read the rows of the steps before it.
 SEED_STEPS: list[Callable[[DemoCompany], None]] = [
     seed_attendance,
+    seed_clients,
+    seed_products,
 ]
 
 
