@@ -36,3 +36,4 @@ export type Client = EntityRecord<"clients">;
 export type Product = EntityRecord<"products">;
 export type Member = EntityRecord<"members">;
 export type Attendance = EntityRecord<"attendance">;
+export type Visit = EntityRecord<"visits">;

@@ -8,6 +8,7 @@ from dev.seed.attendance import seed_attendance
 from dev.seed.clients import seed_clients
 from dev.seed.company import DemoCompany, seed_company
 from dev.seed.products import seed_products
+from dev.seed.visits import seed_visits
 from fieldround.accounts.service import find_account
 from fieldround.core.clock import get_now
 from fieldround.core.database import open_transaction
@@ -18,6 +19,7 @@ SEED_STEPS: list[Callable[[DemoCompany], None]] = [
     seed_attendance,
     seed_clients,
     seed_products,
+    seed_visits,
 ]
 
 

@@ -2,11 +2,23 @@ from enum import StrEnum
 from typing import TYPE_CHECKING, Any
 from uuid import UUID
 
-from sqlalchemy import JSON, ColumnElement, ForeignKey, Index, String, UniqueConstraint, or_, true
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    ForeignKey,
+    Index,
+    String,
+    UniqueConstraint,
+    or_,
+    select,
+    true,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fieldround.core import limits
+from fieldround.core.company_time import get_recent_start_date
 from fieldround.core.models import Record
+from fieldround.visits.models import VisitRow, VisitStatus
 
 if TYPE_CHECKING:
     from fieldround.core.context import Context
@@ -57,7 +69,14 @@ class ClientRow(Record):
         member = context.member
         if context.is_manager or member.territory_id is None:
             return true()
+        planned_client_ids = select(VisitRow.client_id).where(
+            VisitRow.member_id == member.id,
+            VisitRow.planned_date >= get_recent_start_date(context.today),
+            VisitRow.status != VisitStatus.CANCELLED,
+            VisitRow.grants_client_access,
+        )
         return or_(
+            cls.id.in_(planned_client_ids),
             cls.territory_id == member.territory_id,
             cls.territory_id.is_(None),
             cls.created_by == member.id,

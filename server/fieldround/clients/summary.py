@@ -5,14 +5,30 @@ part as an optional field of `ClientSummary`, and calls `update_summary` in each
 changes that part. A part holds no member's id or name.
 """
 
+from datetime import date
+from uuid import UUID
+
 from pydantic import ConfigDict
 
 from fieldround.clients.models import ClientRow
+from fieldround.core.fields import Instant
 from fieldround.core.schemas import Schema
+from fieldround.visits.models import VisitOutcome
+
+
+class LastVisit(Schema):
+    """The latest completed visit."""
+
+    id: UUID
+    planned_date: date
+    start_at: Instant
+    outcome: VisitOutcome | None
 
 
 class ClientSummary(Schema):
     model_config = ConfigDict(json_schema_serialization_defaults_required=True)
+
+    last_visit: LastVisit | None = None
 
 
 def update_summary(client: ClientRow, **parts: object) -> None:

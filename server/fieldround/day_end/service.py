@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 from fieldround.attendance.auto_close import auto_close_sessions
 from fieldround.companies.models import CompanyRow
 from fieldround.core.company_time import get_business_date, get_day_end
+from fieldround.visits.missed import mark_missed_visits
 
 # A step finishes whatever is unfinished on or before the date that it is given, which makes it
 # idempotent and lets it catch up after downtime. It runs every minute, so it calls `lock_company`
@@ -16,6 +17,7 @@ DayEndStep = Callable[[Session, CompanyRow, date], None]
 
 DAY_END_STEPS: list[DayEndStep] = [
     auto_close_sessions,
+    mark_missed_visits,
 ]
 
 

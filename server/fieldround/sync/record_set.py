@@ -18,6 +18,8 @@ from fieldround.products.sync import PRODUCTS
 from fieldround.sync.entity import SyncedEntity
 from fieldround.territories.schemas import Territory
 from fieldround.territories.sync import TERRITORIES
+from fieldround.visits.schemas import Visit
+from fieldround.visits.sync import VISITS
 
 EMPTY: Any = Field(default_factory=list, exclude_if=lambda records: not records)
 
@@ -33,6 +35,7 @@ class RecordSet(Schema):
     attendance: Annotated[list[Attendance], ATTENDANCE] = EMPTY
     clients: Annotated[list[Client], CLIENTS] = EMPTY
     products: Annotated[list[Product], PRODUCTS] = EMPTY
+    visits: Annotated[list[Visit], VISITS] = EMPTY
 
 
 SYNCED_ENTITIES: dict[str, SyncedEntity[Any, Any]] = {

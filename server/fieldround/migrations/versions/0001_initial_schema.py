@@ -405,9 +405,102 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("media_id", "entity", "record_id"),
     )
+    op.create_table(
+        "visits",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("member_id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("client_id", sa.BINARY(16), nullable=False),
+        sa.Column("planned_date", sa.Date(), nullable=False),
+        sa.Column("planned_time", sa.String(length=5), nullable=True),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "planned",
+                "in_progress",
+                "completed",
+                "missed",
+                "cancelled",
+                name="visitstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_unplanned", sa.Boolean(), nullable=False),
+        sa.Column("grants_client_access", sa.Boolean(), nullable=False),
+        sa.Column("former_member_ids", sa.JSON(), nullable=False),
+        sa.Column("source_visit_id", sa.BINARY(16), nullable=True),
+        sa.Column("start_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("start_received_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("start_lat", sa.Double(), nullable=True),
+        sa.Column("start_lng", sa.Double(), nullable=True),
+        sa.Column("start_accuracy_m", sa.Double(), nullable=True),
+        sa.Column("start_mocked", sa.Boolean(), nullable=False),
+        sa.Column("start_distance_m", sa.Integer(), nullable=True),
+        sa.Column("is_off_site", sa.Boolean(), nullable=True),
+        sa.Column("end_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("end_received_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "ordered",
+                "no_order",
+                "closed",
+                "rescheduled",
+                name="visitoutcome",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("rescheduled_date", sa.Date(), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("photo_urls", sa.JSON(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("field_changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_visits_client_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_visits_company_id")
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_visits_member_id")),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_visits_client_id_status_start_at"),
+        "visits",
+        ["client_id", "status", "start_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_visits_company_id_planned_date_sequence"),
+        "visits",
+        ["company_id", "planned_date", "sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_visits_company_id_revision"), "visits", ["company_id", "revision"], unique=False
+    )
+    op.create_index(
+        op.f("ix_visits_company_id_status_planned_date"),
+        "visits",
+        ["company_id", "status", "planned_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_visits_member_id_planned_date_sequence"),
+        "visits",
+        ["member_id", "planned_date", "sequence"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_visits_source_visit_id"), "visits", ["source_visit_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_table("visits")
     op.drop_table("media_attachments")
     op.drop_table("tombstones")
     op.drop_table("pings")
