@@ -104,3 +104,9 @@ test("an unsent day of a rep is not in the manager's own attendance", async () =
   expect(screen.getByText("My attendance")).toBeOnTheScreen();
   expect(screen.queryByText("4.25 h")).toBeNull();
 });
+
+test("a link with a malformed date opens the form on today", async () => {
+  await renderAttendance("/attendance/new?date=soon", []);
+
+  expect(screen.getByLabelText(/^Date: .*2027/)).toHaveTextContent(/March 1,|^1 March/);
+});

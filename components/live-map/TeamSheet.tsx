@@ -5,7 +5,7 @@ import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 
 import { MapSheet } from "@/components/map/MapSheet";
 import { Divider } from "@/components/ui";
-import { spacing } from "@/constants/theme";
+import { sizes, spacing } from "@/constants/theme";
 import type { LiveMapState } from "@/hooks/live-map/use-live-map";
 import type { LiveRep } from "@/utils/live-team";
 
@@ -80,5 +80,11 @@ export function TeamSheet({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  content: {
+    width: "100%",
+    maxWidth: sizes.contentMaxWidth,
+    alignSelf: "center",
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
 });

@@ -3,10 +3,10 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { Touchable } from "@/components/ui";
-import { ANIMATION_DURATION_MS, radius, sizes, spacing } from "@/constants/theme";
+import { ANIMATION_DURATION_MS, radius, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/theme/use-theme";
 import { useAdapters } from "@/hooks/use-app-services";
 
@@ -35,7 +35,6 @@ export function MapSheet({
 }: MapSheetProps): ReactElement {
   const styles = useStyles();
   const { isAvailable: hasMap } = useAdapters().map;
-  const { width } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
   const [index, setIndex] = useState(COLLAPSED_INDEX);
   const animationConfigs = useBottomSheetTimingConfigs({ duration: ANIMATION_DURATION_MS });
@@ -60,7 +59,6 @@ export function MapSheet({
       accessibilityLabel={null}
       handleComponent={null}
       backgroundComponent={MapSheetBackground}
-      style={{ marginHorizontal: Math.max(0, (width - sizes.contentMaxWidth) / 2) }}
     >
       {hasMap ? (
         <Touchable
