@@ -26,6 +26,7 @@ function createDeviceProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: DEVICE_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.ts?(x)`),
+    testEnvironment: "<rootDir>/__tests__/support/device-environment.js",
     resolver: "react-native-worklets/jest/resolver.js",
     transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [

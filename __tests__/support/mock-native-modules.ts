@@ -1,3 +1,4 @@
+import "@shopify/react-native-skia/jestSetup";
 import "react-native-gesture-handler/jestSetup";
 
 // expo-router's testing library swaps in this mock, which lacks functions that the sheets need.
