@@ -25,7 +25,7 @@ async function isListening(host: string, port: number): Promise<boolean> {
 }
 
 /** Returns one line that says what to do about the first missing prerequisite, if there is one. */
-export async function findMissingPrerequisite(urls: ServiceUrls): Promise<string | undefined> {
+async function findMissingPrerequisite(urls: ServiceUrls): Promise<string | undefined> {
   if (!existsSync(PYTHON_PATH)) return `server/.venv is missing. Create it with: ${VENV_COMMAND}`;
 
   for (const { name, variableName, defaultPort } of SERVICES) {

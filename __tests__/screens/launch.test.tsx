@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 
 import { renderApp } from "@/__tests__/support/render-app";
 

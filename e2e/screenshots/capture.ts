@@ -19,8 +19,9 @@ const VARIANTS = [
 
 /** ROUTES and ACCOUNT (a role or a demo email) replace the list of screens. */
 function selectScreens(): Record<string, Screen[]> {
-  const { ROUTES, ACCOUNT = "rep" } = process.env;
-  return ROUTES ? { [ACCOUNT]: ROUTES.split(",").map((route) => ({ route })) } : SCREENS_BY_ROLE;
+  const routes: string[] | undefined = process.env.ROUTES?.split(",");
+  if (!routes) return SCREENS_BY_ROLE;
+  return { [process.env.ACCOUNT ?? "rep"]: routes.map((route) => ({ route })) };
 }
 
 /** Resolves when no request has finished for the length of one animation. */
