@@ -28,14 +28,13 @@ function createServer({ member, company, hasCompany, records, handlers }) {
 }
 
 /**
- * Renders the real routes with fake adapters and a fault server, and waits for the first sync.
+ * Starts the app's services with fake adapters and a fault server.
  *
  * - `records` maps an entity to the records that the server holds.
  * - `handlers` maps a route such as "GET /trails" to a handler or to the body of a 200 response.
  * - `prepare` receives `{ server, adapters }` before the app starts.
  */
-export async function renderApp({
-  route = "/",
+export async function startApp({
   role = "rep",
   member = buildMember({ role }),
   company = buildCompany(),
@@ -56,11 +55,16 @@ export async function renderApp({
     .restore()
     .then(() => isSignedIn && services.session.start(server.issueTokens()));
   await Promise.all([signInResult, jest.advanceTimersByTimeAsync(0)]);
+  return { server, adapters, services, member, company };
+}
 
+/** Renders the real routes and waits for the first sync. `options` are those of `startApp`. */
+export async function renderApp({ route = "/", ...options } = {}) {
+  const app = await startApp(options);
   const wrapper = ({ children }) => (
-    <AppServicesContext value={services}>{children}</AppServicesContext>
+    <AppServicesContext value={app.services}>{children}</AppServicesContext>
   );
   renderRouter("./app", { initialUrl: route, wrapper });
   await advanceAppTime();
-  return { server, adapters, services, member, company };
+  return app;
 }
