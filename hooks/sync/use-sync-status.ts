@@ -11,6 +11,7 @@ type SyncStatus = {
   isOnline: boolean;
   /** When the phone's store last matched the server. */
   syncedAt: number | null;
+  /** A waiting upload is left out, because its record's item stands for it. */
   items: readonly OutboxItem[];
   /** Records with an unsent change, the failed ones included. */
   pendingCount: number;
@@ -29,7 +30,7 @@ export function useSyncStatus(): SyncStatus {
   return {
     isOnline: useIsOnline(),
     syncedAt: useStore(downloader.state, ({ syncedAt }) => syncedAt),
-    items,
+    items: items.filter((item) => !isUpload(item) || item.isFailed),
     pendingCount: countRecords(items),
     failedCount: countRecords(items.filter((item) => item.isFailed)),
     notices: [...noticesById.values()],
