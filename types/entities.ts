@@ -37,3 +37,4 @@ export type Product = EntityRecord<"products">;
 export type Member = EntityRecord<"members">;
 export type Attendance = EntityRecord<"attendance">;
 export type Visit = EntityRecord<"visits">;
+export type Order = EntityRecord<"orders">;

@@ -7,6 +7,7 @@ from dev.roster import COMPANY_NAME, read_accounts
 from dev.seed.attendance import seed_attendance
 from dev.seed.clients import seed_clients
 from dev.seed.company import DemoCompany, seed_company
+from dev.seed.orders import seed_orders
 from dev.seed.products import seed_products
 from dev.seed.visits import seed_visits
 from fieldround.accounts.service import find_account
@@ -20,6 +21,7 @@ SEED_STEPS: list[Callable[[DemoCompany], None]] = [
     seed_clients,
     seed_products,
     seed_visits,
+    seed_orders,
 ]
 
 

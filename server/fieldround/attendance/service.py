@@ -8,20 +8,16 @@ from fieldround.attendance.models import AttendanceRow
 from fieldround.attendance.schemas import AttendanceCreate, AttendanceUpdate
 from fieldround.attendance.sessions import check_in, check_out
 from fieldround.core.context import Context
-from fieldround.core.records import check_date_range, get_record, select_in_scope
+from fieldround.core.records import build_date_conditions, get_record, select_in_scope
 from fieldround.members.models import MemberRow
 
 
 def select_attendance(
     context: Context, from_date: date | None, to_date: date | None, member_id: UUID | None
 ) -> Select[AttendanceRow]:
-    statement = select_in_scope(context, AttendanceRow)
-    if from_date and to_date:
-        check_date_range(from_date, to_date)
-    if from_date:
-        statement = statement.where(AttendanceRow.date >= from_date)
-    if to_date:
-        statement = statement.where(AttendanceRow.date <= to_date)
+    statement = select_in_scope(context, AttendanceRow).where(
+        *build_date_conditions(AttendanceRow.date, from_date, to_date)
+    )
     if member_id:
         member = get_record(context, MemberRow, member_id)
         statement = statement.where(AttendanceRow.member_id == member.id)

@@ -8,10 +8,10 @@ changes that part. A part holds no member's id or name.
 from datetime import date
 from uuid import UUID
 
-from pydantic import ConfigDict
+from pydantic import ConfigDict, Field
 
 from fieldround.clients.models import ClientRow
-from fieldround.core.fields import Instant
+from fieldround.core.fields import DecimalString, Instant
 from fieldround.core.schemas import Schema
 from fieldround.visits.models import VisitOutcome
 
@@ -25,13 +25,33 @@ class LastVisit(Schema):
     outcome: VisitOutcome | None
 
 
+class LastOrderLine(Schema):
+    product_id: UUID
+    name: str
+    qty: int
+    discount_pct: DecimalString
+
+
+class LastOrder(Schema):
+    """The latest submitted or confirmed order."""
+
+    id: UUID
+    date: date
+    ordered_at: Instant
+    total: DecimalString
+    lines: list[LastOrderLine]
+
+
 class ClientSummary(Schema):
     model_config = ConfigDict(json_schema_serialization_defaults_required=True)
 
     last_visit: LastVisit | None = None
+    last_order: LastOrder | None = None
+    bought_product_ids: list[UUID] = Field([], description="From recent orders, latest first.")
 
 
 def update_summary(client: ClientRow, **parts: object) -> None:
     """Replace the given fields. If a value differs, the next flush sends `client` to phones."""
     stored_parts = dict(ClientSummary.model_validate(client.summary or {}))
-    client.summary = ClientSummary.model_validate(stored_parts | parts).model_dump(mode="json")
+    summary = ClientSummary.model_validate(stored_parts | parts)
+    client.summary = summary.model_dump(mode="json", by_alias=False)

@@ -85,3 +85,14 @@ def check_date_range(from_date: date, to_date: date) -> None:
         raise InvalidInputError.for_field("to", "Must not be before `from`")
     if (to_date - from_date).days >= MAX_DATE_RANGE_DAYS:
         raise InvalidInputError.for_field("to", f"The limit is {MAX_DATE_RANGE_DAYS} days")
+
+
+def build_date_conditions(
+    column: SQLColumnExpression[date], from_date: date | None, to_date: date | None
+) -> list[ColumnElement[bool]]:
+    """Validate and apply the optional, inclusive query parameters `from` and `to`."""
+    if from_date and to_date:
+        check_date_range(from_date, to_date)
+    lower_bound = [column >= from_date] if from_date else []
+    upper_bound = [column <= to_date] if to_date else []
+    return lower_bound + upper_bound

@@ -13,6 +13,8 @@ from fieldround.companies.sync import COMPANIES
 from fieldround.core.schemas import Schema
 from fieldround.members.schemas import Member
 from fieldround.members.sync import MEMBERS
+from fieldround.orders.schemas import Order
+from fieldround.orders.sync import ORDERS
 from fieldround.products.schemas import Product
 from fieldround.products.sync import PRODUCTS
 from fieldround.sync.entity import SyncedEntity
@@ -36,6 +38,7 @@ class RecordSet(Schema):
     clients: Annotated[list[Client], CLIENTS] = EMPTY
     products: Annotated[list[Product], PRODUCTS] = EMPTY
     visits: Annotated[list[Visit], VISITS] = EMPTY
+    orders: Annotated[list[Order], ORDERS] = EMPTY
 
 
 SYNCED_ENTITIES: dict[str, SyncedEntity[Any, Any]] = {

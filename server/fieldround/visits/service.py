@@ -9,7 +9,7 @@ from fieldround.core.conflicts import apply_changes
 from fieldround.core.context import Context
 from fieldround.core.errors import InvalidInputError, require_field
 from fieldround.core.records import (
-    check_date_range,
+    build_date_conditions,
     get_company_record,
     get_record,
     select_in_scope,
@@ -34,13 +34,9 @@ class VisitFilter:
 
 
 def select_visits(context: Context, filters: VisitFilter) -> Select[VisitRow]:
-    statement = select_in_scope(context, VisitRow)
-    if filters.from_date and filters.to_date:
-        check_date_range(filters.from_date, filters.to_date)
-    if filters.from_date:
-        statement = statement.where(VisitRow.planned_date >= filters.from_date)
-    if filters.to_date:
-        statement = statement.where(VisitRow.planned_date <= filters.to_date)
+    statement = select_in_scope(context, VisitRow).where(
+        *build_date_conditions(VisitRow.planned_date, filters.from_date, filters.to_date)
+    )
     if filters.member_id:
         member = get_record(context, MemberRow, filters.member_id)
         statement = statement.where(VisitRow.member_id == member.id)

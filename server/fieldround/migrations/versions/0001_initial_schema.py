@@ -497,9 +497,108 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_visits_source_visit_id"), "visits", ["source_visit_id"], unique=False)
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("member_id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("client_id", sa.BINARY(16), nullable=False),
+        sa.Column("client_name", sa.String(length=120), nullable=False),
+        sa.Column("visit_id", sa.BINARY(16), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "submitted",
+                "confirmed",
+                "cancelled",
+                name="orderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("number", sa.Integer(), nullable=True),
+        sa.Column("ordered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("submit_received_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("subtotal", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("tax", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("decision_by", sa.BINARY(16), nullable=True),
+        sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("cancel_reason", sa.Text(), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("field_changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_orders_client_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_orders_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["decision_by"], ["members.id"], name=op.f("fk_orders_decision_by")
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_orders_member_id")),
+        sa.ForeignKeyConstraint(
+            ["visit_id"], ["visits.id"], name=op.f("fk_orders_visit_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("company_id", "number", name=op.f("uq_orders_company_id_number")),
+    )
+    op.create_index(
+        op.f("ix_orders_client_id_date_ordered_at"),
+        "orders",
+        ["client_id", "date", "ordered_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_company_id_date_ordered_at"),
+        "orders",
+        ["company_id", "date", "ordered_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_company_id_revision"), "orders", ["company_id", "revision"], unique=False
+    )
+    op.create_index(
+        op.f("ix_orders_company_id_status_date_ordered_at"),
+        "orders",
+        ["company_id", "status", "date", "ordered_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_member_id_date_ordered_at"),
+        "orders",
+        ["member_id", "date", "ordered_at"],
+        unique=False,
+    )
+    op.create_table(
+        "order_lines",
+        sa.Column("order_id", sa.BINARY(16), nullable=False),
+        sa.Column("position", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("product_id", sa.BINARY(16), nullable=False),
+        sa.Column("name", sa.String(length=120), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("unit_price", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("discount_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("tax_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("line_total", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("catalog_entry", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_order_lines_order_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_order_lines_product_id")
+        ),
+        sa.PrimaryKeyConstraint("order_id", "position"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("order_lines")
+    op.drop_table("orders")
     op.drop_table("visits")
     op.drop_table("media_attachments")
     op.drop_table("tombstones")

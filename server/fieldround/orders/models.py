@@ -1,0 +1,98 @@
+from datetime import date, datetime
+from decimal import Decimal
+from enum import StrEnum
+from typing import TYPE_CHECKING, Any
+from uuid import UUID
+
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    ForeignKey,
+    Index,
+    Numeric,
+    String,
+    UniqueConstraint,
+    and_,
+    or_,
+)
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from fieldround.core.limits import MAX_NAME_LENGTH
+from fieldround.core.models import Base, OwnedRecord
+
+if TYPE_CHECKING:
+    from fieldround.core.context import Context
+
+
+class OrderStatus(StrEnum):
+    DRAFT = "draft"
+    SUBMITTED = "submitted"
+    CONFIRMED = "confirmed"
+    CANCELLED = "cancelled"
+
+
+# The statuses that count as sales.
+PLACED_STATUSES = (OrderStatus.SUBMITTED, OrderStatus.CONFIRMED)
+
+
+class OrderLineRow(Base):
+    """`name`, `unit_price` and `tax_pct` are what the rep showed the client."""
+
+    __tablename__ = "order_lines"
+
+    order_id: Mapped[UUID] = mapped_column(
+        ForeignKey("orders.id", ondelete="CASCADE"), primary_key=True
+    )
+    position: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
+    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"))
+    name: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH))
+    qty: Mapped[int]
+    unit_price: Mapped[Decimal]
+    discount_pct: Mapped[Decimal] = mapped_column(Numeric(5, 2))
+    tax_pct: Mapped[Decimal] = mapped_column(Numeric(5, 2))
+    line_total: Mapped[Decimal]
+    # A `CatalogEntry` as JSON, if the product differed from the line when the submission arrived.
+    catalog_entry: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))
+
+
+class OrderRow(OwnedRecord):
+    __tablename__ = "orders"
+    __table_args__ = (
+        UniqueConstraint("company_id", "number"),
+        Index(None, "member_id", "date", "ordered_at"),
+        Index(None, "company_id", "date", "ordered_at"),
+        Index(None, "company_id", "status", "date", "ordered_at"),
+        Index(None, "client_id", "date", "ordered_at"),
+    )
+
+    client_id: Mapped[UUID] = mapped_column(ForeignKey("clients.id"))
+    client_name: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH))
+    visit_id: Mapped[UUID | None] = mapped_column(ForeignKey("visits.id", ondelete="SET NULL"))
+    status: Mapped[OrderStatus]
+    # Null for a draft.
+    number: Mapped[int | None]
+    # The entry time of the submission, or for a draft of its creation, and its business date.
+    ordered_at: Mapped[datetime]
+    date: Mapped[date]
+    submit_received_at: Mapped[datetime | None]
+
+    subtotal: Mapped[Decimal]
+    tax: Mapped[Decimal]
+    total: Mapped[Decimal]
+    note: Mapped[str] = mapped_column(default="")
+
+    decision_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
+    decided_at: Mapped[datetime | None]
+    cancel_reason: Mapped[str | None]
+
+    lines: Mapped[list[OrderLineRow]] = relationship(
+        cascade="all, delete-orphan", order_by=OrderLineRow.position, lazy="selectin"
+    )
+
+    @classmethod
+    def build_scope_condition(cls, context: "Context") -> ColumnElement[bool]:
+        """A draft is visible only to its owner."""
+        return and_(
+            super().build_scope_condition(context),
+            or_(cls.status != OrderStatus.DRAFT, cls.member_id == context.member.id),
+        )

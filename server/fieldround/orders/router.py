@@ -1,0 +1,62 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends
+
+from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.records import get_record
+from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.schemas import Page
+from fieldround.orders import review, service
+from fieldround.orders.filters import OrderFilter, select_orders
+from fieldround.orders.models import OrderRow
+from fieldround.orders.schemas import Order, OrderCreate, OrderReview, OrderUpdate
+from fieldround.orders.sync import ORDERS
+from fieldround.sync.record_set import RecordSet
+
+router = APIRouter(prefix="/orders", tags=["orders"])
+
+SORT_KEY = (OrderRow.date, OrderRow.ordered_at, OrderRow.id)
+
+
+@router.post("", status_code=201)
+@transactional
+def create_order(context: WriteContext, body: OrderCreate) -> Order:
+    return ORDERS.serialize_row(context, service.create_order(context, body))
+
+
+@router.get("")
+@transactional
+def list_orders(
+    context: ReadContext, page: PageQuery, filters: Annotated[OrderFilter, Depends()]
+) -> Page[Order]:
+    """Newest first. Both dates are inclusive. `q` matches the client's name or the number."""
+    statement = select_orders(context, filters)
+    rows, next_cursor = fetch_page(context.session, statement, page, SORT_KEY, descending=True)
+    return Page(items=ORDERS.serialize_rows(context, rows), next_cursor=next_cursor)
+
+
+@router.post("/review")
+@transactional
+def review_orders(context: WriteContext, body: OrderReview) -> RecordSet:
+    """Confirm or cancel orders. One that is already decided is returned unchanged."""
+    return RecordSet(orders=ORDERS.serialize_rows(context, review.review_orders(context, body)))
+
+
+@router.get("/{id}")
+@transactional
+def get_order(context: ReadContext, id: UUID) -> Order:
+    return ORDERS.serialize_row(context, get_record(context, OrderRow, id))
+
+
+@router.patch("/{id}")
+@transactional
+def update_order(context: WriteContext, id: UUID, body: OrderUpdate) -> Order:
+    """Edit or submit the caller's draft. `lines` replaces all lines."""
+    return ORDERS.serialize_row(context, service.update_order(context, id, body))
+
+
+@router.delete("/{id}", status_code=204)
+@transactional
+def delete_order(context: WriteContext, id: UUID) -> None:
+    service.delete_order(context, id)

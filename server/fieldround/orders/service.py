@@ -1,0 +1,96 @@
+"""The owner's writes: create, edit and delete a draft, and submit."""
+
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from fieldround.clients.models import ClientRow
+from fieldround.core.conflicts import apply_changes
+from fieldround.core.context import Context
+from fieldround.core.errors import ConflictError, ForbiddenError, InvalidInputError
+from fieldround.core.records import add_record, get_company_record, get_record
+from fieldround.orders.client_summary import refresh_order_summary
+from fieldround.orders.lines import (
+    build_lines,
+    check_lines,
+    load_products,
+    record_catalog_difference,
+    update_totals,
+)
+from fieldround.orders.models import OrderRow, OrderStatus
+from fieldround.orders.schemas import OrderCreate, OrderUpdate
+from fieldround.visits.ownership import find_own_visit
+
+
+def resolve_visit_id(context: Context, body: OrderCreate) -> UUID | None:
+    """Follow a reassigned visit to its substitute. Drop a bad link rather than refuse the order."""
+    visit = find_own_visit(context, body.visit_id) if body.visit_id else None
+    return visit.id if visit and visit.client_id == body.client_id else None
+
+
+def get_next_number(context: Context) -> int:
+    """Requires the company's lock. A numbered order is never deleted, so no number is reused."""
+    statement = select(func.max(OrderRow.number)).where(OrderRow.company_id == context.company.id)
+    return (context.session.scalar(statement) or 0) + 1
+
+
+def submit_order(context: Context, order: OrderRow) -> None:
+    if not order.lines:
+        raise InvalidInputError.for_field("lines", "An order needs at least one product")
+    products = load_products(context, order.lines)
+    order.number = get_next_number(context)
+    order.status = OrderStatus.SUBMITTED
+    order.ordered_at, order.date = context.entered_at, context.entry_date
+    order.submit_received_at = context.received_at
+    for line in order.lines:
+        record_catalog_difference(line, products[line.product_id])
+    refresh_order_summary(context.session, order.client_id)
+
+
+def create_order(context: Context, body: OrderCreate) -> OrderRow:
+    client = get_company_record(context, ClientRow, body.client_id)
+    order = OrderRow(
+        id=body.id,
+        member_id=context.member.id,
+        client_id=client.id,
+        client_name=client.name,
+        visit_id=resolve_visit_id(context, body),
+        status=OrderStatus.DRAFT,
+        ordered_at=context.entered_at,
+        date=context.entry_date,
+        lines=build_lines(body.lines),
+        note=body.note,
+    )
+    check_lines(context, order.lines)
+    update_totals(order)
+    add_record(context, order)
+    if body.status is OrderStatus.SUBMITTED:
+        submit_order(context, order)
+    return order
+
+
+def get_own_draft(context: Context, order_id: UUID) -> OrderRow:
+    order = get_record(context, OrderRow, order_id)
+    if order.member_id != context.member.id:
+        raise ForbiddenError("forbidden", "Only its owner may edit or delete an order.")
+    if order.status is not OrderStatus.DRAFT:
+        raise ConflictError("order_locked", f"The order's status is {order.status}, not draft.")
+    return order
+
+
+def update_order(context: Context, order_id: UUID, body: OrderUpdate) -> OrderRow:
+    order = get_own_draft(context, order_id)
+    changes = body.get_changes()
+    is_submission = changes.pop("status", None) is OrderStatus.SUBMITTED
+    if "lines" in changes:
+        changes["lines"] = build_lines(body.lines)
+        check_lines(context, changes["lines"])
+    apply_changes(context, order, changes)
+    update_totals(order)
+    if is_submission:
+        submit_order(context, order)
+    return order
+
+
+def delete_order(context: Context, order_id: UUID) -> None:
+    context.session.delete(get_own_draft(context, order_id))
