@@ -18,7 +18,7 @@ export function createAppServices(adapters: Adapters): AppServices {
     onServerTime: (serverTimeMs) => clock.recordServerTime(serverTimeMs),
   });
   const session = new Session(environment, transport);
-  defineLocationTask(adapters, session);
+  defineLocationTask(environment, session);
   void session.restore();
   return { ...environment, session };
 }

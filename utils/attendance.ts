@@ -53,19 +53,6 @@ export function calculateHours(sessions: readonly AttendanceTimes[], current?: C
   return Math.round(sumWorkedMs(sessions, current) / MS_PER_HUNDREDTH_HOUR) / 100;
 }
 
-/** Groups `sessions` by date: the latest date first, and each date's sessions in order of time. */
-export function groupByDate<Session extends AttendanceTimes>(
-  sessions: readonly Session[],
-): { date: string; sessions: Session[] }[] {
-  const sessionsByDate = new Map<string, Session[]>();
-  for (const session of sortByCheckIn(sessions)) {
-    sessionsByDate.set(session.date, [...(sessionsByDate.get(session.date) ?? []), session]);
-  }
-  return [...sessionsByDate]
-    .map(([date, daySessions]) => ({ date, sessions: daySessions }))
-    .reverse();
-}
-
 /** Formats "09:00 to 17:30", or "From 09:00" while the session is open. */
 export function formatSessionTimes(
   { checkInAt, checkOutAt }: Omit<AttendanceTimes, "date">,

@@ -56,3 +56,13 @@ test("a headless run keeps updates on when storage cannot be read", async () => 
 
   expect(adapters.location.state.getState().trackingNotice).not.toBeNull();
 });
+
+test("samples in the foreground do not cut the outbox's backoff short", async () => {
+  const phone = await startTrackingPhone();
+  phone.server.injectFault("POST /attendance", { type: "refuse", status: 500, code: "error" });
+  await phone.checkIn();
+
+  await phone.adapters.location.deliverSample();
+
+  expect(phone.server.listRequests("POST /attendance")).toHaveLength(1);
+});

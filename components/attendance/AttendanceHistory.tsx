@@ -54,7 +54,7 @@ export function AttendanceHistory(): ReactElement {
       empty={{
         icon: "calendar-clock-outline",
         title: "No attendance yet",
-        message: "Each day you check in appears here with its hours.",
+        message: "Your days and hours will appear here.",
         action: {
           label: "Go to check-in",
           onPress: () => router.dismissTo(role === "rep" ? "/today" : "/my-day"),

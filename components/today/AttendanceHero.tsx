@@ -52,6 +52,7 @@ export function AttendanceHero(): ReactElement {
             label="Check out"
             variant="onHero"
             size="compact"
+            style={styles.checkOut}
             onPress={() => setIsConfirmingCheckOut(true)}
           />
         )}
@@ -72,7 +73,9 @@ export function AttendanceHero(): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: spacing.md },
   header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
-  summary: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
+  // The summary takes the spare width, so the button stretches only when it wraps onto its own line.
+  summary: { flexGrow: 1000, flexShrink: 1, gap: spacing.xs },
+  checkOut: { flexGrow: 1 },
   status: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   statusText: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: radius.pill, backgroundColor: colors.onHeroSecondary },

@@ -16,7 +16,6 @@ export function DayFigures(): ReactElement {
   const { trail, fetchedAt } = useTrail(useCurrentMember().id, current.today);
   const { formatNumber, formatTime } = useFormatters();
   const isOnline = useIsOnline();
-  const sessionCount = todaySessions.length;
   return (
     <View style={styles.row}>
       <HeroFigure
@@ -26,10 +25,6 @@ export function DayFigures(): ReactElement {
       <HeroFigure
         label={trail && !isOnline ? `Travelled by ${formatTime(fetchedAt)}` : "Travelled"}
         value={trail ? `${formatNumber(trail.distanceKm, 1)} km` : "–"}
-      />
-      <HeroFigure
-        label={sessionCount === 1 ? "Check-in" : "Check-ins"}
-        value={formatNumber(sessionCount)}
       />
     </View>
   );

@@ -81,7 +81,6 @@ export class AttendanceRecorder {
     await tracker.pings
       .append(payload.id, [{ ...position, timestamp: Date.parse(enteredAt) }])
       .catch((error: unknown) => adapters.crashReporter.reportError(error));
-    void tracker.uploader.flush();
   }
 
   private async writeCheckOut(position: Position | null): Promise<void> {

@@ -1,8 +1,7 @@
 import type { Position } from "@/adapters/location";
-import type { Adapters } from "@/adapters/types";
 import type { Session } from "@/services/session/session";
 import { stopLocationUpdates } from "@/services/tracking/location-updates";
-import type { Workspace } from "@/services/workspace";
+import type { Workspace, WorkspaceEnvironment } from "@/services/workspace";
 import { resolveWithin } from "@/utils/timeout";
 
 /** The system allows a background task about 15 s in total. */
@@ -15,7 +14,8 @@ async function uploadPendingData({ sender, tracker }: Workspace): Promise<void> 
 }
 
 /** Registers the handler of location updates, which also runs headless, with no React tree. */
-export function defineLocationTask(adapters: Adapters, session: Session): void {
+export function defineLocationTask(environment: WorkspaceEnvironment, session: Session): void {
+  const { adapters, deviceStatus } = environment;
   const reportError = (error: unknown): void => adapters.crashReporter.reportError(error);
 
   async function handlePositions(positions: Position[]): Promise<void> {
@@ -25,6 +25,9 @@ export function defineLocationTask(adapters: Adapters, session: Session): void {
     const { workspace } = session;
     if (!workspace) return stopLocationUpdates(adapters);
     await workspace.tracker.recordPositions(positions).catch(reportError);
+    // In the foreground, timers handle retries. iOS delivers a sample every second there, and
+    // flushing on each would use up the outbox's attempts.
+    if (deviceStatus.getState().isForeground) return;
     await workspace.tracker.reconcile();
     await resolveWithin(uploadPendingData(workspace), UPLOAD_TIMEOUT_MS);
   }

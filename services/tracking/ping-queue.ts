@@ -1,5 +1,5 @@
 import type { Position } from "@/adapters/location";
-import type { Adapters } from "@/adapters/types";
+import type { Adapters, Unsubscribe } from "@/adapters/types";
 import type { ServerClock } from "@/services/server-clock";
 import { StoredCollection } from "@/services/storage/stored-collection";
 import { selectPings } from "@/services/tracking/ping-rule";
@@ -32,6 +32,10 @@ export class PingQueue {
 
   load(): Promise<void> {
     return this.collection.load();
+  }
+
+  subscribe(listener: () => void): Unsubscribe {
+    return this.collection.state.subscribe(listener);
   }
 
   getLastPing(): StoredPing | undefined {

@@ -41,6 +41,7 @@ export class Tracker {
     const timer = setInterval(refresh, SAMPLE_INTERVAL_MS);
     this.unsubscribes = [
       () => clearInterval(timer),
+      this.pings.subscribe(refresh),
       this.workspace.records.subscribe("attendance", refresh),
       this.environment.deviceStatus.subscribe(({ isForeground }) => {
         // The system may end updates in the background unnoticed, so each return starts them again.
