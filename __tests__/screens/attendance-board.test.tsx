@@ -1,13 +1,7 @@
 import { screen, within } from "@testing-library/react-native";
 
-import {
-  AMARA,
-  buildSession,
-  DEV,
-  MANAGER,
-  pressElement,
-  renderAttendance,
-} from "../support/attendance-board";
+import { AMARA, buildSession, DEV, MANAGER, renderAttendance } from "../support/attendance-board";
+import { pressElement } from "../support/user-actions";
 
 function getRow(name) {
   return within(screen.getByRole("button", { name: new RegExp(name) }));

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { buildSession, DEV, pressElement, renderAttendance } from "../support/attendance-board";
+import { buildSession, DEV, renderAttendance } from "../support/attendance-board";
 import { advanceAppTime } from "../support/render-app";
+import { pressElement } from "../support/user-actions";
 
 async function pickTime(label, time) {
   await pressElement(screen.getByLabelText(new RegExp(`^${label}:`)));

@@ -1,5 +1,3 @@
-import { fireEvent } from "@testing-library/react-native";
-
 import { buildMember } from "./records";
 import { advanceAppTime, renderApp } from "./render-app";
 
@@ -48,9 +46,4 @@ export async function renderAttendance(route, sessions, { member = MANAGER, hand
   });
   await advanceAppTime(1);
   return app;
-}
-
-export async function pressElement(element) {
-  fireEvent.press(element);
-  await advanceAppTime(200);
 }

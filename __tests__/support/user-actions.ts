@@ -15,3 +15,9 @@ export async function fillFields(textsByLabel) {
     await advanceAppTime();
   }
 }
+
+/** Presses `element`, and waits for the requests and map moves that follow. */
+export async function pressElement(element) {
+  fireEvent.press(element);
+  await advanceAppTime(200);
+}
