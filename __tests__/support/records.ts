@@ -12,6 +12,7 @@ export function buildCompany(fields = {}) {
     currency: "USD",
     timezone: "UTC",
     inviteCode: "K7M2QX9P",
+    mileageRates: [],
     createdAt: FOUNDING_TIME,
     utcOffsets: [{ from: FOUNDING_TIME, offsetMinutes: 0 }],
     ...fields,

@@ -1,12 +1,23 @@
+from decimal import Decimal
+from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import String
+from sqlalchemy import JSON, String
 from sqlalchemy.orm import Mapped, mapped_column, synonym
 
 from fieldround.core.limits import MAX_NAME_LENGTH
 from fieldround.core.models import Record
 
 INVITE_CODE_LENGTH = 8
+
+
+class TravelMode(StrEnum):
+    MOTORBIKE = "motorbike"
+    CAR = "car"
+    BICYCLE = "bicycle"
+    BUS = "bus"
+    TRAIN = "train"
+    TAXI = "taxi"
 
 
 class CompanyRow(Record):
@@ -17,3 +28,9 @@ class CompanyRow(Record):
     currency: Mapped[str] = mapped_column(String(3))
     timezone: Mapped[str] = mapped_column(String(64))
     invite_code: Mapped[str] = mapped_column(String(INVITE_CODE_LENGTH), unique=True)
+    # Decimal strings per kilometre, by travel mode. A mode without a rate is absent.
+    mileage_rates: Mapped[dict[str, str]] = mapped_column(JSON, default=dict)
+
+    def get_mileage_rate(self, mode: TravelMode) -> Decimal | None:
+        rate = self.mileage_rates.get(mode)
+        return None if rate is None else Decimal(rate)

@@ -1,11 +1,22 @@
+from uuid import UUID
+
 from fastapi import APIRouter, Depends
 
 from fieldround.accounts.schemas import Me
 from fieldround.accounts.service import describe_account
-from fieldround.companies import service
-from fieldround.companies.schemas import CompanyCreate, CompanyJoin
+from fieldround.companies import service, settings
+from fieldround.companies.currency import has_recorded_money
+from fieldround.companies.schemas import (
+    Company,
+    CompanyCreate,
+    CompanyJoin,
+    CompanyUpdate,
+    CurrencyStatus,
+)
+from fieldround.companies.sync import COMPANIES
 from fieldround.core.database import open_transaction
 from fieldround.core.rate_limit import RateLimit, limit_address_rate
+from fieldround.core.routing import ReadContext, WriteContext, transactional
 from fieldround.core.tokens import Claims
 
 JOIN_LIMIT = RateLimit("join", max_attempts=10)
@@ -26,3 +37,22 @@ def join_company(claims: Claims, body: CompanyJoin) -> Me:
     with open_transaction() as session:
         service.join_company(session, claims.account_id, body.invite_code)
         return describe_account(session, claims.account_id)
+
+
+@router.patch("/{id}")
+@transactional
+def update_company(context: WriteContext, id: UUID, body: CompanyUpdate) -> Company:
+    return COMPANIES.serialize_row(context, settings.update_company(context, id, body))
+
+
+@router.post("/{id}/invite-code")
+@transactional
+def replace_invite_code(context: WriteContext, id: UUID) -> Company:
+    return COMPANIES.serialize_row(context, settings.replace_invite_code(context, id))
+
+
+@router.get("/{id}/currency-status")
+@transactional
+def get_currency_status(context: ReadContext, id: UUID) -> CurrencyStatus:
+    company = settings.get_administered_company(context, id)
+    return CurrencyStatus(is_fixed=has_recorded_money(context.session, company.id))

@@ -2,15 +2,43 @@ from typing import Annotated
 
 from pydantic import AfterValidator, Field
 
-from fieldround.core.fields import Instant, Name, limit_text
-from fieldround.core.schemas import RecordSchema, Schema
+from fieldround.companies.models import TravelMode
+from fieldround.core.fields import DecimalString, Instant, Name, limit_text
+from fieldround.core.schemas import OMITTED, PatchSchema, RecordSchema, Schema
 from fieldround.regions.schemas import CurrencyCode, TimezoneName
+
+MAX_MILEAGE_RATE = 100_000
+
+
+class MileageRate(Schema):
+    mode: TravelMode
+    rate_per_km: Annotated[DecimalString, Field(gt=0, le=MAX_MILEAGE_RATE, decimal_places=4)]
+
+
+def check_unique_modes(rates: list[MileageRate]) -> list[MileageRate]:
+    if len({rate.mode for rate in rates}) < len(rates):
+        raise ValueError("Each mode may appear only once")
+    return rates
 
 
 class CompanyCreate(Schema):
     name: Name
     currency: CurrencyCode
     timezone: TimezoneName
+
+
+class CompanyUpdate(PatchSchema):
+    name: Name = OMITTED
+    currency: CurrencyCode = OMITTED
+    timezone: TimezoneName = OMITTED
+    # Replaces all rates.
+    mileage_rates: Annotated[
+        list[MileageRate], Field(max_length=len(TravelMode)), AfterValidator(check_unique_modes)
+    ] = OMITTED
+
+
+class CurrencyStatus(Schema):
+    is_fixed: bool
 
 
 class CompanyJoin(Schema):
@@ -27,6 +55,7 @@ class Company(RecordSchema):
     currency: str
     timezone: str
     invite_code: str | None = Field(description="Null for reps.")
+    mileage_rates: list[MileageRate] = Field(description="Only the modes that have a rate.")
     created_at: Instant
     utc_offsets: list[UtcOffset] = Field(
         description="The timezone's offsets in ascending order, two years back and ahead."

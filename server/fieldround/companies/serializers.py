@@ -1,5 +1,5 @@
-from fieldround.companies.models import CompanyRow
-from fieldround.companies.schemas import Company, UtcOffset
+from fieldround.companies.models import CompanyRow, TravelMode
+from fieldround.companies.schemas import Company, MileageRate, UtcOffset
 from fieldround.core.clock import get_now
 from fieldround.core.company_time import list_utc_offsets
 from fieldround.members.models import MemberRow, Role
@@ -14,6 +14,11 @@ def serialize_company(company: CompanyRow, *, viewer: MemberRow) -> Company:
         currency=company.currency,
         timezone=company.timezone,
         invite_code=None if viewer.role is Role.REP else company.invite_code,
+        mileage_rates=[
+            MileageRate(mode=mode, rate_per_km=rate)
+            for mode in TravelMode
+            if (rate := company.get_mileage_rate(mode)) is not None
+        ],
         created_at=company.received_at,
         utc_offsets=[
             UtcOffset(starts_at=starts_at, offset_minutes=offset_minutes)

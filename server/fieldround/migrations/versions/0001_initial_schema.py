@@ -31,6 +31,7 @@ def upgrade() -> None:
         sa.Column("currency", sa.String(length=3), nullable=False),
         sa.Column("timezone", sa.String(length=64), nullable=False),
         sa.Column("invite_code", sa.String(length=8), nullable=False),
+        sa.Column("mileage_rates", sa.JSON(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
