@@ -2,7 +2,7 @@ export { AppText } from "./AppText";
 export { Avatar } from "./Avatar";
 export { Banner } from "./Banner";
 export { BrandMark } from "./BrandMark";
-export { Button } from "./Button";
+export { Button, type ButtonProps } from "./Button";
 export { ButtonRow } from "./ButtonRow";
 export { Card } from "./Card";
 export { Checkbox } from "./Checkbox";

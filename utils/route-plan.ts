@@ -1,0 +1,55 @@
+import type { Client, Visit } from "@/types/entities";
+import { getPin } from "@/utils/client-search";
+import { type Coordinates, getDistanceM } from "@/utils/distance";
+import { optimizeRoute } from "@/utils/route-optimizer";
+
+/** A visit on a day's route. */
+export interface RouteStop {
+  visit: Visit;
+  /** Undefined when the client is not on this phone. */
+  client: Client | undefined;
+  pin: Coordinates | null;
+  /** The position in the route, from 1. Null for a cancelled visit. */
+  number: number | null;
+}
+
+type Located = { pin: Coordinates | null };
+
+/** `dayVisits` are in route order. */
+export function buildRouteStops(
+  dayVisits: readonly Visit[],
+  clientsById: ReadonlyMap<string, Client>,
+): RouteStop[] {
+  let stopCount = 0;
+  return dayVisits.map((visit) => {
+    const client = clientsById.get(visit.clientId);
+    const number = visit.status === "cancelled" ? null : ++stopCount;
+    return { visit, client, pin: client ? getPin(client) : null, number };
+  });
+}
+
+export function listPins(stops: readonly Located[]): Coordinates[] {
+  return stops.flatMap(({ pin }) => (pin ? [pin] : []));
+}
+
+/** The straight-line length from `start` through `stops`. A stop with no pin adds nothing. */
+export function getRouteDistanceM(stops: readonly Located[], start?: Coordinates | null): number {
+  const pins = listPins([{ pin: start ?? null }, ...stops]);
+  return pins.reduce((sum, pin, index) => sum + getDistanceM(pins[index - 1] ?? pin, pin), 0);
+}
+
+/** Never returns a longer route. A stop with no pin keeps its index. */
+export function shortenRoute<Stop extends Located>(
+  stops: readonly Stop[],
+  start?: Coordinates | null,
+): { stops: readonly Stop[]; savedM: number } {
+  const toPoint = ({ lat, lng }: Coordinates) => ({ latitude: lat, longitude: lng });
+  const pinnedStops = stops.filter(({ pin }) => pin);
+  const optimizedStops = optimizeRoute({
+    stops: listPins(pinnedStops).map(toPoint),
+    start: start ? toPoint(start) : undefined,
+  }).map((index) => pinnedStops[index]);
+  const reordered = stops.map((stop) => (stop.pin && optimizedStops.shift()) ?? stop);
+  const savedM = getRouteDistanceM(stops, start) - getRouteDistanceM(reordered, start);
+  return savedM > 0 ? { stops: reordered, savedM } : { stops, savedM: 0 };
+}
