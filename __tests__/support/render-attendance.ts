@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act } from "expo-router/testing-library";
 
 import { addAttendanceRoutes, putSession } from "./attendance-routes";
 import { buildMember } from "./records";
@@ -29,10 +29,4 @@ export async function renderWithAttendance({
     listServerSessions: () => app.server.records.list("attendance"),
     setLocationState: (changes) => act(() => app.adapters.location.state.setState(changes)),
   };
-}
-
-/** Presses the last button called `name`, which is a sheet's when one is open. */
-export async function pressButton(name) {
-  fireEvent.press(screen.getAllByRole("button", { name }).at(-1));
-  await advanceAppTime(10);
 }

@@ -2,7 +2,8 @@ import { act, screen } from "expo-router/testing-library";
 
 import { START_POSITION } from "@/__tests__/support/attendance-routes";
 import { advanceAppTime } from "@/__tests__/support/render-app";
-import { pressButton, renderWithAttendance } from "@/__tests__/support/render-attendance";
+import { renderWithAttendance } from "@/__tests__/support/render-attendance";
+import { pressButton } from "@/__tests__/support/user-actions";
 
 async function attemptCheckIn(location) {
   const app = await renderWithAttendance({ location });

@@ -1,6 +1,7 @@
 import { screen } from "expo-router/testing-library";
 
-import { pressButton, renderWithAttendance } from "@/__tests__/support/render-attendance";
+import { renderWithAttendance } from "@/__tests__/support/render-attendance";
+import { pressButton } from "@/__tests__/support/user-actions";
 
 const route = "/my-attendance";
 const FRIDAY = {

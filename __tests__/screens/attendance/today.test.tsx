@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen, within } from "expo-router/testing-library";
 
 import { advanceAppTime } from "@/__tests__/support/render-app";
-import { pressButton, renderWithAttendance } from "@/__tests__/support/render-attendance";
+import { renderWithAttendance } from "@/__tests__/support/render-attendance";
+import { pressButton } from "@/__tests__/support/user-actions";
 
 const OPEN_SESSION = { checkInAt: "2027-03-01T09:00:00Z" };
 
@@ -46,7 +47,9 @@ test("checking out at 17:30 after 09:00 shows 8.50", async () => {
   await renderWithAttendance({ sessions: [OPEN_SESSION], now: "2027-03-01T17:30:00Z" });
 
   await pressButton("Check out");
-  await pressButton("Check out");
+  const sheet = within(screen.getByLabelText("Check out now?"));
+  fireEvent.press(sheet.getByRole("button", { name: "Check out" }));
+  await advanceAppTime(10);
 
   expect(screen.getByText(/^Checked out at/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Hours today: 8.50")).toBeOnTheScreen();
