@@ -37,11 +37,17 @@ export async function createAccount(name: string): Promise<TestAccount> {
   return { ...body, api: createApi(accessToken) };
 }
 
+/** Returns a timezone in which it is now past noon, so that no test runs across day end. */
+function getMiddayTimezone(): string {
+  const hoursBehindUtc = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehindUtc < 0 ? "" : "+"}${hoursBehindUtc}`;
+}
+
 export async function createCompany(
   settings: Partial<Schemas["CompanyCreate"]> = {},
 ): Promise<TestCompany> {
   const account = await createAccount("Ada Whitlock");
-  const body = { name: "Northside Supply", currency: "USD", timezone: "America/New_York" };
+  const body = { name: "Northside Supply", currency: "USD", timezone: getMiddayTimezone() };
   const me = await requireData(account.api.POST("/companies", { body: { ...body, ...settings } }));
   const record = me.company!;
   const admin = { ...account, member: me.member! };

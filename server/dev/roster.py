@@ -1,6 +1,7 @@
 """Who works at the demo company, where, and what their phone is doing today."""
 
 import json
+import os
 from dataclasses import dataclass
 from datetime import timedelta
 from enum import Enum, auto
@@ -10,7 +11,7 @@ ACCOUNTS_PATH = Path(__file__).parents[2] / "dev" / "demo-accounts.json"
 
 COMPANY_NAME = "Harbor & Vine Distribution"
 COMPANY_CURRENCY = "USD"
-COMPANY_TIMEZONE = "America/New_York"
+COMPANY_TIMEZONE = os.environ.get("DEMO_TIMEZONE", "America/New_York")
 
 
 @dataclass(frozen=True)
