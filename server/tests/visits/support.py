@@ -56,3 +56,8 @@ def fetch_visit(client, member, visit_id):
 
 def list_visits(client, member, **params):
     return client.get("/visits", params=params, headers=build_headers(member)).json()["items"]
+
+
+def post_photos(client, member, visit_id, *urls):
+    body = {"photoUrls": urls}
+    return client.post(f"/visits/{visit_id}/photos", json=body, headers=build_headers(member))
