@@ -1,11 +1,18 @@
 import { MAX_VERIFIED_ACCURACY_M, SITE_RADIUS_M } from "@/constants/visits";
-import type { Visit } from "@/types/entities";
+import type { Schemas, Visit } from "@/types/entities";
+import { addDays } from "@/utils/company-time";
 import { type Coordinates, getDistanceM } from "@/utils/distance";
+
+const ROUTE_DAY_COUNT = 28;
 
 type VisitIdentity = Pick<
   Visit,
   "id" | "memberId" | "clientId" | "clientName" | "plannedDate" | "sequence" | "enteredAt"
 >;
+
+export type PreviousVisit = Pick<Visit, "id" | "plannedDate" | "startAt" | "outcome"> & {
+  notes?: string;
+};
 
 export interface DayProgress {
   /** Both counts leave out cancelled and unplanned visits. */
@@ -69,6 +76,11 @@ export function isRemaining(visit: Visit): boolean {
   return visit.status === "planned";
 }
 
+/** Today's visits are already missed in the day's last minute. */
+export function canStart(todayVisit: Visit): boolean {
+  return todayVisit.status === "planned" || todayVisit.status === "missed";
+}
+
 export function calculateDayProgress(dayVisits: readonly Visit[]): DayProgress {
   const countedVisits = dayVisits.filter((visit) => visit.status !== "cancelled");
   const plannedVisits = countedVisits.filter((visit) => !visit.isUnplanned);
@@ -89,4 +101,26 @@ export function estimateSiteCheck(
   }
   const startDistanceM = getDistanceM(position, pin);
   return { startDistanceM, isOffSite: startDistanceM > SITE_RADIUS_M };
+}
+
+/** Returns the latest completed visit to the same client before `visit`, if the phone knows one. */
+export function findPreviousVisit(
+  visit: Visit,
+  ownVisits: readonly Visit[],
+  summaryVisit: Schemas["LastVisit"] | null | undefined,
+): PreviousVisit | undefined {
+  const candidates: PreviousVisit[] = [
+    ...ownVisits.filter((own) => own.clientId === visit.clientId && own.status === "completed"),
+    ...(summaryVisit ? [summaryVisit] : []),
+  ];
+  const isEarlier = ({ startAt, plannedDate }: PreviousVisit): boolean =>
+    visit.startAt ? (startAt ?? "") < visit.startAt : plannedDate <= visit.plannedDate;
+  return candidates
+    .filter(isEarlier)
+    .sort((first, second) => (second.startAt ?? "").localeCompare(first.startAt ?? ""))[0];
+}
+
+/** The dates that a member can browse: today and the days that schedules plan ahead. */
+export function listRouteDates(today: string): string[] {
+  return Array.from({ length: ROUTE_DAY_COUNT }, (_, offset) => addDays(today, offset));
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
+import { LateArrivalNote } from "@/components/sync/LateArrivalNote";
 import { AppText, ListRow, RowGroup } from "@/components/ui";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Attendance } from "@/types/entities";
-import { isLateArrival } from "@/utils/attendance-board";
 
 import { MockLocationChip } from "./MockLocationChip";
 
@@ -13,22 +13,6 @@ const CHECK_OUT_DESCRIPTIONS: Record<Attendance["status"], string> = {
   auto_closed: "No check-out. Closed at the last known position.",
   corrected: "Set by a manager",
 };
-
-interface LateArrivalNoteProps {
-  enteredAt: string | null;
-  receivedAt: string | null;
-}
-
-/** A time comes from the phone, so a long delay is shown with the server's own time. */
-function LateArrivalNote({ enteredAt, receivedAt }: LateArrivalNoteProps): ReactElement | null {
-  const { formatTime, formatDateTime } = useFormatters();
-  if (!enteredAt || !receivedAt || !isLateArrival(enteredAt, receivedAt)) return null;
-  return (
-    <AppText variant="caption" color="warning">
-      Entered {formatTime(enteredAt)}, received {formatDateTime(receivedAt)}
-    </AppText>
-  );
-}
 
 export function SessionTimes({ session }: { session: Attendance }): ReactElement {
   const { formatTime } = useFormatters();

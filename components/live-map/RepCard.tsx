@@ -12,6 +12,7 @@ import { useFormatters } from "@/hooks/use-company-time";
 import type { LiveRep } from "@/utils/live-team";
 
 import { PresenceChip } from "./PresenceChip";
+import { RepVisitRow } from "./RepVisitRow";
 
 const UNKNOWN_VALUE = "–";
 const LOW_BATTERY_PERCENTAGE = 15;
@@ -67,6 +68,7 @@ export function RepCard({ rep, trail }: { rep: LiveRep; trail: Trail | undefined
             />
             {routeTile}
           </TileRow>
+          <RepVisitRow memberId={member.id} />
           <ListRow
             icon={presence.mocked ? "map-marker-alert-outline" : "clock-outline"}
             tone={presence.mocked ? "danger" : "accent"}
@@ -85,6 +87,7 @@ export function RepCard({ rep, trail }: { rep: LiveRep; trail: Trail | undefined
       ) : (
         <>
           <TileRow>{routeTile}</TileRow>
+          <RepVisitRow memberId={member.id} />
           <ListRow
             icon="calendar-clock-outline"
             title="Attendance"

@@ -2,9 +2,10 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { CheckInSheet } from "@/components/attendance/CheckInSheet";
-import { CheckOutSheet } from "@/components/attendance/CheckOutSheet";
+import { CheckOutFlow } from "@/components/attendance/CheckOutFlow";
 import { DayFigures } from "@/components/today/DayFigures";
 import { TrackingLine } from "@/components/today/TrackingLine";
+import { VisitProgressBar } from "@/components/today/VisitProgressBar";
 import { AppText, Button, HeroCard } from "@/components/ui";
 import { radius, spacing } from "@/constants/theme";
 import { useCheckIn } from "@/hooks/attendance/use-check-in";
@@ -58,14 +59,13 @@ export function AttendanceHero(): ReactElement {
         )}
       </View>
       {todaySessions.length > 0 && <DayFigures />}
-      {openSession ? (
-        <View style={styles.divider} />
-      ) : (
+      {todaySessions.length > 0 && <VisitProgressBar />}
+      {!openSession && (
         <Button label="Check in" icon="login" isLoading={isCheckingIn} onPress={checkIn} />
       )}
       <TrackingLine />
       <CheckInSheet request={locationRequest} />
-      {isConfirmingCheckOut && <CheckOutSheet onClose={() => setIsConfirmingCheckOut(false)} />}
+      {isConfirmingCheckOut && <CheckOutFlow onClose={() => setIsConfirmingCheckOut(false)} />}
     </HeroCard>
   );
 }
@@ -80,5 +80,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   statusText: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: radius.pill, backgroundColor: colors.onHeroSecondary },
   activeDot: { backgroundColor: colors.onHeroSuccess },
-  divider: { height: 1, backgroundColor: colors.heroInset },
 }));

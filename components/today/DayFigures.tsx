@@ -8,7 +8,10 @@ import { useTrail } from "@/hooks/attendance/use-trail";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useIsOnline } from "@/hooks/sync/use-sync-status";
 import { useFormatters } from "@/hooks/use-company-time";
+import { useMyVisits } from "@/hooks/visits/use-my-visits";
 import { calculateHours } from "@/utils/attendance";
+import { formatDayProgress } from "@/utils/visit-text";
+import { calculateDayProgress } from "@/utils/visits";
 
 /** The hero card's row of today's totals. The distance is the server's, as on the Live Map. */
 export function DayFigures(): ReactElement {
@@ -16,8 +19,10 @@ export function DayFigures(): ReactElement {
   const { trail, fetchedAt } = useTrail(useCurrentMember().id, current.today);
   const { formatNumber, formatTime } = useFormatters();
   const isOnline = useIsOnline();
+  const progress = calculateDayProgress(useMyVisits().dayVisits);
   return (
     <View style={styles.row}>
+      <HeroFigure label="Visits" value={formatDayProgress(progress)} />
       <HeroFigure
         label="Hours today"
         value={formatNumber(calculateHours(todaySessions, current), 2)}

@@ -3,7 +3,10 @@ import { View } from "react-native";
 
 import { SyncBanner } from "@/components/sync/SyncBanner";
 import { AttendanceHero } from "@/components/today/AttendanceHero";
+import { ComingDaysSection } from "@/components/today/ComingDaysSection";
+import { OvernightVisitCard } from "@/components/today/OvernightVisitCard";
 import { SessionsSection } from "@/components/today/SessionsSection";
+import { VisitsSection } from "@/components/today/VisitsSection";
 import { WeekSection } from "@/components/today/WeekSection";
 import { FailureState, Skeleton } from "@/components/ui";
 import { radius, spacing } from "@/constants/theme";
@@ -28,7 +31,10 @@ export function TodaySections(): ReactElement {
   return (
     <>
       <SyncBanner />
+      <OvernightVisitCard />
       <AttendanceHero />
+      <VisitsSection />
+      <ComingDaysSection />
       <SessionsSection />
       {error ? <FailureState message={describeError(error)} onRetry={refresh} /> : <WeekSection />}
     </>

@@ -12,6 +12,16 @@ function openFirstRow({ page }: Phone, name: RegExp): Promise<void> {
   return page.getByRole("button", { name }).first().click();
 }
 
+async function startFirstVisit(phone: Phone): Promise<void> {
+  await phone.setLocationState({ permission: "precise" });
+  await phone.setAirplaneMode(true);
+  await openFirstRow(phone, /^Start visit to/);
+  await openFirstRow(phone, /^Check in and start/);
+  await phone.page
+    .getByRole("textbox", { name: "Notes" })
+    .fill("Move the cooler next to the till.");
+}
+
 /** The screens that `npm run screenshots` captures, as the first demo account of each role. */
 export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
   "signed-out": [
@@ -19,7 +29,23 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     { route: "/create-account" },
     { route: "/forgot-password" },
   ],
-  rep: [{ route: "/", name: "home" }, { route: "/my-attendance" }, { route: "/more" }],
+  rep: [
+    { route: "/", name: "home" },
+    { route: "/my-route" },
+    { route: "/today", name: "visit-planned", prepare: (phone) => openFirstRow(phone, /^2/) },
+    { route: "/today", name: "visit", prepare: startFirstVisit },
+    {
+      route: "/today",
+      name: "visit-end",
+      async prepare(phone) {
+        await startFirstVisit(phone);
+        await openFirstRow(phone, /^End visit/);
+        await phone.page.getByRole("radio", { name: "Rescheduled" }).click();
+      },
+    },
+    { route: "/my-attendance" },
+    { route: "/more" },
+  ],
   manager: [
     { route: "/", name: "home" },
     {

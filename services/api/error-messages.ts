@@ -21,6 +21,12 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   photo_not_found: "A photo didn't reach the server. Remove it and add it again.",
   too_many_photos: "A record can hold at most 20 photos.",
 
+  attendance_required: "You weren't checked in when this visit started.",
+  visit_in_progress: "Another visit was still in progress. End it, then try again.",
+  visit_not_started: "This visit's start hasn't reached the server.",
+  visit_already_completed: "This visit is already completed, so it can't be cancelled.",
+  too_many_visits: "A day can hold at most 200 visits.",
+
   client_code_taken: "Another client already has this code.",
   sku_taken: "Another product already has this SKU.",
 

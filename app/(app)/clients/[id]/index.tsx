@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { ClientSections } from "@/components/clients/ClientSections";
 import { RecordPlaceholder } from "@/components/navigation/RecordPlaceholder";
 import { IconButton, StackScreen } from "@/components/ui";
+import { StartClientVisitButton } from "@/components/visits/StartClientVisitButton";
 import { CLIENT_TYPES } from "@/constants/clients";
 import { useRecord } from "@/hooks/records/use-record";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
@@ -18,6 +19,7 @@ export default function ClientScreen(): ReactElement {
     <StackScreen
       title={client.name}
       subtitle={CLIENT_TYPES[client.type].label}
+      footer={!client.archived && <StartClientVisitButton client={client} />}
       onRefresh={readState.refresh}
       actions={
         canEditClient(member, client) && (

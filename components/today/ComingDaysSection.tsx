@@ -1,0 +1,45 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { AppText, ListRow, RowGroup, SectionHeader } from "@/components/ui";
+import { useFormatters, useToday } from "@/hooks/use-company-time";
+import { useMyVisits } from "@/hooks/visits/use-my-visits";
+import { addDays } from "@/utils/company-time";
+import { formatCount } from "@/utils/formatters";
+import { isRemaining, listRouteDates, selectDayVisits } from "@/utils/visits";
+
+const MAX_DAY_COUNT = 3;
+
+/** The next days that have planned visits. */
+export function ComingDaysSection(): ReactElement | null {
+  const today = useToday();
+  const { formatDate } = useFormatters();
+  const remainingVisits = useMyVisits().visits.filter(isRemaining);
+  const days = listRouteDates(today)
+    .slice(1)
+    .map((date) => ({ date, visits: selectDayVisits(remainingVisits, date) }))
+    .filter(({ visits }) => visits.length > 0)
+    .slice(0, MAX_DAY_COUNT);
+  if (days.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title="Coming days" />
+      <RowGroup>
+        {days.map(({ date, visits }) => (
+          <ListRow
+            key={date}
+            icon="calendar-blank-outline"
+            tone="info"
+            title={date === addDays(today, 1) ? "Tomorrow" : formatDate(date, "full")}
+            onPress={() => router.push({ pathname: "/my-route", params: { date } })}
+          >
+            <AppText variant="caption" numberOfLines={1}>
+              {formatCount(visits.length, "visit")} ·{" "}
+              {visits.map((visit) => visit.clientName).join(", ")}
+            </AppText>
+          </ListRow>
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AddPhotoSheet } from "@/components/photos";
+import { spacing } from "@/constants/theme";
+import type { Visit } from "@/types/entities";
+
+import { ActionTile } from "./ActionTile";
+
+/** What the visit's owner can record once it has started. */
+export function VisitActions({ visit }: { visit: Visit }): ReactElement {
+  const [isAddingPhoto, setIsAddingPhoto] = useState(false);
+  return (
+    <>
+      <View style={styles.grid}>
+        <ActionTile
+          icon="camera-outline"
+          label="Add photo"
+          onPress={() => setIsAddingPhoto(true)}
+        />
+      </View>
+      <AddPhotoSheet
+        isOpen={isAddingPhoto}
+        onClose={() => setIsAddingPhoto(false)}
+        entity="visits"
+        record={visit}
+        label={{ title: "Visit photo", detail: visit.clientName }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+});

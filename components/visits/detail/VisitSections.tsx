@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+
+import { PhotoGrid } from "@/components/photos";
+import { AppText, Card, SectionHeader } from "@/components/ui";
+import type { Client, Visit } from "@/types/entities";
+
+import { ClientHistoryCard } from "./ClientHistoryCard";
+import { VisitActions } from "./VisitActions";
+import { VisitLocationCard } from "./VisitLocationCard";
+import { VisitNotesCard } from "./VisitNotesCard";
+import { VisitNotices } from "./VisitNotices";
+import { VisitResultCard } from "./VisitResultCard";
+
+interface VisitSectionsProps {
+  visit: Visit;
+  /** Undefined when the client is not on this phone. */
+  client: Client | undefined;
+  isOwn: boolean;
+}
+
+/** The body of the visit detail screen, in display order. */
+export function VisitSections({ visit, client, isOwn }: VisitSectionsProps): ReactElement {
+  const canRecordWork = isOwn && visit.startAt !== null;
+  return (
+    <>
+      <VisitLocationCard visit={visit} client={client} />
+      <VisitNotices visit={visit} client={client} isOwn={isOwn} />
+      <VisitResultCard visit={visit} />
+      {canRecordWork && <VisitActions visit={visit} />}
+      {client && <ClientHistoryCard visit={visit} client={client} />}
+      {canRecordWork && <VisitNotesCard visit={visit} />}
+      {!canRecordWork && visit.notes !== "" && (
+        <Card>
+          <AppText variant="rowTitle">Notes</AppText>
+          <AppText selectable>{visit.notes}</AppText>
+        </Card>
+      )}
+      {visit.photoUrls.length > 0 && (
+        <>
+          <SectionHeader title="Photos" />
+          <PhotoGrid urls={visit.photoUrls} />
+        </>
+      )}
+    </>
+  );
+}
