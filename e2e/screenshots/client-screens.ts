@@ -1,0 +1,53 @@
+import type { Phone } from "../support/phone";
+import type { Screen } from "./screens";
+
+function pressButton({ page }: Phone, name: string | RegExp): Promise<void> {
+  return page.getByRole("button", { name }).first().click();
+}
+
+async function openNearestClients(phone: Phone): Promise<void> {
+  await phone.setLocationState({ permission: "precise" });
+  await phone.restart("/clients");
+}
+
+export const REP_CLIENT_SCREENS: Screen[] = [
+  { route: "/clients", prepare: openNearestClients },
+  { route: "/clients", name: "clients-map", prepare: (phone) => pressButton(phone, "Show on map") },
+  { route: "/clients", name: "client", prepare: (phone) => pressButton(phone, /Ave, Brooklyn/) },
+  {
+    route: "/clients/new",
+    name: "client-form",
+    async prepare({ page }) {
+      await page.getByLabel("Name", { exact: true }).fill("Casa Verde");
+      await page.getByLabel("Address").fill("myrtle");
+      await page.getByLabel("Phone").fill("347 555 0120");
+      await page.getByText("Possible duplicate").waitFor();
+    },
+  },
+  {
+    route: "/clients/new",
+    name: "client-pin",
+    async prepare(phone) {
+      await pressButton(phone, "Set pin");
+      await phone.page.getByLabel("Coordinates or a maps link").fill("40.6872, -73.9745");
+    },
+  },
+];
+
+export const MANAGER_CLIENT_SCREENS: Screen[] = [
+  { route: "/approvals" },
+  {
+    route: "/approvals",
+    name: "approvals-selection",
+    async prepare(phone) {
+      await pressButton(phone, "Select several");
+      await phone.page.getByRole("checkbox").first().click();
+    },
+  },
+  { route: "/all-clients" },
+];
+
+export const CATALOG_SCREENS: Screen[] = [
+  { route: "/products", name: "catalog" },
+  { route: "/products", name: "catalog-product", prepare: (phone) => pressButton(phone, /SNK|HSH/) },
+];
