@@ -1,4 +1,5 @@
 import type { Phone } from "../support/phone";
+import { CATALOG_SCREENS, MANAGER_CLIENT_SCREENS, REP_CLIENT_SCREENS } from "./client-screens";
 
 export interface Screen {
   route: string;
@@ -45,6 +46,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     },
     { route: "/my-attendance" },
     { route: "/more" },
+    ...REP_CLIENT_SCREENS,
   ],
   manager: [
     { route: "/", name: "home" },
@@ -60,6 +62,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
       prepare: (phone) => openFirstRow(phone, /Checked in/),
     },
     { route: "/attendance/new" },
+    ...MANAGER_CLIENT_SCREENS,
   ],
-  admin: [{ route: "/more" }, { route: "/sync" }],
+  admin: [{ route: "/more" }, { route: "/sync" }, ...CATALOG_SCREENS],
 };
