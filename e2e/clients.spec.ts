@@ -39,7 +39,7 @@ test("a client that a rep adds offline reaches the manager, who approves it", as
   await page.getByRole("button", { name: "Add a client" }).click();
   await page.getByLabel("Name", { exact: true }).fill("Casa Verde");
   await page.getByRole("button", { name: "I'm here" }).click();
-  await expect(page.getByRole("button", { name: "Move pin" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Move pin", exact: true })).toBeVisible();
   await page.getByRole("button", { name: "Save client" }).click();
   await expect(page.getByRole("heading", { name: "Casa Verde" })).toBeVisible();
   await expect(page.getByText("Not sent yet").filter({ visible: true })).toBeVisible();

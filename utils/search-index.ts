@@ -14,17 +14,24 @@ export type GetSearchFields<Item> = (item: Item) => readonly (string | null)[];
 
 const ITEM_SEPARATOR = "\0";
 
-/** Builds an index in order of title. */
-export function createSearchIndex<Item>(
-  items: readonly Item[],
-  getFields: GetSearchFields<Item>,
-): SearchIndex<Item> {
+function createEntries<Item>(items: Item[], getFields: GetSearchFields<Item>): SearchEntry<Item>[] {
   const rawTexts = items.map((item) => getFields(item).join("\n").replaceAll(ITEM_SEPARATOR, ""));
   // One call for all items, because each `normalize` call on Hermes crosses into the platform.
   const texts = normalizeSearchText(rawTexts.join(ITEM_SEPARATOR)).split(ITEM_SEPARATOR);
-  return items
-    .map((item, index) => ({ item, text: texts[index] ?? "" }))
-    .sort((first, second) => (first.text < second.text ? -1 : +(first.text > second.text)));
+  return items.map((item, index) => ({ item, text: texts[index] ?? "" }));
+}
+
+/** Builds an index in order of title. It reuses the entries of `previous` for identical items. */
+export function createSearchIndex<Item>(
+  items: readonly Item[],
+  getFields: GetSearchFields<Item>,
+  previous: SearchIndex<Item> = [],
+): SearchIndex<Item> {
+  const newItems = new Set(items);
+  const keptEntries = previous.filter((entry) => newItems.delete(entry.item));
+  return keptEntries
+    .concat(createEntries([...newItems], getFields))
+    .sort((first, second) => (first.text < second.text ? -1 : 1));
 }
 
 /**
@@ -35,17 +42,17 @@ export function searchIndex<Item>(index: SearchIndex<Item>, query: string): Item
   const [firstWord, ...otherWords] = splitSearchWords(query);
   if (firstWord === undefined) return index.map((entry) => entry.item);
 
-  let candidates = index;
-  for (const word of otherWords) {
-    candidates = candidates.filter((entry) => entry.text.includes(word));
-  }
   const titleMatches: Item[] = [];
   const otherMatches: Item[] = [];
-  candidates.forEach(({ item, text }) => {
+  // Indexed loops: without a JIT, iterators and callbacks cost more than the comparisons.
+  for (let entryIndex = 0; entryIndex < index.length; entryIndex++) {
+    const { item, text } = index[entryIndex]!;
     const offset = text.indexOf(firstWord);
-    if (offset < 0) return;
-    if (offset < text.indexOf("\n")) titleMatches.push(item);
-    else otherMatches.push(item);
-  });
+    let isMatch = offset >= 0;
+    for (let wordIndex = 0; isMatch && wordIndex < otherWords.length; wordIndex++) {
+      isMatch = text.includes(otherWords[wordIndex]!);
+    }
+    if (isMatch) (offset < text.indexOf("\n") ? titleMatches : otherMatches).push(item);
+  }
   return titleMatches.concat(otherMatches);
 }

@@ -53,6 +53,14 @@ test("lists matches in the name before matches in the address", () => {
   expect(searchNames(index, "maple")).toEqual(["Maple Deli", "Acorn"]);
 });
 
+test("an index built from an earlier one drops, replaces and adds clients", () => {
+  const [kept, renamed, removed] = ["Kept", "Old", "Removed"].map((name) => buildClient({ name }));
+  const previous = createSearchIndex([kept, renamed, removed], getClientSearchFields);
+  const clients = [kept, { ...renamed, name: "Renamed" }, buildClient({ name: "Added" })];
+  const index = createSearchIndex(clients, getClientSearchFields, previous);
+  expect(searchNames(index)).toEqual(["Added", "Kept", "Renamed"]);
+});
+
 test("a NUL character in one name does not affect the other clients", () => {
   expect(searchNames(buildIndex({ name: "A\0B" }, { name: "Zed" }), "zed")).toEqual(["Zed"]);
 });

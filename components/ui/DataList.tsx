@@ -127,6 +127,8 @@ export function DataList<Item>({
   const banner = renderBanner();
   return (
     <FlashList
+      // FlashList can stay blank when items return to a list that became empty while hidden.
+      key={items.length === 0 ? "empty" : "filled"}
       ref={listRef}
       data={items}
       keyExtractor={getKey}
