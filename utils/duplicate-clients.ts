@@ -20,12 +20,13 @@ export interface DuplicateCandidate {
   address: string;
   phone: string | null;
   pin: Coordinates | null;
+  /** Stands in for a missing `pin` when looking nearby. */
+  phonePosition?: Coordinates | null;
 }
 
-export interface LikelyDuplicate {
-  client: Client;
-  reason: "nearby" | "samePhone" | "sameName";
-}
+export type LikelyDuplicate =
+  | { client: Client; reason: "nearby"; distanceM: number }
+  | { client: Client; reason: "samePhone" | "sameName" };
 
 function compactText(text: string): string {
   return normalizeSearchText(text).replace(/[\s.,&-]/g, "");
@@ -62,7 +63,7 @@ export function findLikelyDuplicate(
   index: SearchIndex<Client>,
   candidate: DuplicateCandidate,
 ): LikelyDuplicate | null {
-  const { pin } = candidate;
+  const origin = candidate.pin ?? candidate.phonePosition;
   const name = compactText(candidate.name);
   const address = compactText(candidate.address);
   const titleLine = `${normalizeSearchText(candidate.name.trim())}\n`;
@@ -71,13 +72,14 @@ export function findLikelyDuplicate(
 
   for (const { item: client, text } of index) {
     if (client.id === candidate.id) continue;
-    if (pin && hasPin(client)) {
+    if (origin && hasPin(client) && isNearby(origin, client)) {
       const isSameOutlet =
-        isNearby(pin, client) &&
-        (areNamesSimilar(name, compactText(client.name)) ||
-          (address !== "" && address === compactText(client.address)));
-      if (isSameOutlet) return { client, reason: "nearby" };
-    } else if (text.startsWith(titleLine)) {
+        areNamesSimilar(name, compactText(client.name)) ||
+        (address !== "" && address === compactText(client.address));
+      if (isSameOutlet)
+        return { client, reason: "nearby", distanceM: getDistanceM(origin, client) };
+    }
+    if (text.startsWith(titleLine) && !(candidate.pin && hasPin(client))) {
       return { client, reason: "sameName" };
     }
     if (hasPhone && getPhoneSuffix(client.phone) === phoneSuffix) {

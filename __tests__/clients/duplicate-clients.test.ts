@@ -36,6 +36,11 @@ test("the same name with no pin is a duplicate", () => {
   expect(findReason({ name: "CORNER BASKET", pin: null })).toBe("sameName");
 });
 
+test("the same name with no pin is a duplicate when the phone is far from it", () => {
+  const fields = { name: "Corner Basket", pin: null, phonePosition: DISTANT_PIN };
+  expect(findReason(fields)).toBe("sameName");
+});
+
 test("the same phone number in another format is a duplicate at any distance", () => {
   expect(findReason({ phone: "(718) 555-0142", pin: DISTANT_PIN })).toBe("samePhone");
 });

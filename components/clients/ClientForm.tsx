@@ -132,10 +132,9 @@ interface DuplicateCheckProps {
   control: Control<ClientFormValues, unknown, ClientFields>;
 }
 
-/** Until the form has a pin, "nearby" is measured from the phone's position. */
 function DuplicateCheck({ control }: DuplicateCheckProps): ReactElement {
-  const knownPosition = useKnownPosition();
+  const phonePosition = useKnownPosition();
   const values = useWatch({ control, name: ["name", "address", "phone", "pin"] });
   const [name, address, phone, pin] = useDebouncedValue(values, DUPLICATE_CHECK_DEBOUNCE_MS);
-  return <DuplicateBanner candidate={{ name, address, phone, pin: pin ?? knownPosition }} />;
+  return <DuplicateBanner candidate={{ name, address, phone, pin, phonePosition }} />;
 }

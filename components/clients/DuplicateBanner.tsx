@@ -4,8 +4,6 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/ui";
 import { useLikelyDuplicate } from "@/hooks/clients/use-likely-duplicate";
 import { useFormatters } from "@/hooks/use-company-time";
-import { hasPin } from "@/utils/client-search";
-import { getDistanceM } from "@/utils/distance";
 import type { DuplicateCandidate } from "@/utils/duplicate-clients";
 
 /** Names and opens the client that `candidate` probably repeats. Renders nothing without one. */
@@ -21,8 +19,8 @@ export function DuplicateBanner({
   const { client, reason } = duplicate;
   const name = client.archived ? `${client.name} (archived)` : client.name;
   const evidence =
-    reason === "nearby" && candidate.pin && hasPin(client)
-      ? `is ${formatDistance(getDistanceM(candidate.pin, client))} away`
+    reason === "nearby"
+      ? `is ${formatDistance(duplicate.distanceM)} away`
       : `has the same ${reason === "samePhone" ? "phone number" : "name"}`;
   return (
     <Banner

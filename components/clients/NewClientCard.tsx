@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ApprovalCard, type ApprovalControls } from "@/components/approvals/ApprovalCard";
-import { ListRow } from "@/components/ui";
+import { ListRow, TintedIcon } from "@/components/ui";
 import { CLIENT_TYPES } from "@/constants/clients";
-import { spacing } from "@/constants/theme";
+import { sizes, spacing } from "@/constants/theme";
 import { useRecords } from "@/hooks/records/use-records";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Client } from "@/types/entities";
@@ -31,8 +31,7 @@ export function NewClientCard({ client, controls }: NewClientCardProps): ReactEl
     >
       <View style={styles.row}>
         <ListRow
-          icon={icon}
-          tone={tone}
+          leading={<TintedIcon name={icon} tone={tone} size={sizes.touchTarget} />}
           title={client.name}
           subtitle={`${client.address || "No address"}${hasPin(client) ? "" : " · no pin"}`}
           onPress={() => router.push(`/clients/${client.id}`)}

@@ -107,7 +107,7 @@ function PinEditor({ pin: initialPin, onSelect }: PinEditorProps): ReactElement 
       </AppMap>
       <ButtonRow>
         <Button
-          label="My position"
+          label="I'm here"
           icon="crosshairs-gps"
           variant="secondary"
           isLoading={locationRequest.isLocating}

@@ -11,10 +11,10 @@ import {
 /** Scans the stored clients again only when a value of `candidate` changes. */
 export function useLikelyDuplicate(candidate: DuplicateCandidate): LikelyDuplicate | null {
   const { index } = useSearchIndex("clients", getClientSearchFields);
-  const { id, name, address, phone } = candidate;
+  const { id, name, address, phone, phonePosition } = candidate;
   const { lat, lng } = candidate.pin ?? {};
   return useMemo(() => {
     const pin = lat === undefined || lng === undefined ? null : { lat, lng };
-    return findLikelyDuplicate(index, { id, name, address, phone, pin });
-  }, [index, id, name, address, phone, lat, lng]);
+    return findLikelyDuplicate(index, { id, name, address, phone, pin, phonePosition });
+  }, [index, id, name, address, phone, lat, lng, phonePosition]);
 }

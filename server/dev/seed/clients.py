@@ -1,6 +1,7 @@
-from datetime import timedelta
+from datetime import datetime, time, timedelta
 from itertools import product
 from random import Random
+from zoneinfo import ZoneInfo
 
 from dev.roster import REPS, RIDGEWOOD, TERRITORIES, DemoTerritory
 from dev.seed.company import HISTORY_DAYS, DemoCompany
@@ -84,7 +85,7 @@ def build_pending_clients(
     demo: DemoCompany, random: Random, original: ClientRow
 ) -> list[ClientRow]:
     """Return clients that reps added recently. The first one duplicates `original`."""
-    names = (f"The {original.name}", "Épicerie Étoile", "Moonlight Smoke & Snack", "Casa Verde")
+    names = (f"{original.name} Inc.", "Épicerie Étoile", "Moonlight Smoke & Snack", "Casa Verde")
     clients = []
     for index, (name, rep) in enumerate(zip(names, REPS[1::3], strict=True)):
         number = len(TERRITORIES) * CLIENTS_PER_TERRITORY + index
@@ -92,7 +93,9 @@ def build_pending_clients(
         client.code = None
         client.status = ClientStatus.PENDING
         client.created_by = demo.get_member(rep).id
-        client.entered_at = client.received_at = demo.now - timedelta(days=len(names) - index)
+        added_date = demo.past_dates[index - len(names)]
+        added_time = time(10 + index, 7 + 13 * index, tzinfo=ZoneInfo(demo.company.timezone))
+        client.entered_at = client.received_at = datetime.combine(added_date, added_time)
         clients.append(client)
     assert original.lat is not None
     duplicate = clients[0]
