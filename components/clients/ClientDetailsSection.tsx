@@ -5,6 +5,9 @@ import { useRecords } from "@/hooks/records/use-records";
 import { useCompanyTime, useFormatters } from "@/hooks/use-company-time";
 import type { Client } from "@/types/entities";
 
+/** The header can cut a longer name on a narrow phone, so the details repeat it. */
+const MAX_HEADER_NAME_LENGTH = 30;
+
 export function ClientDetailsSection({ client }: { client: Client }): ReactElement {
   const { formatDate } = useFormatters();
   const addedDate = formatDate(useCompanyTime().getDate(client.enteredAt), "withYear");
@@ -14,6 +17,9 @@ export function ClientDetailsSection({ client }: { client: Client }): ReactEleme
     <>
       <SectionHeader title="Details" />
       <RowGroup>
+        {client.name.length > MAX_HEADER_NAME_LENGTH && (
+          <ValueRow label="Name" value={client.name} />
+        )}
         {client.contactName ? <ValueRow label="Contact person" value={client.contactName} /> : null}
         {client.phone ? <ValueRow label="Phone" value={client.phone} /> : null}
         {client.code ? <ValueRow label="Code" value={client.code} /> : null}

@@ -21,6 +21,11 @@ import type { Coordinates } from "@/utils/distance";
 import { ClientFilterChips } from "./ClientFilterChips";
 import { ClientRow } from "./ClientRow";
 
+const SELECTION_ICONS = {
+  radio: { selected: "radiobox-marked", unselected: "radiobox-blank" },
+  checkbox: { selected: "checkbox-marked", unselected: "checkbox-blank-outline" },
+} as const;
+
 export interface ClientPickerOptions {
   /** Lists the nearest first, with distances. See `useKnownPosition`. */
   origin?: Coordinates | null;
@@ -90,15 +95,12 @@ export function ClientPickerList({
           origin={origin}
           subtitle={getSubtitle?.(client)}
           leading={
-            role === "checkbox" && (
-              <Icon
-                name={isSelected ? "checkbox-marked" : "checkbox-blank-outline"}
-                size={26}
-                color={isSelected ? "accent" : "placeholder"}
-              />
-            )
+            <Icon
+              name={SELECTION_ICONS[role][isSelected ? "selected" : "unselected"]}
+              size={26}
+              color={isSelected ? "accent" : "placeholder"}
+            />
           }
-          action={role === "radio" && isSelected && <Icon name="check" color="accent" />}
         />
       </Touchable>
     );

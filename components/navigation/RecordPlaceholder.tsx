@@ -1,18 +1,14 @@
 import type { ReactElement } from "react";
 
-import { FailureState, SkeletonRows, StackScreen } from "@/components/ui";
 import type { ReadState } from "@/hooks/records/use-records";
-import { describeError } from "@/services/api/error-messages";
+
+import { PendingScreen } from "./PendingScreen";
 
 interface RecordPlaceholderProps extends ReadState {
   title: string;
 }
 
-/** A stack screen whose record is still loading, or could not be read. */
+/** A PendingScreen for the read state that `useRecord` returns. */
 export function RecordPlaceholder({ title, error, refresh }: RecordPlaceholderProps): ReactElement {
-  return (
-    <StackScreen title={title}>
-      {error ? <FailureState message={describeError(error)} onRetry={refresh} /> : <SkeletonRows />}
-    </StackScreen>
-  );
+  return <PendingScreen title={title} error={error} onRetry={refresh} />;
 }

@@ -4,6 +4,10 @@ from fieldround.clients.models import ClientStatus
 from tests.clients.factories import create_client
 from tests.factories import reload_row
 from tests.helpers import build_headers, get_error
+from tests.orders.factories import build_line, create_order
+from tests.orders.support import post_order
+from tests.products.factories import create_product
+from tests.visits.factories import create_visit
 
 
 def create_pending_client(company, member):
@@ -29,6 +33,27 @@ def test_a_manager_approves_many_clients_at_once(client, company, manager, rep):
 def test_rejecting_archives_the_client(client, manager, pending_client):
     [record] = post_review(client, manager, [pending_client], "rejected").json()["clients"]
     assert (record["status"], record["archived"]) == ("rejected", True)
+
+
+def test_rejecting_keeps_the_clients_visits(client, manager, rep, pending_client):
+    visit = create_visit(rep, pending_client)
+    post_review(client, manager, [pending_client], "rejected")
+    assert client.get(f"/visits/{visit.id}", headers=build_headers(rep)).status_code == 200
+
+
+def test_rejecting_keeps_the_clients_orders(client, company, manager, rep, pending_client):
+    order = create_order(rep, pending_client, [build_line(create_product(company))])
+    post_review(client, manager, [pending_client], "rejected")
+    response = client.get(f"/orders/{order.id}", headers=build_headers(rep))
+    assert response.json()["status"] == "submitted"
+
+
+def test_an_order_that_arrives_after_the_rejection_is_accepted(
+    client, company, manager, rep, pending_client
+):
+    post_review(client, manager, [pending_client], "rejected")
+    response = post_order(client, rep, pending_client, [build_line(create_product(company))])
+    assert response.status_code == 201
 
 
 def test_the_first_decision_stands(client, admin, manager, pending_client):
