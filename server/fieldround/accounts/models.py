@@ -37,6 +37,15 @@ class RefreshTokenRow(Base):
     expires_at: Mapped[datetime] = mapped_column(index=True)
 
 
+class RevokedSignInRow(Base):
+    """Blocks the access tokens of an ended sign-in until the last of them has expired."""
+
+    __tablename__ = "revoked_sign_ins"
+
+    sign_in_id: Mapped[UUID] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
 class PasswordResetRow(Base):
     __tablename__ = "password_resets"
 

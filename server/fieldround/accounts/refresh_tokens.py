@@ -6,12 +6,16 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from fieldround.accounts.hashing import hash_secret
-from fieldround.accounts.models import AccountRow, RefreshTokenRow
+from fieldround.accounts.models import AccountRow, RefreshTokenRow, RevokedSignInRow
 from fieldround.accounts.schemas import TokenPair
 from fieldround.core.clock import get_now
+from fieldround.core.database import run_after_commit
 from fieldround.core.errors import UnauthorizedError
+from fieldround.core.events import CompanyEvent, publish_event
 from fieldround.core.identity import load_identity
+from fieldround.core.settings import get_settings
 from fieldround.core.tokens import create_access_token
+from fieldround.members.models import MemberRow
 
 REFRESH_TOKEN_LIFETIME = timedelta(days=90)
 
@@ -67,11 +71,26 @@ def rotate_tokens(session: Session, refresh_token: str) -> TokenPair:
     return issue_tokens(session, row.account_id, predecessor=row)
 
 
+def end_sign_ins(session: Session, account_id: UUID, sign_in_ids: set[UUID]) -> None:
+    """End their refresh tokens, access tokens and sockets. Requires the account's lock."""
+    session.execute(delete(RefreshTokenRow).where(RefreshTokenRow.sign_in_id.in_(sign_in_ids)))
+    expires_at = get_now() + timedelta(seconds=get_settings().access_token_lifetime_seconds)
+    session.add_all(RevokedSignInRow(sign_in_id=id, expires_at=expires_at) for id in sign_in_ids)
+    company_ids = select(MemberRow.company_id).where(MemberRow.account_id == account_id)
+    if company_id := session.scalar(company_ids):
+        event = CompanyEvent(company_id=company_id, revoked_sign_in_ids=sign_in_ids)
+        run_after_commit(session, lambda: publish_event(event))
+
+
 def revoke_sign_in(session: Session, refresh_token: str) -> None:
     if row := find_locked_token(session, refresh_token):
-        session.execute(delete(RefreshTokenRow).where(RefreshTokenRow.sign_in_id == row.sign_in_id))
+        end_sign_ins(session, row.account_id, {row.sign_in_id})
 
 
-def revoke_account_tokens(session: Session, account_id: UUID) -> None:
+def revoke_account_tokens(
+    session: Session, account_id: UUID, *, kept_sign_in_id: UUID | None = None
+) -> None:
     lock_account(session, account_id)
-    session.execute(delete(RefreshTokenRow).where(RefreshTokenRow.account_id == account_id))
+    statement = select(RefreshTokenRow.sign_in_id).where(RefreshTokenRow.account_id == account_id)
+    sign_in_ids = {id for id in session.scalars(statement) if id != kept_sign_in_id}
+    end_sign_ins(session, account_id, sign_in_ids)

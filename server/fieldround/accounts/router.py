@@ -2,12 +2,13 @@
 
 from fastapi import APIRouter, Depends
 
-from fieldround.accounts import password_reset, refresh_tokens, service
+from fieldround.accounts import password_change, password_reset, refresh_tokens, service
 from fieldround.accounts.hashing import hash_password
 from fieldround.accounts.schemas import (
     AccountCreate,
     Credentials,
     Me,
+    PasswordChange,
     PasswordResetConfirmation,
     PasswordResetRequest,
     RefreshTokenBody,
@@ -21,6 +22,7 @@ from fieldround.core.tokens import Claims
 
 SIGN_IN_LIMIT = RateLimit("sign-in", max_attempts=10)
 PASSWORD_RESET_LIMIT = RateLimit("password-reset", max_attempts=5, window_seconds=60 * 60)
+PASSWORD_CHANGE_LIMIT = RateLimit("password-change", max_attempts=10)
 ADDRESS_LIMIT = [Depends(limit_address_rate)]
 
 router = APIRouter(tags=["accounts"])
@@ -84,4 +86,10 @@ def confirm_password_reset(body: PasswordResetConfirmation) -> TokenPair:
 @router.get("/me")
 def get_me(claims: Claims) -> Me:
     with open_transaction() as session:
-        return service.describe_account(session, claims.account_id)
+        return service.describe_account(session, claims)
+
+
+@router.post("/me/password", status_code=204, dependencies=ADDRESS_LIMIT)
+def change_password(claims: Claims, body: PasswordChange) -> None:
+    PASSWORD_CHANGE_LIMIT.count_attempt(str(claims.account_id))
+    password_change.change_password(claims, body)

@@ -41,6 +41,11 @@ class PasswordResetConfirmation(Schema):
     password: NewPassword
 
 
+class PasswordChange(Schema):
+    current_password: Password
+    new_password: NewPassword
+
+
 class TokenPair(Schema):
     access_token: str
     refresh_token: str

@@ -1,5 +1,3 @@
-from uuid import UUID
-
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
@@ -11,6 +9,7 @@ from fieldround.accounts.schemas import Account, Me, TokenPair
 from fieldround.companies.serializers import serialize_company
 from fieldround.core.errors import ConflictError, UnauthorizedError
 from fieldround.core.identity import load_identity
+from fieldround.core.tokens import TokenClaims
 from fieldround.members.schemas import Member
 
 
@@ -50,8 +49,8 @@ def start_sign_in(session: Session, checked_account: AccountRow) -> TokenPair:
     return issue_tokens(session, checked_account.id)
 
 
-def describe_account(session: Session, account_id: UUID) -> Me:
-    identity = load_identity(session, account_id)
+def describe_account(session: Session, claims: TokenClaims) -> Me:
+    identity = load_identity(session, claims.account_id, claims.sign_in_id)
     account = Account.model_validate(identity.account)
     if identity.member is None or identity.company is None:
         return Me(account=account, member=None, company=None)

@@ -28,7 +28,7 @@ router = APIRouter(prefix="/companies", tags=["companies"])
 def create_company(claims: Claims, body: CompanyCreate) -> Me:
     with open_transaction() as session:
         service.create_company(session, claims.account_id, body)
-        return describe_account(session, claims.account_id)
+        return describe_account(session, claims)
 
 
 @router.post("/join", dependencies=[Depends(limit_address_rate)])
@@ -36,7 +36,7 @@ def join_company(claims: Claims, body: CompanyJoin) -> Me:
     JOIN_LIMIT.count_attempt(str(claims.account_id))
     with open_transaction() as session:
         service.join_company(session, claims.account_id, body.invite_code)
-        return describe_account(session, claims.account_id)
+        return describe_account(session, claims)
 
 
 @router.patch("/{id}")

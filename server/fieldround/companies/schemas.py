@@ -2,6 +2,7 @@ from typing import Annotated
 
 from pydantic import AfterValidator, Field
 
+from fieldround.companies.codes import normalize_code
 from fieldround.companies.models import TravelMode
 from fieldround.core.fields import DecimalString, Instant, Name, limit_text
 from fieldround.core.schemas import OMITTED, PatchSchema, RecordSchema, Schema
@@ -42,7 +43,7 @@ class CurrencyStatus(Schema):
 
 
 class CompanyJoin(Schema):
-    invite_code: Annotated[str, limit_text(32, min_length=1), AfterValidator(str.upper)]
+    invite_code: Annotated[str, limit_text(32, min_length=1), AfterValidator(normalize_code)]
 
 
 class UtcOffset(Schema):

@@ -1,4 +1,3 @@
-from secrets import choice
 from uuid import UUID, uuid4
 
 from sqlalchemy import insert, select
@@ -6,19 +5,14 @@ from sqlalchemy.orm import Session
 
 from fieldround.accounts.models import AccountRow
 from fieldround.accounts.refresh_tokens import lock_account
+from fieldround.companies.codes import generate_code
 from fieldround.companies.models import INVITE_CODE_LENGTH, CompanyRow
 from fieldround.companies.schemas import CompanyCreate
 from fieldround.core.errors import ConflictError, InvalidInputError
 from fieldround.core.identity import load_identity
 from fieldround.core.models import RevisionCounterRow
+from fieldround.invitations.service import redeem_invitation
 from fieldround.members.models import MemberRow, Role
-
-# Without 0, O, 1, I and L, which people confuse when they read a code aloud.
-INVITE_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
-
-
-def generate_invite_code() -> str:
-    return "".join(choice(INVITE_CODE_ALPHABET) for _ in range(INVITE_CODE_LENGTH))
 
 
 def insert_company(session: Session, *, name: str, currency: str, timezone: str) -> CompanyRow:
@@ -31,7 +25,7 @@ def insert_company(session: Session, *, name: str, currency: str, timezone: str)
             name=name,
             currency=currency,
             timezone=timezone,
-            invite_code=generate_invite_code(),
+            invite_code=generate_code(INVITE_CODE_LENGTH),
         )
     )
     session.execute(insert(RevisionCounterRow).values(company_id=company_id, revision=1))
@@ -69,7 +63,14 @@ def create_company(session: Session, account_id: UUID, body: CompanyCreate) -> M
 
 
 def join_company(session: Session, account_id: UUID, invite_code: str) -> MemberRow:
+    """`invite_code` is an invitation's mailed code, or the company's own, which admits a rep."""
     account = get_account_without_company(session, account_id)
+    if invitation := redeem_invitation(session, invite_code):
+        inviting_company = session.get_one(CompanyRow, invitation.company_id)
+        member = add_member(session, inviting_company, account, invitation.role)
+        member.territory_id = invitation.territory_id
+        member.manager_id = invitation.manager_id
+        return member
     company = session.scalar(select(CompanyRow).where(CompanyRow.invite_code == invite_code))
     if company is None:
         raise InvalidInputError.for_field(

@@ -2,10 +2,10 @@
 
 from uuid import UUID
 
+from fieldround.companies.codes import generate_code
 from fieldround.companies.currency import has_recorded_money
-from fieldround.companies.models import CompanyRow
+from fieldround.companies.models import INVITE_CODE_LENGTH, CompanyRow
 from fieldround.companies.schemas import CompanyUpdate
-from fieldround.companies.service import generate_invite_code
 from fieldround.core.conflicts import apply_changes
 from fieldround.core.context import Context
 from fieldround.core.errors import InvalidInputError
@@ -36,5 +36,5 @@ def update_company(context: Context, company_id: UUID, body: CompanyUpdate) -> C
 
 def replace_invite_code(context: Context, company_id: UUID) -> CompanyRow:
     company = get_administered_company(context, company_id)
-    company.invite_code = generate_invite_code()
+    company.invite_code = generate_code(INVITE_CODE_LENGTH)
     return company

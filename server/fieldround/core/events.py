@@ -17,6 +17,8 @@ class CompanyEvent(BaseModel):
     audiences: dict[str, set[UUID | None]] = {}
     # The JSON form of each live position, by member id.
     positions: dict[UUID, dict[str, Any]] = {}
+    # The sign-ins whose sockets must close.
+    revoked_sign_in_ids: set[UUID] = set()
 
 
 def get_event_channel() -> str:

@@ -1,17 +1,18 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.orm import Session
 
-from fieldround.accounts.models import AccountRow
+from fieldround.accounts.models import AccountRow, RevokedSignInRow
 from fieldround.companies.models import CompanyRow
 from fieldround.core.errors import ForbiddenError, UnauthorizedError
 from fieldround.members.models import MemberRow
 
+IS_SIGN_IN_REVOKED = exists().where(RevokedSignInRow.sign_in_id == bindparam("sign_in_id"))
 # Every request runs it, so it is built once.
 IDENTITY_QUERY = (
-    select(AccountRow, MemberRow, CompanyRow)
+    select(AccountRow, MemberRow, CompanyRow, IS_SIGN_IN_REVOKED)
     .outerjoin(MemberRow, MemberRow.account_id == AccountRow.id)
     .outerjoin(CompanyRow, CompanyRow.id == MemberRow.company_id)
     .where(AccountRow.id == bindparam("account_id"))
@@ -22,7 +23,10 @@ MEMBERSHIP_SUMMARY_QUERY = (
     .join(AccountRow, AccountRow.id == MemberRow.account_id)
     .join(CompanyRow, CompanyRow.id == MemberRow.company_id)
     .where(
-        AccountRow.id == bindparam("account_id"), AccountRow.erased_at.is_(None), MemberRow.active
+        AccountRow.id == bindparam("account_id"),
+        AccountRow.erased_at.is_(None),
+        MemberRow.active,
+        ~IS_SIGN_IN_REVOKED,
     )
 )
 
@@ -41,32 +45,40 @@ class Identity:
     company: CompanyRow | None
 
 
-def load_identity(session: Session, account_id: UUID) -> Identity:
-    """Load an account and its membership. Raise if it is erased or deactivated."""
-    row = session.execute(IDENTITY_QUERY, {"account_id": account_id}).one_or_none()
+def load_identity(session: Session, account_id: UUID, sign_in_id: UUID | None = None) -> Identity:
+    """Raise if the account is erased, its member deactivated or `sign_in_id` revoked."""
+    parameters = {"account_id": account_id, "sign_in_id": sign_in_id}
+    row = session.execute(IDENTITY_QUERY, parameters).one_or_none()
     if row is None:
         # Not `member_erased`: after a restore from backup that would wipe unsent records.
         raise UnauthorizedError("token_invalid", "The token's account does not exist.")
-    identity = Identity(*row)
+    account, member, company, is_sign_in_revoked = row
+    identity = Identity(account, member, company)
     if identity.account.erased_at is not None:
         raise ForbiddenError("member_erased", "The account has been erased.")
     if identity.member is not None and not identity.member.active:
         raise ForbiddenError("member_deactivated", "The member has been deactivated.")
+    if is_sign_in_revoked:
+        raise UnauthorizedError("token_invalid", "The token's sign-in has been revoked.")
     return identity
 
 
-def load_membership(session: Session, account_id: UUID) -> tuple[MemberRow, CompanyRow]:
-    identity = load_identity(session, account_id)
+def load_membership(
+    session: Session, account_id: UUID, sign_in_id: UUID | None = None
+) -> tuple[MemberRow, CompanyRow]:
+    identity = load_identity(session, account_id, sign_in_id)
     if identity.member is None or identity.company is None:
         raise ForbiddenError("company_required", "The account belongs to no company.")
     return identity.member, identity.company
 
 
-def load_membership_summary(session: Session, account_id: UUID) -> MembershipSummary:
+def load_membership_summary(
+    session: Session, account_id: UUID, sign_in_id: UUID
+) -> MembershipSummary:
     """Authorize like `load_membership`, whose three full rows cost as much as storing a ping."""
-    parameters = {"account_id": account_id}
+    parameters = {"account_id": account_id, "sign_in_id": sign_in_id}
     if row := session.connection().execute(MEMBERSHIP_SUMMARY_QUERY, parameters).one_or_none():
         return MembershipSummary(*row)
     # Raises the error that names the cause, unless the membership changed meanwhile.
-    member, company = load_membership(session, account_id)
+    member, company = load_membership(session, account_id, sign_in_id)
     return MembershipSummary(member.id, company.id, company.timezone)

@@ -38,6 +38,7 @@ RouteResult = BaseModel | Response | None
 @dataclass(frozen=True)
 class Call:
     account_id: UUID
+    sign_in_id: UUID
     operation: str
     status_code: int
     received_at: datetime
@@ -50,6 +51,7 @@ class Call:
 async def parse_call(request: Request, claims: Claims) -> Call:
     return Call(
         account_id=claims.account_id,
+        sign_in_id=claims.sign_in_id,
         operation=f"{request.method} {request.scope['path']}",
         status_code=request.scope["route"].status_code or 200,
         received_at=get_now(),
@@ -93,7 +95,7 @@ def create_context(session: Session, call: Call) -> Context:
         )
         if company_id is not None:
             lock_company(session, company_id)
-    member, company = load_membership(session, call.account_id)
+    member, company = load_membership(session, call.account_id, call.sign_in_id)
     return Context(
         session=session,
         member=member,

@@ -1,4 +1,4 @@
-"""Access tokens name an account only. Its membership is read on every request."""
+"""Access tokens name an account and a sign-in. The membership is read on every request."""
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta

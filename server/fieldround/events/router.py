@@ -1,7 +1,6 @@
 import asyncio
 from contextlib import suppress
 from typing import Annotated, Literal
-from uuid import UUID
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from fastapi.concurrency import run_in_threadpool
@@ -48,10 +47,11 @@ async def receive_claims(websocket: WebSocket) -> TokenClaims:
     return decode_access_token(AuthenticateMessage.model_validate_json(payload).access_token)
 
 
-def create_subscriber(account_id: UUID) -> Subscriber:
+def create_subscriber(claims: TokenClaims) -> Subscriber:
     with open_transaction() as session:
-        member, company = load_membership(session, account_id)
-        return Subscriber(member.id, company.id, load_access_scope(session, member))
+        member, company = load_membership(session, claims.account_id, claims.sign_in_id)
+        scope = load_access_scope(session, member)
+        return Subscriber(member.id, company.id, claims.sign_in_id, scope)
 
 
 async def answer_heartbeats(websocket: WebSocket) -> None:
@@ -91,7 +91,7 @@ async def serve_socket(websocket: WebSocket, hub: EventHub) -> int:
     """Serve until the token expires or the hub ends the subscription. Return the close code."""
     try:
         claims = await receive_claims(websocket)
-        subscriber = await run_in_threadpool(create_subscriber, claims.account_id)
+        subscriber = await run_in_threadpool(create_subscriber, claims)
     except (TimeoutError, ValidationError, UnauthorizedError):
         return CLOSE_UNAUTHORIZED
     except ForbiddenError:

@@ -17,6 +17,7 @@ class Subscriber:
 
     member_id: UUID
     company_id: UUID
+    sign_in_id: UUID
     scope: AccessScope
     entities: set[str] = field(default_factory=set)
     positions: dict[UUID, dict[str, Any]] = field(default_factory=dict)
@@ -24,6 +25,8 @@ class Subscriber:
     has_updates: asyncio.Event = field(default_factory=asyncio.Event)
 
     def add_event(self, event: CompanyEvent) -> None:
+        if self.sign_in_id in event.revoked_sign_in_ids:
+            self.request_close(CLOSE_UNAUTHORIZED)
         for entity, member_ids in event.audiences.items():
             if any(id is None or self.scope.has_member(id) for id in member_ids):
                 self.entities.add(entity)

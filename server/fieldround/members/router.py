@@ -7,10 +7,11 @@ from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import contains_text, get_record, select_in_scope
 from fieldround.core.routing import ReadContext, WriteContext, transactional
 from fieldround.core.schemas import Page
-from fieldround.members import service
+from fieldround.members import deactivation, service
 from fieldround.members.models import MemberRow
 from fieldround.members.schemas import Member, MemberUpdate
 from fieldround.members.sync import MEMBERS
+from fieldround.sync.record_set import RecordSet
 
 router = APIRouter(prefix="/members", tags=["members"])
 
@@ -35,3 +36,16 @@ def get_member(context: ReadContext, id: UUID) -> Member:
 @transactional
 def update_member(context: WriteContext, id: UUID, body: MemberUpdate) -> Member:
     return MEMBERS.serialize_row(context, service.update_member(context, id, body))
+
+
+@router.post("/{id}/deactivate")
+@transactional
+def deactivate_member(context: WriteContext, id: UUID) -> RecordSet:
+    rows = deactivation.deactivate_member(context, id)
+    return RecordSet(members=MEMBERS.serialize_rows(context, rows))
+
+
+@router.post("/{id}/reactivate")
+@transactional
+def reactivate_member(context: WriteContext, id: UUID) -> Member:
+    return MEMBERS.serialize_row(context, deactivation.reactivate_member(context, id))

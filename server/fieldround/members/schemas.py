@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fieldround.core.fields import Instant
+from fieldround.core.fields import Instant, Name, Phone
 from fieldround.core.schemas import OMITTED, PatchSchema, RecordSchema
 from fieldround.members.models import Role
 
@@ -18,6 +18,8 @@ class Member(RecordSchema):
 
 
 class MemberUpdate(PatchSchema):
+    name: Name = OMITTED
+    phone: Phone | None = OMITTED
     role: Role = OMITTED
     territory_id: UUID | None = OMITTED
     manager_id: UUID | None = OMITTED

@@ -1,33 +1,40 @@
 from uuid import UUID
 
+from fieldround.accounts.models import AccountRow
 from fieldround.core.conflicts import apply_changes
 from fieldround.core.context import Context
-from fieldround.core.errors import InvalidInputError
-from fieldround.core.records import find_record, get_record
-from fieldround.core.scope import list_team_member_ids
+from fieldround.core.errors import ForbiddenError, InvalidInputError
+from fieldround.core.records import get_record
+from fieldround.members.assignment import (
+    check_assignment,
+    check_reporting_cycle,
+    reassign_direct_reports,
+)
 from fieldround.members.models import MemberRow, Role
 from fieldround.members.schemas import MemberUpdate
-from fieldround.territories.models import TerritoryRow
 
-
-def check_manager(context: Context, member: MemberRow, manager_id: UUID) -> None:
-    manager = find_record(context, MemberRow, manager_id)
-    if manager is None or manager.role is Role.REP or not manager.active:
-        raise InvalidInputError.for_field("managerId", "Must be an active manager or admin")
-    if manager_id in list_team_member_ids(context.session, member.id):
-        raise InvalidInputError.for_field("managerId", "Must not be in this member's own team")
+# A member changes these, and an admin all others.
+PROFILE_ATTRIBUTES = frozenset({"name", "phone"})
 
 
 def update_member(context: Context, member_id: UUID, body: MemberUpdate) -> MemberRow:
     member = get_record(context, MemberRow, member_id)
-    context.require_admin()
     changes = body.get_changes()
+    is_caller = member.id == context.member.id
+    if not is_caller or changes.keys() - PROFILE_ATTRIBUTES:
+        context.require_admin()
+    if not is_caller and changes.keys() & PROFILE_ATTRIBUTES:
+        raise ForbiddenError("forbidden", "Only the member can change name and phone.")
     # The caller stays an admin, so the company always has one.
-    if member.id == context.member.id and changes.get("role", member.role) is not member.role:
-        raise InvalidInputError.for_field("role", "Another admin must change your role")
-    if body.manager_id is not None:
-        check_manager(context, member, body.manager_id)
-    if body.territory_id and find_record(context, TerritoryRow, body.territory_id) is None:
-        raise InvalidInputError.for_field("territoryId", "No such territory")
-    apply_changes(context, member, changes)
+    if is_caller and changes.get("role", member.role) is not member.role:
+        message = "Another admin must change your role"
+        raise InvalidInputError.for_field("role", message, "other_admin_required")
+    check_assignment(context, territory_id=body.territory_id, manager_id=body.manager_id)
+    check_reporting_cycle(context.session, member, body.manager_id)
+
+    applied_changes = apply_changes(context, member, changes)
+    if "name" in applied_changes:
+        context.session.get_one(AccountRow, member.account_id).name = member.name
+    if applied_changes.get("role") is Role.REP:
+        reassign_direct_reports(context.session, member)
     return member

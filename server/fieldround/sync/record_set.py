@@ -11,6 +11,8 @@ from fieldround.clients.sync import CLIENTS
 from fieldround.companies.schemas import Company
 from fieldround.companies.sync import COMPANIES
 from fieldround.core.schemas import Schema
+from fieldround.invitations.schemas import Invitation
+from fieldround.invitations.sync import INVITATIONS
 from fieldround.members.schemas import Member
 from fieldround.members.sync import MEMBERS
 from fieldround.orders.schemas import Order
@@ -34,6 +36,7 @@ class RecordSet(Schema):
     companies: Annotated[list[Company], COMPANIES] = EMPTY
     members: Annotated[list[Member], MEMBERS] = EMPTY
     territories: Annotated[list[Territory], TERRITORIES] = EMPTY
+    invitations: Annotated[list[Invitation], INVITATIONS] = EMPTY
     attendance: Annotated[list[Attendance], ATTENDANCE] = EMPTY
     clients: Annotated[list[Client], CLIENTS] = EMPTY
     products: Annotated[list[Product], PRODUCTS] = EMPTY

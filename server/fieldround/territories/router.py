@@ -4,10 +4,11 @@ from fastapi import APIRouter
 
 from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import get_record, select_in_scope
-from fieldround.core.routing import ReadContext, transactional
+from fieldround.core.routing import ReadContext, WriteContext, transactional
 from fieldround.core.schemas import Page
+from fieldround.territories import service
 from fieldround.territories.models import TerritoryRow
-from fieldround.territories.schemas import Territory
+from fieldround.territories.schemas import Territory, TerritoryCreate, TerritoryUpdate
 from fieldround.territories.sync import TERRITORIES
 
 router = APIRouter(prefix="/territories", tags=["territories"])
@@ -26,3 +27,21 @@ def list_territories(context: ReadContext, page: PageQuery) -> Page[Territory]:
 @transactional
 def get_territory(context: ReadContext, id: UUID) -> Territory:
     return TERRITORIES.serialize_row(context, get_record(context, TerritoryRow, id))
+
+
+@router.post("", status_code=201)
+@transactional
+def create_territory(context: WriteContext, body: TerritoryCreate) -> Territory:
+    return TERRITORIES.serialize_row(context, service.create_territory(context, body))
+
+
+@router.patch("/{id}")
+@transactional
+def rename_territory(context: WriteContext, id: UUID, body: TerritoryUpdate) -> Territory:
+    return TERRITORIES.serialize_row(context, service.rename_territory(context, id, body))
+
+
+@router.delete("/{id}", status_code=204)
+@transactional
+def delete_territory(context: WriteContext, id: UUID) -> None:
+    service.delete_territory(context, id)

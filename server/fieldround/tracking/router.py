@@ -19,7 +19,7 @@ router = APIRouter(tags=["tracking"])
 def create_pings(claims: Claims, body: PingBatch) -> Response:
     """Safe to repeat without an idempotency key, because duplicates are discarded."""
     with open_transaction() as session:
-        sender = load_membership_summary(session, claims.account_id)
+        sender = load_membership_summary(session, claims.account_id, claims.sign_in_id)
         result = ingest.ingest_pings(ingest.PingContext(session, sender, get_now()), body.pings)
     # FastAPI would validate a returned model in a second thread call.
     return render_result(result, 200)

@@ -6,7 +6,7 @@ from fieldround.events.subscriber import Subscriber
 
 
 def test_only_the_latest_unsent_position_of_a_member_is_kept():
-    subscriber = Subscriber(uuid4(), uuid4(), AccessScope(None))
+    subscriber = Subscriber(uuid4(), uuid4(), uuid4(), AccessScope(None))
     member_id = uuid4()
     for lat in [1, 2, 3]:
         positions = {member_id: {"lat": lat}}

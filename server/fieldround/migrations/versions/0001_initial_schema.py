@@ -40,6 +40,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("invite_code", name=op.f("uq_companies_invite_code")),
     )
     op.create_table(
+        "revoked_sign_ins",
+        sa.Column("sign_in_id", sa.BINARY(16), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("sign_in_id"),
+    )
+    op.create_index(
+        op.f("ix_revoked_sign_ins_expires_at"), "revoked_sign_ins", ["expires_at"], unique=False
+    )
+    op.create_table(
         "password_resets",
         sa.Column("account_id", sa.BINARY(16), nullable=False),
         sa.Column("code_hash", sa.String(length=64), nullable=False),
@@ -325,6 +334,45 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "invitations",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("email", sa.String(length=254), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "manager", "rep", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("territory_id", sa.BINARY(16), nullable=True),
+        sa.Column("manager_id", sa.BINARY(16), nullable=True),
+        sa.Column("code_hash", sa.String(length=64), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("field_changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_invitations_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["manager_id"],
+            ["members.id"],
+            name=op.f("fk_invitations_manager_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["territory_id"], ["territories.id"], name=op.f("fk_invitations_territory_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_invitations_code_hash")),
+    )
+    op.create_index(
+        op.f("ix_invitations_company_id_revision"),
+        "invitations",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
         "latest_positions",
         sa.Column("member_id", sa.BINARY(16), nullable=False),
         sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
@@ -606,6 +654,7 @@ def downgrade() -> None:
     op.drop_table("pings")
     op.drop_table("media")
     op.drop_table("latest_positions")
+    op.drop_table("invitations")
     op.drop_table("idempotent_responses")
     op.drop_table("clients")
     op.drop_table("attendance")
@@ -615,5 +664,6 @@ def downgrade() -> None:
     op.drop_table("refresh_tokens")
     op.drop_table("products")
     op.drop_table("password_resets")
+    op.drop_table("revoked_sign_ins")
     op.drop_table("companies")
     op.drop_table("accounts")
