@@ -38,3 +38,5 @@ export type Member = EntityRecord<"members">;
 export type Attendance = EntityRecord<"attendance">;
 export type Visit = EntityRecord<"visits">;
 export type Order = EntityRecord<"orders">;
+export type Task = EntityRecord<"tasks">;
+export type Notification = EntityRecord<"notifications">;

@@ -7,8 +7,10 @@ from dev.roster import COMPANY_NAME, read_accounts
 from dev.seed.attendance import seed_attendance
 from dev.seed.clients import seed_clients
 from dev.seed.company import DemoCompany, seed_company
+from dev.seed.notifications import seed_notifications
 from dev.seed.orders import seed_orders
 from dev.seed.products import seed_products
+from dev.seed.tasks import seed_tasks
 from dev.seed.visits import seed_visits
 from fieldround.accounts.service import find_account
 from fieldround.core.clock import get_now
@@ -22,6 +24,8 @@ SEED_STEPS: list[Callable[[DemoCompany], None]] = [
     seed_products,
     seed_visits,
     seed_orders,
+    seed_tasks,
+    seed_notifications,
 ]
 
 

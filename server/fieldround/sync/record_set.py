@@ -15,11 +15,15 @@ from fieldround.invitations.schemas import Invitation
 from fieldround.invitations.sync import INVITATIONS
 from fieldround.members.schemas import Member
 from fieldround.members.sync import MEMBERS
+from fieldround.notifications.schemas import Notification
+from fieldround.notifications.sync import NOTIFICATIONS
 from fieldround.orders.schemas import Order
 from fieldround.orders.sync import ORDERS
 from fieldround.products.schemas import Product
 from fieldround.products.sync import PRODUCTS
 from fieldround.sync.entity import SyncedEntity
+from fieldround.tasks.schemas import Task
+from fieldround.tasks.sync import TASKS
 from fieldround.territories.schemas import Territory
 from fieldround.territories.sync import TERRITORIES
 from fieldround.visits.schemas import Visit
@@ -42,6 +46,8 @@ class RecordSet(Schema):
     products: Annotated[list[Product], PRODUCTS] = EMPTY
     visits: Annotated[list[Visit], VISITS] = EMPTY
     orders: Annotated[list[Order], ORDERS] = EMPTY
+    tasks: Annotated[list[Task], TASKS] = EMPTY
+    notifications: Annotated[list[Notification], NOTIFICATIONS] = EMPTY
 
 
 SYNCED_ENTITIES: dict[str, SyncedEntity[Any, Any]] = {

@@ -403,6 +403,77 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
+        "notifications",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("member_id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "task_assigned",
+                "task_commented",
+                "task_completed",
+                "task_cancelled",
+                "plan_changed",
+                "order_submitted",
+                "order_confirmed",
+                "order_cancelled",
+                "expense_submitted",
+                "expense_approved",
+                "expense_rejected",
+                "client_submitted",
+                "attendance_corrected",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("event_count", sa.Integer(), nullable=False),
+        sa.Column("actor_id", sa.BINARY(16), nullable=True),
+        sa.Column("record_id", sa.BINARY(16), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("detail", sa.Text(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=True),
+        sa.Column("amount", sa.Numeric(precision=20, scale=2), nullable=True),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("field_changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["members.id"], name=op.f("fk_notifications_actor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_notifications_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_notifications_member_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_notifications_company_id_revision"),
+        "notifications",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_member_id_received_at"),
+        "notifications",
+        ["member_id", "received_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_member_id_revision"),
+        "notifications",
+        ["member_id", "revision"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_received_at"), "notifications", ["received_at"], unique=False
+    )
+    op.create_table(
         "pings",
         sa.Column("member_id", sa.BINARY(16), nullable=False),
         sa.Column("at", mysql.DATETIME(fsp=6), nullable=False),
@@ -416,6 +487,60 @@ def upgrade() -> None:
             ["member_id"], ["members.id"], name=op.f("fk_pings_member_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("member_id", "at"),
+    )
+    op.create_table(
+        "tasks",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("title", sa.String(length=120), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("assignee_id", sa.BINARY(16), nullable=False),
+        sa.Column("assigner_id", sa.BINARY(16), nullable=False),
+        sa.Column("due", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column(
+            "priority",
+            sa.Enum("low", "normal", "high", name="taskpriority", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "in_progress",
+                "done",
+                "cancelled",
+                name="taskstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("closed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("former_assignee_ids", sa.JSON(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("field_changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(["assignee_id"], ["members.id"], name=op.f("fk_tasks_assignee_id")),
+        sa.ForeignKeyConstraint(["assigner_id"], ["members.id"], name=op.f("fk_tasks_assigner_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_tasks_company_id")),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_tasks_assignee_id_status_due"),
+        "tasks",
+        ["assignee_id", "status", "due"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_tasks_company_id_due"), "tasks", ["company_id", "due"], unique=False)
+    op.create_index(
+        op.f("ix_tasks_company_id_revision"), "tasks", ["company_id", "revision"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tasks_company_id_status_due"),
+        "tasks",
+        ["company_id", "status", "due"],
+        unique=False,
     )
     op.create_table(
         "tombstones",
@@ -453,6 +578,22 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("media_id", "entity", "record_id"),
+    )
+    op.create_table(
+        "task_comments",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("task_id", sa.BINARY(16), nullable=False),
+        sa.Column("member_id", sa.BINARY(16), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_urls", sa.JSON(), nullable=False),
+        sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_task_comments_member_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_task_comments_task_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
         "visits",
@@ -649,9 +790,12 @@ def downgrade() -> None:
     op.drop_table("order_lines")
     op.drop_table("orders")
     op.drop_table("visits")
+    op.drop_table("task_comments")
     op.drop_table("media_attachments")
     op.drop_table("tombstones")
+    op.drop_table("tasks")
     op.drop_table("pings")
+    op.drop_table("notifications")
     op.drop_table("media")
     op.drop_table("latest_positions")
     op.drop_table("invitations")

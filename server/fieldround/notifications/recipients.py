@@ -1,0 +1,23 @@
+from uuid import UUID
+
+from sqlalchemy import select
+
+from fieldround.core.context import Context
+from fieldround.members.models import MemberRow, Role
+
+
+def list_admin_ids(context: Context) -> list[UUID]:
+    statement = select(MemberRow.id).filter_by(
+        company_id=context.company.id, role=Role.ADMIN, active=True
+    )
+    return list(context.session.scalars(statement))
+
+
+def list_approver_ids(context: Context) -> list[UUID]:
+    """Return the nearest active manager above the caller or, when there is none, the admins."""
+    member = context.member
+    while member.manager_id is not None:
+        member = context.session.get_one(MemberRow, member.manager_id)
+        if member.active and member.role is not Role.REP:
+            return [member.id]
+    return list_admin_ids(context)

@@ -1,0 +1,45 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.records import select_in_scope
+from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.schemas import Page
+from fieldround.notifications import service
+from fieldround.notifications.models import NotificationRow
+from fieldround.notifications.schemas import Notification, NotificationRead, PushTokenUpdate
+from fieldround.notifications.sync import NOTIFICATIONS
+from fieldround.sync.record_set import RecordSet
+
+router = APIRouter(prefix="/notifications", tags=["notifications"])
+
+
+@router.get("")
+@transactional
+def list_notifications(
+    context: ReadContext,
+    page: PageQuery,
+    is_read: Annotated[bool | None, Query(alias="isRead")] = None,
+) -> Page[Notification]:
+    """The caller's inbox, newest first."""
+    statement = select_in_scope(context, NotificationRow)
+    if is_read is not None:
+        statement = statement.filter_by(is_read=is_read)
+    sort_key = (NotificationRow.received_at, NotificationRow.id)
+    rows, next_cursor = fetch_page(context.session, statement, page, sort_key, descending=True)
+    return Page(items=NOTIFICATIONS.serialize_rows(context, rows), next_cursor=next_cursor)
+
+
+@router.post("/read")
+@transactional
+def read_notifications(context: WriteContext, body: NotificationRead) -> RecordSet:
+    rows = service.mark_as_read(context, body.notification_ids)
+    return RecordSet(notifications=NOTIFICATIONS.serialize_rows(context, rows))
+
+
+@router.put("/push-token", status_code=204)
+@transactional
+def store_push_token(context: WriteContext, body: PushTokenUpdate) -> None:
+    """Set the caller's `Member.pushToken`. No response ever contains it."""
+    context.member.push_token = body.push_token
