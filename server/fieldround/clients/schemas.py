@@ -2,6 +2,7 @@ from typing import Annotated, Literal, Self
 from uuid import UUID
 
 from pydantic import Field, model_validator
+from pydantic_core import PydanticCustomError
 
 from fieldround.clients.models import MAX_ADDRESS_LENGTH, MAX_CODE_LENGTH, ClientStatus, ClientType
 from fieldround.clients.summary import ClientSummary
@@ -34,7 +35,7 @@ class Client(RecordSchema):
 def check_pin(client: "ClientCreate | ClientUpdate") -> None:
     fields = client.model_fields_set
     if ("lat" in fields) != ("lng" in fields) or (client.lat is None) != (client.lng is None):
-        raise ValueError("`lat` and `lng` must be given together")
+        raise PydanticCustomError("incomplete_pin", "`lat` and `lng` must be given together")
 
 
 class ClientCreate(Schema):

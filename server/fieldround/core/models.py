@@ -68,7 +68,7 @@ class Record(Base):
     revision: Mapped[int] = mapped_column(BigInteger)
     entered_at: Mapped[datetime] = mapped_column(default=get_now)
     received_at: Mapped[datetime] = mapped_column(default=get_now)
-    # The last change of each edited attribute. Only core.conflicts reads and writes it.
+    # The last change of each edited attribute. It holds a `FieldChange` of core.conflicts.
     field_changes: Mapped[dict[str, Any] | None] = mapped_column(
         JSON(none_as_null=True), deferred=True
     )

@@ -1,0 +1,53 @@
+import csv
+from collections import Counter
+from collections.abc import Iterator
+from io import StringIO
+from itertools import islice
+
+from charset_normalizer import from_bytes
+
+from fieldround.imports.columns import ImportKind
+from fieldround.imports.errors import InvalidFileError
+from fieldround.imports.headers import match_columns
+from fieldround.imports.limits import HEADER_SEARCH_ROW_COUNT
+
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+DELIMITERS = ",;\t|"
+# Below `csv.field_size_limit()`, so that a sample with an unclosed quote can be parsed.
+SAMPLE_LENGTH = 64 * 1024
+
+
+def decode_text(content: bytes) -> str:
+    match = from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
+    if match is None or "\0" in str(match):
+        raise InvalidFileError("import_file_unreadable", "`file` is neither CSV text nor XLSX.")
+    return str(match)
+
+
+def score_delimiter(kind: ImportKind, sample: str, delimiter: str) -> tuple[int, int, int]:
+    """Rank by the number of known headers, then by rows of equal width, then by that width."""
+    reader = csv.reader(StringIO(sample, newline=""), delimiter=delimiter)
+    rows = list(islice(filter(any, reader), HEADER_SEARCH_ROW_COUNT))
+    match_count = max((len(match_columns(kind, cells)) for cells in rows), default=0)
+    width_counts = Counter(len(cells) for cells in rows if len(cells) > 1)
+    width, row_count = width_counts.most_common(1)[0] if width_counts else (1, 0)
+    return match_count, row_count, width
+
+
+def read_csv_rows(kind: ImportKind, content: bytes) -> Iterator[list[str]]:
+    text = decode_text(content)
+    sample = text[:SAMPLE_LENGTH]
+    delimiter = max(DELIMITERS, key=lambda candidate: score_delimiter(kind, sample, candidate))
+    # Without `strict`, an unclosed quote turns all later rows into one cell.
+    reader = csv.reader(
+        StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
+    )
+    row_number = 1
+    try:
+        for cells in reader:
+            yield [cell.strip() for cell in cells]
+            row_number += 1
+    except csv.Error as error:
+        raise InvalidFileError(
+            "import_quote_invalid", f"Row {row_number}: {error}.", {"rowNumber": str(row_number)}
+        ) from error

@@ -1,0 +1,80 @@
+"""Compares a parsed file with the company's records. It writes nothing."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass, field
+from typing import NamedTuple
+
+from sqlalchemy import select
+
+from fieldround.core.context import Context
+from fieldround.imports.columns import ID_COLUMN, ImportKind, Values
+from fieldround.imports.errors import RefusedRowError
+from fieldround.imports.matching import RecordMatcher
+from fieldround.imports.parsing import ParsedFile
+from fieldround.imports.references import ReferenceResolver
+from fieldround.imports.schemas import ImportRefusal, RefusalCause
+
+
+class RecordUpdate(NamedTuple):
+    stored_values: Values
+    changes: Values
+
+
+@dataclass
+class ImportPlan:
+    resolvers_by_attribute: dict[str, ReferenceResolver]
+    refusals: list[ImportRefusal]
+    inserts: list[Values] = field(default_factory=list)
+    updates: list[RecordUpdate] = field(default_factory=list)
+    unchanged_count: int = 0
+
+
+def load_records(context: Context, kind: ImportKind) -> Iterator[Values]:
+    """Yield the id and the importable attributes of all the company's records, by name."""
+    columns = kind.model.__table__.c
+    attributes = [ID_COLUMN.attribute, *kind.defaults]
+    statement = (
+        select(*(columns[attribute] for attribute in attributes))
+        .where(columns.company_id == context.company.id)
+        .order_by(columns.name, columns.id)
+    )
+    for row in context.session.execute(statement):
+        yield dict(zip(attributes, row, strict=True))
+
+
+def check_required_values(kind: ImportKind, values: Values) -> None:
+    for column in kind.columns:
+        if column.is_required and column.attribute not in values:
+            raise RefusedRowError(RefusalCause.REQUIRED, column_label=column.label)
+
+
+def plan_row(kind: ImportKind, plan: ImportPlan, row_values: Values, record: Values | None) -> None:
+    values = {name: value for name, value in row_values.items() if name != ID_COLUMN.attribute}
+    if record is None:
+        check_required_values(kind, values)
+    for attribute, resolver in plan.resolvers_by_attribute.items():
+        if name := values.get(attribute):
+            values[attribute] = resolver.resolve_name(name, record[attribute] if record else None)
+    if record is None:
+        plan.inserts.append(kind.defaults | values)
+    elif changes := {name: value for name, value in values.items() if value != record[name]}:
+        plan.updates.append(RecordUpdate(record, changes | kind.derive_changes(record, changes)))
+    else:
+        plan.unchanged_count += 1
+
+
+def plan_import(context: Context, kind: ImportKind, file: ParsedFile) -> ImportPlan:
+    resolvers = {
+        column.attribute: ReferenceResolver(context, column.label, column.reference)
+        for column in kind.columns
+        if column.reference
+    }
+    plan = ImportPlan(resolvers, list(file.refusals))
+    matcher = RecordMatcher(kind, load_records(context, kind), file.mapping)
+    for number, values in sorted(file.rows, key=lambda row: matcher.get_priority(row.values)):
+        try:
+            plan_row(kind, plan, values, matcher.match_row(number, values))
+        except RefusedRowError as error:
+            plan.refusals.append(error.build_refusal(number))
+    plan.refusals.sort(key=lambda refusal: refusal.row_number)
+    return plan

@@ -1,0 +1,121 @@
+"""Writes a plan with bulk statements. Requires the company's lock since before the planning."""
+
+from collections.abc import Iterator, Sequence
+from typing import TypeVar, cast
+from uuid import uuid4
+
+from pymysql.constants import ER
+from sqlalchemy import Table, func
+from sqlalchemy.dialects.mysql import insert
+from sqlalchemy.exc import IntegrityError
+
+from fieldround.core.conflicts import FieldChange
+from fieldround.core.context import Context
+from fieldround.core.error_handlers import get_error_number
+from fieldround.core.errors import ConflictError
+from fieldround.core.models import TombstoneRow
+from fieldround.core.records import add_record
+from fieldround.core.revisions import track_bulk_write
+from fieldround.imports.columns import ImportKind, Values
+from fieldround.imports.planning import ImportPlan, RecordUpdate
+
+ItemT = TypeVar("ItemT")
+
+BATCH_SIZE = 2000
+
+
+def split_into_batches(items: Sequence[ItemT]) -> Iterator[Sequence[ItemT]]:
+    for start in range(0, len(items), BATCH_SIZE):
+        yield items[start : start + BATCH_SIZE]
+
+
+def get_table(kind: ImportKind) -> Table:
+    return cast(Table, kind.model.__table__)
+
+
+def build_record_values(context: Context, revision: int) -> Values:
+    return {
+        "company_id": context.company.id,
+        "revision": revision,
+        "entered_at": context.entered_at,
+        "received_at": context.received_at,
+    }
+
+
+def insert_records(
+    context: Context, kind: ImportKind, inserts: Sequence[Values], revision: int
+) -> None:
+    record_values = build_record_values(context, revision)
+    # Ascending ids fill the clustered index in order.
+    ids = iter(sorted((uuid4() for _ in inserts), key=lambda record_id: record_id.int))
+    for batch in split_into_batches(inserts):
+        rows = [values | record_values | {"id": next(ids)} for values in batch]
+        context.session.execute(insert(get_table(kind)), rows)
+
+
+def update_records(
+    context: Context, kind: ImportKind, updates: Sequence[RecordUpdate], revision: int
+) -> None:
+    """An upsert of existing ids is one statement per batch, where UPDATE is one per row."""
+    table = get_table(kind)
+    statement = insert(table)
+    changed_attributes = sorted({name for update in updates for name in update.changes})
+    statement = statement.on_duplicate_key_update(
+        **{name: statement.inserted[name] for name in (*changed_attributes, "revision")},
+        field_changes=func.json_merge_patch(
+            func.coalesce(table.c.field_changes, func.json_object()),
+            statement.inserted.field_changes,
+        ),
+    )
+    record_values = build_record_values(context, revision)
+    # Lets the import win against an older edit that is still in a phone's outbox.
+    field_change = FieldChange(
+        changed_at=context.entered_at, revision=revision, by_manager=True
+    ).model_dump(mode="json")
+    for batch in split_into_batches(updates):
+        rows = [
+            stored_values
+            | changes
+            | record_values
+            | {"field_changes": dict.fromkeys(changes, field_change)}
+            for stored_values, changes in batch
+        ]
+        context.session.execute(statement, rows)
+
+
+def insert_tombstones(
+    context: Context, kind: ImportKind, updates: Sequence[RecordUpdate], revision: int
+) -> None:
+    """A change of territory removes a client from the phones of the previous one."""
+    rows = [
+        {
+            "company_id": context.company.id,
+            "entity": kind.model.get_entity_name(),
+            "record_id": stored_values["id"],
+            "revision": revision,
+        }
+        for stored_values, changes in updates
+        if not changes.keys().isdisjoint(kind.model.scope_attributes)
+    ]
+    for batch in split_into_batches(rows):
+        context.session.execute(insert(TombstoneRow), batch)
+
+
+def write_plan(context: Context, kind: ImportKind, plan: ImportPlan) -> None:
+    if not plan.inserts and not plan.updates:
+        return
+    for resolver in plan.resolvers_by_attribute.values():
+        for record in resolver.new_records_by_name.values():
+            add_record(context, record)
+    revision = track_bulk_write(context.session, context.company.id, kind.model)
+    try:
+        update_records(context, kind, plan.updates, revision)
+        insert_records(context, kind, plan.inserts, revision)
+    except IntegrityError as error:
+        if get_error_number(error) != ER.DUP_ENTRY:
+            raise
+        # The collation equates some keys that `normalize_text` does not, such as any two emoji.
+        raise ConflictError(
+            "import_key_conflict", f"Two values of `{kind.key_attribute}` are equal in MySQL."
+        ) from error
+    insert_tombstones(context, kind, plan.updates, revision)
