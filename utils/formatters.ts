@@ -21,6 +21,8 @@ export interface Formatters {
   formatWallClockTime(time: string): string;
   formatDateTime(instant: Instant): string;
   formatNumber(value: number | string, fractionDigits?: number): string;
+  /** Like `formatCount`, with the locale's digit grouping: "20,000 rows". */
+  formatQuantity(count: number, singular: string): string;
   /** `amount` is a decimal string. */
   formatMoney(amount: string, fractionDigits?: 0 | 2): string;
   formatDistance(meters: number): string;
@@ -79,6 +81,8 @@ export function createFormatters(options: FormatterOptions): Formatters {
     formatDateTime: (instant) =>
       `${formatters.formatDate(companyTime.getDate(instant), "short")}, ${formatters.formatTime(instant)}`,
     formatNumber: (value, digits = 0) => getNumberFormat(digits).format(Number(value)),
+    formatQuantity: (count, singular) =>
+      `${formatters.formatNumber(count)} ${count === 1 ? singular : `${singular}s`}`,
     formatMoney: (amount, digits = 2) => getMoneyFormat(digits).format(Number(amount)),
     formatDistance: (meters) =>
       meters < 995

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
+import { SpreadsheetMenu } from "@/components/import/SpreadsheetMenu";
 import { LocationSheet } from "@/components/location/LocationSheet";
 import {
   ChipRow,
@@ -89,12 +90,17 @@ export function ClientDirectory({ isTab = false }: { isTab?: boolean }): ReactEl
     isScrollable: false,
     children: content,
     toolbar: search.isLoading || search.totalCount > 0 ? toolbar : null,
-    actions: hasMap && search.totalCount > 0 && (
-      <IconButton
-        icon={isMapShown ? "format-list-bulleted" : "map-outline"}
-        label={isMapShown ? "Show as list" : "Show on map"}
-        onPress={() => setIsMapShown(!isMapShown)}
-      />
+    actions: (
+      <>
+        <SpreadsheetMenu kind="clients" hasRecords={search.totalCount > 0} />
+        {hasMap && search.totalCount > 0 && (
+          <IconButton
+            icon={isMapShown ? "format-list-bulleted" : "map-outline"}
+            label={isMapShown ? "Show as list" : "Show on map"}
+            onPress={() => setIsMapShown(!isMapShown)}
+          />
+        )}
+      </>
     ),
     floatingAction: !isMapShown && search.totalCount > 0 && (
       <FloatingButton label="Add client" onPress={() => router.push("/clients/new")} />

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { SyncBanner } from "@/components/sync/SyncBanner";
 import { DataList } from "@/components/ui";
 import type { ClientSearch } from "@/hooks/clients/use-client-search";
+import { useImportAction } from "@/hooks/import/use-import-action";
 import { describeError } from "@/services/api/error-messages";
 import type { ClientFilters } from "@/utils/client-search";
 import type { Coordinates } from "@/utils/distance";
@@ -36,6 +37,7 @@ export function ClientList({
   origin,
   onClearFilters,
 }: ClientListProps): ReactElement {
+  const importAction = useImportAction("clients");
   const noMatchMessage = describeNoMatch(query, filters);
   return (
     <DataList
@@ -59,6 +61,7 @@ export function ClientList({
         title: "No clients yet",
         message: "The shops, distributors and clinics that your team visits belong here.",
         action: { label: "Add a client", onPress: () => router.push("/clients/new") },
+        secondaryAction: importAction,
       }}
     />
   );

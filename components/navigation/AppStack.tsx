@@ -13,7 +13,12 @@ const MANAGER_ROUTES: readonly string[] = [
 ];
 
 /** The stack routes that only admins can open. */
-const ADMIN_ROUTES: readonly string[] = ["products/index", "products/new", "products/[id]"];
+const ADMIN_ROUTES: readonly string[] = [
+  "products/index",
+  "products/new",
+  "products/[id]",
+  "import/[kind]",
+];
 
 export function AppStack(): ReactElement {
   const { role } = useCurrentMember();

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
+import { SpreadsheetMenu } from "@/components/import/SpreadsheetMenu";
 import { SyncBanner } from "@/components/sync/SyncBanner";
 import {
   ChipRow,
@@ -11,6 +12,7 @@ import {
   SelectChip,
   StackScreen,
 } from "@/components/ui";
+import { useImportAction } from "@/hooks/import/use-import-action";
 import { useProductSearch } from "@/hooks/products/use-product-search";
 import { describeError } from "@/services/api/error-messages";
 import { formatCount } from "@/utils/formatters";
@@ -32,6 +34,7 @@ export function Catalog(): ReactElement {
     category: category || null,
     isArchived,
   });
+  const importAction = useImportAction("products");
   const noun = isArchived ? "archived product" : "product";
   const conditions =
     (query.trim() && ` matching “${query.trim()}”`) + (category && ` in ${category}`);
@@ -71,6 +74,7 @@ export function Catalog(): ReactElement {
     <StackScreen
       title="Catalog"
       subtitle={isLoading ? "Loading" : formatCount(products.length, noun)}
+      actions={<SpreadsheetMenu kind="products" hasRecords={totalCount > 0} />}
       isScrollable={false}
       toolbar={(isLoading || totalCount > 0) && toolbar}
       floatingAction={
@@ -98,6 +102,7 @@ export function Catalog(): ReactElement {
           title: "No products yet",
           message: "What your reps can order belongs here, with its price and tax.",
           action: { label: "Add a product", onPress: openNewProduct },
+          secondaryAction: importAction,
         }}
       />
     </StackScreen>

@@ -15,9 +15,17 @@ export interface EmptyStateProps {
   message?: string;
   tone?: Tone;
   action?: Action;
+  secondaryAction?: Action;
 }
 
-export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
       <TintedIcon name={icon} tone={tone} size={64} />
@@ -31,7 +39,12 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
           </AppText>
         ) : null}
       </View>
-      {action && <Button {...action} size="compact" />}
+      {action && (
+        <View style={styles.actions}>
+          <Button {...action} size="compact" />
+          {secondaryAction && <Button {...secondaryAction} variant="secondary" size="compact" />}
+        </View>
+      )}
     </View>
   );
 }
@@ -43,5 +56,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxxl,
   },
+  actions: { gap: spacing.sm },
   text: { gap: spacing.xs, maxWidth: 320 },
 });

@@ -30,6 +30,17 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   client_code_taken: "Another client already has this code.",
   sku_taken: "Another product already has this SKU.",
 
+  import_file_unreadable:
+    "This file can't be read. Save it as Excel (.xlsx) or CSV, without a password.",
+  import_file_empty: "This file has no rows under its header. Only the first sheet is read.",
+  import_file_too_large: "This file is over 10 MB. Split it into smaller files.",
+  import_workbook_too_large: "This workbook holds too much. Save just the list as CSV.",
+  import_too_many_rows: "This file has more than 50,000 rows. Split it into smaller files.",
+  import_too_many_columns: "This file has more than 100 columns. Delete those you don't need.",
+  import_too_many_references: "This file has more than 500 new territories. Check that column.",
+  import_quote_invalid: "A quotation mark is unclosed or misplaced. Fix it and try again.",
+  import_key_conflict: "Two codes differ only in symbols or accents. Nothing was imported.",
+
   refresh_token_invalid: "You were signed out. Sign in again to carry on.",
   member_deactivated: "Your account has been deactivated. Ask your admin to restore it.",
   member_erased: "Your account and personal data have been deleted.",
