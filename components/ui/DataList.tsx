@@ -9,6 +9,7 @@ import { Banner } from "./Banner";
 import { EmptyState, type EmptyStateProps } from "./EmptyState";
 import { FailureState } from "./FailureState";
 import { GroupedRow } from "./GroupedRow";
+import { ListCell } from "./ListCell";
 import { SectionHeader } from "./SectionHeader";
 import { SkeletonRows } from "./SkeletonRows";
 import { BottomPaddingContext } from "./screen-context";
@@ -133,6 +134,7 @@ export function DataList<Item>({
       data={items}
       keyExtractor={getKey}
       renderItem={renderRow}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={
         <View style={[styles.block, Boolean(header || banner) && styles.spaced]}>
           {banner}
