@@ -23,6 +23,19 @@ def list_day_visits(session: Session, member_id: UUID, planned_date: date) -> li
     return list(session.scalars(statement.order_by(VisitRow.sequence, VisitRow.id)))
 
 
+def find_visit_in_progress(
+    session: Session, member_id: UUID, planned_date: date
+) -> VisitRow | None:
+    """One is allowed per date, so that a visit left overnight blocks nothing."""
+    statement = select(VisitRow).filter_by(member_id=member_id, planned_date=planned_date)
+    return session.scalar(statement.filter_by(status=VisitStatus.IN_PROGRESS))
+
+
+def build_in_progress_error(row: VisitRow) -> ConflictError:
+    message = f"The visit to {row.client_name} is in progress."
+    return ConflictError("visit_in_progress", message, {"id": str(row.id)})
+
+
 def get_next_sequence(session: Session, member_id: UUID, planned_date: date) -> int:
     statement = select(func.max(VisitRow.sequence)).where(
         VisitRow.member_id == member_id, VisitRow.planned_date == planned_date
@@ -90,10 +103,17 @@ def cancel_visit(context: Context, row: VisitRow) -> None:
 
 
 def restore_visit(context: Context, row: VisitRow) -> None:
-    """Undo a cancellation. A visit that the member has ended becomes completed."""
+    """Undo a cancellation. The status follows the work that the member recorded."""
     if row.status is not VisitStatus.CANCELLED:
         return
-    change_status(context, row, VisitStatus.COMPLETED if row.end_at else VisitStatus.PLANNED)
+    if row.start_at is None:
+        change_status(context, row, VisitStatus.PLANNED)
+    elif row.end_at:
+        change_status(context, row, VisitStatus.COMPLETED)
+    elif current_row := find_visit_in_progress(context.session, row.member_id, row.planned_date):
+        raise build_in_progress_error(current_row)
+    else:
+        change_status(context, row, VisitStatus.IN_PROGRESS)
 
 
 def has_later_reorder(context: Context, rows: Sequence[VisitRow]) -> bool:

@@ -12,7 +12,11 @@ from fieldround.core.context import Context
 from fieldround.core.errors import ConflictError
 from fieldround.visits.client_access import refresh_client_access
 from fieldround.visits.models import VisitRow, VisitStatus
-from fieldround.visits.plan import get_next_sequence
+from fieldround.visits.plan import (
+    build_in_progress_error,
+    find_visit_in_progress,
+    get_next_sequence,
+)
 from fieldround.visits.schemas import VisitStart
 from fieldround.visits.site_check import record_geo_stamp
 
@@ -40,19 +44,13 @@ def check_attendance(context: Context, start_at: datetime, start_date: date) -> 
 
 
 def choose_start_status(context: Context, start_at: datetime, start_date: date) -> VisitStatus:
-    """Allow one visit in progress per date, so that one left overnight blocks nothing."""
-    current_row = context.session.scalar(
-        select(VisitRow).filter_by(
-            member_id=context.member.id, planned_date=start_date, status=VisitStatus.IN_PROGRESS
-        )
-    )
+    current_row = find_visit_in_progress(context.session, context.member.id, start_date)
     if current_row is None:
         return VisitStatus.IN_PROGRESS
     if current_row.start_at and start_at < current_row.start_at - COLLISION_TOLERANCE:
         # An earlier visit from a second phone's backlog. Its end follows in that outbox.
         return VisitStatus.COMPLETED
-    message = f"The visit to {current_row.client_name} is in progress."
-    raise ConflictError("visit_in_progress", message, {"id": str(current_row.id)})
+    raise build_in_progress_error(current_row)
 
 
 def start_visit(context: Context, row: VisitRow, start: VisitStart) -> None:

@@ -102,6 +102,23 @@ class TestCancelled:
 
         assert response.json()["status"] == "completed"
 
+    def test_restoring_a_started_visit_resumes_it(self, client, manager, rep, visit, cancellation):
+        start_visit(client, rep, visit)
+
+        response = patch_visit(client, manager, reload_row(visit), {"status": "planned"})
+
+        assert response.json()["status"] == "in_progress"
+
+    def test_restoring_makes_no_second_visit_in_progress(
+        self, client, manager, rep, outlet, visit, cancellation
+    ):
+        start_visit(client, rep, visit)
+        start_unplanned_visit(client, rep, outlet, "10:30")
+
+        response = patch_visit(client, manager, reload_row(visit), {"status": "planned"})
+
+        assert get_error(response) == (409, "visit_in_progress")
+
     def test_start_replaces_a_jobs_cancellation(self, client, rep, visit):
         update_row(visit, status=VisitStatus.CANCELLED)
 
