@@ -14,7 +14,6 @@ function openFirstRow({ page }: Phone, name: RegExp): Promise<void> {
 }
 
 async function startFirstVisit(phone: Phone): Promise<void> {
-  await phone.setLocationState({ permission: "precise" });
   await phone.setAirplaneMode(true);
   await openFirstRow(phone, /^Start visit to/);
   await openFirstRow(phone, /^Check in and start/);
