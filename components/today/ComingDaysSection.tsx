@@ -4,11 +4,17 @@ import type { ReactElement } from "react";
 import { AppText, ListRow, RowGroup, SectionHeader } from "@/components/ui";
 import { useFormatters, useToday } from "@/hooks/use-company-time";
 import { useMyVisits } from "@/hooks/visits/use-my-visits";
+import type { Visit } from "@/types/entities";
 import { addDays } from "@/utils/company-time";
 import { formatCount } from "@/utils/formatters";
 import { isRemaining, listRouteDates, selectDayVisits } from "@/utils/visits";
 
 const MAX_DAY_COUNT = 3;
+
+function describeDay(visits: readonly Visit[]): string {
+  const names = visits.map((visit) => visit.clientName).join(", ");
+  return `${formatCount(visits.length, "visit")} · ${names}`;
+}
 
 /** The next days that have planned visits. */
 export function ComingDaysSection(): ReactElement | null {
@@ -34,8 +40,7 @@ export function ComingDaysSection(): ReactElement | null {
             onPress={() => router.push({ pathname: "/my-route", params: { date } })}
           >
             <AppText variant="caption" numberOfLines={1}>
-              {formatCount(visits.length, "visit")} ·{" "}
-              {visits.map((visit) => visit.clientName).join(", ")}
+              {describeDay(visits)}
             </AppText>
           </ListRow>
         ))}

@@ -16,7 +16,7 @@ export function VisitFlags({ visit }: { visit: Visit }): ReactElement | null {
   return (
     <View style={styles.chips}>
       {isUnplanned && <StatusChip label="Unplanned" tone="info" />}
-      {isOffSite && <StatusChip label="Off-site" tone="warning" icon="map-marker-distance" />}
+      {isOffSite && <StatusChip label="Off-site" tone="warning" icon="map-marker-radius-outline" />}
       {startMocked && <MockLocationChip />}
       <UnsentChip id={visit.id} />
     </View>

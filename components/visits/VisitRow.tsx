@@ -12,6 +12,8 @@ import { isRemaining } from "@/utils/visits";
 import { VisitFlags } from "./VisitFlags";
 import { VisitStatusChip } from "./VisitStatusChip";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 interface VisitRowProps {
   stop: RouteStop;
   /** A remaining stop shows its distance from here. */
@@ -31,8 +33,11 @@ function describeStop(
   if (startAt) return `Started ${formatTime(startAt)}`;
   return [
     plannedTime && formatWallClockTime(plannedTime),
-    client?.address,
-    isRemaining(visit) && position && pin && formatDistance(getDistanceM(position, pin)),
+    client?.address.split(",")[0],
+    isRemaining(visit) &&
+      position &&
+      pin &&
+      formatDistance(getDistanceM(position, pin)).replace(" ", NO_BREAK_SPACE),
   ]
     .filter(Boolean)
     .join(" · ");

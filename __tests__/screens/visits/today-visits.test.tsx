@@ -1,7 +1,12 @@
 import { act, screen } from "expo-router/testing-library";
 
 import { pressButton } from "@/__tests__/support/user-actions";
-import { COMPLETED, IN_PROGRESS, renderVisits, saveOutcome } from "@/__tests__/support/render-visits";
+import {
+  COMPLETED,
+  IN_PROGRESS,
+  renderVisits,
+  saveOutcome,
+} from "@/__tests__/support/render-visits";
 
 const ZIGZAG_STOPS = [
   { name: "Shop Far", distanceM: 3000 },
@@ -29,7 +34,9 @@ test("only the next visit has a Start button", async () => {
 });
 
 test("a remaining visit shows its plan time, address and distance", async () => {
-  await renderVisits({ stops: [{ name: "Shop A", distanceM: 140, visit: { plannedTime: "11:45" } }] });
+  await renderVisits({
+    stops: [{ name: "Shop A", distanceM: 140, visit: { plannedTime: "11:45" } }],
+  });
 
   expect(screen.getByText(/^11:45.* · 18 Maple Street · 140 m$/)).toBeOnTheScreen();
 });
@@ -96,7 +103,9 @@ test("a coming day opens its route", async () => {
 });
 
 test("check-out asks to end the visit in progress first", async () => {
-  const { listServerVisits } = await renderVisits({ stops: [{ name: "Shop A", visit: IN_PROGRESS }] });
+  const { listServerVisits } = await renderVisits({
+    stops: [{ name: "Shop A", visit: IN_PROGRESS }],
+  });
 
   await pressButton("Check out");
   await saveOutcome("No order");

@@ -2,11 +2,20 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { START_POSITION } from "@/__tests__/support/attendance-routes";
 import { advanceAppTime } from "@/__tests__/support/render-app";
-import { COMPLETED, IN_PROGRESS, renderVisits, saveOutcome } from "@/__tests__/support/render-visits";
+import {
+  COMPLETED,
+  IN_PROGRESS,
+  renderVisits,
+  saveOutcome,
+} from "@/__tests__/support/render-visits";
 import { fillFields, pressButton } from "@/__tests__/support/user-actions";
 
 function renderDetail({ visit = IN_PROGRESS, client = {}, isManager = false } = {}) {
-  return renderVisits({ stops: [{ name: "Shop A", visit, client }], isDetailOpen: true, isManager });
+  return renderVisits({
+    stops: [{ name: "Shop A", visit, client }],
+    isDetailOpen: true,
+    isManager,
+  });
 }
 
 describe("notes", () => {
@@ -16,7 +25,9 @@ describe("notes", () => {
     for (const text of ["C", "Cool", "Cooler moved"]) await fillFields({ Notes: text });
     await advanceAppTime(10_000);
 
-    expect(server.listRequests("PATCH /visits/*")).toMatchObject([{ body: { notes: "Cooler moved" } }]);
+    expect(server.listRequests("PATCH /visits/*")).toMatchObject([
+      { body: { notes: "Cooler moved" } },
+    ]);
   });
 
   test("each keystroke is in storage before it is sent", async () => {
@@ -113,7 +124,12 @@ test("an inaccurate start position is not offered as the pin", async () => {
 
 test("the client's last visit comes from its summary", async () => {
   const startAt = "2027-02-22T10:00:00.000Z";
-  const lastVisit = { id: crypto.randomUUID(), plannedDate: "2027-02-22", startAt, outcome: "closed" };
+  const lastVisit = {
+    id: crypto.randomUUID(),
+    plannedDate: "2027-02-22",
+    startAt,
+    outcome: "closed",
+  };
 
   await renderDetail({ client: { summary: { lastVisit } } });
 
@@ -143,7 +159,10 @@ describe("a manager", () => {
   });
 
   test("sees both times only for what arrived over an hour late", async () => {
-    const arrivals = { startReceivedAt: "2027-03-01T09:45:00Z", endReceivedAt: "2027-03-01T09:45:00Z" };
+    const arrivals = {
+      startReceivedAt: "2027-03-01T09:45:00Z",
+      endReceivedAt: "2027-03-01T09:45:00Z",
+    };
 
     await renderDetail({ visit: { ...COMPLETED, ...arrivals }, isManager: true });
 

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { PhotoGrid } from "@/components/photos";
 import { AppText, Card, SectionHeader } from "@/components/ui";
+import { getNotesDraftKey } from "@/services/visits/visit-notes";
 import type { Client, Visit } from "@/types/entities";
 
 import { ClientHistoryCard } from "./ClientHistoryCard";
@@ -28,7 +29,7 @@ export function VisitSections({ visit, client, isOwn }: VisitSectionsProps): Rea
       <VisitResultCard visit={visit} />
       {canRecordWork && <VisitActions visit={visit} />}
       {client && <ClientHistoryCard visit={visit} client={client} />}
-      {canRecordWork && <VisitNotesCard visit={visit} />}
+      {canRecordWork && <VisitNotesCard key={getNotesDraftKey(visit)} visit={visit} />}
       {!canRecordWork && visit.notes !== "" && (
         <Card>
           <AppText variant="rowTitle">Notes</AppText>
