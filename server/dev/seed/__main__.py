@@ -7,6 +7,8 @@ from dev.roster import COMPANY_NAME, read_accounts
 from dev.seed.attendance import seed_attendance
 from dev.seed.clients import seed_clients
 from dev.seed.company import DemoCompany, seed_company
+from dev.seed.expenses import seed_expenses
+from dev.seed.field_reports import seed_field_reports
 from dev.seed.notifications import seed_notifications
 from dev.seed.orders import seed_orders
 from dev.seed.products import seed_products
@@ -26,6 +28,8 @@ SEED_STEPS: list[Callable[[DemoCompany], None]] = [
     seed_orders,
     seed_tasks,
     seed_notifications,
+    seed_expenses,
+    seed_field_reports,
 ]
 
 

@@ -1,5 +1,6 @@
 """Scoped reads and creation of records."""
 
+from collections.abc import Collection
 from datetime import date
 from typing import TypeVar
 from uuid import UUID
@@ -9,11 +10,12 @@ from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from fieldround.core.context import Context
-from fieldround.core.errors import ConflictError, InvalidInputError, NotFoundError
+from fieldround.core.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from fieldround.core.limits import MAX_DATE_RANGE_DAYS
-from fieldround.core.models import Record
+from fieldround.core.models import OwnedRecord, Record
 
 RecordT = TypeVar("RecordT", bound=Record)
+OwnedRecordT = TypeVar("OwnedRecordT", bound=OwnedRecord)
 
 
 def select_in_scope(context: Context, model: type[RecordT]) -> Select[RecordT]:
@@ -31,6 +33,24 @@ def get_record(context: Context, model: type[RecordT], record_id: UUID) -> Recor
     row = find_record(context, model, record_id)
     if row is None:
         raise NotFoundError(f"No record with id {record_id} in {model.get_entity_name()}.")
+    return row
+
+
+def get_records(
+    context: Context, model: type[RecordT], record_ids: Collection[UUID]
+) -> list[RecordT]:
+    """One of `record_ids` that is out of the caller's scope makes the whole request a 404."""
+    statement = select_in_scope(context, model).where(model.id.in_(record_ids))
+    rows = list(context.session.scalars(statement))
+    if missing_ids := set(record_ids) - {row.id for row in rows}:
+        raise NotFoundError(f"No record with id {min(missing_ids)} in {model.get_entity_name()}.")
+    return rows
+
+
+def get_own_record(context: Context, model: type[OwnedRecordT], record_id: UUID) -> OwnedRecordT:
+    row = get_record(context, model, record_id)
+    if row.member_id != context.member.id:
+        raise ForbiddenError("forbidden", f"Only its owner may change the record {record_id}.")
     return row
 
 

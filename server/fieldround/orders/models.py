@@ -1,27 +1,15 @@
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
-from typing import TYPE_CHECKING, Any
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import (
-    JSON,
-    ColumnElement,
-    ForeignKey,
-    Index,
-    Numeric,
-    String,
-    UniqueConstraint,
-    and_,
-    or_,
-)
+from sqlalchemy import JSON, ForeignKey, Index, Numeric, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from fieldround.core.decisions import DecidableRecord
 from fieldround.core.limits import MAX_NAME_LENGTH
-from fieldround.core.models import Base, OwnedRecord
-
-if TYPE_CHECKING:
-    from fieldround.core.context import Context
+from fieldround.core.models import Base
 
 
 class OrderStatus(StrEnum):
@@ -55,7 +43,7 @@ class OrderLineRow(Base):
     catalog_entry: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))
 
 
-class OrderRow(OwnedRecord):
+class OrderRow(DecidableRecord):
     __tablename__ = "orders"
     __table_args__ = (
         UniqueConstraint("company_id", "number"),
@@ -80,19 +68,8 @@ class OrderRow(OwnedRecord):
     tax: Mapped[Decimal]
     total: Mapped[Decimal]
     note: Mapped[str] = mapped_column(default="")
-
-    decision_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
-    decided_at: Mapped[datetime | None]
     cancel_reason: Mapped[str | None]
 
     lines: Mapped[list[OrderLineRow]] = relationship(
         cascade="all, delete-orphan", order_by=OrderLineRow.position, lazy="selectin"
     )
-
-    @classmethod
-    def build_scope_condition(cls, context: "Context") -> ColumnElement[bool]:
-        """A draft is visible only to its owner."""
-        return and_(
-            super().build_scope_condition(context),
-            or_(cls.status != OrderStatus.DRAFT, cls.member_id == context.member.id),
-        )

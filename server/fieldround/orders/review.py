@@ -1,6 +1,6 @@
 from fieldround.core.context import Context
-from fieldround.core.errors import NotFoundError, require_field
-from fieldround.core.records import select_in_scope
+from fieldround.core.errors import require_field
+from fieldround.core.records import get_records
 from fieldround.orders.client_summary import refresh_order_summary
 from fieldround.orders.models import OrderRow, OrderStatus
 from fieldround.orders.schemas import OrderReview
@@ -11,10 +11,7 @@ def review_orders(context: Context, body: OrderReview) -> list[OrderRow]:
     context.require_manager()
     is_cancellation = body.status is OrderStatus.CANCELLED
     reason = require_field("reason", body.reason) if is_cancellation else None
-    statement = select_in_scope(context, OrderRow).where(OrderRow.id.in_(body.order_ids))
-    orders = list(context.session.scalars(statement))
-    if missing_ids := set(body.order_ids) - {order.id for order in orders}:
-        raise NotFoundError(f"No record with id {min(missing_ids)} in orders.")
+    orders = get_records(context, OrderRow, body.order_ids)
 
     decided_orders = [
         order
@@ -23,7 +20,7 @@ def review_orders(context: Context, body: OrderReview) -> list[OrderRow]:
     ]
     for order in decided_orders:
         order.status, order.cancel_reason = body.status, reason
-        order.decision_by, order.decided_at = context.member.id, context.entered_at
+        order.record_decision(context)
     if is_cancellation:
         for client_id in {order.client_id for order in decided_orders}:
             refresh_order_summary(context.session, client_id)

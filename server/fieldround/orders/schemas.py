@@ -6,13 +6,13 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from fieldround.core.fields import DecimalString, Instant, Name, Note, Percentage, RequiredNote
+from fieldround.core.limits import MAX_REVIEW_BATCH_SIZE
 from fieldround.core.schemas import OMITTED, OwnedRecordSchema, PatchSchema, Schema
 from fieldround.orders.models import OrderStatus
 from fieldround.products.schemas import UnitPrice
 
 MAX_QTY = 99_999
 MAX_LINE_COUNT = 500
-MAX_REVIEW_BATCH_SIZE = 500
 
 OwnerStatus = Literal[OrderStatus.DRAFT, OrderStatus.SUBMITTED]
 

@@ -7,8 +7,8 @@ from sqlalchemy import func, select
 from fieldround.clients.models import ClientRow
 from fieldround.core.conflicts import apply_changes
 from fieldround.core.context import Context
-from fieldround.core.errors import ConflictError, ForbiddenError, InvalidInputError
-from fieldround.core.records import add_record, get_company_record, get_record
+from fieldround.core.errors import ConflictError, InvalidInputError
+from fieldround.core.records import add_record, get_company_record, get_own_record
 from fieldround.orders.client_summary import refresh_order_summary
 from fieldround.orders.lines import (
     build_lines,
@@ -70,9 +70,7 @@ def create_order(context: Context, body: OrderCreate) -> OrderRow:
 
 
 def get_own_draft(context: Context, order_id: UUID) -> OrderRow:
-    order = get_record(context, OrderRow, order_id)
-    if order.member_id != context.member.id:
-        raise ForbiddenError("forbidden", "Only its owner may edit or delete an order.")
+    order = get_own_record(context, OrderRow, order_id)
     if order.status is not OrderStatus.DRAFT:
         raise ConflictError("order_locked", f"The order's status is {order.status}, not draft.")
     return order

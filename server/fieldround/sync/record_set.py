@@ -11,6 +11,10 @@ from fieldround.clients.sync import CLIENTS
 from fieldround.companies.schemas import Company
 from fieldround.companies.sync import COMPANIES
 from fieldround.core.schemas import Schema
+from fieldround.expenses.schemas import Expense
+from fieldround.expenses.sync import EXPENSES
+from fieldround.field_reports.schemas import FieldReport
+from fieldround.field_reports.sync import FIELD_REPORTS
 from fieldround.invitations.schemas import Invitation
 from fieldround.invitations.sync import INVITATIONS
 from fieldround.members.schemas import Member
@@ -48,6 +52,8 @@ class RecordSet(Schema):
     orders: Annotated[list[Order], ORDERS] = EMPTY
     tasks: Annotated[list[Task], TASKS] = EMPTY
     notifications: Annotated[list[Notification], NOTIFICATIONS] = EMPTY
+    expenses: Annotated[list[Expense], EXPENSES] = EMPTY
+    field_reports: Annotated[list[FieldReport], FIELD_REPORTS] = EMPTY
 
 
 SYNCED_ENTITIES: dict[str, SyncedEntity[Any, Any]] = {

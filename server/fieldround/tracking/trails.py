@@ -1,7 +1,8 @@
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy.orm import Session
 
 from fieldround.core.company_time import get_day_start
 from fieldround.core.context import Context
@@ -9,16 +10,14 @@ from fieldround.core.records import get_record
 from fieldround.members.models import MemberRow
 from fieldround.tracking.models import PingRow
 from fieldround.tracking.schemas import Trail, TrailPoint, TrailSegment
-from fieldround.tracking.trail_filter import (
-    Segment,
-    TrailPing,
-    build_segments,
-    calculate_distance_km,
-)
+from fieldround.tracking.trail_filter import TrailPing, build_segments, calculate_distance_km
 
 
 def build_trail(context: Context, member_id: UUID, business_date: date) -> Trail:
-    segments = load_segments(context, member_id, business_date)
+    """Raise `NotFoundError` if `member_id` is out of the caller's scope."""
+    member = get_record(context, MemberRow, member_id)
+    pings = load_pings(context.session, member.id, business_date, context.company.timezone)
+    segments = build_segments(pings)
     return Trail(
         segments=[
             TrailSegment(points=[TrailPoint(lat=p.lat, lng=p.lng, at=p.at) for p in segment])
@@ -28,21 +27,19 @@ def build_trail(context: Context, member_id: UUID, business_date: date) -> Trail
     )
 
 
-def get_tracked_distance_km(context: Context, member_id: UUID, business_date: date) -> float:
-    return calculate_distance_km(load_segments(context, member_id, business_date))
+def build_day_condition(business_date: date, timezone: str) -> ColumnElement[bool]:
+    return and_(
+        PingRow.at >= get_day_start(business_date, timezone),
+        PingRow.at < get_day_start(business_date + timedelta(days=1), timezone),
+    )
 
 
-def load_segments(context: Context, member_id: UUID, business_date: date) -> list[Segment]:
-    """Raise `NotFoundError` if `member_id` is out of the caller's scope."""
-    member = get_record(context, MemberRow, member_id)
-    timezone = context.company.timezone
+def load_pings(
+    session: Session, member_id: UUID, business_date: date, timezone: str
+) -> list[TrailPing]:
     statement = (
         select(PingRow.attendance_id, PingRow.at, PingRow.lat, PingRow.lng, PingRow.accuracy_m)
-        .where(
-            PingRow.member_id == member.id,
-            PingRow.at >= get_day_start(business_date, timezone),
-            PingRow.at < get_day_start(business_date + timedelta(days=1), timezone),
-        )
+        .where(PingRow.member_id == member_id, build_day_condition(business_date, timezone))
         .order_by(PingRow.at)
     )
-    return build_segments([TrailPing(*row) for row in context.session.execute(statement)])
+    return [TrailPing(*row) for row in session.execute(statement)]

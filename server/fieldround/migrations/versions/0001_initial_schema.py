@@ -308,6 +308,101 @@ def upgrade() -> None:
         op.f("ix_clients_company_id_revision"), "clients", ["company_id", "revision"], unique=False
     )
     op.create_table(
+        "expenses",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("member_id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "submitted",
+                "approved",
+                "rejected",
+                name="expensestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "travel",
+                "food",
+                "lodging",
+                "other",
+                name="expensecategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("receipt_url", sa.String(length=64), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum(
+                "motorbike",
+                "car",
+                "bicycle",
+                "bus",
+                "train",
+                "taxi",
+                name="travelmode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("distance_km", sa.Numeric(precision=7, scale=2), nullable=True),
+        sa.Column("tracked_distance_km", sa.Double(), nullable=True),
+        sa.Column("tracked_ping_count", sa.Integer(), nullable=False),
+        sa.Column("submitted_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("submit_received_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("decision_by", sa.BINARY(16), nullable=True),
+        sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("field_changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_expenses_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["decision_by"], ["members.id"], name=op.f("fk_expenses_decision_by")
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_expenses_member_id")),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_expenses_company_id_date_entered_at"),
+        "expenses",
+        ["company_id", "date", "entered_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_expenses_company_id_revision"),
+        "expenses",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_expenses_company_id_status_date_entered_at"),
+        "expenses",
+        ["company_id", "status", "date", "entered_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_expenses_member_id_date_entered_at"),
+        "expenses",
+        ["member_id", "date", "entered_at"],
+        unique=False,
+    )
+    op.create_table(
         "idempotent_responses",
         sa.Column("member_id", sa.BINARY(16), nullable=False),
         sa.Column(
@@ -567,6 +662,68 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_tombstones_created_at"), "tombstones", ["created_at"], unique=False)
     op.create_table(
+        "field_reports",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("member_id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "market",
+                "competitor",
+                "stock",
+                "issue",
+                name="fieldreporttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_urls", sa.JSON(), nullable=False),
+        sa.Column("client_id", sa.BINARY(16), nullable=True),
+        sa.Column("client_name", sa.String(length=120), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("field_changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_field_reports_client_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_field_reports_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_field_reports_member_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_field_reports_client_id_date_entered_at"),
+        "field_reports",
+        ["client_id", "date", "entered_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_field_reports_company_id_date_entered_at"),
+        "field_reports",
+        ["company_id", "date", "entered_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_field_reports_company_id_revision"),
+        "field_reports",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_field_reports_member_id_date_entered_at"),
+        "field_reports",
+        ["member_id", "date", "entered_at"],
+        unique=False,
+    )
+    op.create_table(
         "media_attachments",
         sa.Column("media_id", sa.BINARY(16), nullable=False),
         sa.Column("entity", sa.String(length=64), nullable=False),
@@ -716,9 +873,9 @@ def upgrade() -> None:
         sa.Column("tax", sa.Numeric(precision=20, scale=2), nullable=False),
         sa.Column("total", sa.Numeric(precision=20, scale=2), nullable=False),
         sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("cancel_reason", sa.Text(), nullable=True),
         sa.Column("decision_by", sa.BINARY(16), nullable=True),
         sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
-        sa.Column("cancel_reason", sa.Text(), nullable=True),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
@@ -792,6 +949,7 @@ def downgrade() -> None:
     op.drop_table("visits")
     op.drop_table("task_comments")
     op.drop_table("media_attachments")
+    op.drop_table("field_reports")
     op.drop_table("tombstones")
     op.drop_table("tasks")
     op.drop_table("pings")
@@ -800,6 +958,7 @@ def downgrade() -> None:
     op.drop_table("latest_positions")
     op.drop_table("invitations")
     op.drop_table("idempotent_responses")
+    op.drop_table("expenses")
     op.drop_table("clients")
     op.drop_table("attendance")
     op.drop_table("members")

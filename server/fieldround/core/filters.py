@@ -1,0 +1,31 @@
+from dataclasses import dataclass
+from datetime import date
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Query
+from sqlalchemy import Select, SQLColumnExpression
+
+from fieldround.core.context import Context
+from fieldround.core.fields import BusinessDate
+from fieldround.core.records import OwnedRecordT, build_date_conditions, get_record, select_in_scope
+from fieldround.members.models import MemberRow
+
+
+@dataclass(frozen=True)
+class TeamFilter:
+    """The query parameters that the lists of a team's records share. Both dates are inclusive."""
+
+    from_date: Annotated[BusinessDate | None, Query(alias="from")] = None
+    to_date: Annotated[BusinessDate | None, Query(alias="to")] = None
+    member_id: Annotated[UUID | None, Query(alias="memberId")] = None
+
+    def select_rows(
+        self, context: Context, model: type[OwnedRecordT], date_column: SQLColumnExpression[date]
+    ) -> Select[OwnedRecordT]:
+        statement = select_in_scope(context, model).where(
+            *build_date_conditions(date_column, self.from_date, self.to_date)
+        )
+        if self.member_id is None:
+            return statement
+        return statement.filter_by(member_id=get_record(context, MemberRow, self.member_id).id)

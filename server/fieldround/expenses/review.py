@@ -1,0 +1,57 @@
+from sqlalchemy import ColumnElement, and_, exists, false, func, select
+
+from fieldround.core.context import Context
+from fieldround.core.errors import ForbiddenError, require_field
+from fieldround.core.records import get_records, select_in_scope
+from fieldround.expenses.models import ExpenseRow, ExpenseStatus
+from fieldround.expenses.schemas import ExpenseQueueSummary, ExpenseReview
+from fieldround.members.models import MemberRow, Role
+
+
+def is_only_admin(context: Context) -> bool:
+    has_other_admin = exists().where(
+        MemberRow.company_id == context.company.id,
+        MemberRow.role == Role.ADMIN,
+        MemberRow.active,
+        MemberRow.id != context.member.id,
+    )
+    return context.member.role is Role.ADMIN and not context.session.scalar(select(has_other_admin))
+
+
+def build_queue_condition(context: Context) -> ColumnElement[bool]:
+    """Select, among the expenses in scope, those that the caller may decide now."""
+    if not context.is_manager:
+        return false()
+    is_submitted = ExpenseRow.status == ExpenseStatus.SUBMITTED
+    if is_only_admin(context):
+        return is_submitted
+    return and_(is_submitted, ExpenseRow.member_id != context.member.id)
+
+
+def summarize_queue(context: Context) -> ExpenseQueueSummary:
+    statement = select_in_scope(context, ExpenseRow).where(build_queue_condition(context))
+    count, total = context.session.execute(
+        statement.with_only_columns(func.count(), func.coalesce(func.sum(ExpenseRow.amount), 0))
+    ).one()
+    return ExpenseQueueSummary(count=count, total=total)
+
+
+def review_expenses(context: Context, body: ExpenseReview) -> list[ExpenseRow]:
+    """Decide the expenses that are still submitted with the amount that the manager saw."""
+    context.require_manager()
+    reason = require_field("reason", body.reason) if body.status is ExpenseStatus.REJECTED else None
+    expected_amounts = {item.id: item.amount for item in body.expenses}
+    expenses = get_records(context, ExpenseRow, list(expected_amounts))
+    if any(row.member_id == context.member.id for row in expenses) and not is_only_admin(context):
+        raise ForbiddenError("own_expense", "Another manager or admin must decide this expense.")
+
+    decided_expenses = [
+        expense
+        for expense in expenses
+        if expense.status is ExpenseStatus.SUBMITTED
+        and expense.amount == expected_amounts[expense.id]
+    ]
+    for expense in decided_expenses:
+        expense.status, expense.reject_reason = body.status, reason
+        expense.record_decision(context)
+    return expenses

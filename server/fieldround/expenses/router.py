@@ -1,0 +1,76 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends
+
+from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.records import get_record
+from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.schemas import Page
+from fieldround.expenses import review, service
+from fieldround.expenses.filters import ExpenseFilter, select_expenses
+from fieldround.expenses.models import ExpenseRow
+from fieldround.expenses.schemas import (
+    Expense,
+    ExpenseCreate,
+    ExpenseQueueSummary,
+    ExpenseReview,
+    ExpenseUpdate,
+)
+from fieldround.expenses.sync import EXPENSES
+from fieldround.sync.record_set import RecordSet
+
+router = APIRouter(prefix="/expenses", tags=["expenses"])
+
+SORT_KEY = (ExpenseRow.date, ExpenseRow.entered_at, ExpenseRow.id)
+
+
+@router.post("", status_code=201)
+@transactional
+def create_expense(context: WriteContext, body: ExpenseCreate) -> Expense:
+    return EXPENSES.serialize_row(context, service.create_expense(context, body))
+
+
+@router.get("")
+@transactional
+def list_expenses(
+    context: ReadContext, page: PageQuery, filters: Annotated[ExpenseFilter, Depends()]
+) -> Page[Expense]:
+    """Newest first. A draft is listed only for its owner."""
+    statement = select_expenses(context, filters)
+    rows, next_cursor = fetch_page(context.session, statement, page, SORT_KEY, descending=True)
+    return Page(items=EXPENSES.serialize_rows(context, rows), next_cursor=next_cursor)
+
+
+@router.get("/queue-summary")
+@transactional
+def get_expense_queue_summary(context: ReadContext) -> ExpenseQueueSummary:
+    """Count and sum the expenses that the caller may decide now."""
+    return review.summarize_queue(context)
+
+
+@router.post("/review")
+@transactional
+def review_expenses(context: WriteContext, body: ExpenseReview) -> RecordSet:
+    """One that is already decided, or whose amount has changed, is returned unchanged."""
+    rows = review.review_expenses(context, body)
+    return RecordSet(expenses=EXPENSES.serialize_rows(context, rows))
+
+
+@router.get("/{id}")
+@transactional
+def get_expense(context: ReadContext, id: UUID) -> Expense:
+    return EXPENSES.serialize_row(context, get_record(context, ExpenseRow, id))
+
+
+@router.patch("/{id}")
+@transactional
+def update_expense(context: WriteContext, id: UUID, body: ExpenseUpdate) -> Expense:
+    """Edit or submit the caller's expense, unless it is decided."""
+    return EXPENSES.serialize_row(context, service.update_expense(context, id, body))
+
+
+@router.delete("/{id}", status_code=204)
+@transactional
+def delete_expense(context: WriteContext, id: UUID) -> None:
+    service.delete_expense(context, id)

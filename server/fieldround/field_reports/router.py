@@ -1,0 +1,61 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Query
+
+from fieldround.core.filters import TeamFilter
+from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.records import get_own_record, get_record
+from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.schemas import Page
+from fieldround.field_reports import service
+from fieldround.field_reports.models import FieldReportRow, FieldReportType
+from fieldround.field_reports.schemas import FieldReport, FieldReportCreate, FieldReportUpdate
+from fieldround.field_reports.sync import FIELD_REPORTS
+
+router = APIRouter(prefix="/field-reports", tags=["field reports"])
+
+SORT_KEY = (FieldReportRow.date, FieldReportRow.entered_at, FieldReportRow.id)
+
+
+@router.post("", status_code=201)
+@transactional
+def create_field_report(context: WriteContext, body: FieldReportCreate) -> FieldReport:
+    return FIELD_REPORTS.serialize_row(context, service.create_field_report(context, body))
+
+
+@router.get("")
+@transactional
+def list_field_reports(
+    context: ReadContext,
+    page: PageQuery,
+    filters: Annotated[TeamFilter, Depends()],
+    report_type: Annotated[FieldReportType | None, Query(alias="type")] = None,
+    client_id: Annotated[UUID | None, Query(alias="clientId")] = None,
+) -> Page[FieldReport]:
+    """Newest first."""
+    statement = filters.select_rows(context, FieldReportRow, FieldReportRow.date)
+    if report_type:
+        statement = statement.filter_by(type=report_type)
+    if client_id:
+        statement = statement.filter_by(client_id=client_id)
+    rows, next_cursor = fetch_page(context.session, statement, page, SORT_KEY, descending=True)
+    return Page(items=FIELD_REPORTS.serialize_rows(context, rows), next_cursor=next_cursor)
+
+
+@router.get("/{id}")
+@transactional
+def get_field_report(context: ReadContext, id: UUID) -> FieldReport:
+    return FIELD_REPORTS.serialize_row(context, get_record(context, FieldReportRow, id))
+
+
+@router.patch("/{id}")
+@transactional
+def update_field_report(context: WriteContext, id: UUID, body: FieldReportUpdate) -> FieldReport:
+    return FIELD_REPORTS.serialize_row(context, service.update_field_report(context, id, body))
+
+
+@router.delete("/{id}", status_code=204)
+@transactional
+def delete_field_report(context: WriteContext, id: UUID) -> None:
+    context.session.delete(get_own_record(context, FieldReportRow, id))
