@@ -12,6 +12,7 @@ from dev.seed.field_reports import seed_field_reports
 from dev.seed.notifications import seed_notifications
 from dev.seed.orders import seed_orders
 from dev.seed.products import seed_products
+from dev.seed.schedules import seed_schedules
 from dev.seed.tasks import seed_tasks
 from dev.seed.visits import seed_visits
 from fieldround.accounts.service import find_account
@@ -25,6 +26,7 @@ SEED_STEPS: list[Callable[[DemoCompany], None]] = [
     seed_clients,
     seed_products,
     seed_visits,
+    seed_schedules,
     seed_orders,
     seed_tasks,
     seed_notifications,

@@ -25,6 +25,8 @@ from fieldround.orders.schemas import Order
 from fieldround.orders.sync import ORDERS
 from fieldround.products.schemas import Product
 from fieldround.products.sync import PRODUCTS
+from fieldround.schedules.schemas import Schedule
+from fieldround.schedules.sync import SCHEDULES
 from fieldround.sync.entity import SyncedEntity
 from fieldround.tasks.schemas import Task
 from fieldround.tasks.sync import TASKS
@@ -49,6 +51,7 @@ class RecordSet(Schema):
     clients: Annotated[list[Client], CLIENTS] = EMPTY
     products: Annotated[list[Product], PRODUCTS] = EMPTY
     visits: Annotated[list[Visit], VISITS] = EMPTY
+    schedules: Annotated[list[Schedule], SCHEDULES] = EMPTY
     orders: Annotated[list[Order], ORDERS] = EMPTY
     tasks: Annotated[list[Task], TASKS] = EMPTY
     notifications: Annotated[list[Notification], NOTIFICATIONS] = EMPTY

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import JSON, ForeignKey, Index, String
+from sqlalchemy import JSON, ForeignKey, Index, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldround.core.models import OwnedRecord
@@ -34,6 +34,7 @@ class VisitRow(OwnedRecord):
         Index(None, "company_id", "planned_date", "sequence"),
         Index(None, "company_id", "status", "planned_date"),
         Index(None, "client_id", "status", "start_at"),
+        UniqueConstraint("schedule_id", "scheduled_date", "client_id"),
     )
 
     scope_attributes = ("planned_date",)
@@ -53,6 +54,11 @@ class VisitRow(OwnedRecord):
     former_member_ids: Mapped[list[str]] = mapped_column(JSON, default=list)
     # On a substitute: the visit that the member started, but that was no longer theirs to start.
     source_visit_id: Mapped[UUID | None] = mapped_column(index=True)
+    # The schedule that planned the visit, and for which date. A move changes neither.
+    schedule_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("schedules.id", ondelete="SET NULL")
+    )
+    scheduled_date: Mapped[date | None]
 
     start_at: Mapped[datetime | None]
     start_received_at: Mapped[datetime | None]

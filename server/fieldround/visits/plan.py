@@ -43,10 +43,16 @@ def get_next_sequence(session: Session, member_id: UUID, planned_date: date) -> 
     return (session.scalar(statement) or 0) + 1
 
 
-def check_plan_target(context: Context, member_id: UUID, planned_date: date) -> None:
-    """Validate that the caller can add one more visit to this member's day."""
+def check_active_member(context: Context, member_id: UUID, field: str = "memberId") -> None:
     if not get_record(context, MemberRow, member_id).active:
-        raise InvalidInputError.for_field("memberId", "This member is deactivated")
+        raise InvalidInputError.for_field(field, "This member is deactivated")
+
+
+def check_plan_target(
+    context: Context, member_id: UUID, planned_date: date, visit_count: int = 1
+) -> None:
+    """Validate that the caller can add `visit_count` visits to this member's day."""
+    check_active_member(context, member_id)
     if planned_date < context.entry_date:
         raise InvalidInputError.for_field("plannedDate", "Must not be in the past")
     statement = select(func.count()).where(
@@ -54,7 +60,7 @@ def check_plan_target(context: Context, member_id: UUID, planned_date: date) -> 
         VisitRow.planned_date == planned_date,
         VisitRow.status != VisitStatus.CANCELLED,
     )
-    if context.session.scalars(statement).one() >= MAX_VISITS_PER_DAY:
+    if context.session.scalars(statement).one() + visit_count > MAX_VISITS_PER_DAY:
         message = f"The limit is {MAX_VISITS_PER_DAY} visits a day"
         raise InvalidInputError.for_field("plannedDate", message, "too_many_visits")
 
@@ -68,23 +74,32 @@ def append_visit(context: Context, row: VisitRow) -> VisitRow:
     return row
 
 
-def move_visit(context: Context, row: VisitRow, member_id: UUID, planned_date: date) -> None:
-    """Move `row` to the end of another day or member's plan. A started visit stays unchanged."""
-    if row.start_at or (row.member_id, row.planned_date) == (member_id, planned_date):
+def record_reassignment(row: VisitRow, previous_member_id: UUID) -> None:
+    row.former_member_ids = sorted({*row.former_member_ids, str(previous_member_id)})
+    row.grants_client_access = True
+
+
+def move_visits(
+    context: Context, rows: Sequence[VisitRow], member_id: UUID, planned_date: date
+) -> None:
+    """Move `rows` to the end of another day or member's plan. A started visit stays unchanged."""
+    target = (member_id, planned_date)
+    rows = [row for row in rows if not row.start_at and (row.member_id, row.planned_date) != target]
+    if not rows:
         return
-    check_plan_target(context, member_id, planned_date)
-    previous_member_id = row.member_id
-    refresh_client_access(context.session, row)
-    sequence = get_next_sequence(context.session, member_id, planned_date)
-    changes = {"member_id": member_id, "planned_date": planned_date, "sequence": sequence}
-    if not apply_changes(context, row, changes):
-        return
-    if row.status is VisitStatus.MISSED:
-        row.status = VisitStatus.PLANNED
-    if row.member_id != previous_member_id:
-        row.former_member_ids = sorted({*row.former_member_ids, str(previous_member_id)})
-        row.grants_client_access = True
-    refresh_client_access(context.session, row)
+    check_plan_target(context, member_id, planned_date, len(rows))
+    first_sequence = get_next_sequence(context.session, member_id, planned_date)
+    for sequence, row in enumerate(rows, first_sequence):
+        previous_member_id = row.member_id
+        refresh_client_access(context.session, row)
+        changes = {"member_id": member_id, "planned_date": planned_date, "sequence": sequence}
+        if not apply_changes(context, row, changes):
+            continue
+        if row.status is VisitStatus.MISSED:
+            row.status = VisitStatus.PLANNED
+        if row.member_id != previous_member_id:
+            record_reassignment(row, previous_member_id)
+        refresh_client_access(context.session, row)
 
 
 def change_status(context: Context, row: VisitRow, status: VisitStatus) -> None:

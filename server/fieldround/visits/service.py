@@ -87,8 +87,8 @@ def record_work(context: Context, visit_id: UUID, body: VisitUpdate) -> VisitRow
 def edit_plan(context: Context, visit_id: UUID, body: VisitUpdate) -> VisitRow:
     row = get_record(context, VisitRow, visit_id)
     context.require_manager()
-    plan.move_visit(
-        context, row, body.member_id or row.member_id, body.planned_date or row.planned_date
+    plan.move_visits(
+        context, [row], body.member_id or row.member_id, body.planned_date or row.planned_date
     )
     if "planned_time" in body.model_fields_set:
         apply_changes(context, row, {"planned_time": body.planned_time})

@@ -584,6 +584,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("member_id", "at"),
     )
     op.create_table(
+        "schedules",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("member_id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("name", sa.String(length=120), nullable=False),
+        sa.Column("client_ids", sa.JSON(), nullable=False),
+        sa.Column("weekdays", sa.JSON(), nullable=False),
+        sa.Column("interval_weeks", sa.Integer(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("generated_through", sa.Date(), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("field_changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_schedules_company_id")
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_schedules_member_id")),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_schedules_company_id_revision"),
+        "schedules",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
         "tasks",
         sa.Column("id", sa.BINARY(16), nullable=False),
         sa.Column("company_id", sa.BINARY(16), nullable=False),
@@ -779,6 +808,8 @@ def upgrade() -> None:
         sa.Column("grants_client_access", sa.Boolean(), nullable=False),
         sa.Column("former_member_ids", sa.JSON(), nullable=False),
         sa.Column("source_visit_id", sa.BINARY(16), nullable=True),
+        sa.Column("schedule_id", sa.BINARY(16), nullable=True),
+        sa.Column("scheduled_date", sa.Date(), nullable=True),
         sa.Column("start_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("start_received_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("start_lat", sa.Double(), nullable=True),
@@ -814,7 +845,19 @@ def upgrade() -> None:
             ["company_id"], ["companies.id"], name=op.f("fk_visits_company_id")
         ),
         sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_visits_member_id")),
+        sa.ForeignKeyConstraint(
+            ["schedule_id"],
+            ["schedules.id"],
+            name=op.f("fk_visits_schedule_id"),
+            ondelete="SET NULL",
+        ),
         sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "schedule_id",
+            "scheduled_date",
+            "client_id",
+            name=op.f("uq_visits_schedule_id_scheduled_date_client_id"),
+        ),
     )
     op.create_index(
         op.f("ix_visits_client_id_status_start_at"),
@@ -952,6 +995,7 @@ def downgrade() -> None:
     op.drop_table("field_reports")
     op.drop_table("tombstones")
     op.drop_table("tasks")
+    op.drop_table("schedules")
     op.drop_table("pings")
     op.drop_table("notifications")
     op.drop_table("media")
