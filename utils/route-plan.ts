@@ -38,12 +38,15 @@ export function getRouteDistanceM(stops: readonly Located[], start?: Coordinates
   return pins.reduce((sum, pin, index) => sum + getDistanceM(pins[index - 1] ?? pin, pin), 0);
 }
 
+function toPoint({ lat, lng }: Coordinates): { latitude: number; longitude: number } {
+  return { latitude: lat, longitude: lng };
+}
+
 /** Never returns a longer route. A stop with no pin keeps its index. */
 export function shortenRoute<Stop extends Located>(
   stops: readonly Stop[],
   start?: Coordinates | null,
 ): { stops: readonly Stop[]; savedM: number } {
-  const toPoint = ({ lat, lng }: Coordinates) => ({ latitude: lat, longitude: lng });
   const pinnedStops = stops.filter(({ pin }) => pin);
   const optimizedStops = optimizeRoute({
     stops: listPins(pinnedStops).map(toPoint),

@@ -1,5 +1,6 @@
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useState } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
+import { shallow } from "zustand/shallow";
 
 import { AppMap } from "@/components/map/AppMap";
 import { PositionMarker } from "@/components/map/PositionMarker";
@@ -30,6 +31,15 @@ interface RouteMapProps {
   style: StyleProp<ViewStyle>;
 }
 
+/** Keeps its identity through a reorder, so that the map fits again only for other pins. */
+function usePinSet(pins: readonly Coordinates[]): readonly Coordinates[] {
+  const [pinSet, setPinSet] = useState(pins);
+  const toKeys = (list: readonly Coordinates[]): string[] =>
+    list.map(({ lat, lng }) => `${lat},${lng}`).sort();
+  if (!shallow(toKeys(pinSet), toKeys(pins))) setPinSet(pins);
+  return pinSet;
+}
+
 /** Numbered stops joined in order. Renders nothing when no stop has a pin. */
 export function RouteMap({
   stops,
@@ -40,9 +50,7 @@ export function RouteMap({
 }: RouteMapProps): ReactElement | null {
   const routeStops = stops.filter(({ number }) => number !== null);
   const points = listPins(routeStops);
-  // The map fits again when the set of pins changes, and not on a reorder or another render.
-  const pinSetJson = JSON.stringify([...points].sort((a, b) => a.lat - b.lat || a.lng - b.lng));
-  const focus = useMemo(() => JSON.parse(pinSetJson) as Coordinates[], [pinSetJson]);
+  const focus = usePinSet(points);
   if (points.length === 0) return null;
   return (
     <AppMap focus={focus} padding={FIT_PADDING} isInteractive={isInteractive} style={style}>
