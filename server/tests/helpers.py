@@ -61,3 +61,10 @@ def connect_events(client, member):
         socket.send_json({"type": "authenticate", "accessToken": create_token(member)})
         assert socket.receive_json() == {"type": "ready"}
         yield socket
+
+
+def wait_for_close_code(socket):
+    """Skip the messages that precede the socket's close."""
+    while (message := socket.receive())["type"] != "websocket.close":
+        continue
+    return message["code"]

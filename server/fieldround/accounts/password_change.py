@@ -19,9 +19,8 @@ def create_password_error() -> InvalidInputError:
 def change_password(claims: TokenClaims, body: PasswordChange) -> None:
     """End every other sign-in. The slow hashing runs between two transactions."""
     with open_transaction() as session:
-        old_hash = load_identity(
-            session, claims.account_id, claims.sign_in_id
-        ).account.password_hash
+        account = load_identity(session, claims.account_id, claims.sign_in_id).account
+    old_hash = account.password_hash
     if not verify_password(body.current_password, old_hash):
         raise create_password_error()
     new_hash = hash_password(body.new_password)

@@ -1,11 +1,10 @@
 import re
 
 import pytest
-from starlette.websockets import WebSocketDisconnect
 
 from tests.accounts.helpers import post_credentials, post_refresh
 from tests.factories import PASSWORD
-from tests.helpers import build_bearer_headers, get_error
+from tests.helpers import build_bearer_headers, get_error, wait_for_close_code
 
 NEW_PASSWORD = "another password for tests"
 
@@ -76,10 +75,7 @@ def test_a_password_change_closes_other_sockets(client, tokens, other_tokens):
         socket.send_json({"type": "authenticate", "accessToken": other_tokens["accessToken"]})
         assert socket.receive_json() == {"type": "ready"}
         post_password_change(client, tokens)
-        with pytest.raises(WebSocketDisconnect) as disconnect:
-            while True:
-                socket.receive_json()
-    assert disconnect.value.code == 4401
+        assert wait_for_close_code(socket) == 4401
 
 
 def test_sign_out_ends_the_access_token(client, tokens):

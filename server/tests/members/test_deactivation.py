@@ -1,8 +1,5 @@
 from functools import partial
 
-import pytest
-from starlette.websockets import WebSocketDisconnect
-
 from fieldround.members.models import Role
 from tests.accounts.helpers import post_credentials
 from tests.attendance.support import build_ping, check_in, fetch_session, post_pings, set_clock
@@ -13,6 +10,7 @@ from tests.helpers import (
     connect_events,
     get_error,
     run_concurrently,
+    wait_for_close_code,
 )
 
 
@@ -30,11 +28,9 @@ def test_a_deactivated_member_cannot_sign_in(client, admin, rep):
 
 
 def test_deactivation_closes_the_members_socket(client, admin, rep):
-    with connect_events(client, rep) as socket, pytest.raises(WebSocketDisconnect) as disconnect:
+    with connect_events(client, rep) as socket:
         post_deactivation(client, admin, rep)
-        while True:
-            socket.receive_json()
-    assert disconnect.value.code == 4403
+        assert wait_for_close_code(socket) == 4403
 
 
 def test_deactivation_ends_the_open_session_at_its_last_ping(client, admin, rep, time_machine):
