@@ -54,10 +54,7 @@ module.exports = {
       testEnvironment: "node",
       testMatch: ["<rootDir>/__tests__/**/*.test.ts?(x)"],
       testPathIgnorePatterns: DEVICE_TEST_DIRECTORIES,
-      setupFilesAfterEnv: [
-        "<rootDir>/__tests__/support/mock-view-fakes.ts",
-        "<rootDir>/__tests__/support/fail-on-console.ts",
-      ],
+      setupFilesAfterEnv: ["<rootDir>/__tests__/support/fail-on-console.ts"],
     },
   ],
 };

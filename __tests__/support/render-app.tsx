@@ -1,6 +1,7 @@
 import { act, renderRouter } from "expo-router/testing-library";
 
 import { createFakeAdapters } from "@/dev/fakes";
+import { fakeViews } from "@/dev/fakes/views";
 import { FaultServer } from "@/dev/fault-server";
 import { AppServicesContext } from "@/hooks/use-app-services";
 import { createAppServices } from "@/services/app-services";
@@ -47,7 +48,7 @@ export async function startApp({
 } = {}) {
   jest.useFakeTimers({ now: new Date(now) });
   const server = createServer({ member, company, hasCompany, records, handlers });
-  const adapters = createFakeAdapters({ fetch: server.fetch });
+  const adapters = { ...createFakeAdapters({ fetch: server.fetch }), ...fakeViews };
   await prepare?.({ server, adapters });
 
   const services = createAppServices(adapters);

@@ -3,7 +3,6 @@ import type { Adapters, KeyValueStorage } from "@/adapters/types";
 import { createFakeBattery, type FakeBattery } from "./battery";
 import { createFakeCamera, type FakeCamera } from "./camera";
 import { createFakeCrashReporter, type FakeCrashReporter } from "./crash-reporter";
-import { fakeDatePicker } from "./date-picker";
 import {
   createFakeDocumentPicker,
   createFakePrinter,
@@ -15,7 +14,6 @@ import {
 import { createFakeFiles, type FakeFiles } from "./files";
 import { createFakeLifecycle, type FakeLifecycle } from "./lifecycle";
 import { createFakeLocation, type FakeLocation } from "./location";
-import { fakeMap } from "./map";
 import { createFakeNetwork, type FakeNetwork, type NetworkTransport } from "./network";
 import { createFakeNotifications, type FakeNotifications } from "./notifications";
 import {
@@ -25,8 +23,8 @@ import {
   type FakeStorage,
 } from "./storage";
 
-/** The adapters, with the controls that tests and the preview use. */
-export interface FakeAdapters extends Adapters {
+/** The adapters that run in plain Node, with their controls. views.ts holds the other two. */
+export interface FakeAdapters extends Omit<Adapters, "datePicker" | "map"> {
   storage: FakeStorage;
   secureStorage: FakeSecureStorage;
   network: FakeNetwork;
@@ -66,8 +64,6 @@ export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
     location,
     battery: createFakeBattery(),
     notifications: createFakeNotifications(),
-    datePicker: fakeDatePicker,
-    map: fakeMap,
     getCurrencyCode: () => "USD",
     files,
     camera: createFakeCamera(files, options.drawPhoto),

@@ -1,6 +1,7 @@
 import type { StoreApi } from "zustand/vanilla";
 
 import { createFakeAdapters, type FakeAdapters } from "@/dev/fakes";
+import { type FakeViews, fakeViews } from "@/dev/fakes/views";
 
 import { chooseDocument, downloadSharedFiles } from "./browser-files";
 import { drawPhoto } from "./draw-photo";
@@ -22,7 +23,7 @@ function persistState<State>(name: string, store: StoreApi<State>, fields: (keyo
   });
 }
 
-export function createPreviewAdapters(): FakeAdapters {
+export function createPreviewAdapters(): FakeAdapters & FakeViews {
   const adapters = createFakeAdapters({
     apiUrl: readPreviewOptions().apiUrl,
     fetch: (url, init) => fetch(url, init),
@@ -43,5 +44,5 @@ export function createPreviewAdapters(): FakeAdapters {
     "hasServicesEnabled",
     "position",
   ]);
-  return adapters;
+  return { ...adapters, ...fakeViews };
 }

@@ -1,0 +1,19 @@
+import { runSimulation } from "./simulation/run-simulation";
+import { expect, test } from "./support/fixtures";
+
+const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 3);
+
+for (let seed = 1; seed <= SEED_COUNT; seed++) {
+  test(`phones with faults lose nothing and converge (seed ${seed})`, async ({ company }) => {
+    const { confirmedCount, ...violations } = await runSimulation(company, { seed });
+
+    expect(confirmedCount).toBeGreaterThan(20);
+    expect(violations).toEqual({ lostActions: [], unexpectedFailures: [], divergentEntities: [] });
+  });
+}
+
+test("the simulation finds failures when idempotency keys are removed", async ({ company }) => {
+  const { unexpectedFailures } = await runSimulation(company, { seed: 1, hasIdempotency: false });
+
+  expect(unexpectedFailures.join()).toContain("already_exists");
+});
