@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+
+import { TeamDirectory } from "@/components/team/TeamDirectory";
+
+export default function TeamScreen(): ReactElement {
+  return <TeamDirectory />;
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+
+import { FormIntro } from "@/components/auth/FormIntro";
+import { NewPasswordField } from "@/components/auth/NewPasswordField";
+import { OnlineSubmit } from "@/components/auth/OnlineSubmit";
+import { Card, PasswordField, StackScreen } from "@/components/ui";
+import { useToast } from "@/hooks/feedback/use-toast";
+import { useOnlineForm } from "@/hooks/forms/use-online-form";
+import { goBack } from "@/hooks/navigation/go-back";
+import { useAccountActions } from "@/hooks/session/use-account-actions";
+import { changePasswordSchema } from "@/utils/account-schemas";
+
+export function PasswordForm(): ReactElement {
+  const { changePassword } = useAccountActions();
+  const showToast = useToast();
+  const form = useOnlineForm({
+    schema: changePasswordSchema,
+    defaultValues: { currentPassword: "", newPassword: "" },
+    onSubmit: async (fields) => {
+      await changePassword(fields);
+      showToast("Password changed");
+      goBack();
+    },
+  });
+  return (
+    <StackScreen title="Change password" footer={<OnlineSubmit label="Save password" form={form} />}>
+      <Card>
+        <FormIntro
+          icon="lock-reset"
+          title="Choose a new password"
+          message="You stay signed in here. Every other phone is signed out at once."
+        />
+        <PasswordField
+          control={form.control}
+          name="currentPassword"
+          label="Current password"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("newPassword")}
+        />
+        <NewPasswordField
+          control={form.control}
+          name="newPassword"
+          label="New password"
+          onSubmitEditing={form.submit}
+        />
+      </Card>
+    </StackScreen>
+  );
+}

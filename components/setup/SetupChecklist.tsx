@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+
+import { PendingScreen } from "@/components/navigation/PendingScreen";
+import { AppText, Button, HeroCard, ProgressBar, StackScreen } from "@/components/ui";
+import { goBack } from "@/hooks/navigation/go-back";
+import { useCompany } from "@/hooks/session/use-workspace";
+import { useSetupProgress } from "@/hooks/setup/use-setup-progress";
+
+import { SETUP_STEPS } from "./setup-steps";
+import { SetupStepCard } from "./SetupStepCard";
+
+const TITLE = "Set up your company";
+
+export function SetupChecklist(): ReactElement {
+  const { name } = useCompany();
+  const { counts, doneCount, stepCount, hasOpenSteps, isLoading, error, refresh } =
+    useSetupProgress();
+  if (isLoading || error) return <PendingScreen title={TITLE} error={error} onRetry={refresh} />;
+  return (
+    <StackScreen
+      title={TITLE}
+      onRefresh={refresh}
+      footer={!hasOpenSteps && <Button label="Done" onPress={goBack} />}
+    >
+      <HeroCard>
+        <AppText variant="heading" color="onHero">
+          {hasOpenSteps ? `Get ${name} ready for the field` : `${name} is ready`}
+        </AppText>
+        <ProgressBar isOnHero label="Setup progress" progress={doneCount / stepCount} />
+        <AppText variant="label" color="onHeroSecondary">
+          {doneCount} of {stepCount} steps done
+        </AppText>
+      </HeroCard>
+      {SETUP_STEPS.map((content) => (
+        <SetupStepCard key={content.step} content={content} count={counts[content.step]} />
+      ))}
+    </StackScreen>
+  );
+}

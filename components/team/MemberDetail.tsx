@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from "react";
+
+import { AppText, Banner, Button, RowGroup, SectionHeader, StackScreen } from "@/components/ui";
+import { useCurrentMember } from "@/hooks/session/use-workspace";
+import { useIsOnline } from "@/hooks/sync/use-sync-status";
+import { useTeam } from "@/hooks/team/use-team";
+import { useCompanyTime, useFormatters } from "@/hooks/use-company-time";
+import type { Member } from "@/types/entities";
+import { listDirectReports } from "@/utils/team";
+
+import { AssignmentRows } from "./AssignmentRows";
+import { CallButton } from "./CallButton";
+import { DeactivateSheet } from "./DeactivateSheet";
+import { MemberHero } from "./MemberHero";
+import { MemberRow } from "./MemberRow";
+import { ReactivateSheet } from "./ReactivateSheet";
+
+export function MemberDetail({ member }: { member: Member }): ReactElement {
+  const [openSheet, setOpenSheet] = useState<"deactivate" | "reactivate" | null>(null);
+  const { members, refresh } = useTeam();
+  const { formatDate } = useFormatters();
+  const { getDate } = useCompanyTime();
+  const isOnline = useIsOnline();
+  const isCurrentMember = useCurrentMember().id === member.id;
+  const reports = listDirectReports(members, member.id);
+  const closeSheet = (): void => setOpenSheet(null);
+  return (
+    <StackScreen
+      title="Team member"
+      subtitle={`Joined ${formatDate(getDate(member.joinedAt), "withYear")}`}
+      actions={member.phone && <CallButton name={member.name} phone={member.phone} />}
+      onRefresh={refresh}
+    >
+      <MemberHero member={member} />
+      {!isOnline && (
+        <Banner
+          tone="warning"
+          icon="cloud-off-outline"
+          message="You're offline. Changes to a member need a connection."
+        />
+      )}
+      {!member.active && (
+        <Banner
+          tone="neutral"
+          icon="account-off-outline"
+          message="Deactivated. They can't sign in, and their records stay."
+        />
+      )}
+      <AssignmentRows member={member} isRoleEditable={!isCurrentMember} />
+      {isCurrentMember && (
+        <AppText variant="caption" align="center">
+          Only another admin can change your role or deactivate you, so the company always has an
+          admin.
+        </AppText>
+      )}
+      {member.active && !isCurrentMember && (
+        <Button
+          label="Deactivate member"
+          icon="account-off-outline"
+          variant="secondary"
+          onPress={() => setOpenSheet("deactivate")}
+        />
+      )}
+      {!member.active && member.email !== null && (
+        <Button
+          label="Reactivate member"
+          icon="account-check-outline"
+          onPress={() => setOpenSheet("reactivate")}
+        />
+      )}
+      {reports.length > 0 && (
+        <>
+          <SectionHeader title="Direct reports" />
+          <RowGroup>
+            {reports.map((report) => (
+              <MemberRow key={report.id} member={report} />
+            ))}
+          </RowGroup>
+        </>
+      )}
+      {openSheet === "deactivate" && <DeactivateSheet member={member} onClose={closeSheet} />}
+      {openSheet === "reactivate" && <ReactivateSheet member={member} onClose={closeSheet} />}
+    </StackScreen>
+  );
+}

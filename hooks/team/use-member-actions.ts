@@ -1,0 +1,21 @@
+import { useOnlineWrite } from "@/hooks/sync/use-online-write";
+import type { Member } from "@/types/entities";
+
+export type Assignment = Partial<Pick<Member, "role" | "territoryId" | "managerId">>;
+
+interface MemberActions {
+  assignMember(assignment: Assignment): Promise<void>;
+  deactivateMember(): Promise<void>;
+  reactivateMember(): Promise<void>;
+}
+
+/** An admin's changes to a member. All of them need a connection. */
+export function useMemberActions(memberId: string): MemberActions {
+  const writeOnline = useOnlineWrite();
+  const params = { path: { id: memberId } };
+  return {
+    assignMember: (body) => writeOnline((api) => api.PATCH("/members/{id}", { params, body })),
+    deactivateMember: () => writeOnline((api) => api.POST("/members/{id}/deactivate", { params })),
+    reactivateMember: () => writeOnline((api) => api.POST("/members/{id}/reactivate", { params })),
+  };
+}
