@@ -40,3 +40,5 @@ export type Visit = EntityRecord<"visits">;
 export type Order = EntityRecord<"orders">;
 export type Task = EntityRecord<"tasks">;
 export type Notification = EntityRecord<"notifications">;
+export type Invitation = EntityRecord<"invitations">;
+export type Territory = EntityRecord<"territories">;

@@ -1,10 +1,15 @@
 import { z } from "zod";
 
+import { ALL_ROLES } from "@/constants/roles";
+
+import { createOptionalTextSchema } from "./text-schemas";
+
 const MAX_NAME_LENGTH = 120;
+const MAX_PHONE_LENGTH = 32;
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
-function createNameSchema(requiredMessage: string): z.ZodString {
+export function createNameSchema(requiredMessage: string): z.ZodString {
   return z
     .string()
     .trim()
@@ -48,4 +53,21 @@ export const createCompanySchema = z.object({
 
 export const joinCompanySchema = z.object({
   inviteCode: z.string().trim().min(1, "Enter the invite code."),
+});
+
+export const profileSchema = z.object({
+  name: createNameSchema("Enter your name."),
+  phone: createOptionalTextSchema(MAX_PHONE_LENGTH),
+});
+
+export const changePasswordSchema = z.object({
+  currentPassword: z.string().min(1, "Enter your current password."),
+  newPassword,
+});
+
+export const invitationSchema = z.object({
+  email,
+  role: z.enum(ALL_ROLES),
+  territoryId: z.string().nullable(),
+  managerId: z.string().nullable(),
 });

@@ -7,8 +7,7 @@ import { isUnassignedRep } from "./team";
 export type TeamFilter = "everyone" | "unassigned" | "invited" | "deactivated";
 
 export type TeamEntry = { section: string; id: string } & (
-  | { member: Member }
-  | { invitation: Invitation }
+  { member: Member } | { invitation: Invitation }
 );
 
 const SECTION_TITLES: Record<Role, string> = {

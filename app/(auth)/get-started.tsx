@@ -27,7 +27,7 @@ export default function GetStartedScreen(): ReactElement {
         <Divider />
         <ListRow
           title="Join a company"
-          subtitle="With your manager’s invite code"
+          subtitle="With an invite code"
           icon="account-group-outline"
           tone="info"
           onPress={() => router.push("/join-company")}

@@ -19,7 +19,7 @@ export default function JoinCompanyScreen(): ReactElement {
         <FormIntro
           icon="account-group-outline"
           title="Enter your code"
-          message="Your manager finds it in Fieldround under More."
+          message="It's in your invitation email, or your manager can share one."
         />
         <TextField
           control={form.control}

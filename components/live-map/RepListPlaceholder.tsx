@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
+import { NoRepsState } from "@/components/setup/NoRepsState";
 import { EmptyState, FailureState, SkeletonRows } from "@/components/ui";
 import type { LiveMapState } from "@/hooks/live-map/use-live-map";
-import { useShareInviteCode } from "@/hooks/team/use-share-invite-code";
 import { describeError } from "@/services/api/error-messages";
 import type { DutyFilter } from "@/utils/live-team";
 
@@ -18,22 +18,12 @@ const EMPTY_FILTER_TEXTS: Record<DutyFilter, { title: string; message: string }>
 /** What the sheet shows while it has no rep to list. */
 export function RepListPlaceholder({ state }: { state: LiveMapState }): ReactElement {
   const { reps, filter, query, changeQuery, changeFilter } = state;
-  const shareInviteCode = useShareInviteCode();
 
   if (state.isLoading) return <SkeletonRows rowCount={3} />;
   if (state.error) {
     return <FailureState message={describeError(state.error)} onRetry={state.refresh} />;
   }
-  if (reps.length === 0) {
-    return (
-      <EmptyState
-        icon="account-group-outline"
-        title="No reps yet"
-        message="Reps join with your invite code, and appear here when they check in."
-        action={{ label: "Share invite code", onPress: shareInviteCode }}
-      />
-    );
-  }
+  if (reps.length === 0) return <NoRepsState />;
   if (state.isSearching) {
     return (
       <EmptyState

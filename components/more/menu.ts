@@ -48,6 +48,13 @@ export const MENU_SECTIONS: readonly { title: string; items: readonly MenuItem[]
     title: "Company",
     items: [
       {
+        title: "Team",
+        subtitle: "Members, roles and invitations",
+        icon: "account-group-outline",
+        href: "/team",
+        roles: ["admin"],
+      },
+      {
         title: "Clients",
         subtitle: "Shops, distributors and clinics",
         icon: "storefront-outline",
@@ -59,6 +66,13 @@ export const MENU_SECTIONS: readonly { title: string; items: readonly MenuItem[]
         subtitle: "Products, prices and tax",
         icon: "package-variant-closed",
         href: "/products",
+        roles: ["admin"],
+      },
+      {
+        title: "Settings",
+        subtitle: "Timezone, territories and mileage rates",
+        icon: "cog-outline",
+        href: "/settings",
         roles: ["admin"],
       },
     ],

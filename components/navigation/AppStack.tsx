@@ -14,6 +14,14 @@ const MANAGER_ROUTES: readonly string[] = [
 
 /** The stack routes that only admins can open. */
 const ADMIN_ROUTES: readonly string[] = [
+  "setup",
+  "team/index",
+  "team/invite",
+  "team/[id]",
+  "territories",
+  "settings/index",
+  "settings/company",
+  "settings/mileage",
   "products/index",
   "products/new",
   "products/[id]",

@@ -23,7 +23,10 @@ export function PasswordForm(): ReactElement {
     },
   });
   return (
-    <StackScreen title="Change password" footer={<OnlineSubmit label="Save password" form={form} />}>
+    <StackScreen
+      title="Change password"
+      footer={<OnlineSubmit label="Save password" form={form} />}
+    >
       <Card>
         <FormIntro
           icon="lock-reset"

@@ -35,7 +35,10 @@ export function InvitationForm(): ReactElement {
   const { control } = form;
   const role = useWatch({ control, name: "role" });
   return (
-    <StackScreen title="Invite someone" footer={<OnlineSubmit label="Send invitation" form={form} />}>
+    <StackScreen
+      title="Invite someone"
+      footer={<OnlineSubmit label="Send invitation" form={form} />}
+    >
       <Card>
         <EmailField
           control={control}

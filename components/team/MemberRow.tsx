@@ -24,7 +24,9 @@ export function MemberRow({ member }: { member: Member }): ReactElement {
       <ListRow
         title={isCurrentMember ? `${member.name} (you)` : member.name}
         subtitle={(member.active && assignment) || (member.email ?? undefined)}
-        leading={<Avatar name={member.name} size={40} tone={member.active ? undefined : "neutral"} />}
+        leading={
+          <Avatar name={member.name} size={40} tone={member.active ? undefined : "neutral"} />
+        }
         onPress={() => router.push(`/team/${member.id}`)}
         action={
           isUnassigned && (

@@ -10,6 +10,7 @@ interface AccountActions {
   createAccount: Request<"/auth/register">;
   requestPasswordReset: Request<"/auth/password-reset">;
   resetPassword: Request<"/auth/password-reset/confirm">;
+  changePassword: Request<"/me/password">;
   createCompany: Request<"/companies">;
   joinCompany: Request<"/companies/join">;
 }
@@ -27,6 +28,9 @@ export function useAccountActions(): AccountActions {
     },
     resetPassword: async (body) =>
       session.start(await readData(api.POST("/auth/password-reset/confirm", { body }))),
+    changePassword: async (body) => {
+      await api.POST("/me/password", { body });
+    },
     createCompany: async (body) => session.enter(await readData(api.POST("/companies", { body }))),
     joinCompany: async (body) =>
       session.enter(await readData(api.POST("/companies/join", { body }))),

@@ -27,6 +27,19 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   visit_already_completed: "This visit is already completed, so it can't be cancelled.",
   too_many_visits: "A day can hold at most 200 visits.",
 
+  invitation_expired: "This invitation has expired. Ask your admin to send it again.",
+  invitation_exists: "This address already has an invitation. You can send it again from Team.",
+  member_exists: "This person is already in your team. If they're deactivated, reactivate them.",
+  member_has_no_account: "This person's account was deleted. Invite them again instead.",
+  other_admin_required: "Another admin has to make this change for you.",
+  manager_invalid: "This person is no longer an active manager. Choose someone else.",
+  reporting_cycle: "This manager is in the member's own team. Choose someone else.",
+  territory_invalid: "This territory no longer exists. Choose another.",
+  territory_name_taken: "Another territory has this name.",
+  territory_in_use: "This territory still has members, clients or invitations.",
+  currency_fixed: "The currency is fixed, because amounts have been recorded in it.",
+  password_incorrect: "This isn't your current password.",
+
   client_code_taken: "Another client already has this code.",
   sku_taken: "Another product already has this SKU.",
 

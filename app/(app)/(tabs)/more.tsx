@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { AdminPrompts } from "@/components/more/AdminPrompts";
 import { InviteCodeCard } from "@/components/more/InviteCodeCard";
 import { MemberCard } from "@/components/more/MemberCard";
 import { MoreMenu } from "@/components/more/MoreMenu";
@@ -15,6 +16,7 @@ export default function MoreScreen(): ReactElement {
   return (
     <TabScreen eyebrow={company.name} title="More">
       <MemberCard />
+      <AdminPrompts />
       <MoreMenu />
       {company.inviteCode !== null && <InviteCodeCard inviteCode={company.inviteCode} />}
       <RowGroup>

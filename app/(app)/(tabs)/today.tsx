@@ -17,7 +17,7 @@ export default function TodayScreen(): ReactElement {
       eyebrow={formatDate(today, "full")}
       onRefresh={() => workspace.synchronize()}
       actions={
-        <Touchable aria-label="Your account" onPress={() => router.navigate("/more")}>
+        <Touchable aria-label="Your profile" onPress={() => router.push("/profile")}>
           <Avatar name={name} tone="accent" />
         </Touchable>
       }

@@ -27,7 +27,9 @@ export default function SettingsScreen(): ReactElement {
         <ListRow
           title="Territories"
           subtitle={
-            territoryCount > 0 ? formatCount(territoryCount, "territory", "territories") : "None yet"
+            territoryCount > 0
+              ? formatCount(territoryCount, "territory", "territories")
+              : "None yet"
           }
           icon="map-outline"
           onPress={() => router.push("/territories")}
