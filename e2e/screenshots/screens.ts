@@ -22,6 +22,10 @@ async function startFirstVisit(phone: Phone): Promise<void> {
     .fill("Move the cooler next to the till.");
 }
 
+function openManager(phone: Phone): Promise<void> {
+  return openFirstRow(phone, /Reports to/);
+}
+
 /** The screens that `npm run screenshots` captures, as the first demo account of each role. */
 export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
   "signed-out": [
@@ -63,5 +67,28 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     { route: "/attendance/new" },
     ...MANAGER_CLIENT_SCREENS,
   ],
-  admin: [{ route: "/more" }, { route: "/sync" }, ...CATALOG_SCREENS],
+  admin: [
+    { route: "/more" },
+    { route: "/sync" },
+    { route: "/team" },
+    { route: "/team", name: "member-detail", prepare: openManager },
+    {
+      route: "/team",
+      name: "member-role",
+      prepare: async (phone) => {
+        await openManager(phone);
+        await openFirstRow(phone, /^Role/);
+        await phone.page.getByRole("radio", { name: "Sales rep" }).click();
+      },
+    },
+    { route: "/team/invite" },
+    { route: "/territories" },
+    { route: "/settings" },
+    { route: "/settings/company" },
+    { route: "/settings/mileage" },
+    { route: "/profile" },
+    { route: "/profile/password" },
+    { route: "/profile/privacy" },
+    ...CATALOG_SCREENS,
+  ],
 };

@@ -10,6 +10,7 @@ from dev.seed.company import DemoCompany, seed_company
 from dev.seed.expenses import seed_expenses
 from dev.seed.field_reports import seed_field_reports
 from dev.seed.notifications import seed_notifications
+from dev.seed.invitations import seed_invitations
 from dev.seed.orders import seed_orders
 from dev.seed.products import seed_products
 from dev.seed.schedules import seed_schedules
@@ -22,6 +23,7 @@ from fieldround.core.domains import import_domain_modules
 
 # In order: a step can read the rows of the steps before it.
 SEED_STEPS: list[Callable[[DemoCompany], None]] = [
+    seed_invitations,
     seed_attendance,
     seed_clients,
     seed_products,
