@@ -4,7 +4,7 @@ import { useState, type ReactElement } from "react";
 import { ListRow, RowGroup } from "@/components/ui";
 import { ROLE_LABELS } from "@/constants/roles";
 import { useRecords } from "@/hooks/records/use-records";
-import { useMemberName } from "@/hooks/team/use-member-name";
+import { useManagerName } from "@/hooks/team/use-manager-name";
 import { useTerritoryName } from "@/hooks/team/use-territory-name";
 import type { Member } from "@/types/entities";
 import { isUnassignedRep } from "@/utils/team";
@@ -22,7 +22,7 @@ export function AssignmentRows({ member, isRoleEditable }: AssignmentRowsProps):
   const [openSheet, setOpenSheet] = useState<"role" | "territory" | "manager" | null>(null);
   const hasTerritories = useRecords("territories").records.length > 0;
   const territoryName = useTerritoryName(member.territoryId);
-  const managerName = useMemberName(member.managerId);
+  const managerName = useManagerName(member.managerId);
   const sheetProps = { member, onClose: () => setOpenSheet(null) };
   return (
     <>

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 
 import { AppText, Avatar, Button, ListRow } from "@/components/ui";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
-import { useMemberName } from "@/hooks/team/use-member-name";
+import { useManagerName } from "@/hooks/team/use-manager-name";
 import { useTerritoryName } from "@/hooks/team/use-territory-name";
 import type { Member } from "@/types/entities";
 import { isUnassignedRep } from "@/utils/team";
@@ -14,7 +14,7 @@ export function MemberRow({ member }: { member: Member }): ReactElement {
   const [isAssigning, setIsAssigning] = useState(false);
   const isCurrentMember = useCurrentMember().id === member.id;
   const territoryName = useTerritoryName(member.territoryId);
-  const managerName = useMemberName(member.managerId);
+  const managerName = useManagerName(member.managerId);
   const isUnassigned = isUnassignedRep(member);
   const assignment = [territoryName, managerName && `Reports to ${managerName}`]
     .filter(Boolean)
