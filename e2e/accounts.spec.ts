@@ -13,7 +13,9 @@ const EMPTY_TITLES_BY_ROUTE = {
   "/my-attendance": "No attendance yet",
   "/all-clients": "No clients yet",
   "/products": "No products yet",
-  "/approvals": "No new clients to review",
+  "/all-orders": "No orders yet",
+  "/approvals?section=orders": "No orders to confirm",
+  "/approvals?section=clients": "No new clients to review",
 };
 
 async function fillField(page: Page, label: string, text: string): Promise<void> {

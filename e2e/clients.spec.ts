@@ -48,6 +48,7 @@ test("a client that a rep adds offline reaches the manager, who approves it", as
   const managerPage = (await openPhone(company.manager)).page;
   await expect(managerPage.getByRole("img", { name: "1 waiting" })).toBeVisible();
   await managerPage.getByRole("tab", { name: "Approvals" }).click();
+  await managerPage.getByRole("tab", { name: "New clients" }).click();
   await managerPage.getByRole("button", { name: "Approve Casa Verde" }).click();
 
   await expect(managerPage.getByText("No new clients to review")).toBeVisible();
@@ -58,7 +59,7 @@ test("a client that a rep adds offline reaches the manager, who approves it", as
 test("a manager rejects several new clients at once", async ({ company, openPhone }) => {
   await createClient(company.rep, { name: "Casa Verde" });
   await createClient(company.rep, { name: "Elm Grocers" });
-  const { page } = await openPhone(company.manager, { route: "/approvals" });
+  const { page } = await openPhone(company.manager, { route: "/approvals?section=clients" });
 
   await page.getByRole("button", { name: "Select several" }).click();
   await page.getByRole("button", { name: "Select all" }).click();

@@ -38,6 +38,7 @@ export type Member = EntityRecord<"members">;
 export type Attendance = EntityRecord<"attendance">;
 export type Visit = EntityRecord<"visits">;
 export type Order = EntityRecord<"orders">;
+export type OrderLine = Schemas["OrderLine"];
 export type Task = EntityRecord<"tasks">;
 export type Notification = EntityRecord<"notifications">;
 export type Invitation = EntityRecord<"invitations">;

@@ -23,7 +23,9 @@ export interface Formatters {
   formatNumber(value: number | string, fractionDigits?: number): string;
   /** Like `formatCount`, with the locale's digit grouping: "20,000 rows". */
   formatQuantity(count: number, singular: string): string;
-  /** `amount` is a decimal string. */
+  /** `percentage` is a decimal string from 0 to 100. Trailing zeros are dropped. */
+  formatPercent(percentage: string): string;
+  /** `amount` is a decimal string. The result is exact up to 15 significant digits. */
   formatMoney(amount: string, fractionDigits?: 0 | 2): string;
   formatDistance(meters: number): string;
 }
@@ -64,6 +66,7 @@ export function createFormatters(options: FormatterOptions): Formatters {
         maximumFractionDigits: digits,
       }),
   );
+  const percentageFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
   const getMoneyFormat = memoizeFormat(
     (digits: number) =>
       new Intl.NumberFormat(locale, {
@@ -83,6 +86,7 @@ export function createFormatters(options: FormatterOptions): Formatters {
     formatNumber: (value, digits = 0) => getNumberFormat(digits).format(Number(value)),
     formatQuantity: (count, singular) =>
       `${formatters.formatNumber(count)} ${count === 1 ? singular : `${singular}s`}`,
+    formatPercent: (percentage) => `${percentageFormat.format(Number(percentage))}%`,
     formatMoney: (amount, digits = 2) => getMoneyFormat(digits).format(Number(amount)),
     formatDistance: (meters) =>
       meters < 995

@@ -38,7 +38,7 @@ export function createProductFormSchema(
 }
 
 /** Formats a tax rate without trailing zeros: "5.00" becomes "5". */
-export function trimTaxPct(taxPct: string): string {
+function trimTaxPct(taxPct: string): string {
   return String(Number(taxPct));
 }
 

@@ -1,5 +1,9 @@
 import type { ComponentType } from "react";
 
+import { OrderApprovals } from "@/components/orders/OrderApprovals";
+import { useWaitingOrders } from "@/hooks/orders/use-orders";
+import { useFormatters } from "@/hooks/use-company-time";
+import { sumPlacedOrders } from "@/utils/orders";
 import { NewClientApprovals } from "@/components/clients/NewClientApprovals";
 import { useNewClients } from "@/hooks/clients/use-new-clients";
 import { formatCount } from "@/utils/formatters";
@@ -17,8 +21,19 @@ export interface ApprovalSection {
 
 /** The sections of the Approvals tab, in display order. */
 export function useApprovalSections(): [ApprovalSection, ...ApprovalSection[]] {
+  const { formatMoney } = useFormatters();
+  const orders = useWaitingOrders();
   const newClients = useNewClients();
   return [
+    {
+      key: "orders",
+      label: "Orders",
+      count: orders.isLoading ? null : orders.records.length,
+      summary: orders.hasMore
+        ? `More than ${orders.records.length} orders waiting`
+        : `${formatCount(orders.records.length, "order")} waiting · ${formatMoney(sumPlacedOrders(orders.records))}`,
+      List: OrderApprovals,
+    },
     {
       key: "clients",
       label: "New clients",

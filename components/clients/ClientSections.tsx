@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { ClientLastOrder } from "@/components/orders/ClientLastOrder";
 import { UnsentChip } from "@/components/sync/UnsentChip";
 import { Button } from "@/components/ui";
 import { MANAGER_ROLES } from "@/constants/roles";
@@ -10,6 +11,7 @@ import type { Client } from "@/types/entities";
 import { ClientDetailsSection } from "./ClientDetailsSection";
 import { ClientLocationCard } from "./ClientLocationCard";
 import { ClientStatusBanner } from "./ClientStatusBanner";
+import { ClientTimeline } from "./ClientTimeline";
 
 /** The body of the client detail screen, in display order. */
 export function ClientSections({ client }: { client: Client }): ReactElement {
@@ -20,6 +22,8 @@ export function ClientSections({ client }: { client: Client }): ReactElement {
       <UnsentChip id={client.id} />
       <ClientStatusBanner client={client} />
       <ClientLocationCard client={client} />
+      <ClientLastOrder client={client} />
+      <ClientTimeline clientId={client.id} />
       <ClientDetailsSection client={client} />
       {MANAGER_ROLES.includes(role) && (
         <Button

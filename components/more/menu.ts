@@ -42,6 +42,13 @@ export const MENU_SECTIONS: readonly { title: string; items: readonly MenuItem[]
         href: "/attendance",
         roles: MANAGER_ROLES,
       },
+      {
+        title: "Orders",
+        subtitle: "Everything your team has sold",
+        icon: "cart-outline",
+        href: "/all-orders",
+        roles: MANAGER_ROLES,
+      },
     ],
   },
   {

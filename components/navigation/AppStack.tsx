@@ -10,6 +10,7 @@ const MANAGER_ROUTES: readonly string[] = [
   "attendance/new",
   "attendance/correct",
   "all-clients",
+  "all-orders",
 ];
 
 /** The stack routes that only admins can open. */

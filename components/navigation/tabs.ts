@@ -18,6 +18,7 @@ interface TabDefinition {
 export const TABS: readonly TabDefinition[] = [
   { name: "today", title: "Today", icon: "calendar-today", roles: ["rep"] },
   { name: "clients", title: "Clients", icon: "storefront-outline", roles: ["rep"] },
+  { name: "orders", title: "Orders", icon: "cart-outline", roles: ["rep"] },
   { name: "live-map", title: "Live Map", icon: "map-marker-radius-outline", roles: MANAGER_ROLES },
   {
     name: "approvals",

@@ -4,7 +4,7 @@ import { UnsentChip } from "@/components/sync/UnsentChip";
 import { AppText, ListRow } from "@/components/ui";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Product } from "@/types/entities";
-import { trimTaxPct } from "@/utils/product-form";
+import { describeTax } from "@/utils/orders";
 
 interface ProductRowProps {
   product: Product;
@@ -12,9 +12,8 @@ interface ProductRowProps {
 }
 
 export function ProductRow({ product, onPress }: ProductRowProps): ReactElement {
-  const { formatMoney, formatNumber } = useFormatters();
+  const formatters = useFormatters();
   const { id, name, sku, category, unitPrice, taxPct } = product;
-  const fractionDigits = trimTaxPct(taxPct).split(".")[1]?.length ?? 0;
   return (
     <ListRow
       title={name}
@@ -23,11 +22,9 @@ export function ProductRow({ product, onPress }: ProductRowProps): ReactElement 
       trailing={
         <>
           <AppText variant="rowTitle" isNumeric>
-            {formatMoney(unitPrice)}
+            {formatters.formatMoney(unitPrice)}
           </AppText>
-          <AppText variant="caption">
-            {Number(taxPct) > 0 ? `${formatNumber(taxPct, fractionDigits)}% tax` : "No tax"}
-          </AppText>
+          <AppText variant="caption">{describeTax(taxPct, formatters)}</AppText>
         </>
       }
     >

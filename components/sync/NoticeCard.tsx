@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { AppText, ListRow, RowGroup, TextButton } from "@/components/ui";
 import type { ConflictNotice } from "@/services/outbox/conflict-notices";
 
@@ -11,6 +12,7 @@ export function NoticeCard({
   onDismiss: () => void;
 }): ReactElement {
   const { title, detail } = notice.label;
+  const decider = useCurrentMember().role === "rep" ? "Your manager" : "Another manager";
   return (
     <RowGroup>
       <ListRow
@@ -21,7 +23,7 @@ export function NoticeCard({
         action={<TextButton label="Got it" aria-label={`Got it: ${title}`} onPress={onDismiss} />}
       >
         <AppText variant="caption" color="info">
-          {`Your manager marked this as ${notice.status.replaceAll("_", " ")}, which replaces your change.`}
+          {`${decider} marked this as ${notice.status.replaceAll("_", " ")}, which replaces your change.`}
         </AppText>
       </ListRow>
     </RowGroup>

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { OrderValueFigure } from "@/components/orders/OrderValueFigure";
 import { HeroFigure } from "@/components/today/HeroFigure";
 import { spacing } from "@/constants/theme";
 import { useMyAttendance } from "@/hooks/attendance/use-my-attendance";
@@ -23,6 +24,7 @@ export function DayFigures(): ReactElement {
   return (
     <View style={styles.row}>
       <HeroFigure label="Visits" value={formatDayProgress(progress)} />
+      <OrderValueFigure date={current.today} />
       <HeroFigure
         label="Hours today"
         value={formatNumber(calculateHours(todaySessions, current), 2)}

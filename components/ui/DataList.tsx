@@ -9,6 +9,7 @@ import { Banner } from "./Banner";
 import { EmptyState, type EmptyStateProps } from "./EmptyState";
 import { FailureState } from "./FailureState";
 import { GroupedRow } from "./GroupedRow";
+import { InputScrollView } from "./InputScrollView";
 import { ListCell } from "./ListCell";
 import { SectionHeader } from "./SectionHeader";
 import { SkeletonRows } from "./SkeletonRows";
@@ -25,6 +26,8 @@ export interface DataListProps<Item> {
   getSectionTitle?: (item: Item) => string;
   /** The list scrolls to its top when this changes, as it should after a new search. */
   scrollResetKey?: string;
+  /** Keeps a focused input in a row above the keyboard. */
+  hasInputs?: boolean;
   header?: ReactNode;
   footer?: ReactNode;
   empty: EmptyStateProps;
@@ -49,6 +52,7 @@ export function DataList<Item>({
   variant = "rows",
   getSectionTitle,
   scrollResetKey,
+  hasInputs = false,
   header,
   footer,
   empty,
@@ -148,6 +152,7 @@ export function DataList<Item>({
           {footer}
         </View>
       }
+      renderScrollComponent={hasInputs ? InputScrollView : undefined}
       refreshControl={refreshControl}
       onEndReached={onLoadMore}
       // FlashList otherwise holds the scroll position, which hides an item added at the top.

@@ -3,6 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
+import { useVisitOrderTotal } from "@/hooks/orders/use-visit-orders";
 import { Banner, Button, DateField, Sheet } from "@/components/ui";
 import { useToast } from "@/hooks/feedback/use-toast";
 import { useWorkspace } from "@/hooks/session/use-workspace";
@@ -28,9 +29,10 @@ function EndVisitForm({ visit, reason, onEnded }: EndVisitFormProps): ReactEleme
   const { formatDate } = useFormatters();
   const today = useToday();
   const showToast = useToast();
+  const hasOrder = useVisitOrderTotal(visit.id) !== null;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(endVisitSchema),
-    defaultValues: { nextDate: null },
+    defaultValues: { outcome: hasOrder ? "ordered" : undefined, nextDate: null },
   });
   const isRescheduled = useWatch({ control, name: "outcome" }) === "rescheduled";
   const { mutate, isPending, error } = useMutation({

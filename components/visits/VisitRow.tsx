@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 
+import { useVisitOrderTotal } from "@/hooks/orders/use-visit-orders";
 import { StopBadge } from "@/components/route/StopBadge";
 import { ListRow } from "@/components/ui";
 import { useFormatters } from "@/hooks/use-company-time";
@@ -47,10 +48,12 @@ function describeStop(
 export function VisitRow({ stop, position, isHighlighted, action }: VisitRowProps): ReactElement {
   const formatters = useFormatters();
   const { visit } = stop;
+  const orderTotal = useVisitOrderTotal(visit.id);
+  const amountSuffix = orderTotal === null ? "" : ` · ${formatters.formatMoney(orderTotal)}`;
   return (
     <ListRow
       title={visit.clientName}
-      subtitle={describeStop(stop, position, formatters)}
+      subtitle={describeStop(stop, position, formatters) + amountSuffix}
       leading={<StopBadge stop={stop} isHighlighted={isHighlighted} />}
       trailing={!action && !isRemaining(visit) && <VisitStatusChip visit={visit} />}
       action={action}

@@ -1,9 +1,5 @@
-import type { Phone } from "../support/phone";
+import { pressButton } from "./actions";
 import type { Screen } from "./screens";
-
-function pressButton({ page }: Phone, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name }).first().click();
-}
 
 export const REP_CLIENT_SCREENS: Screen[] = [
   { route: "/clients" },
@@ -30,9 +26,9 @@ export const REP_CLIENT_SCREENS: Screen[] = [
 ];
 
 export const MANAGER_CLIENT_SCREENS: Screen[] = [
-  { route: "/approvals" },
+  { route: "/approvals?section=clients", name: "approvals-clients" },
   {
-    route: "/approvals",
+    route: "/approvals?section=clients",
     name: "approvals-selection",
     async prepare(phone) {
       await pressButton(phone, "Select several");

@@ -1,5 +1,6 @@
 import type { Phone } from "../support/phone";
 import { CATALOG_SCREENS, MANAGER_CLIENT_SCREENS, REP_CLIENT_SCREENS } from "./client-screens";
+import { MANAGER_ORDER_SCREENS, REP_ORDER_SCREENS } from "./order-screens";
 
 export interface Screen {
   route: string;
@@ -50,6 +51,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     { route: "/my-attendance" },
     { route: "/more" },
     ...REP_CLIENT_SCREENS,
+    ...REP_ORDER_SCREENS,
   ],
   manager: [
     { route: "/", name: "home" },
@@ -66,6 +68,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     },
     { route: "/attendance/new" },
     ...MANAGER_CLIENT_SCREENS,
+    ...MANAGER_ORDER_SCREENS,
   ],
   admin: [
     { route: "/more" },

@@ -2,6 +2,7 @@ import { useSaveFeedback } from "@/hooks/feedback/use-save-feedback";
 import { useOutbox } from "@/hooks/session/use-workspace";
 import { useAdapters } from "@/hooks/use-app-services";
 import type { Client, Schemas } from "@/types/entities";
+import { splitIntoBatches } from "@/utils/batches";
 import { formatCount } from "@/utils/formatters";
 
 /** The API's limit on `clientIds`. */
@@ -17,8 +18,7 @@ export function useClientReview(): (clients: readonly Client[], status: Decision
 
   async function queueReview(clients: readonly Client[], status: Decision): Promise<void> {
     const fields = { status, archived: status === "rejected" };
-    for (let start = 0; start < clients.length; start += MAX_REVIEW_BATCH_SIZE) {
-      const batch = clients.slice(start, start + MAX_REVIEW_BATCH_SIZE);
+    for (const batch of splitIntoBatches(clients, MAX_REVIEW_BATCH_SIZE)) {
       const detail = batch.length === 1 ? batch[0]?.name : formatCount(batch.length, "client");
       await outbox.runAction({
         entity: "clients",

@@ -7,7 +7,7 @@ import { applyChanges } from "@/services/outbox/apply-changes";
 import { getListKey } from "@/services/sync/team-cache";
 import type { EntityName, EntityRecord, Page } from "@/types/entities";
 
-type TeamRecordsOptions<E extends EntityName> = {
+export type TeamRecordsOptions<E extends EntityName> = {
   entity: E;
   /** Identifies the list in the cache. It holds every value that `fetchPage` depends on. */
   filters: object;
@@ -16,6 +16,8 @@ type TeamRecordsOptions<E extends EntityName> = {
   matches(record: EntityRecord<E>): boolean;
   /** The same order as the server's. */
   compare(a: EntityRecord<E>, b: EntityRecord<E>): number;
+  /** False sends no request. */
+  isEnabled?: boolean;
 };
 
 export type TeamRecordsResult<T> = ReadState & {
@@ -31,7 +33,7 @@ export type TeamRecordsResult<T> = ReadState & {
 export function useTeamRecords<E extends EntityName>(
   options: TeamRecordsOptions<E>,
 ): TeamRecordsResult<EntityRecord<E>> {
-  const { entity, filters, fetchPage, matches, compare } = options;
+  const { entity, filters, fetchPage, matches, compare, isEnabled = true } = options;
   const { teamCache } = useWorkspace();
   const changes = usePendingChanges(entity);
   const query = useInfiniteQuery({
@@ -39,6 +41,7 @@ export function useTeamRecords<E extends EntityName>(
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
+    enabled: isEnabled,
   });
 
   const fetched = new Map(query.data?.pages.flatMap(({ items }) => items.map((it) => [it.id, it])));

@@ -41,6 +41,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   password_incorrect: "This isn't your current password.",
 
   client_code_taken: "Another client already has this code.",
+  order_locked: "This order was already submitted, so it can't be changed. Discard your change.",
   sku_taken: "Another product already has this SKU.",
 
   import_file_unreadable:

@@ -13,7 +13,7 @@ const [CASA, ELM, OAK] = ["Casa Verde", "Elm Grocers", "Oak Pharmacy"].map((name
 async function renderApprovals(clients = [CASA, ELM, OAK]) {
   const app = await renderApp({
     role: "manager",
-    route: "/approvals",
+    route: "/approvals?section=clients",
     records: { members: [REP], clients },
     handlers: { "POST /clients/review": {} },
   });

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { openOrderForm } from "@/components/orders/open-order-form";
 import { AddPhotoSheet } from "@/components/photos";
 import { spacing } from "@/constants/theme";
 import type { Visit } from "@/types/entities";
@@ -13,6 +14,11 @@ export function VisitActions({ visit }: { visit: Visit }): ReactElement {
   return (
     <>
       <View style={styles.grid}>
+        <ActionTile
+          icon="cart-plus"
+          label="New order"
+          onPress={() => openOrderForm({ clientId: visit.clientId, visitId: visit.id })}
+        />
         <ActionTile
           icon="camera-outline"
           label="Add photo"

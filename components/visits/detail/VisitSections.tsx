@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { VisitOrders } from "@/components/orders/VisitOrders";
 import { PhotoGrid } from "@/components/photos";
 import { AppText, Card, SectionHeader } from "@/components/ui";
 import { getNotesDraftKey } from "@/services/visits/visit-notes";
@@ -28,7 +29,8 @@ export function VisitSections({ visit, client, isOwn }: VisitSectionsProps): Rea
       <VisitNotices visit={visit} client={client} isOwn={isOwn} />
       <VisitResultCard visit={visit} />
       {canRecordWork && <VisitActions visit={visit} />}
-      {client && <ClientHistoryCard visit={visit} client={client} />}
+      {visit.startAt && <VisitOrders visit={visit} isOwn={isOwn} />}
+      {client && <ClientHistoryCard visit={visit} client={client} canOrder={canRecordWork} />}
       {canRecordWork && <VisitNotesCard key={getNotesDraftKey(visit)} visit={visit} />}
       {!canRecordWork && visit.notes !== "" && (
         <Card>

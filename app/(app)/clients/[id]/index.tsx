@@ -1,9 +1,10 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
+import { openOrderForm } from "@/components/orders/open-order-form";
 import { ClientSections } from "@/components/clients/ClientSections";
 import { RecordPlaceholder } from "@/components/navigation/RecordPlaceholder";
-import { IconButton, StackScreen } from "@/components/ui";
+import { Button, ButtonRow, IconButton, StackScreen } from "@/components/ui";
 import { StartClientVisitButton } from "@/components/visits/StartClientVisitButton";
 import { CLIENT_TYPES } from "@/constants/clients";
 import { useRecord } from "@/hooks/records/use-record";
@@ -19,7 +20,18 @@ export default function ClientScreen(): ReactElement {
     <StackScreen
       title={client.name}
       subtitle={CLIENT_TYPES[client.type].label}
-      footer={!client.archived && <StartClientVisitButton client={client} />}
+      footer={
+        !client.archived && (
+          <ButtonRow>
+            <Button
+              label="New order"
+              variant="secondary"
+              onPress={() => openOrderForm({ clientId: client.id })}
+            />
+            <StartClientVisitButton client={client} />
+          </ButtonRow>
+        )
+      }
       onRefresh={readState.refresh}
       actions={
         canEditClient(member, client) && (

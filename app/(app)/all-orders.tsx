@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+
+import { OrderDirectory } from "@/components/orders/OrderDirectory";
+
+export default function AllOrdersScreen(): ReactElement {
+  return <OrderDirectory isTeam />;
+}

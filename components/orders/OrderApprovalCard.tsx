@@ -1,0 +1,62 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ApprovalCard, type ApprovalControls } from "@/components/approvals/ApprovalCard";
+import { LateArrivalNote } from "@/components/sync/LateArrivalNote";
+import { ListRow, StatusChip } from "@/components/ui";
+import { spacing } from "@/constants/theme";
+import { useOwnerName } from "@/hooks/team/use-owner-name";
+import { useFormatters } from "@/hooks/use-company-time";
+import type { Order } from "@/types/entities";
+import { formatCount } from "@/utils/formatters";
+import { getOrderTitle } from "@/utils/orders";
+
+interface OrderApprovalCardProps {
+  order: Order;
+  controls: ApprovalControls;
+}
+
+export function OrderApprovalCard({ order, controls }: OrderApprovalCardProps): ReactElement {
+  const { formatDateTime, formatMoney, formatPercent } = useFormatters();
+  const memberName = useOwnerName(order);
+  const { lines } = order;
+  const differenceCount = lines.filter(({ catalogEntry }) => catalogEntry).length;
+  const maxDiscountPct = Math.max(0, ...lines.map(({ discountPct }) => Number(discountPct)));
+  const details = [
+    formatCount(lines.length, "product"),
+    maxDiscountPct > 0 && `up to ${formatPercent(String(maxDiscountPct))} off`,
+    order.note && "has a note",
+  ];
+  return (
+    <ApprovalCard
+      controls={controls}
+      subject={`${getOrderTitle(order)} for ${order.clientName}`}
+      memberName={memberName}
+      caption={`${getOrderTitle(order)} · ${formatDateTime(order.orderedAt)}`}
+      amount={formatMoney(order.total)}
+    >
+      <View style={styles.row}>
+        <ListRow
+          icon="cart-outline"
+          title={order.clientName}
+          subtitle={details.filter(Boolean).join(" · ")}
+          onPress={() => router.push(`/orders/${order.id}`)}
+        >
+          <LateArrivalNote enteredAt={order.orderedAt} receivedAt={order.submitReceivedAt} />
+          {differenceCount > 0 && (
+            <StatusChip
+              tone="warning"
+              icon="alert-outline"
+              label={`${formatCount(differenceCount, "line differs", "lines differ")} from the catalog`}
+            />
+          )}
+        </ListRow>
+      </View>
+    </ApprovalCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginVertical: -spacing.md },
+});

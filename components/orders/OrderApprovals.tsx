@@ -1,0 +1,36 @@
+import { useState, type ReactElement } from "react";
+
+import { ApprovalList } from "@/components/approvals/ApprovalList";
+import { SyncBanner } from "@/components/sync/SyncBanner";
+import { useOrderReview } from "@/hooks/orders/use-order-review";
+import { useWaitingOrders } from "@/hooks/orders/use-orders";
+import { useListState } from "@/hooks/records/use-list-state";
+import type { Order } from "@/types/entities";
+
+import { CancelOrdersSheet } from "./CancelOrdersSheet";
+import { OrderApprovalCard } from "./OrderApprovalCard";
+
+export function OrderApprovals(): ReactElement {
+  const listState = useListState(useWaitingOrders());
+  const reviewOrders = useOrderReview();
+  const [ordersToCancel, setOrdersToCancel] = useState<readonly Order[]>([]);
+  return (
+    <>
+      <ApprovalList
+        {...listState}
+        labels={{ approve: "Confirm", reject: "Cancel" }}
+        renderCard={(order, controls) => <OrderApprovalCard order={order} controls={controls} />}
+        onApprove={(orders) => void reviewOrders(orders, { status: "confirmed" })}
+        onReject={setOrdersToCancel}
+        header={<SyncBanner />}
+        empty={{
+          icon: "check-decagram-outline",
+          tone: "success",
+          title: "No orders to confirm",
+          message: "Orders that your reps submit show up here.",
+        }}
+      />
+      <CancelOrdersSheet orders={ordersToCancel} onClose={() => setOrdersToCancel([])} />
+    </>
+  );
+}

@@ -1,0 +1,117 @@
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+
+import { DecisionButtons } from "@/components/approvals/DecisionButtons";
+import { UnsentChip } from "@/components/sync/UnsentChip";
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  IconButton,
+  SectionHeader,
+  StackScreen,
+  StatusChip,
+} from "@/components/ui";
+import { ORDER_STATUSES } from "@/constants/orders";
+import { MANAGER_ROLES } from "@/constants/roles";
+import { useOrderReview } from "@/hooks/orders/use-order-review";
+import { useShareOrder } from "@/hooks/orders/use-share-order";
+import { useCurrentMember } from "@/hooks/session/use-workspace";
+import { useRefusal } from "@/hooks/sync/use-refusal";
+import { useFormatters } from "@/hooks/use-company-time";
+import type { Order } from "@/types/entities";
+import { formatCount } from "@/utils/formatters";
+import { getOrderTitle } from "@/utils/orders";
+
+import { CancelOrdersSheet } from "./CancelOrdersSheet";
+import { OrderFacts } from "./OrderFacts";
+import { OrderLinesCard } from "./OrderLinesCard";
+
+interface OrderDetailProps {
+  order: Order;
+  onRefresh: () => unknown;
+}
+
+export function OrderDetail({ order, onRefresh }: OrderDetailProps): ReactElement {
+  const isManager = MANAGER_ROLES.includes(useCurrentMember().role);
+  const { formatMoney } = useFormatters();
+  const refusal = useRefusal(order.id);
+  const reviewOrders = useOrderReview();
+  const { shareOrder, isSharing } = useShareOrder(order);
+  const [ordersToCancel, setOrdersToCancel] = useState<readonly Order[]>([]);
+  const { label, tone } = ORDER_STATUSES[order.status];
+  const isEditable = order.status === "draft" || refusal !== null;
+  const isDecidable = isManager && order.status === "submitted" && !isEditable;
+
+  function renderFooter(): ReactElement {
+    if (isEditable) {
+      return (
+        <Button
+          label={refusal ? "Correct order" : "Edit draft"}
+          onPress={() => router.replace(`/orders/${order.id}/edit`)}
+        />
+      );
+    }
+    if (isDecidable) {
+      return (
+        <DecisionButtons
+          labels={{ approve: "Confirm", reject: "Cancel" }}
+          subject="order"
+          onApprove={() => void reviewOrders([order], { status: "confirmed" })}
+          onReject={() => setOrdersToCancel([order])}
+        />
+      );
+    }
+    return (
+      <Button
+        label="Share as PDF"
+        icon="share-variant-outline"
+        isLoading={isSharing}
+        onPress={shareOrder}
+      />
+    );
+  }
+
+  return (
+    <StackScreen
+      title={getOrderTitle(order)}
+      subtitle={formatMoney(order.total)}
+      actions={
+        <>
+          <StatusChip label={label} tone={tone} />
+          {isDecidable && (
+            <IconButton
+              icon="share-variant-outline"
+              label="Share as PDF"
+              isDisabled={isSharing}
+              onPress={shareOrder}
+            />
+          )}
+        </>
+      }
+      footer={renderFooter()}
+      onRefresh={onRefresh}
+    >
+      {refusal ? <Banner tone="danger" message={refusal} /> : <UnsentChip id={order.id} />}
+      {order.cancelReason && <Banner tone="danger" message={`Reason: ${order.cancelReason}`} />}
+      <OrderFacts order={order} />
+      <SectionHeader title={formatCount(order.lines.length, "product")} />
+      <OrderLinesCard order={order} />
+      {order.note !== "" && (
+        <Card>
+          <AppText variant="rowTitle">Note</AppText>
+          <AppText selectable>{order.note}</AppText>
+        </Card>
+      )}
+      {isManager && order.status === "confirmed" && (
+        <Button
+          label="Cancel order"
+          variant="secondary"
+          onPress={() => setOrdersToCancel([order])}
+        />
+      )}
+      <CancelOrdersSheet orders={ordersToCancel} onClose={() => setOrdersToCancel([])} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from "react";
+
+import { RecordPlaceholder } from "@/components/navigation/RecordPlaceholder";
+import { Banner } from "@/components/ui";
+import { useOrderActions } from "@/hooks/orders/use-order-actions";
+import { useOrderHistory } from "@/hooks/orders/use-order-history";
+import { getNewOrderDraftKey } from "@/hooks/orders/use-unfinished-orders";
+import { useRecord } from "@/hooks/records/use-record";
+import { useRecords } from "@/hooks/records/use-records";
+import { repeatOrder } from "@/utils/order-history";
+
+import { OrderForm } from "./OrderForm";
+
+const TITLE = "New order";
+
+interface NewOrderFormProps {
+  clientId: string;
+  /** The default is the member's visit in progress at this client. */
+  visitId?: string;
+  /** Starts from the client's last order. */
+  isRepeat: boolean;
+}
+
+function describeUnavailableProducts(names: readonly string[]): string {
+  return `No longer sold, so left out: ${names.join("; ")}.`;
+}
+
+export function NewOrderForm({ clientId, visitId, isRepeat }: NewOrderFormProps): ReactElement {
+  const { record: client, ...clientState } = useRecord("clients", clientId);
+  const visits = useRecords("visits");
+  const products = useRecords("products");
+  const history = useOrderHistory(clientId);
+  const { createOrder } = useOrderActions();
+  const visit = visits.records.find((it) =>
+    visitId ? it.id === visitId : it.clientId === clientId && it.status === "in_progress",
+  );
+  // A visit keeps its client's name after the client has left the member's scope.
+  const clientName = client?.name ?? visit?.clientName;
+
+  if (clientName === undefined) return <RecordPlaceholder title={TITLE} {...clientState} />;
+  if (history.isLoading || visits.isLoading || products.isLoading) {
+    return <RecordPlaceholder title={TITLE} {...products} />;
+  }
+
+  const { lastOrder, boughtProductIds } = history;
+  const repeated = isRepeat && lastOrder ? repeatOrder(lastOrder, products.recordsById) : null;
+  const target = { clientId, clientName, visitId: visitId ?? visit?.id ?? null };
+  return (
+    <OrderForm
+      title={TITLE}
+      clientName={clientName}
+      draftKey={getNewOrderDraftKey(clientId)}
+      initialValues={{ lines: repeated?.lines ?? [], note: "" }}
+      boughtProductIds={boughtProductIds}
+      notice={
+        repeated?.unavailableNames.length ? (
+          <Banner tone="warning" message={describeUnavailableProducts(repeated.unavailableNames)} />
+        ) : null
+      }
+      onSave={(values, status) => createOrder(target, values, status)}
+    />
+  );
+}

@@ -1,0 +1,117 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+
+import { Banner, IconButton, SearchField, StackScreen } from "@/components/ui";
+import { goBack } from "@/hooks/navigation/go-back";
+import { useOrderForm } from "@/hooks/orders/use-order-form";
+import type { ProductView } from "@/hooks/orders/use-order-products";
+import { useFormatters } from "@/hooks/use-company-time";
+import { findOrderFormError, type OrderFormValues, type OwnerStatus } from "@/utils/order-form";
+
+import { OrderFormFooter } from "./OrderFormFooter";
+import { NoteRow, NoteSheet } from "./OrderNote";
+import { OrderProductList } from "./OrderProductList";
+import { ProductViewChips } from "./ProductViewChips";
+
+interface OrderFormProps {
+  title: string;
+  clientName: string;
+  draftKey: string;
+  initialValues: OrderFormValues;
+  boughtProductIds: readonly string[];
+  /** A banner about `initialValues`. It is hidden while restored input replaces them. */
+  notice?: ReactNode;
+  actions?: ReactNode;
+  /** Resolves to whether the order was saved. */
+  onSave: (values: OrderFormValues, status: OwnerStatus) => Promise<boolean>;
+}
+
+export function OrderForm(props: OrderFormProps): ReactElement {
+  const { title, clientName, draftKey, initialValues, boughtProductIds, notice, actions } = props;
+  const formatters = useFormatters();
+  const { store, isRestored, resetForm, clearDraft } = useOrderForm(draftKey, initialValues);
+  const [view, setView] = useState<ProductView>(() => {
+    if (store.getState().lines.length > 0) return "order";
+    return boughtProductIds.length > 0 ? "bought" : "all";
+  });
+  const [query, setQuery] = useState("");
+  const [isNoteOpen, setIsNoteOpen] = useState(false);
+  const [attemptedStatus, setAttemptedStatus] = useState<OwnerStatus | null>(null);
+  const [isSaving, setIsSaving] = useState(false);
+
+  function showView(nextView: ProductView, nextQuery = ""): void {
+    setView(nextView);
+    setQuery(nextQuery);
+  }
+
+  async function saveOrder(status: OwnerStatus): Promise<void> {
+    const { lines, note } = store.getState();
+    const error = findOrderFormError({ lines, note }, status, formatters);
+    setAttemptedStatus(status);
+    if (error?.productId) {
+      showView("order");
+      store.setState({ focusProductId: error.productId });
+    }
+    if (error) return;
+    setIsSaving(true);
+    if (await props.onSave({ lines, note }, status)) {
+      clearDraft();
+      goBack();
+    } else {
+      setIsSaving(false);
+    }
+  }
+
+  const restoredNotice = (
+    <Banner
+      icon="history"
+      message="Your unsaved changes are back."
+      action={{ label: "Start over", onPress: resetForm }}
+    />
+  );
+  return (
+    <StackScreen
+      title={title}
+      subtitle={clientName}
+      isScrollable={false}
+      actions={
+        <>
+          <IconButton
+            icon="note-text-outline"
+            label="Order note"
+            onPress={() => setIsNoteOpen(true)}
+          />
+          {actions}
+        </>
+      }
+      toolbar={
+        <>
+          <SearchField
+            value={query}
+            onChangeText={(text) => showView("all", text)}
+            placeholder="Search products by name or SKU"
+          />
+          <ProductViewChips store={store} view={view} onChange={showView} />
+        </>
+      }
+      footer={
+        <OrderFormFooter
+          store={store}
+          attemptedStatus={attemptedStatus}
+          isSaving={isSaving}
+          onSave={(status) => void saveOrder(status)}
+        />
+      }
+    >
+      <OrderProductList
+        store={store}
+        view={view}
+        query={query}
+        boughtProductIds={boughtProductIds}
+        header={query ? null : isRestored ? restoredNotice : notice}
+        footer={view === "order" && <NoteRow store={store} onPress={() => setIsNoteOpen(true)} />}
+        onShowAll={() => showView("all")}
+      />
+      {isNoteOpen && <NoteSheet store={store} onClose={() => setIsNoteOpen(false)} />}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useStore } from "zustand";
+
+import { OrderTotalRows } from "@/components/orders/OrderTotalRows";
+import { Banner, Button } from "@/components/ui";
+import { spacing } from "@/constants/theme";
+import type { OrderFormStore } from "@/hooks/orders/order-form-store";
+import { useLayout } from "@/hooks/theme/use-layout";
+import { useFormatters } from "@/hooks/use-company-time";
+import { findOrderFormError, type OwnerStatus, toLineInputs } from "@/utils/order-form";
+import { calculateTotals } from "@/utils/order-totals";
+
+interface OrderFormFooterProps {
+  store: OrderFormStore;
+  /** The status of the last attempt to save. Its error shows until it is fixed. */
+  attemptedStatus: OwnerStatus | null;
+  isSaving: boolean;
+  onSave: (status: OwnerStatus) => void;
+}
+
+function LiveTotals({ store, isBrief }: { store: OrderFormStore; isBrief: boolean }): ReactElement {
+  const lines = useStore(store, (state) => state.lines);
+  return <OrderTotalRows totals={calculateTotals(toLineInputs(lines))} isBrief={isBrief} />;
+}
+
+/** Above the keyboard it shrinks to one line, which leaves room for the list on a small phone. */
+export function OrderFormFooter({
+  store,
+  attemptedStatus,
+  isSaving,
+  onSave,
+}: OrderFormFooterProps): ReactElement {
+  const formatters = useFormatters();
+  const { isStacked } = useLayout();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const errorMessage = useStore(
+    store,
+    (values) => attemptedStatus && findOrderFormError(values, attemptedStatus, formatters)?.message,
+  );
+
+  if (isKeyboardVisible) {
+    return (
+      <View style={[styles.row, styles.spaced]}>
+        <View style={styles.main}>
+          <LiveTotals store={store} isBrief />
+        </View>
+        <Button label="Done" variant="tinted" size="compact" onPress={Keyboard.dismiss} />
+      </View>
+    );
+  }
+  return (
+    <>
+      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+      <LiveTotals store={store} isBrief={isStacked} />
+      <View style={isStacked ? styles.column : styles.row}>
+        <Button
+          label="Save draft"
+          variant="secondary"
+          isDisabled={isSaving}
+          onPress={() => onSave("draft")}
+        />
+        <Button
+          label="Submit order"
+          isDisabled={isSaving}
+          style={!isStacked && styles.main}
+          onPress={() => onSave("submitted")}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  column: { gap: spacing.sm },
+  spaced: { gap: spacing.lg },
+  main: { flex: 1 },
+});

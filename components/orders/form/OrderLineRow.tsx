@@ -1,0 +1,94 @@
+import { useEffect, useRef, type ReactElement } from "react";
+import { StyleSheet, View, type TextInput } from "react-native";
+import { useStore } from "zustand";
+
+import { AppText, StatusChip, Touchable } from "@/components/ui";
+import { sizes, spacing } from "@/constants/theme";
+import { findLine, type OrderFormStore } from "@/hooks/orders/order-form-store";
+import { useFormatters } from "@/hooks/use-company-time";
+import { type FormLine, type OfferedProduct, parseQty } from "@/utils/order-form";
+import { calculateLineTotal } from "@/utils/order-totals";
+import { describeTax } from "@/utils/orders";
+
+import { QuantityStepper } from "./QuantityStepper";
+
+interface OrderLineRowProps {
+  store: OrderFormStore;
+  product: OfferedProduct;
+  onEditDiscount: (line: FormLine) => void;
+}
+
+/** A product of the catalog, with its line if it is in the order. */
+export function OrderLineRow({ store, product, onEditDiscount }: OrderLineRowProps): ReactElement {
+  const formatters = useFormatters();
+  const { productId } = product;
+  const line = useStore(store, (state) => findLine(state, productId));
+  const isFocusRequested = useStore(store, (state) => state.focusProductId === productId);
+  const inputRef = useRef<TextInput>(null);
+  const { name, unitPrice, taxPct } = line ?? product;
+  const { qty, errorMessage } = parseQty(line?.qtyText ?? "");
+  const discountLabel =
+    line && Number(line.discountPct) > 0 && `${formatters.formatPercent(line.discountPct)} off`;
+
+  useEffect(() => {
+    if (!isFocusRequested) return;
+    inputRef.current?.focus();
+    store.setState({ focusProductId: null });
+  }, [isFocusRequested, store]);
+
+  return (
+    <View role="group" aria-label={name} style={styles.row}>
+      <View style={styles.line}>
+        <AppText variant="rowTitle" style={styles.name}>
+          {name}
+        </AppText>
+        {line && qty ? (
+          <AppText variant="rowTitle" isNumeric style={styles.end}>
+            {formatters.formatMoney(calculateLineTotal({ ...line, qty }))}
+          </AppText>
+        ) : null}
+      </View>
+      <View style={[styles.line, styles.centered]}>
+        <AppText variant="caption" style={styles.price}>
+          {`${formatters.formatMoney(unitPrice)} · ${describeTax(taxPct, formatters)}`}
+        </AppText>
+        <View style={[styles.line, styles.centered, styles.end]}>
+          {line && (
+            <Touchable
+              aria-label={`Discount on ${name}: ${discountLabel || "none"}`}
+              onPress={() => onEditDiscount(line)}
+              style={styles.discount}
+            >
+              <StatusChip
+                label={discountLabel || "Discount"}
+                tone={discountLabel ? "success" : "neutral"}
+              />
+            </Touchable>
+          )}
+          <QuantityStepper
+            name={name}
+            qtyText={line?.qtyText ?? ""}
+            onChangeText={(qtyText) => store.getState().setQtyText(product, qtyText)}
+            onRemove={() => line && store.getState().removeLine(productId)}
+            inputRef={inputRef}
+          />
+        </View>
+      </View>
+      {errorMessage ? (
+        <AppText role="alert" aria-live="polite" variant="caption" color="danger" align="right">
+          {errorMessage}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs, paddingVertical: spacing.md },
+  line: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm, maxWidth: "100%" },
+  centered: { alignItems: "center" },
+  name: { flex: 1, minWidth: "50%" },
+  price: { flex: 1, minWidth: 48 },
+  end: { marginLeft: "auto" },
+  discount: { minHeight: sizes.touchTarget, justifyContent: "center" },
+});

@@ -1,0 +1,83 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+
+import { DataList } from "@/components/ui";
+import type { EmptyStateProps } from "@/components/ui/EmptyState";
+import type { OrderFormStore } from "@/hooks/orders/order-form-store";
+import { type ProductView, useOrderProducts } from "@/hooks/orders/use-order-products";
+import { describeError } from "@/services/api/error-messages";
+import type { FormLine } from "@/utils/order-form";
+
+import { DiscountSheet } from "./DiscountSheet";
+import { OrderLineRow } from "./OrderLineRow";
+
+const EMPTY_STATES: Record<ProductView, EmptyStateProps> = {
+  order: {
+    icon: "cart-outline",
+    title: "Nothing in this order yet",
+    message: "Search for a product, or browse the catalog.",
+  },
+  bought: {
+    icon: "history",
+    title: "Nothing bought before",
+    message: "The products of this client's orders will show up here.",
+  },
+  all: {
+    icon: "package-variant-closed",
+    title: "The catalog is empty",
+    message: "An admin adds products under More, Catalog.",
+  },
+};
+
+interface OrderProductListProps {
+  store: OrderFormStore;
+  view: ProductView;
+  query: string;
+  boughtProductIds: readonly string[];
+  header: ReactNode;
+  footer: ReactNode;
+  onShowAll: () => void;
+}
+
+export function OrderProductList({
+  header,
+  footer,
+  onShowAll,
+  ...options
+}: OrderProductListProps): ReactElement {
+  const { store, view, query } = options;
+  const { products, isLoading, error, refresh } = useOrderProducts(options);
+  const [discountLine, setDiscountLine] = useState<FormLine | null>(null);
+  const action = view === "all" ? undefined : { label: "Browse the catalog", onPress: onShowAll };
+  return (
+    <>
+      <DataList
+        hasInputs
+        items={products}
+        getKey={({ productId }) => productId}
+        renderItem={(product) => (
+          <OrderLineRow store={store} product={product} onEditDiscount={setDiscountLine} />
+        )}
+        scrollResetKey={`${view}/${query}`}
+        header={header}
+        footer={footer}
+        empty={{ ...EMPTY_STATES[view], action }}
+        noMatch={
+          query ? { message: `No product matches “${query}”.`, onClear: onShowAll } : undefined
+        }
+        isLoading={isLoading}
+        errorMessage={error ? describeError(error) : null}
+        onRefresh={refresh}
+      />
+      {discountLine && (
+        <DiscountSheet
+          line={discountLine}
+          onClose={() => setDiscountLine(null)}
+          onApply={(discountPct) => {
+            store.getState().setDiscount(discountLine.productId, discountPct);
+            setDiscountLine(null);
+          }}
+        />
+      )}
+    </>
+  );
+}

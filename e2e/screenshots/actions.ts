@@ -1,0 +1,6 @@
+import type { Phone } from "../support/phone";
+
+/** Presses the first button whose name matches. */
+export function pressButton({ page }: Phone, name: string | RegExp): Promise<void> {
+  return page.getByRole("button", { name }).first().click();
+}

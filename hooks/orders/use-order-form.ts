@@ -1,0 +1,39 @@
+import { useEffect, useState } from "react";
+
+import { useDraft } from "@/hooks/forms/use-draft";
+import { createOrderFormStore, type OrderFormStore } from "@/hooks/orders/order-form-store";
+import type { OrderFormValues } from "@/utils/order-form";
+
+interface OrderForm {
+  store: OrderFormStore;
+  /** True when the form opened with unsaved input in place of `initialValues`. */
+  isRestored: boolean;
+  /** Discards the unsaved input and returns to `initialValues`. */
+  resetForm(): void;
+  /** Call it after the order is saved. */
+  clearDraft(): void;
+}
+
+/** The state of the order form. Each change is stored, so that it survives an app kill. */
+export function useOrderForm(draftKey: string, initialValues: OrderFormValues): OrderForm {
+  const { storedValue, saveDraft, clearDraft } = useDraft<OrderFormValues>(draftKey);
+  const [store] = useState(() => createOrderFormStore(storedValue ?? initialValues));
+  const [isRestored, setIsRestored] = useState(storedValue !== undefined);
+
+  useEffect(
+    () =>
+      store.subscribe(({ lines, note }) => {
+        if (lines.length > 0 || note !== "") saveDraft({ lines, note });
+        else clearDraft();
+      }),
+    [store, saveDraft, clearDraft],
+  );
+
+  function resetForm(): void {
+    store.setState(initialValues);
+    clearDraft();
+    setIsRestored(false);
+  }
+
+  return { store, isRestored, resetForm, clearDraft };
+}

@@ -1,0 +1,36 @@
+import { addDays, getWeekStart } from "./company-time";
+
+export const ORDER_PERIODS = [
+  { value: "all", label: "Any date" },
+  { value: "today", label: "Today" },
+  { value: "yesterday", label: "Yesterday" },
+  { value: "thisWeek", label: "This week" },
+  { value: "thisMonth", label: "This month" },
+  { value: "lastMonth", label: "Last month" },
+] as const;
+
+export type OrderPeriod = (typeof ORDER_PERIODS)[number]["value"];
+
+function getMonthStart(date: string): string {
+  return `${date.slice(0, 7)}-01`;
+}
+
+/** Both dates are inclusive. */
+export function getPeriodDates(period: OrderPeriod, today: string): { from?: string; to?: string } {
+  switch (period) {
+    case "all":
+      return {};
+    case "today":
+      return { from: today, to: today };
+    case "yesterday":
+      return { from: addDays(today, -1), to: addDays(today, -1) };
+    case "thisWeek":
+      return { from: getWeekStart(today), to: today };
+    case "thisMonth":
+      return { from: getMonthStart(today), to: today };
+    case "lastMonth": {
+      const to = addDays(getMonthStart(today), -1);
+      return { from: getMonthStart(to), to };
+    }
+  }
+}
