@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager, suppress
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
-from fieldround.core.domains import import_domain_modules
+from fieldround.core.domains import import_domain_modules, load_models
 from fieldround.core.error_handlers import ErrorResponse, add_error_handlers
 from fieldround.core.logs import configure_logging
 from fieldround.core.mail import MailSender
@@ -42,7 +42,7 @@ def create_app(mail_sender: MailSender = enqueue_mail) -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=4)
     app.add_middleware(RequestMiddleware)
-    import_domain_modules("models")
+    load_models()
     for module in import_domain_modules("router"):
         app.include_router(module.router)
     return app

@@ -2,12 +2,12 @@
 
 import sys
 
-from fieldround.core.domains import import_domain_modules
+from fieldround.core.domains import import_domain_modules, load_models
 from fieldround.core.jobs import celery_app
 
 
 def main(*options: str) -> None:
-    import_domain_modules("models")
+    load_models()
     import_domain_modules("tasks")
     celery_app.start(["worker", "--loglevel=INFO", *options])
 

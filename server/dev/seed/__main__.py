@@ -19,7 +19,7 @@ from dev.seed.visits import seed_visits
 from fieldround.accounts.service import find_account
 from fieldround.core.clock import get_now
 from fieldround.core.database import open_transaction
-from fieldround.core.domains import import_domain_modules
+from fieldround.core.domains import load_models
 
 # In order: a step can read the rows of the steps before it.
 SEED_STEPS: list[Callable[[DemoCompany], None]] = [
@@ -39,7 +39,7 @@ SEED_STEPS: list[Callable[[DemoCompany], None]] = [
 
 def seed_database() -> bool:
     """Return False if the demo company exists already. One transaction writes all of it."""
-    import_domain_modules("models")
+    load_models()
     with open_transaction() as session:
         if any(find_account(session, account.email) for account in read_accounts()):
             return False

@@ -14,3 +14,9 @@ def import_domain_modules(module_name: str) -> list[ModuleType]:
         if package.ispkg
     ]
     return [import_module(name) for name in qualified_names if find_spec(name)]
+
+
+def load_models() -> None:
+    """Register every table and session listener. Each process that writes records calls it."""
+    import_domain_modules("models")
+    import_domain_modules("listeners")

@@ -308,6 +308,57 @@ def upgrade() -> None:
         op.f("ix_clients_company_id_revision"), "clients", ["company_id", "revision"], unique=False
     )
     op.create_table(
+        "daily_product_sales",
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("member_id", sa.BINARY(16), nullable=False),
+        sa.Column("product_id", sa.BINARY(16), nullable=False),
+        sa.Column("qty", sa.BigInteger(), nullable=False),
+        sa.Column("value", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_daily_product_sales_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("company_id", "date", "member_id", "product_id"),
+    )
+    op.create_index(
+        op.f("ix_daily_product_sales_member_id_date"),
+        "daily_product_sales",
+        ["member_id", "date"],
+        unique=False,
+    )
+    op.create_table(
+        "daily_totals",
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("member_id", sa.BINARY(16), nullable=False),
+        sa.Column("visits_planned", sa.Integer(), nullable=False),
+        sa.Column("visits_completed", sa.Integer(), nullable=False),
+        sa.Column("visits_unplanned", sa.Integer(), nullable=False),
+        sa.Column("visits_with_order", sa.Integer(), nullable=False),
+        sa.Column("order_count", sa.Integer(), nullable=False),
+        sa.Column("order_value", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("worked_ms", sa.BigInteger(), nullable=False),
+        sa.Column("expenses_travel", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("expenses_food", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("expenses_lodging", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("expenses_other", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("tasks_due", sa.Integer(), nullable=False),
+        sa.Column("tasks_done", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_daily_totals_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("company_id", "date", "member_id"),
+    )
+    op.create_index(
+        op.f("ix_daily_totals_member_id_date"), "daily_totals", ["member_id", "date"], unique=False
+    )
+    op.create_table(
         "expenses",
         sa.Column("id", sa.BINARY(16), nullable=False),
         sa.Column("member_id", sa.BINARY(16), nullable=False),
@@ -1003,6 +1054,8 @@ def downgrade() -> None:
     op.drop_table("invitations")
     op.drop_table("idempotent_responses")
     op.drop_table("expenses")
+    op.drop_table("daily_totals")
+    op.drop_table("daily_product_sales")
     op.drop_table("clients")
     op.drop_table("attendance")
     op.drop_table("members")

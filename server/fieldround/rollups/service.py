@@ -1,0 +1,83 @@
+"""Recomputes rollup rows from the records, so that no sequence of writes can make them drift."""
+
+from collections.abc import Collection, Mapping
+from uuid import UUID
+
+from sqlalchemy import delete, func, select, tuple_
+from sqlalchemy.dialects.mysql import insert
+from sqlalchemy.orm import Session
+
+from fieldround.core.revisions import lock_company
+from fieldround.orders.models import OrderLineRow, OrderRow
+from fieldround.rollups.models import DailyProductSaleRow, DailyTotalRow
+from fieldround.rollups.selection import Selection
+from fieldround.rollups.source import Figures, MemberDay, Source
+from fieldround.rollups.sources import IS_PLACED, ORDERS, SOURCES
+
+COLUMN_NAMES = [name for source in SOURCES for name in source.column_names]
+EMPTY_FIGURES: Figures = dict.fromkeys(COLUMN_NAMES, 0)
+
+TOTALS_INSERT = insert(DailyTotalRow)
+TOTALS_UPSERT = TOTALS_INSERT.on_duplicate_key_update(
+    {name: TOTALS_INSERT.inserted[name] for name in COLUMN_NAMES}
+)
+
+
+def recompute_rollups(
+    session: Session, selection: Selection, sources: Collection[Source] = SOURCES
+) -> None:
+    """ORM writes reach it through `rollups.listeners`. Call it after a bulk statement."""
+    lock_company(session, selection.company_id)
+    stored_totals = load_totals(session, selection)
+    cleared_figures = {name: 0 for source in sources for name in source.column_names}
+    totals = {key: figures | cleared_figures for key, figures in stored_totals.items()}
+    for source in sources:
+        for key, figures in source.compute_figures(session, selection).items():
+            totals[key] = totals.get(key, EMPTY_FIGURES) | figures
+    changed_totals = {
+        key: figures
+        for key, figures in totals.items()
+        if figures != stored_totals.get(key, EMPTY_FIGURES)
+    }
+    store_totals(session, selection.company_id, changed_totals)
+    if ORDERS in sources:
+        replace_product_sales(session, selection)
+
+
+def load_totals(session: Session, selection: Selection) -> dict[MemberDay, Figures]:
+    columns = [getattr(DailyTotalRow, name) for name in ("member_id", "date", *COLUMN_NAMES)]
+    statement = select(*columns).where(*selection.build_conditions(DailyTotalRow))
+    return {
+        (member_id, day): dict(zip(COLUMN_NAMES, values, strict=True))
+        for member_id, day, *values in session.execute(statement)
+    }
+
+
+def store_totals(session: Session, company_id: UUID, totals: Mapping[MemberDay, Figures]) -> None:
+    """A row of zeros is deleted, so that no row outlives the records of its day."""
+    rows = [
+        {"company_id": company_id, "member_id": member_id, "date": day, **figures}
+        for (member_id, day), figures in totals.items()
+        if figures != EMPTY_FIGURES
+    ]
+    if rows:
+        session.connection().execute(TOTALS_UPSERT, rows)
+    if empty_keys := [key for key, figures in totals.items() if figures == EMPTY_FIGURES]:
+        is_empty = tuple_(DailyTotalRow.member_id, DailyTotalRow.date).in_(empty_keys)
+        session.connection().execute(delete(DailyTotalRow).where(is_empty))
+
+
+def replace_product_sales(session: Session, selection: Selection) -> None:
+    key = (OrderRow.company_id, OrderRow.date, OrderRow.member_id, OrderLineRow.product_id)
+    sales = (
+        select(*key, func.sum(OrderLineRow.qty), func.sum(OrderLineRow.line_total))
+        .join(OrderRow.lines)
+        .where(IS_PLACED, *selection.build_conditions(OrderRow))
+        .group_by(*key)
+    )
+    column_names = ["company_id", "date", "member_id", "product_id", "qty", "value"]
+    connection = session.connection()
+    connection.execute(
+        delete(DailyProductSaleRow).where(*selection.build_conditions(DailyProductSaleRow))
+    )
+    connection.execute(insert(DailyProductSaleRow).from_select(column_names, sales))
