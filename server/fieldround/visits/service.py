@@ -92,9 +92,9 @@ def edit_plan(context: Context, visit_id: UUID, body: VisitUpdate) -> VisitRow:
     )
     if "planned_time" in body.model_fields_set:
         apply_changes(context, row, {"planned_time": body.planned_time})
-    if body.status == VisitStatus.CANCELLED:
+    if body.status == "cancelled":
         plan.cancel_visit(context, row)
-    if body.status == VisitStatus.PLANNED:
+    if body.status == "planned":
         plan.restore_visit(context, row)
     return row
 
