@@ -1,6 +1,7 @@
 import type { Phone } from "../support/phone";
 import { CATALOG_SCREENS, MANAGER_CLIENT_SCREENS, REP_CLIENT_SCREENS } from "./client-screens";
 import { MANAGER_ORDER_SCREENS, REP_ORDER_SCREENS } from "./order-screens";
+import { MANAGER_VISIT_SCREENS, REP_VISIT_SCREENS } from "./visit-screens";
 
 export interface Screen {
   route: string;
@@ -12,15 +13,6 @@ export interface Screen {
 
 function openFirstRow({ page }: Phone, name: RegExp): Promise<void> {
   return page.getByRole("button", { name }).first().click();
-}
-
-async function startFirstVisit(phone: Phone): Promise<void> {
-  await phone.setAirplaneMode(true);
-  await openFirstRow(phone, /^Start visit to/);
-  await openFirstRow(phone, /^Check in and start/);
-  await phone.page
-    .getByRole("textbox", { name: "Notes" })
-    .fill("Move the cooler next to the till.");
 }
 
 function openManager(phone: Phone): Promise<void> {
@@ -36,18 +28,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
   ],
   rep: [
     { route: "/", name: "home" },
-    { route: "/my-route" },
-    { route: "/today", name: "visit-planned", prepare: (phone) => openFirstRow(phone, /^2/) },
-    { route: "/today", name: "visit", prepare: startFirstVisit },
-    {
-      route: "/today",
-      name: "visit-end",
-      async prepare(phone) {
-        await startFirstVisit(phone);
-        await openFirstRow(phone, /^End visit/);
-        await phone.page.getByRole("radio", { name: "Rescheduled" }).click();
-      },
-    },
+    ...REP_VISIT_SCREENS,
     { route: "/my-attendance" },
     { route: "/more" },
     ...REP_CLIENT_SCREENS,
@@ -60,6 +41,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
       name: "rep-card",
       prepare: (phone) => openFirstRow(phone, /just now/),
     },
+    ...MANAGER_VISIT_SCREENS,
     { route: "/attendance" },
     {
       route: "/attendance",

@@ -1,0 +1,75 @@
+import demoAccounts from "@/dev/demo-accounts.json";
+import type { Visit } from "@/types/entities";
+
+import { type Api, createApi, requireData } from "../support/api";
+import type { Phone } from "../support/phone";
+import { addVisitPhoto, endVisit } from "../support/visits";
+import type { Screen } from "./screens";
+
+const OFFSET_FROM_PIN_DEGREES = 0.0012;
+
+async function signInToApi(role: string): Promise<Api> {
+  const { email, password } = demoAccounts.find((account) => account.role === role)!;
+  const tokens = await requireData(
+    createApi().POST("/auth/session", { body: { email, password } }),
+  );
+  return createApi(tokens.accessToken);
+}
+
+async function fetchVisitsByStatus(api: Api, status: Visit["status"]): Promise<Visit[]> {
+  const query = { status, limit: 500 };
+  return (await requireData(api.GET("/visits", { params: { query } }))).items;
+}
+
+/** Works offline, so that the demo data stays the same for the other screens. */
+async function startFirstVisit(phone: Phone): Promise<void> {
+  const { page } = phone;
+  const api = await signInToApi("rep");
+  const params = { path: { id: (await fetchVisitsByStatus(api, "planned")).at(-1)!.clientId } };
+  const { lat, lng } = await requireData(api.GET("/clients/{id}", { params }));
+  await phone.setPosition({
+    lat: lat! - OFFSET_FROM_PIN_DEGREES,
+    lng: lng! + OFFSET_FROM_PIN_DEGREES,
+  });
+  await phone.setAirplaneMode(true);
+  await page.getByRole("button", { name: /^Start visit to/ }).click();
+  await page.getByRole("button", { name: "Check in and start" }).click();
+  await page.getByRole("textbox", { name: "Notes" }).fill("Move the cooler next to the till.");
+  await page.getByText("Visit started").waitFor({ state: "hidden" });
+}
+
+export const REP_VISIT_SCREENS: Screen[] = [
+  { route: "/my-route" },
+  { route: "/today", name: "visit", prepare: startFirstVisit },
+  {
+    route: "/today",
+    name: "visit-end",
+    async prepare(phone) {
+      await startFirstVisit(phone);
+      await phone.page.getByRole("button", { name: "End visit" }).click();
+      await phone.page.getByRole("radio", { name: "Rescheduled" }).click();
+    },
+  },
+  {
+    route: "/today",
+    name: "today-working",
+    async prepare(phone) {
+      await startFirstVisit(phone);
+      await addVisitPhoto(phone);
+      await endVisit(phone, "No order");
+      await phone.page.getByText("Visit ended").waitFor({ state: "hidden" });
+    },
+  },
+];
+
+export const MANAGER_VISIT_SCREENS: Screen[] = [
+  {
+    route: "/",
+    name: "visit",
+    async prepare(phone) {
+      const visits = await fetchVisitsByStatus(await signInToApi("manager"), "completed");
+      const visit = visits.find(({ photoUrls, notes }) => photoUrls.length > 0 && notes);
+      await phone.navigate(`/visits/${(visit ?? visits[0])!.id}`);
+    },
+  },
+];
