@@ -21,14 +21,18 @@ export function DayFigures(): ReactElement {
   const { formatNumber, formatTime } = useFormatters();
   const isOnline = useIsOnline();
   const progress = calculateDayProgress(useMyVisits().dayVisits);
+  // Until the first check-out, the card's headline already is the day's total.
+  const hasCheckedOut = todaySessions.some((session) => session.checkOutAt !== null);
   return (
     <View style={styles.row}>
       <HeroFigure label="Visits" value={formatDayProgress(progress)} />
       <OrderValueFigure date={current.today} />
-      <HeroFigure
-        label="Hours today"
-        value={formatNumber(calculateHours(todaySessions, current), 2)}
-      />
+      {hasCheckedOut && (
+        <HeroFigure
+          label="Hours today"
+          value={formatNumber(calculateHours(todaySessions, current), 2)}
+        />
+      )}
       <HeroFigure
         label={trail && !isOnline ? `Travelled by ${formatTime(fetchedAt)}` : "Travelled"}
         value={trail ? `${formatNumber(trail.distanceKm, 1)} km` : "–"}

@@ -80,12 +80,17 @@ export function VisitLocationCard({ visit, client }: VisitLocationCardProps): Re
             strokeColor={colors.brand}
             fillColor={`${colors.brand}24`}
           />
-          <RoundMarker {...pin} icon="map-marker" color="accentFill" label={visit.clientName} />
+          <RoundMarker
+            {...pin}
+            icon="map-marker"
+            color="accentFill"
+            diameter={26}
+            isSelected
+            label={visit.clientName}
+          />
         </>
       )}
-      {start && (
-        <RoundMarker {...start} color="info" diameter={18} isSelected label="Visit start" />
-      )}
+      {start && <RoundMarker {...start} color="info" diameter={18} label="Visit start" />}
     </MapCard>
   );
 }
