@@ -32,6 +32,11 @@ const TEXTS_BY_CAUSE: Record<ImportRefusal["cause"], (parts: RefusalParts) => [s
     `${column} ${value} can be read two ways`,
     "Write it with two decimals, like 1234.00 or 1.23.",
   ],
+  ambiguous_percentage: ({ column, value }) => [
+    `${column} ${value} can be read two ways`,
+    "Write it with a percent sign, like 5% or 0.25%.",
+  ],
+  total_row: () => ["This looks like a total", "If it isn't one, add its address or type."],
   scientific_notation: ({ column, value }) => [
     `${column} ${value} has lost digits`,
     "Format the column as text and type it again.",

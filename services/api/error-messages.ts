@@ -46,7 +46,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
 
   import_file_unreadable:
     "This file can't be read. Save it as Excel (.xlsx) or CSV, without a password.",
-  import_file_empty: "This file has no rows under its header. Only the first sheet is read.",
+  import_file_empty: "This file has no rows under its header. Fill it in, or choose another.",
   import_file_too_large: "This file is over 10 MB. Split it into smaller files.",
   import_workbook_too_large: "This workbook holds too much. Save just the list as CSV.",
   import_too_many_rows: "This file has more than 50,000 rows. Split it into smaller files.",

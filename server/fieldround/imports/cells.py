@@ -75,7 +75,16 @@ def parse_coordinate(text: str) -> float:
 
 
 def parse_percentage(text: str) -> Decimal:
-    return parse_ungrouped_number(text.removesuffix("%"))
+    """Without a percent sign, `0.05` may be 0.05% or a spreadsheet's fraction for 5%."""
+    percentage = parse_ungrouped_number(text.removesuffix("%"))
+    if 0 < percentage < 1 and not text.endswith("%"):
+        raise RefusedRowError(RefusalCause.AMBIGUOUS_PERCENTAGE)
+    return percentage
+
+
+def format_percentage(percentage: Decimal) -> Decimal | str:
+    """Add the percent sign where `parse_percentage` requires it."""
+    return f"{percentage}%" if 0 < percentage < 1 else percentage
 
 
 def is_currency_sign(text: str) -> bool:

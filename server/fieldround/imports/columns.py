@@ -1,7 +1,7 @@
 """The declaration of a list. It drives the template, the import and the export."""
 
 from collections.abc import Callable, Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from enum import Enum, auto
 from functools import cached_property
 from typing import Any
@@ -43,6 +43,8 @@ class ImportColumn:
     parse: CellParser = parse_text
     # Other headers that select this column, in order of preference.
     aliases: tuple[str, ...] = ()
+    # Only for a value that `parse` would not read back from its plain form.
+    format_value: Callable[[Any], Cell] = lambda value: value
     example: Cell = None
     default: object = None
     is_required: bool = False
@@ -71,9 +73,10 @@ class ImportKind:
     key_attribute: str
     # Identify a record that has no key. The first one is mandatory.
     name_attributes: tuple[str, ...] = ()
-    # Returns further changes for (stored values, changes). It may read and set `derived_defaults`.
+    # Takes a record's stored values and its changes, and returns further changes.
     derive_changes: Callable[[Values, Values], Values] = lambda stored_values, changes: {}
-    derived_defaults: Mapping[str, object] | None = None
+    # The attributes outside `columns` that `derive_changes` uses, with a new record's values.
+    derived_defaults: Values = field(default_factory=dict)
 
     @cached_property
     def columns_by_attribute(self) -> dict[str, ImportColumn]:
@@ -83,7 +86,7 @@ class ImportKind:
     def defaults(self) -> Values:
         """The values of a new record, for every attribute that an import writes."""
         column_defaults = {column.attribute: column.default for column in self.columns}
-        return column_defaults | dict(self.derived_defaults or {})
+        return column_defaults | self.derived_defaults
 
     @cached_property
     def headers_by_attribute(self) -> dict[str, list[str]]:

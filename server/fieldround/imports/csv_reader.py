@@ -8,7 +8,7 @@ from charset_normalizer import from_bytes
 
 from fieldround.imports.columns import ImportKind
 from fieldround.imports.errors import InvalidFileError
-from fieldround.imports.headers import match_columns
+from fieldround.imports.headers import count_known_headers
 from fieldround.imports.limits import HEADER_SEARCH_ROW_COUNT
 
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
@@ -28,10 +28,9 @@ def score_delimiter(kind: ImportKind, sample: str, delimiter: str) -> tuple[int,
     """Rank by the number of known headers, then by rows of equal width, then by that width."""
     reader = csv.reader(StringIO(sample, newline=""), delimiter=delimiter)
     rows = list(islice(filter(any, reader), HEADER_SEARCH_ROW_COUNT))
-    match_count = max((len(match_columns(kind, cells)) for cells in rows), default=0)
     width_counts = Counter(len(cells) for cells in rows if len(cells) > 1)
     width, row_count = width_counts.most_common(1)[0] if width_counts else (1, 0)
-    return match_count, row_count, width
+    return count_known_headers(kind, rows), row_count, width
 
 
 def read_csv_rows(kind: ImportKind, content: bytes) -> Iterator[list[str]]:

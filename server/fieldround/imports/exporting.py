@@ -16,4 +16,7 @@ def generate_export_rows(context: Context, kind: ImportKind) -> Iterator[list[Ce
     for record in load_records(context, kind):
         for attribute, names_by_id in names_by_attribute.items():
             record[attribute] = names_by_id.get(record[attribute])
-        yield [record[attribute] for attribute in kind.columns_by_attribute]
+        yield [
+            column.format_value(record[attribute])
+            for attribute, column in kind.columns_by_attribute.items()
+        ]

@@ -1,7 +1,8 @@
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
+from itertools import islice
 
 from fieldround.imports.columns import ImportKind
-from fieldround.imports.limits import MAX_EXCERPT_LENGTH
+from fieldround.imports.limits import HEADER_SEARCH_ROW_COUNT, MAX_EXCERPT_LENGTH
 from fieldround.imports.text import normalize_header
 
 # The index of the file's column, by attribute name.
@@ -15,6 +16,12 @@ def match_columns(kind: ImportKind, cells: Sequence[str]) -> ColumnMapping:
         if matches := [header for header in known_headers if header in headers]:
             mapping[attribute] = headers.index(matches[0])
     return mapping
+
+
+def count_known_headers(kind: ImportKind, rows: Iterable[Sequence[str]]) -> int:
+    """Return the number of matching columns in the best of the first non-empty rows."""
+    first_rows = islice(filter(any, rows), HEADER_SEARCH_ROW_COUNT)
+    return max((len(match_columns(kind, cells)) for cells in first_rows), default=0)
 
 
 def find_header_index(kind: ImportKind, rows: Sequence[Sequence[str]]) -> int:

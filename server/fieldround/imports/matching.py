@@ -87,6 +87,6 @@ class RecordMatcher:
                     raise RefusedRowError(
                         RefusalCause.KEY_TAKEN, column_label=self.key_column.label, value=key_text
                     )
-        for identity in filter(None, (key, name_key, record and record["id"])):
+        for identity in filter(None, (key, name_key, record["id"] if record else None)):
             self.row_numbers.setdefault(identity, row_number)
         return record

@@ -1,5 +1,6 @@
 """Turns a table's text into validated values. It needs no database and holds no lock."""
 
+import re
 from dataclasses import dataclass, field
 from typing import NamedTuple
 
@@ -15,6 +16,7 @@ from fieldround.imports.headers import ColumnMapping, match_columns
 from fieldround.imports.schemas import ImportRefusal, RefusalCause
 from fieldround.imports.table import Table, read_table
 
+TOTAL_PATTERN = re.compile(r"(grand |sub-?)?totals?:?", re.IGNORECASE)
 CAUSES_BY_ERROR_TYPE = {
     "string_too_short": RefusalCause.REQUIRED,
     "string_too_long": RefusalCause.TOO_LONG,
@@ -73,7 +75,15 @@ def validate_values(kind: ImportKind, values: Values, texts: dict[str, str]) -> 
         ) from error
 
 
+def is_total_row(cells: list[str]) -> bool:
+    """A client may be called Total, so the other cells must have no letters."""
+    label, *texts = filter(None, cells)
+    return bool(TOTAL_PATTERN.fullmatch(label)) and not any(map(str.isalpha, "".join(texts)))
+
+
 def parse_row(kind: ImportKind, mapping: ColumnMapping, width: int, cells: list[str]) -> Values:
+    if is_total_row(cells):
+        raise RefusedRowError(RefusalCause.TOTAL_ROW)
     if extra_text := next(filter(None, cells[width:]), None):
         # An unquoted delimiter has shifted the cells.
         raise RefusedRowError(RefusalCause.EXTRA_CELLS, value=extra_text)

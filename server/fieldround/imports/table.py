@@ -59,7 +59,7 @@ def read_table(kind: ImportKind, content: bytes) -> Table:
             "import_file_too_large", f"`file` exceeds the limit of {limits.MAX_FILE_BYTES} bytes."
         )
     if content.startswith(ZIP_SIGNATURE):
-        rows = collect_rows(read_xlsx_rows(content))
+        rows = collect_rows(read_xlsx_rows(kind, content))
         pad_rows(rows)
     else:
         rows = collect_rows(read_csv_rows(kind, content))

@@ -10,7 +10,9 @@ from zipfile import ZipFile
 from openpyxl import load_workbook
 
 from fieldround.imports.cells import DateText, NumberText
+from fieldround.imports.columns import ImportKind
 from fieldround.imports.errors import InvalidFileError
+from fieldround.imports.headers import count_known_headers
 from fieldround.imports.limits import MAX_COLUMN_COUNT, MAX_WORKBOOK_BYTES
 
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -53,21 +55,27 @@ def check_expanded_size(content: bytes) -> None:
         )
 
 
-def read_first_sheet(content: bytes) -> Iterator[list[str]]:
+def read_sheet(sheet: Any) -> Iterator[list[str]]:
+    # Some programs declare a range that omits rows.
+    sheet.reset_dimensions()
+    for cells in islice(sheet.iter_rows(), MAX_SHEET_ROW_COUNT):
+        # One cell past the limit is enough to detect a sheet that is too wide.
+        yield [format_cell(cell) for cell in cells[: MAX_COLUMN_COUNT + 1]]
+
+
+def read_best_sheet(kind: ImportKind, content: bytes) -> Iterator[list[str]]:
+    """Read the first of the visible sheets that have the most known headers."""
     workbook = load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)
     with closing(workbook):
-        sheet: Any = next(sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible")
-        # Some programs declare a range that omits rows.
-        sheet.reset_dimensions()
-        for cells in islice(sheet.iter_rows(), MAX_SHEET_ROW_COUNT):
-            # One cell past the limit is enough to detect a sheet that is too wide.
-            yield [format_cell(cell) for cell in cells[: MAX_COLUMN_COUNT + 1]]
+        sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
+        best_sheet = max(sheets, key=lambda sheet: count_known_headers(kind, read_sheet(sheet)))
+        yield from read_sheet(best_sheet)
 
 
-def read_xlsx_rows(content: bytes) -> Iterator[list[str]]:
+def read_xlsx_rows(kind: ImportKind, content: bytes) -> Iterator[list[str]]:
     try:
         check_expanded_size(content)
-        yield from read_first_sheet(content)
+        yield from read_best_sheet(kind, content)
     except InvalidFileError:
         raise
     except Exception as error:

@@ -1,6 +1,12 @@
 from decimal import Decimal
 
-from fieldround.imports.cells import parse_boolean, parse_identifier, parse_money, parse_percentage
+from fieldround.imports.cells import (
+    format_percentage,
+    parse_boolean,
+    parse_identifier,
+    parse_money,
+    parse_percentage,
+)
 from fieldround.imports.columns import ImportColumn, ImportKind, OnBlank
 from fieldround.products.models import ProductRow
 from fieldround.products.schemas import ProductUpdate
@@ -35,6 +41,7 @@ PRODUCT_COLUMNS = (
         "Tax %",
         parse_percentage,
         aliases=("tax rate", "tax pct", "tax percent", "vat", "vat rate", "gst", "gst rate"),
+        format_value=format_percentage,
         example=5,
         default=Decimal(0),
         on_blank=OnBlank.KEEP,

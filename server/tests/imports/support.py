@@ -14,10 +14,13 @@ def read_sample(name):
     return (SAMPLE_DIRECTORY / name).read_bytes()
 
 
-def build_workbook(rows):
-    workbook = Workbook()
-    for row in rows:
-        workbook.active.append(row)
+def build_workbook(*sheets):
+    """Each sheet is a list of rows."""
+    workbook = Workbook(write_only=True)
+    for rows in sheets:
+        sheet = workbook.create_sheet()
+        for row in rows:
+            sheet.append(row)
     output = BytesIO()
     workbook.save(output)
     return output.getvalue()

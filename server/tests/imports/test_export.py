@@ -6,7 +6,16 @@ from tests.helpers import build_headers, get_error
 from tests.imports.support import Importer, list_counts
 from tests.products.factories import create_product
 
-DIFFICULT_NAMES = ["=1+1", "'=1+1", "'tis", '="007"', 'Joe\'s "A;B", Inc', "@home", "Épicerie 🍩"]
+DIFFICULT_NAMES = [
+    "Total",
+    "=1+1",
+    "'=1+1",
+    "'tis",
+    '="007"',
+    'Joe\'s "A;B", Inc',
+    "@home",
+    "Épicerie 🍩",
+]
 
 in_both_dialects = pytest.mark.parametrize("decimal_comma", [False, True])
 
@@ -22,18 +31,18 @@ def test_exported_clients_import_back_unchanged(company, clients, decimal_comma)
 
     report = clients.commit_file(clients.download_file("/exports/clients", decimal_comma))
 
-    assert list_counts(report) == [0, 0, 10, 0]
+    assert list_counts(report) == [0, 0, 11, 0]
 
 
 @in_both_dialects
 def test_exported_products_import_back_unchanged(company, products, decimal_comma):
     for name in DIFFICULT_NAMES:
-        create_product(company, name, "1234.50", "5.25", sku=name, category="+Tea")
+        create_product(company, name, "1234.50", "0.25", sku=name, category="+Tea")
     create_product(company, "Old", "0.00", "0.00", sku="007", active=False)
 
     report = products.commit_file(products.download_file("/exports/products", decimal_comma))
 
-    assert list_counts(report) == [0, 0, 8, 0]
+    assert list_counts(report) == [0, 0, 9, 0]
 
 
 def test_an_export_recreates_the_list_in_another_company(client, company, products, foreign_admin):

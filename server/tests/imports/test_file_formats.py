@@ -69,6 +69,15 @@ def test_a_text_formula_keeps_its_leading_zeros(clients):
     assert clients.list_values("code") == [("007",)]
 
 
+def test_the_sheet_whose_headers_fit_is_read(products):
+    client_sheet = [["Name", "Code", "Phone"], ["Elm", "1", "555"]]
+    product_sheet = [["SKU", "Name", "Price"], ["A", "Tea", 2]]
+
+    products.commit_file(build_workbook([["Notes"]], client_sheet, product_sheet))
+
+    assert products.list_values("name") == [("Tea",)]
+
+
 def test_floating_point_error_in_a_workbook_is_not_a_third_decimal(products):
     products.commit_file(build_workbook([["SKU", "Name", "Price"], ["A", "Tea", 1.1 * 3]]))
 

@@ -50,5 +50,10 @@ def test_the_percent_sign_is_optional(text):
     assert parse_percentage(text) == Decimal("5.5")
 
 
+def test_a_fraction_without_a_percent_sign_is_ambiguous():
+    with pytest.raises(RefusedRowError, match="ambiguous_percentage"):
+        parse_percentage("0.05")
+
+
 def test_a_coordinate_with_three_decimals_is_not_ambiguous():
     assert parse_coordinate("-73,950") == -73.95

@@ -44,6 +44,7 @@ def test_an_invalid_product_row_is_refused(products, row, expected_cause):
     [
         ("Elm,kiosk,,", "unknown_option"),
         ("Elm,,91,0", "too_large"),
+        ("Total,,81.39,-147.96", "total_row"),
         ("Elm,,40,", "incomplete_pin"),
     ],
 )
