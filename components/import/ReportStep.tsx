@@ -49,7 +49,7 @@ export function ReportStep({
       {newReferences.map(({ columnLabel, names }) => (
         <Banner
           key={columnLabel}
-          message={`${columnLabel} ${isSaved ? "added" : "to be added"}: ${listNames(names)}`}
+          message={`${isSaved ? "Added" : "To be added"} to your ${columnLabel.toLowerCase()} list: ${listNames(names)}`}
         />
       ))}
       {refusals.length > 0 && (

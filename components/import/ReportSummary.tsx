@@ -25,6 +25,7 @@ export function ReportSummary({ kind, draft }: ReportSummaryProps): ReactElement
     Unchanged: report.unchangedCount,
     Refused: report.refusals.length,
   };
+  const hasLongCount = Object.values(counts).some((count) => count >= 1000);
   return (
     <HeroCard>
       <View style={styles.header}>
@@ -40,7 +41,13 @@ export function ReportSummary({ kind, draft }: ReportSummaryProps): ReactElement
       </View>
       <View style={styles.counts}>
         {Object.entries(counts).map(([label, count]) => (
-          <View key={label} accessible role="group" aria-label={`${label}: ${formatNumber(count)}`}>
+          <View
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${label}: ${formatNumber(count)}`}
+            style={hasLongCount && styles.halfWidth}
+          >
             <AppText variant="title" color={count > 0 ? "onHero" : "onHeroSecondary"} isNumeric>
               {formatNumber(count)}
             </AppText>
@@ -57,6 +64,7 @@ export function ReportSummary({ kind, draft }: ReportSummaryProps): ReactElement
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   title: { flex: 1, gap: 2 },
+  halfWidth: { minWidth: "45%" },
   counts: {
     flexDirection: "row",
     flexWrap: "wrap",

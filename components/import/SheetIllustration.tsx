@@ -20,7 +20,7 @@ export function SheetIllustration({
             <AppText
               key={text}
               variant={rowIndex === 0 ? "chip" : "caption"}
-              color={rowIndex === 0 ? "onHeroAccent" : "onHeroSecondary"}
+              color={rowIndex === 0 ? "onHero" : "onHeroSecondary"}
               numberOfLines={1}
               maxFontSizeMultiplier={1}
               style={styles.cell}

@@ -39,7 +39,7 @@ export function SpreadsheetMenu({ kind, hasRecords }: SpreadsheetMenuProps): Rea
   return (
     <>
       <IconButton
-        icon="swap-vertical"
+        icon="file-table-outline"
         label="Import or export"
         isDisabled={isExporting}
         onPress={() => setIsOpen(true)}

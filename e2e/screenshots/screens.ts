@@ -1,5 +1,6 @@
 import type { Phone } from "../support/phone";
 import { CATALOG_SCREENS, MANAGER_CLIENT_SCREENS, REP_CLIENT_SCREENS } from "./client-screens";
+import { IMPORT_SCREENS } from "./import-screens";
 import { MANAGER_ORDER_SCREENS, REP_ORDER_SCREENS } from "./order-screens";
 import { MANAGER_VISIT_SCREENS, REP_VISIT_SCREENS } from "./visit-screens";
 
@@ -75,5 +76,6 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     { route: "/profile/password" },
     { route: "/profile/privacy" },
     ...CATALOG_SCREENS,
+    ...IMPORT_SCREENS,
   ],
 };
