@@ -9,6 +9,8 @@ import { expect, test } from "./support/fixtures";
 /** The empty state that each list shows to the admin of a new company. */
 const EMPTY_TITLES_BY_ROUTE = {
   "/live-map": "No reps yet",
+  "/planner": "No visits planned",
+  "/schedules": "No schedules yet",
   "/attendance": "No reps yet",
   "/my-attendance": "No attendance yet",
   "/all-clients": "No clients yet",

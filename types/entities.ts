@@ -37,6 +37,7 @@ export type Product = EntityRecord<"products">;
 export type Member = EntityRecord<"members">;
 export type Attendance = EntityRecord<"attendance">;
 export type Visit = EntityRecord<"visits">;
+export type Schedule = EntityRecord<"schedules">;
 export type Order = EntityRecord<"orders">;
 export type OrderLine = Schemas["OrderLine"];
 export type Task = EntityRecord<"tasks">;

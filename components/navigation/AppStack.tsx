@@ -11,6 +11,9 @@ const MANAGER_ROUTES: readonly string[] = [
   "attendance/correct",
   "all-clients",
   "all-orders",
+  "schedules/index",
+  "schedules/new",
+  "schedules/[id]",
 ];
 
 /** The stack routes that only admins can open. */

@@ -12,7 +12,7 @@ import { isRemaining } from "@/utils/visits";
 /** A smaller saving is not worth a change of plan. */
 const MIN_SAVING_M = 10;
 
-interface ShortenRouteButtonProps extends Pick<ButtonProps, "size" | "style"> {
+interface ShortenRouteButtonProps extends Pick<ButtonProps, "size" | "style" | "variant"> {
   /** The whole day. Only its remaining visits are reordered. */
   stops: readonly RouteStop[];
   /** Where the route begins. The default is the last started visit, if there is one. */

@@ -23,6 +23,8 @@ interface ListRowProps {
   /** Extra lines under the subtitle. */
   children?: ReactNode;
   onPress?: () => void;
+  /** Set to false when something else ends the row, such as a drag handle. */
+  hasChevron?: boolean;
   "aria-label"?: string;
 }
 
@@ -36,6 +38,7 @@ export function ListRow({
   action,
   children,
   onPress,
+  hasChevron = true,
   "aria-label": ariaLabel,
 }: ListRowProps): ReactElement {
   const { isStacked } = useLayout();
@@ -49,7 +52,7 @@ export function ListRow({
         {isStacked && trailing}
       </View>
       {!isStacked && trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-      {onPress && !trailing && !action && (
+      {onPress && hasChevron && !trailing && !action && (
         <Icon name="chevron-right" size={20} color="placeholder" />
       )}
     </>

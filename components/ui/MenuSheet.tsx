@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import type { IconName } from "./Icon";
@@ -14,12 +14,15 @@ export interface MenuAction extends Action {
 
 interface MenuSheetProps extends SheetControlProps {
   actions: readonly MenuAction[];
+  /** Shown above the actions. */
+  children?: ReactNode;
 }
 
 /** A list of actions. Choosing one closes the sheet, then runs it. */
-export function MenuSheet({ actions, ...sheetProps }: MenuSheetProps): ReactElement {
+export function MenuSheet({ actions, children, ...sheetProps }: MenuSheetProps): ReactElement {
   return (
     <Sheet {...sheetProps}>
+      {children}
       <View>
         {actions.map((action) => (
           <ListRow

@@ -43,6 +43,31 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
       prepare: (phone) => openFirstRow(phone, /just now/),
     },
     ...MANAGER_VISIT_SCREENS,
+    { route: "/planner" },
+    {
+      route: "/planner",
+      name: "planner-visit",
+      prepare: (phone) => openFirstRow(phone, /last visit|never visited/i),
+    },
+    {
+      route: "/planner",
+      name: "planner-add-clients",
+      prepare: (phone) => openFirstRow(phone, /Add clients/),
+    },
+    {
+      route: "/planner",
+      name: "planner-copy-day",
+      prepare: async (phone) => {
+        await openFirstRow(phone, /Day actions/);
+        await openFirstRow(phone, /Copy day/);
+      },
+    },
+    { route: "/schedules" },
+    {
+      route: "/schedules",
+      name: "schedule-form",
+      prepare: (phone) => openFirstRow(phone, /north loop/),
+    },
     { route: "/attendance" },
     {
       route: "/attendance",

@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from "react";
+
+import { EmptyState, FailureState, Skeleton, SkeletonRows } from "@/components/ui";
+import { radius } from "@/constants/theme";
+import { usePlanActions } from "@/hooks/planner/use-plan-actions";
+import type { WeekPlan } from "@/hooks/planner/use-week-plan";
+import { useFormatters } from "@/hooks/use-company-time";
+import { useRouteStops } from "@/hooks/visits/use-route-stops";
+import { describeError } from "@/services/api/error-messages";
+
+import { RouteCard } from "./RouteCard";
+import { StopList } from "./StopList";
+import { VisitMenu } from "./VisitMenu";
+
+interface DayPlanProps {
+  week: WeekPlan;
+  /** Absent when nothing can be added to the day. */
+  onAddClients: (() => void) | undefined;
+}
+
+export function DayPlan({ week, onAddClients }: DayPlanProps): ReactElement {
+  const { day } = week;
+  const { formatDate } = useFormatters();
+  const stops = useRouteStops(day.visits);
+  const { reorderVisits } = usePlanActions(day);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+
+  if (week.isLoading) {
+    return (
+      <>
+        <Skeleton height={224} borderRadius={radius.card} />
+        <SkeletonRows />
+      </>
+    );
+  }
+  if (week.error)
+    return <FailureState message={describeError(week.error)} onRetry={week.refresh} />;
+  if (stops.length === 0) {
+    return (
+      <EmptyState
+        icon="calendar-blank-outline"
+        title="No visits planned"
+        message={
+          onAddClients
+            ? `Add clients for ${formatDate(day.date, "full")}, or set up a schedule that repeats.`
+            : `Nothing was planned for ${formatDate(day.date, "full")}.`
+        }
+        action={onAddClients && { label: "Add clients", onPress: onAddClients }}
+      />
+    );
+  }
+  return (
+    <>
+      <RouteCard stops={stops} />
+      <StopList stops={stops} onSelect={({ id }) => setSelectedId(id)} onReorder={reorderVisits} />
+      <VisitMenu
+        day={day}
+        visit={day.visits.find(({ id }) => id === selectedId)}
+        onClose={() => setSelectedId(null)}
+      />
+    </>
+  );
+}

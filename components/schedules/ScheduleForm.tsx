@@ -1,0 +1,94 @@
+import { type ReactElement, useState } from "react";
+
+import { DragScrollView } from "@/components/sortable/DragScrollView";
+import { Banner, Button, SelectField, StackScreen, TextField } from "@/components/ui";
+import { useToast } from "@/hooks/feedback/use-toast";
+import { useDraftForm } from "@/hooks/forms/use-draft-form";
+import { goBack } from "@/hooks/navigation/go-back";
+import { useScheduleActions } from "@/hooks/schedules/use-schedule-actions";
+import { useMemberOptions } from "@/hooks/team/use-member-options";
+import { useToday } from "@/hooks/use-company-time";
+import type { Schedule } from "@/types/entities";
+import { getScheduleFormValues, type ScheduleFields, scheduleFormSchema } from "@/utils/schedules";
+
+import { RecurrenceFields } from "./RecurrenceFields";
+import { RouteField } from "./RouteField";
+import { ScheduleMenu } from "./ScheduleMenu";
+
+interface ScheduleFormProps {
+  /** Absent for a new schedule. */
+  schedule?: Schedule;
+  /** The rep that a new schedule starts with. */
+  memberId?: string;
+}
+
+export function ScheduleForm({ schedule, memberId = "" }: ScheduleFormProps): ReactElement {
+  const { createSchedule, updateSchedule } = useScheduleActions();
+  const memberOptions = useMemberOptions();
+  const showToast = useToast();
+  const startDate = useToday();
+  // Changes are relative to the schedule as the form opened it, so that a sync is not reverted.
+  const [originalSchedule] = useState(schedule);
+  const { form, clearDraft } = useDraftForm({
+    draftKey: `schedule/${schedule?.id ?? `new/${memberId}`}`,
+    schema: scheduleFormSchema,
+    defaultValues: getScheduleFormValues(originalSchedule, { memberId, startDate }),
+  });
+  const { control, handleSubmit, formState } = form;
+
+  function closeForm(): void {
+    clearDraft();
+    goBack();
+  }
+
+  async function saveSchedule(fields: ScheduleFields): Promise<void> {
+    const write = originalSchedule
+      ? updateSchedule(originalSchedule, fields)
+      : createSchedule(fields);
+    if (await write) closeForm();
+  }
+
+  // The form is longer than the screen, so the invalid field can be out of view.
+  const submitForm = handleSubmit(saveSchedule, (errors) =>
+    showToast(Object.values(errors)[0]?.message ?? "Check the form.", { tone: "error" }),
+  );
+
+  return (
+    <StackScreen
+      title={schedule ? "Edit schedule" : "New schedule"}
+      subtitle={schedule && "Applies from tomorrow, to unchanged visits"}
+      actions={schedule && <ScheduleMenu schedule={schedule} onDeleted={closeForm} />}
+      isScrollable={false}
+      footer={
+        <Button
+          label="Save schedule"
+          isLoading={formState.isSubmitting}
+          onPress={() => void submitForm()}
+        />
+      }
+    >
+      <DragScrollView>
+        {schedule?.active === false && (
+          <Banner tone="warning" icon="pause" message="Paused. It plans no visits." />
+        )}
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="Such as North loop"
+          returnKeyType="done"
+        />
+        <SelectField
+          control={control}
+          name="memberId"
+          label="Rep"
+          placeholder="Choose a rep"
+          searchPlaceholder="Search by name"
+          options={memberOptions}
+        />
+        <RecurrenceFields control={control} />
+        <RouteField control={control} />
+      </DragScrollView>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,38 @@
+import { createContext, type ReactElement, type ReactNode, useContext } from "react";
+import { StyleSheet } from "react-native";
+import Animated, { type AnimatedRef, useAnimatedRef } from "react-native-reanimated";
+
+import { BottomPaddingContext } from "@/components/ui/screen-context";
+import { useRefreshControl } from "@/components/ui/use-refresh-control";
+import { spacing } from "@/constants/theme";
+
+export const ScrollRefContext = createContext<AnimatedRef<Animated.ScrollView> | undefined>(
+  undefined,
+);
+
+interface DragScrollViewProps {
+  children: ReactNode;
+  onRefresh?: () => unknown;
+}
+
+/** Scrolls when a row of `SortableRows` is dragged to its edge. Set `isScrollable={false}`. */
+export function DragScrollView({ children, onRefresh }: DragScrollViewProps): ReactElement {
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const paddingBottom = useContext(BottomPaddingContext);
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <Animated.ScrollView
+      ref={scrollRef}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      <ScrollRefContext value={scrollRef}>{children}</ScrollRefContext>
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+});
