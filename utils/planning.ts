@@ -1,6 +1,5 @@
 import type { Client, Visit } from "@/types/entities";
 import { addDays, countDaysBetween, getWeekStart } from "@/utils/company-time";
-import { formatCount } from "@/utils/formatters";
 import { isRemaining } from "@/utils/visits";
 
 export const MAX_VISITS_PER_DAY = 200;
@@ -64,7 +63,8 @@ export function isDueForVisit(client: Client, today: string): boolean {
 export function describeLastVisit(client: Client, today: string): string {
   const dayCount = countDaysSinceVisit(client, today);
   if (dayCount === null) return "never visited";
-  return dayCount <= 0 ? "last visit today" : `last visit ${formatCount(dayCount, "day")} ago`;
+  if (dayCount <= 0) return "last visit today";
+  return dayCount === 1 ? "last visit yesterday" : `last visit ${dayCount} days ago`;
 }
 
 /** Joins the parts that are present into one line that starts with a capital. */

@@ -23,3 +23,6 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
 }));
+
+// The real grid observes a native scroll view, and warns without one.
+jest.mock("react-native-sortables", () => require("./sortables-mock"));

@@ -1,10 +1,11 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { RouteMap } from "@/components/route/RouteMap";
 import { ShortenRouteButton } from "@/components/route/ShortenRouteButton";
-import { AppText, Card } from "@/components/ui";
-import { spacing } from "@/constants/theme";
+import { AppText, Card, IconButton, Sheet } from "@/components/ui";
+import { radius, spacing } from "@/constants/theme";
+import { useAdapters } from "@/hooks/use-app-services";
 import { useFormatters } from "@/hooks/use-company-time";
 import { formatCount } from "@/utils/formatters";
 import { joinCaption } from "@/utils/planning";
@@ -13,6 +14,8 @@ import { getRouteDistanceM, listPins, type RouteStop } from "@/utils/route-plan"
 /** The day on a map, with its length. Renders nothing when every visit is cancelled. */
 export function RouteCard({ stops }: { stops: readonly RouteStop[] }): ReactElement | null {
   const { formatDistance } = useFormatters();
+  const { map } = useAdapters();
+  const [isMapOpen, setIsMapOpen] = useState(false);
   const routeStops = stops.filter(({ number }) => number !== null);
   if (routeStops.length === 0) return null;
   const pinCount = listPins(routeStops).length;
@@ -20,6 +23,15 @@ export function RouteCard({ stops }: { stops: readonly RouteStop[] }): ReactElem
   return (
     <Card isPadded={false}>
       <RouteMap stops={stops} isInteractive={false} style={styles.map} />
+      {map.isAvailable && pinCount > 0 && (
+        <IconButton
+          icon="arrow-expand"
+          label="Enlarge map"
+          variant="floating"
+          onPress={() => setIsMapOpen(true)}
+          style={styles.enlarge}
+        />
+      )}
       <View style={styles.footer}>
         <View style={styles.text}>
           <AppText variant="section" isNumeric>
@@ -35,14 +47,25 @@ export function RouteCard({ stops }: { stops: readonly RouteStop[] }): ReactElem
             ])}
           </AppText>
         </View>
-        <ShortenRouteButton stops={stops} size="compact" variant="tinted" />
+        <ShortenRouteButton stops={stops} size="compact" variant="tinted" style={styles.shorten} />
       </View>
+      <Sheet
+        isOpen={isMapOpen}
+        onClose={() => setIsMapOpen(false)}
+        title="Route"
+        isTall
+        isContentDraggable={false}
+      >
+        <RouteMap stops={stops} style={styles.largeMap} />
+      </Sheet>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { height: 156 },
+  map: { height: 172 },
+  largeMap: { flex: 1, borderRadius: radius.card, overflow: "hidden" },
+  enlarge: { position: "absolute", top: spacing.sm, right: spacing.sm },
   footer: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -51,5 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  text: { flexGrow: 1, flexBasis: 140 },
+  // Beside the button, the text takes the spare width. On its own line, the button does.
+  text: { flexGrow: 100, flexBasis: 140 },
+  shorten: { flexGrow: 1 },
 });

@@ -26,8 +26,13 @@ export interface ScheduleControlProps {
   control: Control<ScheduleFormValues, unknown, ScheduleFields>;
 }
 
+interface RecurrenceFieldsProps extends ScheduleControlProps {
+  /** The first date that saving the form affects. */
+  firstDate: string;
+}
+
 /** When a schedule is due, with the next dates that follow from it. */
-export function RecurrenceFields({ control }: ScheduleControlProps): ReactElement {
+export function RecurrenceFields({ control, firstDate }: RecurrenceFieldsProps): ReactElement {
   const today = useToday();
   const { formatDate } = useFormatters();
   const [weekdays, interval, startDate, endDate] = useWatch({
@@ -35,7 +40,7 @@ export function RecurrenceFields({ control }: ScheduleControlProps): ReactElemen
     name: ["weekdays", "intervalWeeks", "startDate", "endDate"],
   });
   const recurrence = { weekdays, intervalWeeks: Number(interval), startDate, endDate };
-  const nextDates = listOccurrences(recurrence, today, PREVIEW_DATE_COUNT);
+  const nextDates = listOccurrences(recurrence, firstDate, PREVIEW_DATE_COUNT);
   const preview = nextDates.map((date) => formatDate(date, "medium")).join(" · ");
   return (
     <>
@@ -99,9 +104,11 @@ function WeekdaysField({ control }: ScheduleControlProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  days: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
+  days: { flexDirection: "row", flexWrap: "wrap", gap: 3 },
   day: {
-    minWidth: sizes.touchTarget + 3,
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    maxWidth: "25%",
     minHeight: sizes.touchTarget,
     alignItems: "center",
     justifyContent: "center",

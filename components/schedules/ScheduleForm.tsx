@@ -9,6 +9,7 @@ import { useScheduleActions } from "@/hooks/schedules/use-schedule-actions";
 import { useMemberOptions } from "@/hooks/team/use-member-options";
 import { useToday } from "@/hooks/use-company-time";
 import type { Schedule } from "@/types/entities";
+import { addDays } from "@/utils/company-time";
 import { getScheduleFormValues, type ScheduleFields, scheduleFormSchema } from "@/utils/schedules";
 
 import { RecurrenceFields } from "./RecurrenceFields";
@@ -26,13 +27,13 @@ export function ScheduleForm({ schedule, memberId = "" }: ScheduleFormProps): Re
   const { createSchedule, updateSchedule } = useScheduleActions();
   const memberOptions = useMemberOptions();
   const showToast = useToast();
-  const startDate = useToday();
+  const today = useToday();
   // Changes are relative to the schedule as the form opened it, so that a sync is not reverted.
   const [originalSchedule] = useState(schedule);
   const { form, clearDraft } = useDraftForm({
     draftKey: `schedule/${schedule?.id ?? `new/${memberId}`}`,
     schema: scheduleFormSchema,
-    defaultValues: getScheduleFormValues(originalSchedule, { memberId, startDate }),
+    defaultValues: getScheduleFormValues(originalSchedule, { memberId, startDate: today }),
   });
   const { control, handleSubmit, formState } = form;
 
@@ -56,7 +57,7 @@ export function ScheduleForm({ schedule, memberId = "" }: ScheduleFormProps): Re
   return (
     <StackScreen
       title={schedule ? "Edit schedule" : "New schedule"}
-      subtitle={schedule && "Applies from tomorrow, to unchanged visits"}
+      subtitle={schedule && "Changes apply from tomorrow"}
       actions={schedule && <ScheduleMenu schedule={schedule} onDeleted={closeForm} />}
       isScrollable={false}
       footer={
@@ -86,7 +87,7 @@ export function ScheduleForm({ schedule, memberId = "" }: ScheduleFormProps): Re
           searchPlaceholder="Search by name"
           options={memberOptions}
         />
-        <RecurrenceFields control={control} />
+        <RecurrenceFields control={control} firstDate={schedule ? addDays(today, 1) : today} />
         <RouteField control={control} />
       </DragScrollView>
     </StackScreen>

@@ -62,6 +62,11 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
         await openFirstRow(phone, /Copy day/);
       },
     },
+    {
+      route: "/planner",
+      name: "planner-map",
+      prepare: (phone) => openFirstRow(phone, /Enlarge map/),
+    },
     { route: "/schedules" },
     {
       route: "/schedules",

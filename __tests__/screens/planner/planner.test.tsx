@@ -80,7 +80,7 @@ test("the 30-day filter hides a client that was visited lately", async () => {
 test("a visit is reordered without a drag", async () => {
   await openOfflinePlanner();
 
-  await pressButton(/Cedar Grocers.*visited/i);
+  await pressButton("Cedar Grocers");
   await pressButton("Move to first");
 
   expect(listRemainingClients()).toEqual(["Cedar", "Alder", "Birch"]);
@@ -98,7 +98,7 @@ test("Shorten route reports the distance saved", async () => {
 test("a plan time shows in the visit's row", async () => {
   await openOfflinePlanner();
 
-  await pressButton(/Alder Market.*visited/i);
+  await pressButton("Alder Market");
   await pressButton("Set plan time");
   await fillFields({ "HH:mm": "10:30" });
   await pressButton("Done");
@@ -109,7 +109,7 @@ test("a plan time shows in the visit's row", async () => {
 test("a cancelled visit leaves the route", async () => {
   await openOfflinePlanner();
 
-  await pressButton(/Birch Pharmacy.*visited/i);
+  await pressButton("Birch Pharmacy");
   await pressButton("Cancel visit");
 
   expect(listRemainingClients()).toEqual(["Alder", "Cedar"]);
@@ -118,7 +118,7 @@ test("a cancelled visit leaves the route", async () => {
 test("a visit moves to another rep", async () => {
   await openOfflinePlanner();
 
-  await pressButton(/Birch Pharmacy.*visited/i);
+  await pressButton("Birch Pharmacy");
   await pressButton("Move to another day or rep");
   await pressButton("Rep: Amara Obi");
   await pressRadio(dev.name);
@@ -130,7 +130,7 @@ test("a visit moves to another rep", async () => {
 
 test("undoing a move restores the visit's position", async () => {
   await openOfflinePlanner();
-  await pressButton(/Alder Market.*visited/i);
+  await pressButton("Alder Market");
   await pressButton("Move to another day or rep");
   await pressButton(/^Move to /);
 

@@ -15,6 +15,7 @@ def seed_schedules(demo: DemoCompany) -> None:
     """Their visits begin where those of `seed_visits` end."""
     first_date = demo.today + timedelta(days=FUTURE_DAYS + 1)
     for rep_index, rep in enumerate(REPS):
+        member = demo.get_member(rep)
         clients = list_pinned_clients(demo, rep)[rep_index % 4 :: 4]
         clients = sorted(clients, key=lambda client: -(client.lat or 0))
         groups = (clients, clients[::-1], clients[CLIENTS_PER_SCHEDULE:])
@@ -22,12 +23,12 @@ def seed_schedules(demo: DemoCompany) -> None:
             route = sorted(group[:CLIENTS_PER_SCHEDULE], key=lambda client: client.lng or 0)
             schedule = ScheduleRow(
                 company_id=demo.company.id,
-                member_id=demo.get_member(rep).id,
-                name=f"{rep.territory.name} {name}",
+                member_id=member.id,
+                name=f"{member.name.split()[0]}'s {name}",
                 client_ids=[str(client.id) for client in route],
                 weekdays=weekdays,
                 interval_weeks=interval_weeks,
-                start_date=demo.today,
+                start_date=first_date,
             )
             demo.session.add(schedule)
             demo.session.flush()
