@@ -23,8 +23,8 @@ export function ClientSections({ client }: { client: Client }): ReactElement {
       <ClientStatusBanner client={client} />
       <ClientLocationCard client={client} />
       <ClientLastOrder client={client} />
-      <ClientTimeline clientId={client.id} />
       <ClientDetailsSection client={client} />
+      <ClientTimeline clientId={client.id} />
       {MANAGER_ROLES.includes(role) && (
         <Button
           label={client.archived ? "Restore client" : "Archive client"}

@@ -24,6 +24,7 @@ export function OrderApprovalCard({ order, controls }: OrderApprovalCardProps): 
   const differenceCount = lines.filter(({ catalogEntry }) => catalogEntry).length;
   const maxDiscountPct = Math.max(0, ...lines.map(({ discountPct }) => Number(discountPct)));
   const details = [
+    order.number !== null && `#${order.number}`,
     formatCount(lines.length, "product"),
     maxDiscountPct > 0 && `up to ${formatPercent(String(maxDiscountPct))} off`,
     order.note && "has a note",
@@ -33,7 +34,7 @@ export function OrderApprovalCard({ order, controls }: OrderApprovalCardProps): 
       controls={controls}
       subject={`${getOrderTitle(order)} for ${order.clientName}`}
       memberName={memberName}
-      caption={`${getOrderTitle(order)} · ${formatDateTime(order.orderedAt)}`}
+      caption={formatDateTime(order.orderedAt)}
       amount={formatMoney(order.total)}
     >
       <View style={styles.row}>

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
-import { DecisionButtons } from "@/components/approvals/DecisionButtons";
 import { UnsentChip } from "@/components/sync/UnsentChip";
 import {
   AppText,
   Banner,
   Button,
+  ButtonRow,
   Card,
   IconButton,
   SectionHeader,
@@ -43,6 +43,9 @@ export function OrderDetail({ order, onRefresh }: OrderDetailProps): ReactElemen
   const { label, tone } = ORDER_STATUSES[order.status];
   const isEditable = order.status === "draft" || refusal !== null;
   const isDecidable = isManager && order.status === "submitted" && !isEditable;
+  const cancelButton = (
+    <Button label="Cancel order" variant="secondary" onPress={() => setOrdersToCancel([order])} />
+  );
 
   function renderFooter(): ReactElement {
     if (isEditable) {
@@ -55,12 +58,13 @@ export function OrderDetail({ order, onRefresh }: OrderDetailProps): ReactElemen
     }
     if (isDecidable) {
       return (
-        <DecisionButtons
-          labels={{ approve: "Confirm", reject: "Cancel" }}
-          subject="order"
-          onApprove={() => void reviewOrders([order], { status: "confirmed" })}
-          onReject={() => setOrdersToCancel([order])}
-        />
+        <ButtonRow>
+          {cancelButton}
+          <Button
+            label="Confirm"
+            onPress={() => void reviewOrders([order], { status: "confirmed" })}
+          />
+        </ButtonRow>
       );
     }
     return (
@@ -104,13 +108,7 @@ export function OrderDetail({ order, onRefresh }: OrderDetailProps): ReactElemen
           <AppText selectable>{order.note}</AppText>
         </Card>
       )}
-      {isManager && order.status === "confirmed" && (
-        <Button
-          label="Cancel order"
-          variant="secondary"
-          onPress={() => setOrdersToCancel([order])}
-        />
-      )}
+      {isManager && order.status === "confirmed" && cancelButton}
       <CancelOrdersSheet orders={ordersToCancel} onClose={() => setOrdersToCancel([])} />
     </StackScreen>
   );

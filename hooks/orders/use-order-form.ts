@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import { useDraft } from "@/hooks/forms/use-draft";
 import { createOrderFormStore, type OrderFormStore } from "@/hooks/orders/order-form-store";
@@ -10,8 +10,8 @@ interface OrderForm {
   isRestored: boolean;
   /** Discards the unsaved input and returns to `initialValues`. */
   resetForm(): void;
-  /** Call it after the order is saved. */
-  clearDraft(): void;
+  /** Call it after the order is saved. A later change, such as from a blur, is not stored. */
+  closeForm(): void;
 }
 
 /** The state of the order form. Each change is stored, so that it survives an app kill. */
@@ -19,10 +19,12 @@ export function useOrderForm(draftKey: string, initialValues: OrderFormValues): 
   const { storedValue, saveDraft, clearDraft } = useDraft<OrderFormValues>(draftKey);
   const [store] = useState(() => createOrderFormStore(storedValue ?? initialValues));
   const [isRestored, setIsRestored] = useState(storedValue !== undefined);
+  const isClosedRef = useRef(false);
 
   useEffect(
     () =>
       store.subscribe(({ lines, note }) => {
+        if (isClosedRef.current) return;
         if (lines.length > 0 || note !== "") saveDraft({ lines, note });
         else clearDraft();
       }),
@@ -35,5 +37,10 @@ export function useOrderForm(draftKey: string, initialValues: OrderFormValues): 
     setIsRestored(false);
   }
 
-  return { store, isRestored, resetForm, clearDraft };
+  function closeForm(): void {
+    isClosedRef.current = true;
+    clearDraft();
+  }
+
+  return { store, isRestored, resetForm, closeForm };
 }

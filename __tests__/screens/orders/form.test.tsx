@@ -1,4 +1,5 @@
 import { screen } from "expo-router/testing-library";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import {
   chooseOption,
@@ -10,7 +11,7 @@ import {
 } from "@/__tests__/support/render-orders";
 import { fillFields, pressButton } from "@/__tests__/support/user-actions";
 
-const SEARCH = "Search products by name or SKU";
+const SEARCH = "Search by product or SKU";
 
 test("10 x 50.00 at 10% discount and 5% tax totals 472.50", async () => {
   await renderOrders({ route: NEW_ORDER_ROUTE });
@@ -99,6 +100,14 @@ test("a failed save keeps the form open with its input", async () => {
   expect(screen.getByLabelText("Quantity of Cold brew")).toHaveDisplayValue("7");
 });
 
+test("above the keyboard, the footer has only the total and Done", async () => {
+  const visibility = jest.replaceProperty(useKeyboardState(), "isVisible", true);
+  await renderOrders({ route: NEW_ORDER_ROUTE });
+  visibility.restore();
+  expect(screen.getByRole("button", { name: "Done" })).toBeOnTheScreen();
+  expect(screen.queryByText("Subtotal")).toBeNull();
+});
+
 describe("an order that was left unsaved", () => {
   async function reopenOrder() {
     await renderOrders({ route: "/orders" });
@@ -112,6 +121,12 @@ describe("an order that was left unsaved", () => {
   test("reopens from Orders with its input", async () => {
     await reopenOrder();
     expect(screen.getByLabelText("Quantity of Cold brew")).toHaveDisplayValue("7");
+  });
+
+  test("is no longer offered once it is submitted", async () => {
+    await reopenOrder();
+    await pressButton("Submit order");
+    expect(screen.queryByText(/^Finish your order/)).toBeNull();
   });
 
   test("is no longer offered after Start over", async () => {

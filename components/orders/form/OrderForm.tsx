@@ -28,7 +28,7 @@ interface OrderFormProps {
 export function OrderForm(props: OrderFormProps): ReactElement {
   const { title, clientName, draftKey, initialValues, boughtProductIds, notice, actions } = props;
   const formatters = useFormatters();
-  const { store, isRestored, resetForm, clearDraft } = useOrderForm(draftKey, initialValues);
+  const { store, isRestored, resetForm, closeForm } = useOrderForm(draftKey, initialValues);
   const [view, setView] = useState<ProductView>(() => {
     if (store.getState().lines.length > 0) return "order";
     return boughtProductIds.length > 0 ? "bought" : "all";
@@ -54,7 +54,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
     if (error) return;
     setIsSaving(true);
     if (await props.onSave({ lines, note }, status)) {
-      clearDraft();
+      closeForm();
       goBack();
     } else {
       setIsSaving(false);
@@ -88,7 +88,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
           <SearchField
             value={query}
             onChangeText={(text) => showView("all", text)}
-            placeholder="Search products by name or SKU"
+            placeholder="Search by product or SKU"
           />
           <ProductViewChips store={store} view={view} onChange={showView} />
         </>

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm, maxWidth: "100%" },
   centered: { alignItems: "center" },
   name: { flex: 1, minWidth: "50%" },
-  price: { flex: 1, minWidth: 48 },
+  price: { flex: 1, minWidth: 88 },
   end: { marginLeft: "auto" },
   discount: { minHeight: sizes.touchTarget, justifyContent: "center" },
 });
