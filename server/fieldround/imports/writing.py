@@ -114,7 +114,7 @@ def write_plan(context: Context, kind: ImportKind, plan: ImportPlan) -> None:
     except IntegrityError as error:
         if get_error_number(error) != ER.DUP_ENTRY:
             raise
-        # The collation equates some keys that `normalize_text` does not, such as any two emoji.
+        # The collation equates some keys that `normalize_text` does not, for example all emoji.
         raise ConflictError(
             "import_key_conflict", f"Two values of `{kind.key_attribute}` are equal in MySQL."
         ) from error
