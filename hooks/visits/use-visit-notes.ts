@@ -10,7 +10,8 @@ const IDLE_SUBMIT_DELAY_MS = 10_000;
 
 interface VisitNotes {
   text: string;
-  /** Set while the text is not in the phone's storage. */
+  /** True once `text` is in the phone's storage. */
+  isSaved: boolean;
   errorMessage: string | null;
   changeText(text: string): void;
   submit(): void;
@@ -23,6 +24,7 @@ export function useVisitNotes(visit: Visit): VisitNotes {
   const { drafts } = workspace;
   const key = getNotesDraftKey(visit);
   const [typedText, setTypedText] = useState(drafts.values.get(key)?.value as string | undefined);
+  const [storedText, setStoredText] = useState(typedText);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function trackWrite(write: Promise<void>): void {
@@ -34,7 +36,7 @@ export function useVisitNotes(visit: Visit): VisitNotes {
 
   function changeText(value: string): void {
     setTypedText(value);
-    trackWrite(drafts.change(() => ({ put: [{ key, value }] })));
+    trackWrite(drafts.change(() => ({ put: [{ key, value }] })).then(() => setStoredText(value)));
   }
 
   function submit(): void {
@@ -60,5 +62,6 @@ export function useVisitNotes(visit: Visit): VisitNotes {
     };
   }, [deviceStatus]);
 
-  return { text: typedText ?? visit.notes, errorMessage, changeText, submit };
+  const isSaved = storedText === typedText && errorMessage === null;
+  return { text: typedText ?? visit.notes, isSaved, errorMessage, changeText, submit };
 }

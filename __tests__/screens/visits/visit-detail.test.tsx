@@ -39,6 +39,16 @@ describe("notes", () => {
     expect(JSON.stringify(entries)).toContain("Cooler moved");
   });
 
+  test("Saved does not show before storage has the text", async () => {
+    await renderDetail();
+
+    fireEvent.changeText(screen.getByLabelText("Notes"), "Cooler moved");
+    expect(screen.queryByText("Saved")).not.toBeOnTheScreen();
+
+    await advanceAppTime();
+    expect(screen.getByText("Saved")).toBeOnTheScreen();
+  });
+
   test("leaving the screen sends them", async () => {
     const { listServerVisits } = await renderDetail();
     await fillFields({ Notes: "Cooler moved" });

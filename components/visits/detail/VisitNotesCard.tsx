@@ -13,7 +13,7 @@ export function VisitNotesCard({ visit }: { visit: Visit }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { formatNumber } = useFormatters();
-  const { text, errorMessage, changeText, submit } = useVisitNotes(visit);
+  const { text, isSaved, errorMessage, changeText, submit } = useVisitNotes(visit);
   const limitMessage =
     text.length >= MAX_NOTES_LENGTH &&
     `Notes can hold up to ${formatNumber(MAX_NOTES_LENGTH)} characters.`;
@@ -23,7 +23,7 @@ export function VisitNotesCard({ visit }: { visit: Visit }): ReactElement {
         <AppText variant="rowTitle" style={styles.title}>
           Notes
         </AppText>
-        {text !== "" && !errorMessage && (
+        {text !== "" && isSaved && (
           <>
             <Icon name="check" size={16} color="textSecondary" />
             <AppText variant="caption">Saved</AppText>
