@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+
+import { FieldReportFeed } from "@/components/field-reports/FieldReportFeed";
+
+export default function FieldReportsScreen(): ReactElement {
+  return <FieldReportFeed />;
+}

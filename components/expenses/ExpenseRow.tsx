@@ -1,0 +1,50 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { UnsentChip } from "@/components/sync/UnsentChip";
+import { AppText, ListRow, StatusChip } from "@/components/ui";
+import { EXPENSE_CATEGORIES, EXPENSE_STATUSES } from "@/constants/expenses";
+import { useMemberName } from "@/hooks/team/use-member-name";
+import { useFormatters } from "@/hooks/use-company-time";
+import type { Expense } from "@/types/entities";
+import { getExpenseTitle } from "@/utils/expenses";
+
+interface ExpenseRowProps {
+  expense: Expense;
+  /** For a list of several members' expenses. */
+  showsOwner?: boolean;
+}
+
+/** Opens the expense, or the form of a draft. */
+export function ExpenseRow({ expense, showsOwner = false }: ExpenseRowProps): ReactElement {
+  const { formatDate, formatKilometers, formatMoney } = useFormatters();
+  const ownerName = useMemberName(expense.memberId);
+  const { id, status, distanceKm, note, rejectReason } = expense;
+  const title = getExpenseTitle(expense);
+  const detail = showsOwner ? title : distanceKm ? formatKilometers(distanceKm) : note;
+  return (
+    <ListRow
+      icon={EXPENSE_CATEGORIES[expense.category].icon}
+      title={showsOwner ? ownerName : title}
+      trailing={
+        <>
+          <AppText variant="rowTitle" isNumeric>
+            {formatMoney(expense.amount)}
+          </AppText>
+          <StatusChip {...EXPENSE_STATUSES[status]} />
+        </>
+      }
+      onPress={() => router.push(status === "draft" ? `/expenses/${id}/edit` : `/expenses/${id}`)}
+    >
+      <AppText variant="caption" numberOfLines={2}>
+        {[formatDate(expense.date, "short"), detail].filter(Boolean).join(" · ")}
+      </AppText>
+      {rejectReason ? (
+        <AppText variant="caption" color="danger" numberOfLines={3}>
+          {rejectReason}
+        </AppText>
+      ) : null}
+      <UnsentChip id={id} />
+    </ListRow>
+  );
+}

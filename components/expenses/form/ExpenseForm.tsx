@@ -1,0 +1,82 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+
+import { PhotoField } from "@/components/photos";
+import {
+  Banner,
+  Button,
+  ButtonRow,
+  ChoiceField,
+  DateField,
+  StackScreen,
+  TextField,
+} from "@/components/ui";
+import { EXPENSE_CATEGORIES } from "@/constants/expenses";
+import { type ExpenseFormSource, useExpenseForm } from "@/hooks/expenses/use-expense-form";
+import { goBack } from "@/hooks/navigation/go-back";
+import { useCurrentMember } from "@/hooks/session/use-workspace";
+import { useRefusal } from "@/hooks/sync/use-refusal";
+import { listOptions } from "@/utils/options";
+
+import { AmountField } from "./AmountField";
+import { DeleteDraftButton } from "./DeleteDraftButton";
+import { TravelFields } from "./TravelFields";
+
+const CATEGORY_OPTIONS = listOptions(EXPENSE_CATEGORIES).map(({ value, label }) => ({
+  value,
+  label,
+}));
+
+export function ExpenseForm({ expense, copiedExpense }: ExpenseFormSource): ReactElement {
+  const listRoute = useCurrentMember().role === "rep" ? "/expenses" : "/my-expenses";
+  const { form, dateLimits, saveExpense, clearDraft } = useExpenseForm(
+    { expense, copiedExpense },
+    copiedExpense ? () => router.dismissTo(listRoute) : goBack,
+  );
+  const { control, formState } = form;
+  const isTravel = useWatch({ control, name: "category" }) === "travel";
+  const refusal = useRefusal(expense?.id ?? "");
+  const isSubmitted = expense?.status === "submitted";
+  return (
+    <StackScreen
+      title={expense ? "Edit expense" : "New expense"}
+      subtitle={copiedExpense && "Copied from a rejected expense"}
+      actions={
+        expense?.status === "draft" && <DeleteDraftButton expense={expense} onDeleted={clearDraft} />
+      }
+      footer={
+        <ButtonRow>
+          {!isSubmitted && (
+            <Button
+              label="Save draft"
+              variant="secondary"
+              isDisabled={formState.isSubmitting}
+              onPress={() => saveExpense("draft")}
+            />
+          )}
+          <Button
+            label={isSubmitted ? "Save changes" : "Submit"}
+            isLoading={formState.isSubmitting}
+            onPress={() => saveExpense("submitted")}
+          />
+        </ButtonRow>
+      }
+    >
+      {refusal ? <Banner tone="danger" message={refusal} /> : null}
+      {copiedExpense && <Banner tone="warning" message={`Rejected: ${copiedExpense.rejectReason}`} />}
+      <ChoiceField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
+      <DateField control={control} name="date" label="Date" {...dateLimits} />
+      {isTravel && <TravelFields form={form} />}
+      <AmountField form={form} />
+      <PhotoField control={control} name="receiptUrl" label="Receipt" addLabel="Add receipt" />
+      <TextField
+        control={control}
+        name="note"
+        label="Note"
+        placeholder="What was it for?"
+        multiline
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,92 @@
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+
+import { PhotoGrid } from "@/components/photos";
+import { LateArrivalNote } from "@/components/sync/LateArrivalNote";
+import { UnsentChip } from "@/components/sync/UnsentChip";
+import {
+  AppText,
+  Avatar,
+  Banner,
+  Button,
+  ButtonRow,
+  Card,
+  ConfirmSheet,
+  ListRow,
+  RowGroup,
+  SectionHeader,
+  StackScreen,
+} from "@/components/ui";
+import { FIELD_REPORT_TYPES } from "@/constants/field-reports";
+import { useFieldReportActions } from "@/hooks/field-reports/use-field-report-actions";
+import { goBack } from "@/hooks/navigation/go-back";
+import { useRecords } from "@/hooks/records/use-records";
+import { useCurrentMember } from "@/hooks/session/use-workspace";
+import { useRefusal } from "@/hooks/sync/use-refusal";
+import { useMemberName } from "@/hooks/team/use-member-name";
+import { useFormatters } from "@/hooks/use-company-time";
+import type { FieldReport } from "@/types/entities";
+
+export function FieldReportDetail({ report }: { report: FieldReport }): ReactElement {
+  const { id, photoUrls, clientName } = report;
+  const { formatDateTime } = useFormatters();
+  const { deleteReport } = useFieldReportActions();
+  const isOwn = useCurrentMember().id === report.memberId;
+  const ownerName = useMemberName(report.memberId);
+  const client = useRecords("clients").recordsById.get(report.clientId ?? "");
+  const refusal = useRefusal(id);
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  async function confirmDeletion(): Promise<void> {
+    setIsDeleting(false);
+    if (await deleteReport(report)) goBack();
+  }
+
+  return (
+    <StackScreen
+      title={`${FIELD_REPORT_TYPES[report.type].label} report`}
+      subtitle={formatDateTime(report.enteredAt)}
+      footer={
+        isOwn && (
+          <ButtonRow>
+            <Button label="Delete" variant="secondary" onPress={() => setIsDeleting(true)} />
+            <Button label="Edit" onPress={() => router.push(`/field-reports/${id}/edit`)} />
+          </ButtonRow>
+        )
+      }
+    >
+      {refusal ? <Banner tone="danger" message={refusal} /> : null}
+      <Card>
+        <AppText selectable>{report.text}</AppText>
+        <LateArrivalNote enteredAt={report.enteredAt} receivedAt={report.receivedAt} />
+        <UnsentChip id={id} />
+      </Card>
+      <RowGroup>
+        <ListRow leading={<Avatar name={ownerName} />} title={ownerName} subtitle="Reported by" />
+        {clientName !== null && (
+          <ListRow
+            icon="storefront-outline"
+            title={clientName}
+            subtitle={client?.address}
+            onPress={client && (() => router.push(`/clients/${client.id}`))}
+          />
+        )}
+      </RowGroup>
+      {photoUrls.length > 0 && (
+        <>
+          <SectionHeader title="Photos" />
+          <PhotoGrid urls={photoUrls} tileSize={114} />
+        </>
+      )}
+      <ConfirmSheet
+        isOpen={isDeleting}
+        onClose={() => setIsDeleting(false)}
+        title="Delete this report?"
+        message="It also disappears for your manager. You can't get it back."
+        confirmLabel="Delete report"
+        isDestructive
+        onConfirm={() => void confirmDeletion()}
+      />
+    </StackScreen>
+  );
+}

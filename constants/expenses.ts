@@ -1,0 +1,17 @@
+import type { IconName } from "@/components/ui";
+import type { Tone } from "@/constants/theme";
+import type { Expense } from "@/types/entities";
+
+export const EXPENSE_CATEGORIES: Record<Expense["category"], { label: string; icon: IconName }> = {
+  travel: { label: "Travel", icon: "car-outline" },
+  food: { label: "Food", icon: "food-outline" },
+  lodging: { label: "Lodging", icon: "bed-outline" },
+  other: { label: "Other", icon: "receipt-text-outline" },
+};
+
+export const EXPENSE_STATUSES: Record<Expense["status"], { label: string; tone: Tone }> = {
+  draft: { label: "Draft", tone: "neutral" },
+  submitted: { label: "Submitted", tone: "info" },
+  approved: { label: "Approved", tone: "success" },
+  rejected: { label: "Rejected", tone: "danger" },
+};

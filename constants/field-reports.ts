@@ -1,0 +1,38 @@
+import type { IconName } from "@/components/ui";
+import type { Tone } from "@/constants/theme";
+import type { FieldReport } from "@/types/entities";
+
+interface ReportTypeStyle {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+  /** The placeholder of the report's text. */
+  prompt: string;
+}
+
+export const FIELD_REPORT_TYPES: Record<FieldReport["type"], ReportTypeStyle> = {
+  market: {
+    label: "Market",
+    icon: "trending-up",
+    tone: "info",
+    prompt: "What are people buying or asking for?",
+  },
+  competitor: {
+    label: "Competitor",
+    icon: "flag-outline",
+    tone: "accent",
+    prompt: "Which brand, which offer, and at what price?",
+  },
+  stock: {
+    label: "Stock",
+    icon: "package-variant-closed",
+    tone: "warning",
+    prompt: "What is running out, piling up or about to expire?",
+  },
+  issue: {
+    label: "Issue",
+    icon: "alert-circle-outline",
+    tone: "danger",
+    prompt: "What went wrong, and what does the client need?",
+  },
+};
