@@ -16,6 +16,11 @@ const EMPTY_TITLES_BY_ROUTE = {
   "/all-clients": "No clients yet",
   "/products": "No products yet",
   "/all-orders": "No orders yet",
+  "/my-expenses": "No expenses yet",
+  "/expense-history": "No decided expenses yet",
+  "/my-reports": "No reports yet",
+  "/field-reports": "No field reports yet",
+  "/approvals?section=expenses": "No expenses to approve",
   "/approvals?section=orders": "No orders to confirm",
   "/approvals?section=clients": "No new clients to review",
 };

@@ -27,7 +27,11 @@ export interface Formatters {
   formatPercent(percentage: string): string;
   /** `amount` is a decimal string. The result is exact up to 15 significant digits. */
   formatMoney(amount: string, fractionDigits?: 0 | 2): string;
+  /** A price per unit, with up to four decimal places. */
+  formatRate(rate: string): string;
   formatDistance(meters: number): string;
+  /** Trailing zeros are dropped: "39 km", "38.2 km". */
+  formatKilometers(distanceKm: number | string): string;
 }
 
 type FormatterOptions = {
@@ -66,7 +70,12 @@ export function createFormatters(options: FormatterOptions): Formatters {
         maximumFractionDigits: digits,
       }),
   );
-  const percentageFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
+  const trimmedFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
+  const rateFormat = new Intl.NumberFormat(locale, {
+    style: "currency",
+    currency,
+    maximumFractionDigits: 4,
+  });
   const getMoneyFormat = memoizeFormat(
     (digits: number) =>
       new Intl.NumberFormat(locale, {
@@ -86,8 +95,10 @@ export function createFormatters(options: FormatterOptions): Formatters {
     formatNumber: (value, digits = 0) => getNumberFormat(digits).format(Number(value)),
     formatQuantity: (count, singular) =>
       `${formatters.formatNumber(count)} ${count === 1 ? singular : `${singular}s`}`,
-    formatPercent: (percentage) => `${percentageFormat.format(Number(percentage))}%`,
+    formatPercent: (percentage) => `${trimmedFormat.format(Number(percentage))}%`,
     formatMoney: (amount, digits = 2) => getMoneyFormat(digits).format(Number(amount)),
+    formatRate: (rate) => rateFormat.format(Number(rate)),
+    formatKilometers: (distanceKm) => `${trimmedFormat.format(Number(distanceKm))} km`,
     formatDistance: (meters) =>
       meters < 995
         ? `${formatters.formatNumber(Math.round(meters / 10) * 10)} m`

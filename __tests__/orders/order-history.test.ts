@@ -2,7 +2,7 @@ import { buildClient, buildProduct } from "@/__tests__/support/client-records";
 import { buildOrder, buildOrderLine } from "@/__tests__/support/order-records";
 import { buildMember } from "@/__tests__/support/records";
 import { getOrderHistory } from "@/utils/order-history";
-import { getPeriodDates } from "@/utils/order-periods";
+import { getPeriodDates } from "@/utils/periods";
 
 const lastOrder = { id: "summarized", orderedAt: "2027-02-20T10:00:00.000Z" };
 const client = buildClient({ summary: { lastOrder, boughtProductIds: ["earlier-product"] } });

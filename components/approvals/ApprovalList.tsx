@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DataList, TextButton } from "@/components/ui";
@@ -19,6 +19,8 @@ interface ApprovalListProps<Item> extends Omit<
   /** Returns an ApprovalCard that receives `controls`. */
   renderCard: (item: Item, controls: ApprovalControls) => ReactElement;
   labels?: DecisionLabels;
+  /** Text buttons on the line of "Select several". */
+  links?: ReactNode;
   onApprove: (items: readonly Item[]) => void;
   onReject: (items: readonly Item[]) => void;
 }
@@ -30,6 +32,7 @@ export function ApprovalList<Item extends { id: string }>({
   onApprove,
   onReject,
   header,
+  links,
   ...listProps
 }: ApprovalListProps<Item>): ReactElement {
   const { items } = listProps;
@@ -57,12 +60,17 @@ export function ApprovalList<Item extends { id: string }>({
         header={
           <>
             {header}
-            {items.length > 1 && (
-              <TextButton
-                label={isActive ? "Done" : "Select several"}
-                onPress={isActive ? selection.stop : selection.selectNone}
-                style={styles.selectButton}
-              />
+            {(links !== undefined || items.length > 1) && (
+              <View style={styles.links}>
+                {links}
+                {items.length > 1 && (
+                  <TextButton
+                    label={isActive ? "Done" : "Select several"}
+                    onPress={isActive ? selection.stop : selection.selectNone}
+                    style={styles.selectButton}
+                  />
+                )}
+              </View>
             )}
           </>
         }
@@ -84,5 +92,12 @@ export function ApprovalList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  selectButton: { alignSelf: "flex-end", marginTop: -spacing.xs, marginBottom: -spacing.sm },
+  links: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.lg,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.sm,
+  },
+  selectButton: { marginLeft: "auto" },
 });

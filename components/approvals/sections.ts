@@ -1,6 +1,8 @@
 import type { ComponentType } from "react";
 
+import { ExpenseApprovals } from "@/components/expenses/ExpenseApprovals";
 import { OrderApprovals } from "@/components/orders/OrderApprovals";
+import { useExpenseQueueSummary } from "@/hooks/expenses/use-expense-queue-summary";
 import { useWaitingOrders } from "@/hooks/orders/use-orders";
 import { useFormatters } from "@/hooks/use-company-time";
 import { sumPlacedOrders } from "@/utils/orders";
@@ -22,9 +24,17 @@ export interface ApprovalSection {
 /** The sections of the Approvals tab, in display order. */
 export function useApprovalSections(): [ApprovalSection, ...ApprovalSection[]] {
   const { formatMoney } = useFormatters();
+  const expenses = useExpenseQueueSummary();
   const orders = useWaitingOrders();
   const newClients = useNewClients();
   return [
+    {
+      key: "expenses",
+      label: "Expenses",
+      count: expenses.count,
+      summary: `${formatCount(expenses.count, "expense")} waiting · ${formatMoney(expenses.total)}`,
+      List: ExpenseApprovals,
+    },
     {
       key: "orders",
       label: "Orders",

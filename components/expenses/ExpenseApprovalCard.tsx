@@ -8,7 +8,7 @@ import { LateArrivalNote } from "@/components/sync/LateArrivalNote";
 import { AppText, StatusChip, TintedIcon, Touchable } from "@/components/ui";
 import { EXPENSE_CATEGORIES } from "@/constants/expenses";
 import { sizes, spacing } from "@/constants/theme";
-import { useMemberName } from "@/hooks/team/use-member-name";
+import { useOwnerName } from "@/hooks/team/use-owner-name";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Expense } from "@/types/entities";
 import { getExpenseTitle } from "@/utils/expenses";
@@ -24,7 +24,7 @@ interface ExpenseApprovalCardProps {
 
 export function ExpenseApprovalCard({ expense, controls }: ExpenseApprovalCardProps): ReactElement {
   const { formatDate, formatMoney } = useFormatters();
-  const memberName = useMemberName(expense.memberId);
+  const memberName = useOwnerName(expense);
   const { receiptUrl, note } = expense;
   const amount = formatMoney(expense.amount);
   return (

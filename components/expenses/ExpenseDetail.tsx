@@ -18,7 +18,7 @@ import { useCanDecide } from "@/hooks/expenses/use-can-decide";
 import { useExpenseReview } from "@/hooks/expenses/use-expense-review";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useRefusal } from "@/hooks/sync/use-refusal";
-import { useMemberName } from "@/hooks/team/use-member-name";
+import { useOwnerName } from "@/hooks/team/use-owner-name";
 import type { Expense } from "@/types/entities";
 import { isDecided } from "@/utils/expenses";
 
@@ -34,7 +34,7 @@ interface ExpenseDetailProps {
 export function ExpenseDetail({ expense, onRefresh }: ExpenseDetailProps): ReactElement {
   const { id, status, receiptUrl, rejectReason, duplicateId } = expense;
   const isOwn = useCurrentMember().id === expense.memberId;
-  const ownerName = useMemberName(expense.memberId);
+  const ownerName = useOwnerName(expense);
   const canDecide = useCanDecide()(expense);
   const canEdit = isOwn && !isDecided(expense);
   const refusal = useRefusal(id);

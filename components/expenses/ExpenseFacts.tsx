@@ -14,7 +14,9 @@ export function ExpenseFacts({ expense }: { expense: Expense }): ReactElement {
   return (
     <RowGroup>
       <ValueRow label="Date" value={formatDate(expense.date, "withYear")} />
-      {submittedAt !== null && <ValueRow label="Submitted on" value={formatDateTime(submittedAt)} />}
+      {submittedAt !== null && (
+        <ValueRow label="Submitted on" value={formatDateTime(submittedAt)} />
+      )}
       {decidedAt !== null && (
         <ValueRow
           label={`${EXPENSE_STATUSES[expense.status].label} on`}

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { UnsentChip } from "@/components/sync/UnsentChip";
 import { AppText, ListRow, StatusChip } from "@/components/ui";
 import { EXPENSE_CATEGORIES, EXPENSE_STATUSES } from "@/constants/expenses";
-import { useMemberName } from "@/hooks/team/use-member-name";
+import { useOwnerName } from "@/hooks/team/use-owner-name";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Expense } from "@/types/entities";
 import { getExpenseTitle } from "@/utils/expenses";
@@ -18,7 +18,7 @@ interface ExpenseRowProps {
 /** Opens the expense, or the form of a draft. */
 export function ExpenseRow({ expense, showsOwner = false }: ExpenseRowProps): ReactElement {
   const { formatDate, formatKilometers, formatMoney } = useFormatters();
-  const ownerName = useMemberName(expense.memberId);
+  const ownerName = useOwnerName(expense);
   const { id, status, distanceKm, note, rejectReason } = expense;
   const title = getExpenseTitle(expense);
   const detail = showsOwner ? title : distanceKm ? formatKilometers(distanceKm) : note;

@@ -71,6 +71,7 @@ export function MyExpenses(): ReactElement {
       />
     ),
   };
-  if (isTab) return <TabScreen title="Expenses" eyebrow={formatDate(today, "month")} {...screenProps} />;
+  if (isTab)
+    return <TabScreen title="Expenses" eyebrow={formatDate(today, "month")} {...screenProps} />;
   return <StackScreen title="My expenses" {...screenProps} />;
 }

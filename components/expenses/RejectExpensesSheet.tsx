@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 
 import { ReasonSheet } from "@/components/ui";
 import { useExpenseReview } from "@/hooks/expenses/use-expense-review";
-import { useMemberName } from "@/hooks/team/use-member-name";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Expense } from "@/types/entities";
 import { sumAmounts } from "@/utils/expenses";
@@ -16,7 +15,6 @@ interface RejectExpensesSheetProps {
 export function RejectExpensesSheet({ expenses, onClose }: RejectExpensesSheetProps): ReactElement {
   const reviewExpenses = useExpenseReview();
   const total = useFormatters().formatMoney(sumAmounts(expenses));
-  const ownerName = useMemberName(expenses[0]?.memberId ?? "");
   const isSingle = expenses.length === 1;
 
   async function rejectExpenses(reason: string): Promise<void> {
@@ -28,7 +26,7 @@ export function RejectExpensesSheet({ expenses, onClose }: RejectExpensesSheetPr
       isOpen={expenses.length > 0}
       onClose={onClose}
       title={isSingle ? `Reject ${total}?` : `Reject ${expenses.length} expenses?`}
-      message={`${isSingle ? ownerName : "Each rep"} sees your reason, and can send a corrected copy.`}
+      message="The rep sees your reason, and can send a corrected copy."
       placeholder="Receipt missing, over the limit"
       requiredMessage="Enter a reason, so that the rep knows what to fix."
       confirmLabel={isSingle ? "Reject expense" : "Reject expenses"}

@@ -7,7 +7,7 @@ import { UnsentChip } from "@/components/sync/UnsentChip";
 import { AppText, Avatar, Card, StatusChip, TintedIcon } from "@/components/ui";
 import { FIELD_REPORT_TYPES } from "@/constants/field-reports";
 import { spacing } from "@/constants/theme";
-import { useMemberName } from "@/hooks/team/use-member-name";
+import { useOwnerName } from "@/hooks/team/use-owner-name";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { FieldReport } from "@/types/entities";
 
@@ -21,7 +21,7 @@ interface FieldReportCardProps {
 
 export function FieldReportCard({ report, showsOwner }: FieldReportCardProps): ReactElement {
   const { formatDateTime } = useFormatters();
-  const ownerName = useMemberName(report.memberId);
+  const ownerName = useOwnerName(report);
   const { label, icon, tone } = FIELD_REPORT_TYPES[report.type];
   const { id, photoUrls, clientName } = report;
   const hiddenPhotoCount = photoUrls.length - MAX_THUMBNAIL_COUNT;

@@ -23,7 +23,7 @@ import { goBack } from "@/hooks/navigation/go-back";
 import { useRecords } from "@/hooks/records/use-records";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useRefusal } from "@/hooks/sync/use-refusal";
-import { useMemberName } from "@/hooks/team/use-member-name";
+import { useOwnerName } from "@/hooks/team/use-owner-name";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { FieldReport } from "@/types/entities";
 
@@ -32,7 +32,7 @@ export function FieldReportDetail({ report }: { report: FieldReport }): ReactEle
   const { formatDateTime } = useFormatters();
   const { deleteReport } = useFieldReportActions();
   const isOwn = useCurrentMember().id === report.memberId;
-  const ownerName = useMemberName(report.memberId);
+  const ownerName = useOwnerName(report);
   const client = useRecords("clients").recordsById.get(report.clientId ?? "");
   const refusal = useRefusal(id);
   const [isDeleting, setIsDeleting] = useState(false);

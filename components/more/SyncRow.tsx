@@ -3,10 +3,11 @@ import type { ReactElement } from "react";
 
 import { summarizeSync } from "@/components/sync/sync-summary";
 import { ListRow } from "@/components/ui";
+import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useSyncStatus } from "@/hooks/sync/use-sync-status";
 
 export function SyncRow(): ReactElement {
-  const { message, icon, tone } = summarizeSync(useSyncStatus());
+  const { message, icon, tone } = summarizeSync(useSyncStatus(), useCurrentMember().role);
   return (
     <ListRow
       title="Sync"

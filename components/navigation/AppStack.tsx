@@ -14,6 +14,8 @@ const MANAGER_ROUTES: readonly string[] = [
   "schedules/index",
   "schedules/new",
   "schedules/[id]",
+  "expense-history",
+  "field-reports/index",
 ];
 
 /** The stack routes that only admins can open. */

@@ -19,6 +19,7 @@ export const TABS: readonly TabDefinition[] = [
   { name: "today", title: "Today", icon: "calendar-today", roles: ["rep"] },
   { name: "clients", title: "Clients", icon: "storefront-outline", roles: ["rep"] },
   { name: "orders", title: "Orders", icon: "cart-outline", roles: ["rep"] },
+  { name: "expenses", title: "Expenses", icon: "receipt-text-outline", roles: ["rep"] },
   { name: "live-map", title: "Live Map", icon: "map-marker-radius-outline", roles: MANAGER_ROLES },
   { name: "planner", title: "Planner", icon: "calendar-month-outline", roles: MANAGER_ROLES },
   {

@@ -10,7 +10,7 @@ import { useDebouncedValue } from "@/hooks/search/use-debounced-value";
 import { useFormatters, useToday } from "@/hooks/use-company-time";
 import type { Order } from "@/types/entities";
 import { formatCount } from "@/utils/formatters";
-import { getPeriodDates } from "@/utils/order-periods";
+import { getPeriodDates } from "@/utils/periods";
 import { isPlaced, sumPlacedOrders } from "@/utils/orders";
 
 import { DEFAULT_ORDER_CHOICES, OrderFilterChips } from "./OrderFilterChips";

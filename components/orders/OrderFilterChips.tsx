@@ -4,11 +4,11 @@ import { MemberFilterChip } from "@/components/team/MemberFilterChip";
 import { ChipRow, SelectChip } from "@/components/ui";
 import { ORDER_STATUSES } from "@/constants/orders";
 import type { Order } from "@/types/entities";
-import { ORDER_PERIODS, type OrderPeriod } from "@/utils/order-periods";
+import { PERIODS, type Period } from "@/utils/periods";
 
 export interface OrderChoices {
   status: Order["status"] | "all";
-  period: OrderPeriod;
+  period: Period;
   memberId: string | null;
 }
 
@@ -44,7 +44,7 @@ export function OrderFilterChips({
       />
       <SelectChip
         title="Date"
-        options={ORDER_PERIODS}
+        options={PERIODS}
         value={choices.period}
         onChange={(period) => onChange({ ...choices, period })}
       />

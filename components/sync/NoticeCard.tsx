@@ -13,6 +13,11 @@ export function NoticeCard({
 }): ReactElement {
   const { title, detail } = notice.label;
   const decider = useCurrentMember().role === "rep" ? "Your manager" : "Another manager";
+  // A decision leaves an expense submitted only if its amount is not the one that the manager saw.
+  const message =
+    notice.entity === "expenses" && notice.status === "submitted"
+      ? "The amount changed before your decision arrived. Review it again."
+      : `${decider} marked this as ${notice.status.replaceAll("_", " ")}, which replaces your change.`;
   return (
     <RowGroup>
       <ListRow
@@ -23,7 +28,7 @@ export function NoticeCard({
         action={<TextButton label="Got it" aria-label={`Got it: ${title}`} onPress={onDismiss} />}
       >
         <AppText variant="caption" color="info">
-          {`${decider} marked this as ${notice.status.replaceAll("_", " ")}, which replaces your change.`}
+          {message}
         </AppText>
       </ListRow>
     </RowGroup>

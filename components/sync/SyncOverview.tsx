@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { ListRow, RowGroup } from "@/components/ui";
+import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useSyncStatus } from "@/hooks/sync/use-sync-status";
 import { useNow } from "@/hooks/use-company-time";
 import { formatAge } from "@/utils/formatters";
@@ -10,7 +11,7 @@ import { summarizeSync } from "./sync-summary";
 export function SyncOverview(): ReactElement {
   const status = useSyncStatus();
   const now = useNow();
-  const { message, icon, tone } = summarizeSync(status);
+  const { message, icon, tone } = summarizeSync(status, useCurrentMember().role);
   const age =
     status.syncedAt === null
       ? "Not updated yet"

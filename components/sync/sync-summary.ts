@@ -1,4 +1,5 @@
 import type { IconName } from "@/components/ui";
+import type { Role } from "@/constants/roles";
 import type { Tone } from "@/constants/theme";
 import { useSyncStatus } from "@/hooks/sync/use-sync-status";
 import { formatCount } from "@/utils/formatters";
@@ -15,12 +16,10 @@ interface SyncSummary {
 }
 
 /** Describes the most urgent part of the sync status. The tone is "success" when there is none. */
-export function summarizeSync({
-  isOnline,
-  pendingCount,
-  failedCount,
-  notices,
-}: SyncCounts): SyncSummary {
+export function summarizeSync(
+  { isOnline, pendingCount, failedCount, notices }: SyncCounts,
+  role: Role,
+): SyncSummary {
   if (failedCount > 0) {
     const waitingSuffix =
       pendingCount > failedCount ? `, ${pendingCount - failedCount} waiting` : "";
@@ -38,7 +37,10 @@ export function summarizeSync({
   }
   if (notices.length > 0) {
     return {
-      message: `Your manager changed ${formatCount(notices.length, "record")}`,
+      message:
+        role === "rep"
+          ? `Your manager changed ${formatCount(notices.length, "record")}`
+          : `Someone else changed ${formatCount(notices.length, "record")} first`,
       icon: "account-edit-outline",
       tone: "info",
     };

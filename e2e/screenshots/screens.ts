@@ -1,6 +1,7 @@
 import type { Phone } from "../support/phone";
 import { CATALOG_SCREENS, MANAGER_CLIENT_SCREENS, REP_CLIENT_SCREENS } from "./client-screens";
 import { IMPORT_SCREENS } from "./import-screens";
+import { MANAGER_EXPENSE_SCREENS, REP_EXPENSE_SCREENS } from "./expense-screens";
 import { MANAGER_ORDER_SCREENS, REP_ORDER_SCREENS } from "./order-screens";
 import { MANAGER_VISIT_SCREENS, REP_VISIT_SCREENS } from "./visit-screens";
 
@@ -34,6 +35,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     { route: "/more" },
     ...REP_CLIENT_SCREENS,
     ...REP_ORDER_SCREENS,
+    ...REP_EXPENSE_SCREENS,
   ],
   manager: [
     { route: "/", name: "home" },
@@ -82,6 +84,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     { route: "/attendance/new" },
     ...MANAGER_CLIENT_SCREENS,
     ...MANAGER_ORDER_SCREENS,
+    ...MANAGER_EXPENSE_SCREENS,
   ],
   admin: [
     { route: "/more" },

@@ -77,7 +77,10 @@ export function useExpenseActions(): ExpenseActions {
 
   function deleteDraft(expense: Expense): Promise<boolean> {
     const label = { title: "Deleted draft", detail: createLabel(expense.id, expense).detail };
-    return reportSave(outbox.delete({ entity: "expenses", label, record: expense }), "Draft deleted");
+    return reportSave(
+      outbox.delete({ entity: "expenses", label, record: expense }),
+      "Draft deleted",
+    );
   }
 
   return { createExpense, updateExpense, deleteDraft };

@@ -40,6 +40,12 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   currency_fixed: "The currency is fixed, because amounts have been recorded in it.",
   password_incorrect: "This isn't your current password.",
 
+  expense_date_in_future: "An expense can't be dated after the day it was entered.",
+  expense_date_too_old: "An expense can be at most 60 days old when it is entered.",
+  expense_locked: "This expense was already decided, so it can't be changed. Discard your change.",
+  expense_not_draft: "This expense was already submitted, so it can't be deleted.",
+  own_expense: "Another manager or admin has to decide your own expense.",
+
   client_code_taken: "Another client already has this code.",
   order_locked: "This order was already submitted, so it can't be changed. Discard your change.",
   sku_taken: "Another product already has this SKU.",

@@ -12,12 +12,13 @@ export type ConflictNotice = {
 };
 
 export function findConflictNotices(item: OutboxItem, records: RecordSet): ConflictNotice[] {
-  return item.changes.flatMap(({ entity, id, op, fields = {} }) => {
+  return item.changes.flatMap(({ entity, id, op, fields = {}, detail = item.label.detail }) => {
     const record = (records[entity] as Fields[] | undefined)?.find((it) => it.id === id);
     const isOverridden = (field: string): boolean =>
       field in fields && fields[field] !== record?.[field];
     if (op !== "update" || !record || !item.watchedFields.some(isOverridden)) return [];
     const status = String(record.status);
-    return [{ id: `${item.id}/${id}`, entity, recordId: id, label: item.label, status }];
+    const label = { ...item.label, detail };
+    return [{ id: `${item.id}/${id}`, entity, recordId: id, label, status }];
   });
 }

@@ -11,6 +11,8 @@ export type RecordChange = {
   fields?: Fields;
   /** Elements to add to list fields, such as comments. Merged by id, or by value for strings. */
   appends?: Record<string, unknown[]>;
+  /** Names this record in a conflict notice, in place of the detail of the item's label. */
+  detail?: string;
 };
 
 /** How the sync screen presents an item, in the user's words. */

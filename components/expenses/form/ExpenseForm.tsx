@@ -43,7 +43,9 @@ export function ExpenseForm({ expense, copiedExpense }: ExpenseFormSource): Reac
       title={expense ? "Edit expense" : "New expense"}
       subtitle={copiedExpense && "Copied from a rejected expense"}
       actions={
-        expense?.status === "draft" && <DeleteDraftButton expense={expense} onDeleted={clearDraft} />
+        expense?.status === "draft" && (
+          <DeleteDraftButton expense={expense} onDeleted={clearDraft} />
+        )
       }
       footer={
         <ButtonRow>
@@ -64,7 +66,9 @@ export function ExpenseForm({ expense, copiedExpense }: ExpenseFormSource): Reac
       }
     >
       {refusal ? <Banner tone="danger" message={refusal} /> : null}
-      {copiedExpense && <Banner tone="warning" message={`Rejected: ${copiedExpense.rejectReason}`} />}
+      {copiedExpense && (
+        <Banner tone="warning" message={`Rejected: ${copiedExpense.rejectReason}`} />
+      )}
       <ChoiceField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
       <DateField control={control} name="date" label="Date" {...dateLimits} />
       {isTravel && <TravelFields form={form} />}

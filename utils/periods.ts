@@ -1,6 +1,10 @@
+import dayjs from "dayjs";
+
 import { addDays, getWeekStart } from "./company-time";
 
-export const ORDER_PERIODS = [
+const RECENT_MONTH_COUNT = 3;
+
+export const PERIODS = [
   { value: "all", label: "Any date" },
   { value: "today", label: "Today" },
   { value: "yesterday", label: "Yesterday" },
@@ -9,14 +13,19 @@ export const ORDER_PERIODS = [
   { value: "lastMonth", label: "Last month" },
 ] as const;
 
-export type OrderPeriod = (typeof ORDER_PERIODS)[number]["value"];
+export type Period = (typeof PERIODS)[number]["value"];
 
 function getMonthStart(date: string): string {
   return `${date.slice(0, 7)}-01`;
 }
 
+/** The first date whose records the phone keeps: the first of the month three months back. */
+export function getRecentStartDate(today: string): string {
+  return dayjs(getMonthStart(today)).subtract(RECENT_MONTH_COUNT, "month").format("YYYY-MM-DD");
+}
+
 /** Both dates are inclusive. */
-export function getPeriodDates(period: OrderPeriod, today: string): { from?: string; to?: string } {
+export function getPeriodDates(period: Period, today: string): { from?: string; to?: string } {
   switch (period) {
     case "all":
       return {};
