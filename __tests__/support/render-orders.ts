@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from "expo-router/testing-library";
+import { screen, within } from "expo-router/testing-library";
 
 import { buildClient, buildProduct } from "./client-records";
 import { buildOrder, buildOrderLine } from "./order-records";
@@ -51,11 +51,6 @@ export async function renderOrders({
   });
   await advanceAppTime();
   return { ...app, listBodies: (route) => app.server.listRequests(route).map(({ body }) => body) };
-}
-
-export async function chooseOption(name) {
-  fireEvent.press(screen.getByRole("radio", { name }));
-  await advanceAppTime();
 }
 
 export function getTotals() {

@@ -8,6 +8,11 @@ export async function pressButton(name) {
   await advanceAppTime();
 }
 
+export async function chooseOption(name) {
+  fireEvent.press(screen.getByRole("radio", { name }));
+  await advanceAppTime();
+}
+
 /** Types each value of `textsByLabel` into the field with that label. */
 export async function fillFields(textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel)) {

@@ -1,3 +1,4 @@
+import type { DataListProps } from "@/components/ui/DataList";
 import { type ExpenseFilters, useTeamExpenses } from "@/hooks/expenses/use-team-expenses";
 import { useListState } from "@/hooks/records/use-list-state";
 import { type TeamChoicesState, useTeamChoices } from "@/hooks/team/use-team-choices";
@@ -9,7 +10,7 @@ export type ExpenseChoicesState = TeamChoicesState<ExpenseChoices>;
 
 interface FilteredExpenses {
   choicesState: ExpenseChoicesState;
-  listProps: ReturnType<typeof useListState<Expense>>;
+  listProps: ReturnType<typeof useListState<Expense>> & Pick<DataListProps<Expense>, "noMatch">;
 }
 
 /** The team's expenses that match both `baseFilters` and the user's filter chips. */

@@ -94,8 +94,16 @@ test("the category filter hides the other expenses", async () => {
 });
 
 test.each([
-  ["another manager's approval", { status: "approved" }, /^Another manager marked this as approved/],
-  ["another manager's rejection", { status: "rejected" }, /^Another manager marked this as rejected/],
+  [
+    "another manager's approval",
+    { status: "approved" },
+    /^Another manager marked this as approved/,
+  ],
+  [
+    "another manager's rejection",
+    { status: "rejected" },
+    /^Another manager marked this as rejected/,
+  ],
   ["a changed amount", { amount: "95.00" }, /^The amount changed/],
 ])("a manager whose approval meets %s is told", async (_cause, fields, expectedText) => {
   const { server } = await renderApprovals([LUNCH]);

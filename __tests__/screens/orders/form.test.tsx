@@ -2,14 +2,13 @@ import { screen } from "expo-router/testing-library";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
 import {
-  chooseOption,
   CLIENT,
   getTotals,
   NEW_ORDER_ROUTE,
   OAT_BAR,
   renderOrders,
 } from "@/__tests__/support/render-orders";
-import { fillFields, pressButton } from "@/__tests__/support/user-actions";
+import { chooseOption, fillFields, pressButton } from "@/__tests__/support/user-actions";
 
 const SEARCH = "Search by product or SKU";
 

@@ -3,8 +3,8 @@ import { act, screen } from "expo-router/testing-library";
 import { buildOrder } from "@/__tests__/support/order-records";
 import { buildClient } from "@/__tests__/support/client-records";
 import { advanceAppTime } from "@/__tests__/support/render-app";
-import { chooseOption, CLIENT, LINES, renderOrders, REP } from "@/__tests__/support/render-orders";
-import { fillFields, pressButton } from "@/__tests__/support/user-actions";
+import { CLIENT, LINES, renderOrders, REP } from "@/__tests__/support/render-orders";
+import { chooseOption, fillFields, pressButton } from "@/__tests__/support/user-actions";
 
 const ORDER = buildOrder(REP, CLIENT, LINES, { number: 12, note: "<b>Back door</b>" });
 const CANCELLED_ORDER = buildOrder(REP, buildClient({ name: "Épicerie Étoile" }), LINES, {

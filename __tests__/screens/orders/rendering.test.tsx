@@ -1,5 +1,5 @@
-import { chooseOption, NEW_ORDER_ROUTE, renderOrders } from "@/__tests__/support/render-orders";
-import { fillFields } from "@/__tests__/support/user-actions";
+import { NEW_ORDER_ROUTE, renderOrders } from "@/__tests__/support/render-orders";
+import { chooseOption, fillFields } from "@/__tests__/support/user-actions";
 
 const mockRenderedTexts = [];
 
