@@ -1,7 +1,10 @@
+import { restorePhoneClocks } from "./simulation/faults";
 import { runSimulation } from "./simulation/run-simulation";
 import { expect, test } from "./support/fixtures";
 
 const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 3);
+
+test.afterEach(() => restorePhoneClocks());
 
 for (let seed = 1; seed <= SEED_COUNT; seed++) {
   test(`phones with faults lose nothing and converge (seed ${seed})`, async ({ company }) => {

@@ -6,6 +6,7 @@ import { requireData } from "../support/api";
 import { createClient, createProduct } from "../support/clients";
 import type { TestCompany, TestUser } from "../support/company";
 import { createManagerActions, type Evidence, REP_ACTIONS } from "./actions";
+import { changePhoneClocks, restorePhoneClocks } from "./faults";
 import { createRandom } from "./random";
 import { SimulatedPhone } from "./simulated-phone";
 
@@ -70,11 +71,13 @@ export async function runSimulation(
   for (let step = 0; step < STEP_COUNT; step++) {
     const { phone, actions } = random.drawElement(players)!;
     if (random.drawChance(0.15)) phone.adapters.network.setAirplaneMode(random.drawChance(0.4));
+    if (random.drawChance(0.05)) changePhoneClocks(random);
     const evidence = await phone.runAction(() => random.drawElement(actions)!(phone, random));
     if (evidence) confirmed.push(evidence);
     if (random.drawChance(0.5)) await phone.runAction(() => phone.workspace.synchronize());
   }
 
+  restorePhoneClocks();
   for (const { phone } of players) await phone.drainOutbox();
   const remainingItems = players.flatMap(({ phone }) => phone.workspace.queue.items);
   const textsOnServer = await Promise.all(ENTITIES.map((entity) => fetchAllAsText(admin, entity)));
@@ -82,6 +85,9 @@ export async function runSimulation(
 
   const divergentEntities: string[] = [];
   for (const { phone, freshPhone } of players) {
+    // Without unsent changes on top, a phone shows exactly its store.
+    for (const item of phone.workspace.queue.items.toReversed())
+      await phone.workspace.queue.discard(item);
     await Promise.all([phone.workspace.synchronize(), freshPhone.signIn()]);
     divergentEntities.push(...(await findDivergentEntities(phone, freshPhone)));
     [phone, freshPhone].forEach((it) => it.stop());

@@ -1,6 +1,6 @@
 import type { Adapters, Unsubscribe } from "@/adapters/types";
 import { findDependentItems } from "@/services/outbox/dependencies";
-import { findReferencedIds, type OutboxItem } from "@/services/outbox/outbox-item";
+import { findReferencedIds, isRefused, type OutboxItem } from "@/services/outbox/outbox-item";
 import {
   createUploadContent,
   findUnusedUploads,
@@ -50,10 +50,10 @@ export class OutboxQueue {
   readonly subscribe = (listener: () => void): Unsubscribe =>
     this.collection.state.subscribe(listener);
 
-  /** The time to stamp on a new entry. It is never earlier than that of a waiting item. */
+  /** The time to stamp on a new entry. It is never earlier than that of an item still to be sent. */
   getEntryTime(): string {
     const now = new Date(this.clock.now()).toISOString();
-    const lastEntryTime = this.items.findLast((item) => !item.isFailed)?.enteredAt ?? now;
+    const lastEntryTime = this.items.findLast((item) => !isRefused(item))?.enteredAt ?? now;
     return lastEntryTime > now ? lastEntryTime : now;
   }
 

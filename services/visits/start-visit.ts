@@ -70,13 +70,13 @@ export async function startVisit(
     startMocked: mocked,
     ...estimateSiteCheck(position, client ? getPin(client) : null),
   } satisfies Partial<Visit>;
-  const previousVisit = dayVisits.findLast((visit) => visit.status === "completed");
+  const earlierVisitIds = dayVisits.filter((visit) => visit.startAt).map((visit) => visit.id);
   const options = {
     entity: "visits" as const,
     label: { title: "Visit start", detail: clientName },
     enteredAt,
-    // The server refuses a start that arrives before the check-in or the previous visit's end.
-    dependsOn: previousVisit ? [openSession.id, previousVisit.id] : [openSession.id],
+    // The server refuses a start that arrives before the check-in or an earlier visit's end.
+    dependsOn: [openSession.id, ...earlierVisitIds],
   };
 
   const plannedVisit = dayVisits

@@ -2,7 +2,7 @@
 
 from datetime import date, datetime
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import exists, literal, or_, select
 
 from fieldround.attendance.models import AttendanceRow, AttendanceStatus
 from fieldround.attendance.sessions import COLLISION_TOLERANCE
@@ -25,18 +25,24 @@ def get_start_date(context: Context, start: VisitStart) -> date:
     return get_business_date(context.clamp_to_arrival(start.at), context.company.timezone)
 
 
-def check_attendance(context: Context, start_at: datetime, start_date: date) -> None:
-    """Only the member's own check-out ends a session here: they may not have seen another end."""
+def check_attendance(context: Context, start: VisitStart, start_date: date) -> None:
+    """Only the member's own check-out ends a session here: they may not have seen another end.
+
+    A time that was clamped to its arrival says nothing about the order of entry, so it passes.
+    """
     was_checked_in = exists().where(
         AttendanceRow.member_id == context.member.id,
         AttendanceRow.date == start_date,
         or_(
-            AttendanceRow.check_in_at <= start_at + COLLISION_TOLERANCE,
+            AttendanceRow.check_in_at <= start.at + COLLISION_TOLERANCE,
             AttendanceRow.status == AttendanceStatus.CORRECTED,
+            AttendanceRow.check_in_at == AttendanceRow.received_at,
         ),
         or_(
             AttendanceRow.reported_check_out_at.is_(None),
-            AttendanceRow.reported_check_out_at >= start_at,
+            AttendanceRow.reported_check_out_at >= start.at,
+            AttendanceRow.reported_check_out_at == AttendanceRow.check_out_received_at,
+            literal(start.at > context.received_at),
         ),
     )
     if not context.session.scalar(select(was_checked_in)):
@@ -58,7 +64,7 @@ def start_visit(context: Context, row: VisitRow, start: VisitStart) -> None:
     if row.status in (VisitStatus.IN_PROGRESS, VisitStatus.COMPLETED):
         return
     start_at, start_date = context.clamp_to_arrival(start.at), get_start_date(context, start)
-    check_attendance(context, start_at, start_date)
+    check_attendance(context, start, start_date)
     was_cancelled = row.status is VisitStatus.CANCELLED
     if not was_cancelled or wins_conflict(context, row, "status"):
         row.status = choose_start_status(context, start_at, start_date)

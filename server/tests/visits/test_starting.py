@@ -1,6 +1,6 @@
 import pytest
 
-from tests.attendance.support import (
+from tests.attendance.support import (, set_clock
     build_instant,
     check_in,
     check_out,
@@ -85,6 +85,14 @@ class TestAttendanceAtStartTime:
         check_out(client, rep, attendance, "12:00")
 
         assert start_visit(client, rep, visit).status_code == 200
+
+    def test_clamped_check_out_does_not_refuse_a_start(
+        self, client, rep, visit, attendance, time_machine
+    ):
+        check_out(client, rep, attendance, "17:00")
+        set_clock(time_machine, "16:30")
+
+        assert start_visit(client, rep, visit, "16:00").status_code == 200
 
     def test_correction_does_not_refuse_a_backlog(self, client, manager, rep, visit, attendance):
         correct_check_out(client, manager, attendance, "09:30")
