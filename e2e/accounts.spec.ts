@@ -5,6 +5,7 @@ import type { Credentials } from "@/dev/preview/phone";
 import { getApiUrl } from "./support/api";
 import { createAccount, createCredentials } from "./support/company";
 import { expect, test } from "./support/fixtures";
+import { fillField, pressButton } from "./support/forms";
 
 /** The empty state that each list shows to the admin of a new company. */
 const EMPTY_TITLES_BY_ROUTE = {
@@ -23,15 +24,10 @@ const EMPTY_TITLES_BY_ROUTE = {
   "/approvals?section=expenses": "No expenses to approve",
   "/approvals?section=orders": "No orders to confirm",
   "/approvals?section=clients": "No new clients to review",
+  "/team": "It's just you so far",
+  "/territories": "No territories yet",
+  "/setup": "0 of 3 steps done",
 };
-
-async function fillField(page: Page, label: string, text: string): Promise<void> {
-  await page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
-}
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole("button", { name }).click();
-}
 
 async function submitSignIn(page: Page, { email, password }: Credentials): Promise<void> {
   await fillField(page, "Email", email);

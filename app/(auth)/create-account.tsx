@@ -2,9 +2,10 @@ import type { ReactElement } from "react";
 
 import { EmailField } from "@/components/auth/EmailField";
 import { FormIntro } from "@/components/auth/FormIntro";
+import { FullNameField } from "@/components/auth/FullNameField";
 import { NewPasswordField } from "@/components/auth/NewPasswordField";
 import { OnlineSubmit } from "@/components/auth/OnlineSubmit";
-import { Card, StackScreen, TextField } from "@/components/ui";
+import { Card, StackScreen } from "@/components/ui";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { useAccountActions } from "@/hooks/session/use-account-actions";
 import { createAccountSchema } from "@/utils/account-schemas";
@@ -26,15 +27,9 @@ export default function CreateAccountScreen(): ReactElement {
           title="Welcome to Fieldround"
           message="Next you'll create your company, or join one with its code."
         />
-        <TextField
+        <FullNameField
           control={form.control}
           name="name"
-          label="Full name"
-          icon="account-outline"
-          autoComplete="name"
-          autoCapitalize="words"
-          returnKeyType="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus("email")}
         />
         <EmailField

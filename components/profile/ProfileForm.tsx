@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 
+import { FullNameField } from "@/components/auth/FullNameField";
 import { Button, Card, StackScreen, TextField } from "@/components/ui";
 import { useSaveFeedback } from "@/hooks/feedback/use-save-feedback";
 import { useDraftForm } from "@/hooks/forms/use-draft-form";
@@ -44,15 +45,9 @@ export function ProfileForm(): ReactElement {
       }
     >
       <Card>
-        <TextField
+        <FullNameField
           control={form.control}
           name="name"
-          label="Full name"
-          icon="account-outline"
-          autoComplete="name"
-          autoCapitalize="words"
-          returnKeyType="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus("phone")}
         />
         <TextField

@@ -1,7 +1,9 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { ListRow, ProgressBar, RowGroup } from "@/components/ui";
+import { spacing } from "@/constants/theme";
 import { useSetupProgress } from "@/hooks/setup/use-setup-progress";
 
 /** Leads an admin to the checklist until all of its steps are done. */
@@ -16,7 +18,9 @@ export function SetupPrompt(): ReactElement | null {
         icon="rocket-launch-outline"
         onPress={() => router.push("/setup")}
       >
-        <ProgressBar label="Setup progress" progress={doneCount / stepCount} />
+        <View style={{ marginTop: spacing.xs }}>
+          <ProgressBar label="Setup progress" progress={doneCount / stepCount} />
+        </View>
       </ListRow>
     </RowGroup>
   );

@@ -32,7 +32,7 @@ export const SETUP_STEPS: readonly SetupStepContent[] = [
   {
     step: "products",
     title: "Add your products",
-    description: "What your reps can order, with prices and tax.",
+    description: "What your reps can order, with prices.",
     icon: "package-variant-closed",
     describeResult: (count) => formatCount(count, "product"),
     listHref: "/products",

@@ -17,7 +17,7 @@ export function DirectReportsBanner({ manager }: { manager: Member }): ReactElem
     <Banner
       tone="warning"
       icon="account-switch-outline"
-      message={`Their ${formatCount(reportCount, "direct report")} will ${outcome}.`}
+      message={`${formatCount(reportCount, "direct report")} will ${outcome}.`}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 
-import { AppText, Banner, Button, RowGroup, SectionHeader, StackScreen } from "@/components/ui";
+import { AppText, Banner, Button, DataList, StackScreen } from "@/components/ui";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useIsOnline } from "@/hooks/sync/use-sync-status";
 import { useTeam } from "@/hooks/team/use-team";
@@ -22,15 +22,10 @@ export function MemberDetail({ member }: { member: Member }): ReactElement {
   const { getDate } = useCompanyTime();
   const isOnline = useIsOnline();
   const isCurrentMember = useCurrentMember().id === member.id;
-  const reports = listDirectReports(members, member.id);
   const closeSheet = (): void => setOpenSheet(null);
-  return (
-    <StackScreen
-      title="Team member"
-      subtitle={`Joined ${formatDate(getDate(member.joinedAt), "withYear")}`}
-      actions={member.phone && <CallButton name={member.name} phone={member.phone} />}
-      onRefresh={refresh}
-    >
+
+  const header = (
+    <>
       <MemberHero member={member} />
       {!isOnline && (
         <Banner
@@ -68,16 +63,23 @@ export function MemberDetail({ member }: { member: Member }): ReactElement {
           onPress={() => setOpenSheet("reactivate")}
         />
       )}
-      {reports.length > 0 && (
-        <>
-          <SectionHeader title="Direct reports" />
-          <RowGroup>
-            {reports.map((report) => (
-              <MemberRow key={report.id} member={report} />
-            ))}
-          </RowGroup>
-        </>
-      )}
+    </>
+  );
+  return (
+    <StackScreen
+      title="Team member"
+      subtitle={`Joined ${formatDate(getDate(member.joinedAt), "withYear")}`}
+      actions={member.phone && <CallButton name={member.name} phone={member.phone} />}
+      isScrollable={false}
+    >
+      <DataList
+        items={listDirectReports(members, member.id)}
+        getKey={(report) => report.id}
+        getSectionTitle={() => "Direct reports"}
+        renderItem={(report) => <MemberRow key={report.id} member={report} showsManager={false} />}
+        header={header}
+        onRefresh={refresh}
+      />
       {openSheet === "deactivate" && <DeactivateSheet member={member} onClose={closeSheet} />}
       {openSheet === "reactivate" && <ReactivateSheet member={member} onClose={closeSheet} />}
     </StackScreen>

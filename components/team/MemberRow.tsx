@@ -10,13 +10,18 @@ import { isUnassignedRep } from "@/utils/team";
 
 import { ManagerSheet } from "./ManagerSheet";
 
-export function MemberRow({ member }: { member: Member }): ReactElement {
+interface MemberRowProps {
+  member: Member;
+  showsManager?: boolean;
+}
+
+export function MemberRow({ member, showsManager = true }: MemberRowProps): ReactElement {
   const [isAssigning, setIsAssigning] = useState(false);
   const isCurrentMember = useCurrentMember().id === member.id;
   const territoryName = useTerritoryName(member.territoryId);
   const managerName = useManagerName(member.managerId);
   const isUnassigned = isUnassignedRep(member);
-  const assignment = [territoryName, managerName && `Reports to ${managerName}`]
+  const assignment = [territoryName, showsManager && managerName && `Reports to ${managerName}`]
     .filter(Boolean)
     .join(" · ");
   return (

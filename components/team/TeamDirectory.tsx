@@ -42,6 +42,7 @@ export function TeamDirectory(): ReactElement {
   const invitations = useRecords("invitations").records;
   const groups = useMemo(() => groupTeamEntries(members, invitations), [members, invitations]);
   const isAlone = members.length === 1 && invitations.length === 0;
+  const invitedText = invitations.length > 0 ? ` · ${invitations.length} invited` : "";
   const searchText = query.trim();
   const filterOptions = (Object.keys(FILTERS) as TeamFilter[])
     .filter((value) => value === filter || groups[value].length > 0)
@@ -63,7 +64,7 @@ export function TeamDirectory(): ReactElement {
   return (
     <StackScreen
       title="Team"
-      subtitle={isLoading ? "Loading" : formatCount(activeMembers.length, "member")}
+      subtitle={isLoading ? "Loading" : formatCount(activeMembers.length, "member") + invitedText}
       isScrollable={false}
       actions={
         <IconButton

@@ -30,7 +30,8 @@ export interface DataListProps<Item> {
   hasInputs?: boolean;
   header?: ReactNode;
   footer?: ReactNode;
-  empty: EmptyStateProps;
+  /** Omit it when the header is the content and the items only add to it. */
+  empty?: EmptyStateProps;
   /** Pass while a filter or a search is active; it then replaces `empty`. */
   noMatch?: { message: string; onClear: () => void };
   isLoading?: boolean;
@@ -73,10 +74,10 @@ export function DataList<Item>({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
-  function renderPlaceholder(): ReactElement {
+  function renderPlaceholder(): ReactElement | null {
     if (isLoading) return <SkeletonRows />;
     if (errorMessage) return <FailureState message={errorMessage} onRetry={onRefresh} />;
-    if (!noMatch) return <EmptyState {...empty} />;
+    if (!noMatch) return empty ? <EmptyState {...empty} /> : null;
     return (
       <EmptyState
         icon="magnify-close"

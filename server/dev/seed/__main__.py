@@ -9,8 +9,8 @@ from dev.seed.clients import seed_clients
 from dev.seed.company import DemoCompany, seed_company
 from dev.seed.expenses import seed_expenses
 from dev.seed.field_reports import seed_field_reports
-from dev.seed.notifications import seed_notifications
 from dev.seed.invitations import seed_invitations
+from dev.seed.notifications import seed_notifications
 from dev.seed.orders import seed_orders
 from dev.seed.products import seed_products
 from dev.seed.schedules import seed_schedules

@@ -1,11 +1,13 @@
 import asyncio
 from contextlib import suppress
 from typing import Annotated, Literal
+from uuid import UUID
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from fastapi.concurrency import run_in_threadpool
 from pydantic import Field, ValidationError
 
+from fieldround.accounts.models import RevokedSignInRow
 from fieldround.core.clock import get_now
 from fieldround.core.database import open_transaction
 from fieldround.core.errors import ForbiddenError, UnauthorizedError
@@ -52,6 +54,11 @@ def create_subscriber(claims: TokenClaims) -> Subscriber:
         member, company = load_membership(session, claims.account_id, claims.sign_in_id)
         scope = load_access_scope(session, member)
         return Subscriber(member.id, company.id, claims.sign_in_id, scope)
+
+
+def is_sign_in_revoked(sign_in_id: UUID) -> bool:
+    with open_transaction() as session:
+        return session.get(RevokedSignInRow, sign_in_id) is not None
 
 
 async def answer_heartbeats(websocket: WebSocket) -> None:
@@ -101,7 +108,9 @@ async def serve_socket(websocket: WebSocket, hub: EventHub) -> int:
     except TimeoutError:
         return CLOSE_TRY_AGAIN_LATER
     with hub.register_subscriber(subscriber):
-        # The hub did not see a change of the member between loading and registration.
+        # The hub did not see a revocation or a change of the member before the registration.
+        if await run_in_threadpool(is_sign_in_revoked, claims.sign_in_id):
+            return CLOSE_UNAUTHORIZED
         await hub.refresh_scopes([subscriber])
         await websocket.send_json({"type": "ready"})
         remaining_seconds = (claims.expires_at - get_now()).total_seconds()
