@@ -1,6 +1,6 @@
 import pytest
 
-from tests.attendance.support import (, set_clock
+from tests.attendance.support import (
     build_instant,
     check_in,
     check_out,
