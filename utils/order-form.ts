@@ -16,7 +16,7 @@ export type FormLine = OfferedProduct & { qtyText: string; discountPct: string }
 export type OrderFormValues = { lines: readonly FormLine[]; note: string };
 
 /** `productId` is set when one line is the cause. */
-export type OrderFormError = { message: string; productId?: string };
+type OrderFormError = { message: string; productId?: string };
 
 export const NO_DISCOUNT = "0.00";
 

@@ -11,7 +11,7 @@ export interface OrderHistory {
   boughtProductIds: readonly string[];
 }
 
-export interface RepeatedOrder {
+interface RepeatedOrder {
   lines: FormLine[];
   /** The names of the products that are no longer sold. */
   unavailableNames: string[];

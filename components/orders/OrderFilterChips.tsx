@@ -6,7 +6,7 @@ import { ORDER_STATUSES } from "@/constants/orders";
 import type { Order } from "@/types/entities";
 import { PERIODS, type Period } from "@/utils/periods";
 
-export interface OrderChoices {
+interface OrderChoices {
   status: Order["status"] | "all";
   period: Period;
   memberId: string | null;

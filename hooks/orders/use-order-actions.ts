@@ -13,7 +13,7 @@ import {
 } from "@/utils/order-form";
 import { calculateLineTotal, calculateTotals, type OrderTotals } from "@/utils/order-totals";
 
-export type OrderTarget = Pick<Order, "clientId" | "clientName" | "visitId">;
+type OrderTarget = Pick<Order, "clientId" | "clientName" | "visitId">;
 
 /** Each action confirms itself or shows its failure, and resolves to whether it was saved. */
 interface OrderActions {
