@@ -4,6 +4,7 @@ import type { DocumentPickerAdapter, FilesAdapter, PrinterAdapter, SharingAdapte
 import type { LocationAdapter } from "./location";
 import type { MapAdapter } from "./map";
 import type { NotificationsAdapter } from "./notifications";
+import type { PushGateway, ServerEventSource } from "./push-gateway";
 
 /** The subset of AsyncStorage that the local store and the outbox use. */
 export interface KeyValueStorage {
@@ -61,10 +62,13 @@ export interface Adapters {
   location: LocationAdapter;
   battery: BatteryAdapter;
   notifications: NotificationsAdapter;
+  createPushGateway(events: ServerEventSource): PushGateway;
   datePicker: DatePickerAdapter;
   map: MapAdapter;
   /** The ISO 4217 code of the phone's region, or null when the phone does not report one. */
   getCurrencyCode(): string | null;
+  /** The BCP 47 tag of the phone's locale, for code that runs without React. */
+  getLanguageTag(): string;
   files: FilesAdapter;
   camera: CameraAdapter;
   documentPicker: DocumentPickerAdapter;

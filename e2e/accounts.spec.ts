@@ -16,6 +16,8 @@ const EMPTY_TITLES_BY_ROUTE = {
   "/my-attendance": "No attendance yet",
   "/all-clients": "No clients yet",
   "/products": "No products yet",
+  "/tasks": "No tasks to do",
+  "/notifications": "No notifications yet",
   "/all-orders": "No orders yet",
   "/my-expenses": "No expenses yet",
   "/expense-history": "No decided expenses yet",

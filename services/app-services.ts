@@ -1,3 +1,6 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { AlertTarget } from "@/adapters/notifications";
 import type { Adapters } from "@/adapters/types";
 import { createTransport } from "@/services/api/transport";
 import { createDeviceStatus } from "@/services/device-status";
@@ -6,7 +9,11 @@ import { Session } from "@/services/session/session";
 import { defineLocationTask } from "@/services/tracking/location-task";
 import type { WorkspaceEnvironment } from "@/services/workspace";
 
-export type AppServices = WorkspaceEnvironment & { session: Session };
+export type AppServices = WorkspaceEnvironment & {
+  session: Session;
+  /** The target of the last pressed alert, until the signed-in screens have opened it. */
+  pressedAlert: StoreApi<AlertTarget | null>;
+};
 
 /** Each entry point calls this once while it loads, so a headless start finds the location task. */
 export function createAppServices(adapters: Adapters): AppServices {
@@ -19,6 +26,8 @@ export function createAppServices(adapters: Adapters): AppServices {
   });
   const session = new Session(environment, transport);
   defineLocationTask(environment, session);
+  const pressedAlert = createStore<AlertTarget | null>(() => null);
+  adapters.notifications.definePressHandler((target) => pressedAlert.setState(target, true));
   void session.restore();
-  return { ...environment, session };
+  return { ...environment, session, pressedAlert };
 }

@@ -8,6 +8,7 @@ import { startFileCleanup } from "@/services/files/file-cleanup";
 import { FileExporter } from "@/services/files/file-exporter";
 import { FileTransfer } from "@/services/files/file-transfer";
 import { getMemberDirectories, type MemberDirectories } from "@/services/files/member-directories";
+import { Inbox } from "@/services/notifications/inbox";
 import type { ConflictNotice } from "@/services/outbox/conflict-notices";
 import { findNextItem, findNextUpload } from "@/services/outbox/dependencies";
 import { Outbox } from "@/services/outbox/outbox";
@@ -63,6 +64,7 @@ export class Workspace {
   readonly exporter: FileExporter;
   readonly tracker: Tracker;
   readonly attendance: AttendanceRecorder;
+  readonly inbox: Inbox;
 
   private isClosed = false;
   private stopSync: (() => void) | undefined;
@@ -117,6 +119,7 @@ export class Workspace {
       getAccessToken: () => membership.credentials.getAccessToken(),
       onAuthenticationClose: () => void this.downloader.pull(),
     });
+    this.inbox = new Inbox(environment, this);
   }
 
   /** Sends as this member. Any success queues again the items that failed for network errors. */
@@ -153,6 +156,7 @@ export class Workspace {
     this.stopFileCleanup = startFileCleanup(this, this.environment.adapters);
     this.stopSync = scheduleSync(this, this.environment.deviceStatus);
     this.tracker.open();
+    this.inbox.open();
   }
 
   /** Sends what is waiting and downloads what has changed, without awaiting photos. Never rejects. */
@@ -166,7 +170,7 @@ export class Workspace {
     this.stopSync?.();
     this.stopFileCleanup?.();
     this.teamCache.queryClient.clear();
-    await this.tracker.close();
+    await Promise.all([this.tracker.close(), this.inbox.close()]);
   }
 
   /** Deletes everything that this member stored on the phone, the outbox included. */

@@ -7,11 +7,15 @@ export class Html {
 
 type HtmlValue = Html | string | number | false | null | undefined | readonly HtmlValue[];
 
+export function escapeHtml(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
 function renderValue(value: HtmlValue): string {
   if (value instanceof Html) return value.markup;
   if (Array.isArray(value)) return value.map(renderValue).join("");
   if (value === false || value === null || value === undefined) return "";
-  return String(value).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+  return escapeHtml(String(value));
 }
 
 /** A template tag that escapes each value, except nested `html` results. Lists are joined. */

@@ -1,4 +1,4 @@
-import notifee, { AuthorizationStatus } from "@notifee/react-native";
+import notifee, { AuthorizationStatus, EventType, TriggerType } from "@notifee/react-native";
 import { Platform } from "react-native";
 
 import { nativeNotifications } from "@/adapters/native/notifications";
@@ -25,4 +25,33 @@ test("hiding the tracking notice cancels that notification only", async () => {
   await nativeNotifications.hideTrackingNotice();
 
   expect(notifee.cancelNotification).toHaveBeenCalledWith("tracking");
+});
+
+const ALERT = { id: "1", title: "Title", body: "a <b> c", target: { route: "/tasks/1" } };
+
+test("an alert's text is escaped on Android only, where notifee renders HTML", async () => {
+  await nativeNotifications.displayAlert(ALERT);
+
+  const [{ body }] = notifee.displayNotification.mock.lastCall;
+  expect(body).toBe(Platform.OS === "android" ? "a &#60;b&#62; c" : ALERT.body);
+});
+
+test("a scheduled alert uses no exact alarm", async () => {
+  await nativeNotifications.scheduleAlert(ALERT, 1_000);
+
+  const [, trigger] = notifee.createTriggerNotification.mock.lastCall;
+  expect(trigger).toEqual({ type: TriggerType.TIMESTAMP, timestamp: 1_000 });
+});
+
+test.each(["onForegroundEvent", "onBackgroundEvent"])("%s reports presses only", async (method) => {
+  notifee.getInitialNotification.mockResolvedValue(null);
+  const handler = jest.fn();
+  nativeNotifications.definePressHandler(handler);
+  const [emitEvent] = notifee[method].mock.lastCall;
+  const detail = { notification: { data: ALERT.target } };
+
+  await emitEvent({ type: EventType.DISMISSED, detail });
+  await emitEvent({ type: EventType.PRESS, detail });
+
+  expect(handler.mock.calls).toEqual([[ALERT.target]]);
 });

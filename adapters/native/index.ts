@@ -16,6 +16,7 @@ import { nativeLocation } from "./location";
 import { createNativeMap } from "./map";
 import { createNetworkAdapter } from "./network";
 import { nativeNotifications } from "./notifications";
+import { createSocketPushGateway } from "./push-gateway";
 import { secureStorage } from "./secure-storage";
 
 export function createNativeAdapters(): Adapters {
@@ -33,9 +34,11 @@ export function createNativeAdapters(): Adapters {
     location: nativeLocation,
     battery: nativeBattery,
     notifications: nativeNotifications,
+    createPushGateway: createSocketPushGateway,
     datePicker: nativeDatePicker,
     map: createNativeMap({ hasGoogleMapsKey }),
     getCurrencyCode: () => getLocales()[0].currencyCode,
+    getLanguageTag: () => getLocales()[0].languageTag,
     files: nativeFiles,
     camera: nativeCamera,
     documentPicker: nativeDocumentPicker,

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { WorkspaceProvider } from "@/components/WorkspaceProvider";
 import { AppStack } from "@/components/navigation/AppStack";
+import { AlertNavigator } from "@/components/notifications/AlertNavigator";
 import { useSession } from "@/hooks/session/use-session";
 
 export default function AppLayout(): ReactElement | null {
@@ -12,6 +13,7 @@ export default function AppLayout(): ReactElement | null {
     <WorkspaceProvider workspace={state.workspace}>
       <BottomSheetModalProvider>
         <AppStack />
+        <AlertNavigator />
       </BottomSheetModalProvider>
     </WorkspaceProvider>
   );

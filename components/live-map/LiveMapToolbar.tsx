@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { NotificationBell } from "@/components/notifications/NotificationBell";
 import { Banner, FilterChips, SearchField, type Option } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
 import type { LiveMapState } from "@/hooks/live-map/use-live-map";
@@ -37,6 +38,7 @@ export function LiveMapToolbar({ state, onHeightChange }: LiveMapToolbarProps): 
         placeholder="Find a rep"
         value={selectedRep?.member.name ?? query}
         onChangeText={state.changeQuery}
+        trailing={<NotificationBell variant="plain" />}
       />
       {reps.length > 0 && (
         <FilterChips

@@ -24,6 +24,13 @@ export const MENU_SECTIONS: readonly { title: string; items: readonly MenuItem[]
         roles: MANAGER_ROLES,
       },
       {
+        title: "Tasks",
+        subtitle: "What your manager asked for",
+        icon: "clipboard-check-outline",
+        href: "/tasks",
+        roles: ["rep"],
+      },
+      {
         title: "My expenses",
         subtitle: "Your own claims",
         icon: "receipt-text-outline",
@@ -54,6 +61,13 @@ export const MENU_SECTIONS: readonly { title: string; items: readonly MenuItem[]
         subtitle: "Times and hours of your team",
         icon: "calendar-clock-outline",
         href: "/attendance",
+        roles: MANAGER_ROLES,
+      },
+      {
+        title: "Tasks",
+        subtitle: "Assign work and follow it",
+        icon: "clipboard-check-outline",
+        href: "/tasks",
         roles: MANAGER_ROLES,
       },
       {

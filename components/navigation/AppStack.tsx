@@ -10,6 +10,7 @@ const MANAGER_ROUTES: readonly string[] = [
   "attendance/new",
   "attendance/correct",
   "all-clients",
+  "tasks/new",
   "all-orders",
   "schedules/index",
   "schedules/new",

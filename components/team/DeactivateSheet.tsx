@@ -1,16 +1,21 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { ConfirmSheet } from "@/components/ui";
 import { useConfirmedAction } from "@/hooks/feedback/use-confirmed-action";
 import { useMemberActions } from "@/hooks/team/use-member-actions";
 
 import { DirectReportsBanner } from "./DirectReportsBanner";
+import { HandoverField } from "./HandoverField";
 import type { MemberSheetProps } from "./ManagerSheet";
 
 export function DeactivateSheet({ member, onClose }: MemberSheetProps): ReactElement {
-  const { deactivateMember } = useMemberActions(member.id);
+  const { deactivateMember, handOverWork } = useMemberActions(member.id);
+  const [successorId, setSuccessorId] = useState<string | null>(null);
   const confirmation = useConfirmedAction({
-    runAction: deactivateMember,
+    async runAction() {
+      if (successorId) await handOverWork(successorId);
+      await deactivateMember();
+    },
     successMessage: `${member.name} deactivated`,
     onClose,
   });
@@ -24,6 +29,7 @@ export function DeactivateSheet({ member, onClose }: MemberSheetProps): ReactEle
       confirmLabel="Deactivate"
     >
       <DirectReportsBanner manager={member} />
+      <HandoverField member={member} successorId={successorId} onChange={setSuccessorId} />
     </ConfirmSheet>
   );
 }

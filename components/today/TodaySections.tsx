@@ -6,6 +6,7 @@ import { AttendanceHero } from "@/components/today/AttendanceHero";
 import { ComingDaysSection } from "@/components/today/ComingDaysSection";
 import { OvernightVisitCard } from "@/components/today/OvernightVisitCard";
 import { SessionsSection } from "@/components/today/SessionsSection";
+import { TasksSection } from "@/components/today/TasksSection";
 import { VisitsSection } from "@/components/today/VisitsSection";
 import { WeekSection } from "@/components/today/WeekSection";
 import { FailureState, Skeleton } from "@/components/ui";
@@ -34,6 +35,7 @@ export function TodaySections(): ReactElement {
       <OvernightVisitCard />
       <AttendanceHero />
       <VisitsSection />
+      <TasksSection />
       <ComingDaysSection />
       <SessionsSection />
       {error ? <FailureState message={describeError(error)} onRetry={refresh} /> : <WeekSection />}

@@ -16,6 +16,7 @@ import { createFakeLifecycle, type FakeLifecycle } from "./lifecycle";
 import { createFakeLocation, type FakeLocation } from "./location";
 import { createFakeNetwork, type FakeNetwork, type NetworkTransport } from "./network";
 import { createFakeNotifications, type FakeNotifications } from "./notifications";
+import { createFakePushGateway, type FakePushGateway } from "./push-gateway";
 import {
   createFakeSecureStorage,
   createFakeStorage,
@@ -33,6 +34,7 @@ export interface FakeAdapters extends Omit<Adapters, "datePicker" | "map"> {
   location: FakeLocation;
   battery: FakeBattery;
   notifications: FakeNotifications;
+  pushGateway: FakePushGateway;
   files: FakeFiles;
   camera: FakeCamera;
   documentPicker: FakeDocumentPicker;
@@ -54,6 +56,7 @@ export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
   lifecycle.subscribeToForeground((isForeground) => location.state.setState({ isForeground }));
   const network = createFakeNetwork(options);
   const files = createFakeFiles(network, options.openStorage?.("files"));
+  const pushGateway = createFakePushGateway();
   return {
     config: { apiUrl: options.apiUrl ?? "https://api.example.com", appVersion: "1.0.0" },
     storage: createFakeStorage(options.openStorage?.("storage")),
@@ -64,7 +67,10 @@ export function createFakeAdapters(options: FakeAdapterOptions): FakeAdapters {
     location,
     battery: createFakeBattery(),
     notifications: createFakeNotifications(),
+    pushGateway,
+    createPushGateway: () => pushGateway,
     getCurrencyCode: () => "USD",
+    getLanguageTag: () => "en-US",
     files,
     camera: createFakeCamera(files, options.drawPhoto),
     documentPicker: createFakeDocumentPicker(files, options.chooseDocument),

@@ -149,6 +149,7 @@ export class FaultServer {
     if (entity === "me") return { status: 200, body: this.identity };
     if (entity === "media" && id) return { status: 200, body: `photo ${id}` };
     if (entity === "media") return { status: 201, body: { url: `/media/${body.id}` } };
+    if (id === "push-token") return { status: 204 };
     if (entity === "sync") {
       return { status: 200, body: records.getSyncPage(query.get("cursor"), memberId) };
     }

@@ -4,6 +4,7 @@ import { IMPORT_SCREENS } from "./import-screens";
 import { MANAGER_EXPENSE_SCREENS, REP_EXPENSE_SCREENS } from "./expense-screens";
 import { MANAGER_ORDER_SCREENS, REP_ORDER_SCREENS } from "./order-screens";
 import { MANAGER_VISIT_SCREENS, REP_VISIT_SCREENS } from "./visit-screens";
+import { HANDOVER_SCREEN, MANAGER_TASK_SCREENS, REP_TASK_SCREENS } from "./task-screens";
 
 export interface Screen {
   route: string;
@@ -36,6 +37,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     ...REP_CLIENT_SCREENS,
     ...REP_ORDER_SCREENS,
     ...REP_EXPENSE_SCREENS,
+    ...REP_TASK_SCREENS,
   ],
   manager: [
     { route: "/", name: "home" },
@@ -85,6 +87,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     ...MANAGER_CLIENT_SCREENS,
     ...MANAGER_ORDER_SCREENS,
     ...MANAGER_EXPENSE_SCREENS,
+    ...MANAGER_TASK_SCREENS,
   ],
   admin: [
     { route: "/more" },
@@ -100,6 +103,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
         await phone.page.getByRole("radio", { name: "Sales rep" }).click();
       },
     },
+    HANDOVER_SCREEN,
     { route: "/team/invite" },
     { route: "/territories" },
     { route: "/settings" },

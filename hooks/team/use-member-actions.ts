@@ -5,6 +5,8 @@ export type Assignment = Partial<Pick<Member, "role" | "territoryId" | "managerI
 
 interface MemberActions {
   assignMember(assignment: Assignment): Promise<void>;
+  /** Moves schedules, planned visits and open tasks. After a failure it can be repeated. */
+  handOverWork(successorId: string): Promise<void>;
   deactivateMember(): Promise<void>;
   reactivateMember(): Promise<void>;
 }
@@ -15,6 +17,12 @@ export function useMemberActions(memberId: string): MemberActions {
   const params = { path: { id: memberId } };
   return {
     assignMember: (body) => writeOnline((api) => api.PATCH("/members/{id}", { params, body })),
+    handOverWork: (successorId) =>
+      writeOnline(async (api) => {
+        const body = { fromMemberId: memberId, toMemberId: successorId };
+        await api.POST("/visits/handover", { body });
+        await api.POST("/tasks/handover", { body });
+      }),
     deactivateMember: () => writeOnline((api) => api.POST("/members/{id}/deactivate", { params })),
     reactivateMember: () => writeOnline((api) => api.POST("/members/{id}/reactivate", { params })),
   };

@@ -46,6 +46,10 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   expense_not_draft: "This expense was already submitted, so it can't be deleted.",
   own_expense: "Another manager or admin has to decide your own expense.",
 
+  task_edit_forbidden: "Only the person who assigned this task, or a manager, can edit it.",
+  task_reassigned: "This task was given to someone else before your change arrived.",
+  too_many_comments: "A task can hold at most 200 comments.",
+
   client_code_taken: "Another client already has this code.",
   order_locked: "This order was already submitted, so it can't be changed. Discard your change.",
   sku_taken: "Another product already has this SKU.",

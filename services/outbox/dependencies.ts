@@ -10,7 +10,7 @@ function getChangedIds(item: OutboxItem): string[] {
   return [item.recordId, ...item.changes.map((change) => change.id)];
 }
 
-/** An item that only appends, such as a comment, commutes with later changes to its record. */
+/** An item that only appends, such as a comment, commutes with other changes to its record. */
 function isAppendOnly(item: OutboxItem): boolean {
   return item.changes.length > 0 && item.changes.every(({ appends, fields }) => appends && !fields);
 }
@@ -26,12 +26,13 @@ export function findNextItem(items: readonly OutboxItem[]): OutboxItem | undefin
   const createdIds = new Set(listQueuedPhotoIds(items));
   const changedIds = new Set<string>();
   for (const item of items.filter((it) => !isUpload(it))) {
+    const orderedIds = isAppendOnly(item) ? [] : getChangedIds(item);
     const isBlocked =
       item.referencedIds.some((id) => createdIds.has(id)) ||
-      [...getChangedIds(item), ...item.dependsOn].some((id) => changedIds.has(id));
+      [...orderedIds, ...item.dependsOn].some((id) => changedIds.has(id));
     if (!item.isFailed && !isBlocked) return item;
     getCreatedIds(item).forEach((id) => createdIds.add(id));
-    if (!isAppendOnly(item)) getChangedIds(item).forEach((id) => changedIds.add(id));
+    orderedIds.forEach((id) => changedIds.add(id));
   }
   return undefined;
 }

@@ -29,7 +29,8 @@ export function defineLocationTask(environment: WorkspaceEnvironment, session: S
     // flushing on each would use up the outbox's attempts.
     if (deviceStatus.getState().isForeground) return;
     await workspace.tracker.reconcile();
-    await resolveWithin(uploadPendingData(workspace), UPLOAD_TIMEOUT_MS);
+    const requests = [uploadPendingData(workspace), workspace.inbox.fetchInBackground()];
+    await resolveWithin(Promise.all(requests), UPLOAD_TIMEOUT_MS);
   }
 
   adapters.location.defineBackgroundTask((positions) =>

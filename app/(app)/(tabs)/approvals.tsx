@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
 import { useApprovalSections } from "@/components/approvals/sections";
+import { NotificationBell } from "@/components/notifications/NotificationBell";
 import { SegmentedControl, TabScreen } from "@/components/ui";
 
 export default function ApprovalsScreen(): ReactElement {
@@ -12,6 +13,7 @@ export default function ApprovalsScreen(): ReactElement {
     <TabScreen
       title="Approvals"
       eyebrow={section.count ? section.summary : "From your team"}
+      actions={<NotificationBell />}
       isScrollable={false}
       toolbar={
         <SegmentedControl

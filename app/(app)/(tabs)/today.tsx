@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { NotificationBell } from "@/components/notifications/NotificationBell";
 import { TodaySections } from "@/components/today/TodaySections";
 import { Avatar, TabScreen, Touchable } from "@/components/ui";
 import { useCurrentMember, useWorkspace } from "@/hooks/session/use-workspace";
@@ -17,9 +18,12 @@ export default function TodayScreen(): ReactElement {
       eyebrow={formatDate(today, "full")}
       onRefresh={() => workspace.synchronize()}
       actions={
-        <Touchable aria-label="Your profile" onPress={() => router.push("/profile")}>
-          <Avatar name={name} tone="accent" />
-        </Touchable>
+        <>
+          <NotificationBell />
+          <Touchable aria-label="Your profile" onPress={() => router.push("/profile")}>
+            <Avatar name={name} tone="accent" />
+          </Touchable>
+        </>
       }
     >
       <TodaySections />

@@ -2,7 +2,7 @@ from datetime import timedelta
 from secrets import token_urlsafe
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
 from fieldround.accounts.hashing import hash_secret
@@ -72,7 +72,8 @@ def rotate_tokens(session: Session, refresh_token: str) -> TokenPair:
 
 
 def end_sign_ins(session: Session, account_id: UUID, sign_in_ids: set[UUID]) -> None:
-    """End their refresh tokens, access tokens and sockets. Requires the account's lock."""
+    """End their tokens, sockets and push delivery. Requires the account's lock."""
+    session.execute(update(MemberRow).filter_by(account_id=account_id).values(push_token=None))
     session.execute(delete(RefreshTokenRow).where(RefreshTokenRow.sign_in_id.in_(sign_in_ids)))
     expires_at = get_now() + timedelta(seconds=get_settings().access_token_lifetime_seconds)
     session.add_all(RevokedSignInRow(sign_in_id=id, expires_at=expires_at) for id in sign_in_ids)

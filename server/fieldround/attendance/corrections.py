@@ -11,6 +11,8 @@ from fieldround.core.context import Context
 from fieldround.core.errors import InvalidInputError, require_field
 from fieldround.core.records import add_record
 from fieldround.members.models import MemberRow
+from fieldround.notifications.models import NotificationKind
+from fieldround.notifications.service import notify_members
 
 MAX_CORRECTION_COUNT = 100
 
@@ -65,7 +67,7 @@ def complete_correction(
     check_out_at: datetime | None,
     correction: AttendanceCorrection,
 ) -> None:
-    """Validate the corrected times of `row`, and derive its date, hours and history."""
+    """Validate the corrected times of `row`, and derive the rest of it and notify its member."""
     check_out_at = require_field("checkOutAt", check_out_at)
     if check_out_at > context.received_at:
         raise InvalidInputError.for_field("checkOutAt", "Must not be in the future")
@@ -73,3 +75,7 @@ def complete_correction(
     close_session(row, check_out_at, AttendanceStatus.CORRECTED)
     row.date = get_business_date(row.check_in_at, context.company.timezone)
     row.history = [*row.history, correction.model_dump(mode="json", by_alias=False)]
+    kind = NotificationKind.ATTENDANCE_CORRECTED
+    notify_members(
+        context, [row.member_id], kind, record_id=row.id, detail=correction.note, date=row.date
+    )

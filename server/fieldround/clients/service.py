@@ -15,6 +15,9 @@ from fieldround.core.records import (
     get_record,
     select_in_scope,
 )
+from fieldround.notifications.models import NotificationKind
+from fieldround.notifications.recipients import list_approver_ids
+from fieldround.notifications.service import notify_members
 from fieldround.territories.models import TerritoryRow
 
 PIN_ATTRIBUTES = {"lat", "lng"}
@@ -45,7 +48,11 @@ def create_client(context: Context, body: ClientCreate) -> ClientRow:
         client.territory_id = body.territory_id or context.member.territory_id
     check_territory(context, body.territory_id)
     check_unique_value(context, client, ClientRow.code, body.code, "client_code_taken")
-    return add_record(context, client)
+    add_record(context, client)
+    if client.status is ClientStatus.PENDING:
+        kind, approver_ids = NotificationKind.CLIENT_SUBMITTED, list_approver_ids(context)
+        notify_members(context, approver_ids, kind, record_id=client.id, subject=client.name)
+    return client
 
 
 def was_pending_at_entry(context: Context, client: ClientRow) -> bool:

@@ -4,6 +4,7 @@ from fieldround.core.context import Context
 from fieldround.core.errors import ForbiddenError, require_field
 from fieldround.core.records import get_records, select_in_scope
 from fieldround.expenses.models import ExpenseRow, ExpenseStatus
+from fieldround.expenses.notifications import notify_expense_status
 from fieldround.expenses.schemas import ExpenseQueueSummary, ExpenseReview
 from fieldround.members.models import MemberRow, Role
 
@@ -54,4 +55,5 @@ def review_expenses(context: Context, body: ExpenseReview) -> list[ExpenseRow]:
     for expense in decided_expenses:
         expense.status, expense.reject_reason = body.status, reason
         expense.record_decision(context)
+        notify_expense_status(context, expense)
     return expenses

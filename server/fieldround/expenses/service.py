@@ -8,6 +8,7 @@ from fieldround.core.context import Context
 from fieldround.core.errors import ConflictError, InvalidInputError, require_field
 from fieldround.core.records import add_record, get_own_record
 from fieldround.expenses.models import DECIDED_STATUSES, ExpenseCategory, ExpenseRow, ExpenseStatus
+from fieldround.expenses.notifications import notify_expense_status
 from fieldround.expenses.schemas import ExpenseCreate, ExpenseUpdate
 from fieldround.expenses.tracked_distance import update_tracked_distance
 from fieldround.media.service import attach_photos
@@ -35,6 +36,7 @@ def complete_write(context: Context, expense: ExpenseRow, *, is_submission: bool
     if is_submission:
         expense.status = ExpenseStatus.SUBMITTED
         expense.submitted_at, expense.submit_received_at = context.entered_at, context.received_at
+        notify_expense_status(context, expense)
     if expense.status is ExpenseStatus.SUBMITTED:
         update_tracked_distance(context.session, expense, context.company.timezone)
 

@@ -44,12 +44,12 @@ def store_event(context: Context, event: NotificationRow) -> None:
     transaction_rows: dict[tuple[UUID, NotificationKind], NotificationRow]
     transaction_rows = context.session.info.setdefault("notifications", {})
     key = (event.member_id, event.kind)
-    row = transaction_rows.get(key) or find_mergeable_notification(context, event)
-    if row is None:
-        context.session.add(event)
-    else:
+    if row := transaction_rows.get(key) or find_mergeable_notification(context, event):
         merge_event(row, event)
-    transaction_rows[key] = row or event
+        transaction_rows[key] = row
+    elif context.session.get_one(MemberRow, event.member_id).active:
+        context.session.add(event)
+        transaction_rows[key] = event
 
 
 def notify_members(
@@ -69,8 +69,6 @@ def notify_members(
     a transaction, and those of `ROUTINE_KINDS` also within `MERGE_WINDOW` while it is unread.
     """
     for recipient_id in set(recipient_ids) - {context.member.id}:
-        if not context.session.get_one(MemberRow, recipient_id).active:
-            continue
         event = NotificationRow(
             company_id=context.company.id,
             member_id=recipient_id,

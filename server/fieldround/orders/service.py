@@ -18,6 +18,7 @@ from fieldround.orders.lines import (
     update_totals,
 )
 from fieldround.orders.models import OrderRow, OrderStatus
+from fieldround.orders.notifications import notify_order_status
 from fieldround.orders.schemas import OrderCreate, OrderUpdate
 from fieldround.visits.ownership import find_own_visit
 
@@ -45,6 +46,7 @@ def submit_order(context: Context, order: OrderRow) -> None:
     for line in order.lines:
         record_catalog_difference(line, products[line.product_id])
     refresh_order_summary(context.session, order.client_id)
+    notify_order_status(context, order)
 
 
 def create_order(context: Context, body: OrderCreate) -> OrderRow:

@@ -63,6 +63,8 @@ def plan_visits(context: Context, body: VisitPlan) -> list[VisitRow]:
         )
         for sequence, entry in enumerate(entries, first_sequence)
     ]
+    if rows:
+        plan.notify_plan_change(context, member_id, planned_date)
     session.add_all(rows)
     with session.no_autoflush:
         for row in rows:

@@ -11,7 +11,7 @@ from fieldround.members.models import MemberRow
 from fieldround.schedules.generation import generate_visits
 from fieldround.schedules.models import ScheduleRow
 from fieldround.schedules.schemas import ScheduleCreate, ScheduleUpdate
-from fieldround.visits.plan import check_active_member
+from fieldround.visits.plan import check_active_member, notify_plan_change
 
 
 def select_schedules(context: Context, member_id: UUID | None) -> Select[ScheduleRow]:
@@ -41,6 +41,7 @@ def create_schedule(context: Context, body: ScheduleCreate) -> ScheduleRow:
     row = ScheduleRow(**body.model_dump(by_alias=False))
     check_dates(row)
     add_record(context, row)
+    notify_plan_change(context, row.member_id)
     generate_visits(context.session, row, context.today)
     return row
 
@@ -52,7 +53,10 @@ def update_schedule(context: Context, schedule_id: UUID, body: ScheduleUpdate) -
         check_active_member(context, body.member_id)
     if body.client_ids:
         check_clients(context, body.client_ids)
-    apply_changes(context, row, body.get_changes())
+    previous_member_id = row.member_id
+    if apply_changes(context, row, body.get_changes()).keys() - {"name"}:
+        notify_plan_change(context, previous_member_id)
+        notify_plan_change(context, row.member_id)
     check_dates(row)
     generate_visits(context.session, row, context.today)
     return row

@@ -12,7 +12,7 @@ from fieldround.tasks import service
 from fieldround.tasks.comments import add_comment
 from fieldround.tasks.filters import TaskFilter, select_tasks
 from fieldround.tasks.models import TaskRow
-from fieldround.tasks.schemas import Task, TaskCommentCreate, TaskCreate, TaskUpdate
+from fieldround.tasks.schemas import Task, TaskCommentCreate, TaskCreate, TaskHandover, TaskUpdate
 from fieldround.tasks.sync import TASKS
 
 router = APIRouter(prefix="/tasks", tags=["tasks"])
@@ -38,6 +38,12 @@ def list_tasks(
         descending=filters.includes_closed_tasks,
     )
     return Page(items=TASKS.serialize_rows(context, rows), next_cursor=next_cursor)
+
+
+@router.post("/handover", status_code=204)
+@transactional
+def hand_over_tasks(context: WriteContext, body: TaskHandover) -> None:
+    service.hand_over_tasks(context, body)
 
 
 @router.get("/{id}")

@@ -55,6 +55,11 @@ class TaskUpdate(PatchSchema):
     status: TaskStatus = OMITTED
 
 
+class TaskHandover(Schema):
+    from_member_id: UUID
+    to_member_id: UUID
+
+
 class TaskCommentCreate(Schema):
     id: UUID
     text: Note = ""

@@ -11,7 +11,7 @@ from fieldround.members.models import MemberRow
 from fieldround.notifications.models import NotificationKind
 from fieldround.notifications.service import notify_members
 from fieldround.tasks.models import ACTIVE_STATUSES, TaskRow, TaskStatus
-from fieldround.tasks.schemas import TaskCreate, TaskUpdate
+from fieldround.tasks.schemas import TaskCreate, TaskHandover, TaskUpdate
 
 
 def notify_about_task(
@@ -24,10 +24,10 @@ def notify_about_task(
     notify_members(context, recipient_ids, kind, record_id=row.id, subject=row.title, detail=detail)
 
 
-def check_assignee(context: Context, assignee_id: UUID) -> None:
+def check_assignee(context: Context, assignee_id: UUID, field: str = "assigneeId") -> None:
     assignee = find_record(context, MemberRow, assignee_id)
     if assignee is None or not assignee.active:
-        raise InvalidInputError.for_field("assigneeId", "Must be an active member of your team")
+        raise InvalidInputError.for_field(field, "Must be an active member of your team")
 
 
 def create_task(context: Context, body: TaskCreate) -> TaskRow:
@@ -94,12 +94,14 @@ def update_task(context: Context, task_id: UUID, body: TaskUpdate) -> TaskRow:
     return row
 
 
-def hand_over_tasks(context: Context, member_id: UUID, successor_id: UUID) -> list[TaskRow]:
-    """Reassign the active tasks of `member_id` to `successor_id`."""
+def hand_over_tasks(context: Context, body: TaskHandover) -> None:
+    """Reassign a member's active tasks. The new assignee gets one notification."""
+    context.require_manager()
+    source = get_record(context, MemberRow, body.from_member_id)
+    check_assignee(context, body.to_member_id, "toMemberId")
     statement = select(TaskRow).where(
-        TaskRow.assignee_id == member_id, TaskRow.status.in_(ACTIVE_STATUSES)
+        TaskRow.assignee_id == source.id, TaskRow.status.in_(ACTIVE_STATUSES)
     )
-    rows = list(context.session.scalars(statement))
-    for row in rows:
-        reassign_task(context, row, successor_id)
-    return rows
+    for row in context.session.scalars(statement).all():
+        check_update_permission(context, row, TaskUpdate(assignee_id=body.to_member_id))
+        reassign_task(context, row, body.to_member_id)

@@ -12,6 +12,8 @@ from fieldround.core.context import Context
 from fieldround.core.errors import ConflictError, InvalidInputError
 from fieldround.core.records import add_record, get_record
 from fieldround.members.models import MemberRow
+from fieldround.notifications.models import NotificationKind
+from fieldround.notifications.service import notify_members
 from fieldround.visits.client_access import refresh_client_access
 from fieldround.visits.last_visit import refresh_last_visit
 from fieldround.visits.models import VisitRow, VisitStatus
@@ -65,6 +67,10 @@ def check_plan_target(
         raise InvalidInputError.for_field("plannedDate", message, "too_many_visits")
 
 
+def notify_plan_change(context: Context, member_id: UUID, planned_date: date | None = None) -> None:
+    notify_members(context, [member_id], NotificationKind.PLAN_CHANGED, date=planned_date)
+
+
 def append_visit(context: Context, row: VisitRow) -> VisitRow:
     """Insert `row` at the end of its member's day."""
     row.sequence = get_next_sequence(context.session, row.member_id, row.planned_date)
@@ -88,6 +94,8 @@ def move_visits(
     if not rows:
         return
     check_plan_target(context, member_id, planned_date, len(rows))
+    for changed_day in {target, *((row.member_id, row.planned_date) for row in rows)}:
+        notify_plan_change(context, *changed_day)
     first_sequence = get_next_sequence(context.session, member_id, planned_date)
     for sequence, row in enumerate(rows, first_sequence):
         previous_member_id = row.member_id
@@ -104,6 +112,7 @@ def move_visits(
 
 def change_status(context: Context, row: VisitRow, status: VisitStatus) -> None:
     apply_changes(context, row, {"status": status})
+    notify_plan_change(context, row.member_id, row.planned_date)
     refresh_client_access(context.session, row)
     if row.end_at:
         refresh_last_visit(context.session, row.client)
@@ -151,4 +160,5 @@ def reorder_visits(context: Context, body: VisitReorder) -> list[VisitRow]:
     sequences = sorted(row.sequence for row in listed_rows)
     for row, sequence in zip(listed_rows, sequences, strict=True):
         apply_changes(context, row, {"sequence": sequence})
+    notify_plan_change(context, member.id, body.planned_date)
     return sorted(day_rows, key=lambda row: row.sequence)

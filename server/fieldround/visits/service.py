@@ -59,6 +59,7 @@ def plan_visit(context: Context, client: ClientRow, body: VisitCreate) -> VisitR
     plan.check_plan_target(context, row.member_id, row.planned_date)
     if client.archived:
         raise InvalidInputError.for_field("clientId", "This client is archived")
+    plan.notify_plan_change(context, row.member_id, row.planned_date)
     return plan.append_visit(context, row)
 
 
@@ -92,6 +93,7 @@ def edit_plan(context: Context, visit_id: UUID, body: VisitUpdate) -> VisitRow:
     )
     if "planned_time" in body.model_fields_set:
         apply_changes(context, row, {"planned_time": body.planned_time})
+        plan.notify_plan_change(context, row.member_id, row.planned_date)
     if body.status == "cancelled":
         plan.cancel_visit(context, row)
     if body.status == "planned":
