@@ -7,6 +7,7 @@ import { MemberPickerSheet } from "@/components/team/MemberPickerSheet";
 import { AppText, FloatingButton, IconButton, TabScreen } from "@/components/ui";
 import { usePlanActions } from "@/hooks/planner/use-plan-actions";
 import { useWeekPlan } from "@/hooks/planner/use-week-plan";
+import { useSyncStatus } from "@/hooks/sync/use-sync-status";
 import { useNow, useToday } from "@/hooks/use-company-time";
 import type { Member } from "@/types/entities";
 import { formatAge } from "@/utils/formatters";
@@ -26,6 +27,7 @@ interface PlannerProps {
 export function Planner({ member, date, onChange }: PlannerProps): ReactElement {
   const today = useToday();
   const now = useNow();
+  const { isOnline, failedCount } = useSyncStatus();
   const week = useWeekPlan(member.id, date);
   const { day, staleSince } = week;
   const { addClients } = usePlanActions(day);
@@ -59,7 +61,8 @@ export function Planner({ member, date, onChange }: PlannerProps): ReactElement 
       }
     >
       <DragScrollView key={`${member.id}/${date}`} onRefresh={week.refresh}>
-        <SyncBanner />
+        {/* Online, the banner would move the rows for a moment after every drag. */}
+        {(!isOnline || failedCount > 0) && <SyncBanner />}
         {staleSince !== null && (
           <AppText variant="caption">Plan updated {formatAge(now - staleSince)}</AppText>
         )}

@@ -43,9 +43,13 @@ export function RouteCard({ stops }: { stops: readonly RouteStop[] }): ReactElem
             {joinCaption([
               formatCount(routeStops.length, "visit"),
               pinCount > 1 && "straight line",
-              unpinnedCount > 0 && `${unpinnedCount} without a pin`,
             ])}
           </AppText>
+          {unpinnedCount > 0 && (
+            <AppText variant="caption" color="warning">
+              {unpinnedCount} without a pin
+            </AppText>
+          )}
         </View>
         <ShortenRouteButton stops={stops} size="compact" variant="tinted" style={styles.shorten} />
       </View>

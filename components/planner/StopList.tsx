@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 
 import { StopBadge } from "@/components/route/StopBadge";
 import { SortableRows } from "@/components/sortable/SortableRows";
+import { UnsentIcon } from "@/components/sync/UnsentIcon";
 import { Card, ListRow, RowGroup, SectionHeader } from "@/components/ui";
-import { VisitFlags } from "@/components/visits/VisitFlags";
 import { VisitRow } from "@/components/visits/VisitRow";
 import { VisitStatusChip } from "@/components/visits/VisitStatusChip";
 import { spacing } from "@/constants/theme";
@@ -48,12 +48,12 @@ export function StopList({ stops, onSelect, onReorder }: StopListProps): ReactEl
           client && describeLastVisit(client, today),
         ])}
         leading={<StopBadge stop={stop} />}
-        trailing={!isRemaining(visit) && <VisitStatusChip visit={visit} />}
+        trailing={
+          isRemaining(visit) ? <UnsentIcon id={visit.id} /> : <VisitStatusChip visit={visit} />
+        }
         hasChevron={false}
         onPress={() => onSelect(visit)}
-      >
-        <VisitFlags visit={visit} />
-      </ListRow>
+      />
     );
   }
 

@@ -106,6 +106,16 @@ test("a plan time shows in the visit's row", async () => {
   expect(screen.getByText(/^10:30.*never visited/)).toBeOnTheScreen();
 });
 
+test("a visit with an unsent change is marked", async () => {
+  await openOfflinePlanner();
+
+  await pressButton("Alder Market");
+  await pressButton("Set plan time");
+  await pressButton("Done");
+
+  expect(screen.getAllByRole("img", { name: "Not sent yet" })).toHaveLength(1);
+});
+
 test("a cancelled visit leaves the route", async () => {
   await openOfflinePlanner();
 
