@@ -10,7 +10,7 @@ export function UnsentIcon({ id }: { id: string }): ReactElement | null {
   if (state === "synced") return null;
   const isFailed = state === "failed";
   return (
-    <View accessible role="img" aria-label={isFailed ? "Couldn't be sent" : "Not sent yet"}>
+    <View accessible role="img" aria-label={isFailed ? "Couldn't send" : "Not sent yet"}>
       <Icon
         name={isFailed ? "cloud-alert-outline" : "cloud-upload-outline"}
         size={18}
