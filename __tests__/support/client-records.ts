@@ -9,6 +9,7 @@ export function buildClient(fields = {}) {
     lat: 40.7,
     lng: -73.95,
     territoryId: null,
+    distributorId: null,
     contactName: null,
     phone: null,
     archived: false,

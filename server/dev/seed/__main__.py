@@ -7,6 +7,7 @@ from dev.roster import COMPANY_NAME, read_accounts
 from dev.seed.attendance import seed_attendance
 from dev.seed.clients import seed_clients
 from dev.seed.company import DemoCompany, seed_company
+from dev.seed.distributors import seed_stock, seed_suppliers
 from dev.seed.expenses import seed_expenses
 from dev.seed.field_reports import seed_field_reports
 from dev.seed.invitations import seed_invitations
@@ -26,10 +27,12 @@ SEED_STEPS: list[Callable[[DemoCompany], None]] = [
     seed_invitations,
     seed_attendance,
     seed_clients,
+    seed_suppliers,
     seed_products,
     seed_visits,
     seed_schedules,
     seed_orders,
+    seed_stock,
     seed_tasks,
     seed_notifications,
     seed_expenses,

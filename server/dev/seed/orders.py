@@ -9,6 +9,7 @@ from dev.roster import REPS
 from dev.seed.company import DemoCompany
 from fieldround.clients.models import ClientRow, ClientType
 from fieldround.members.models import MemberRow
+from fieldround.orders.channel import assign_channel
 from fieldround.orders.client_summary import refresh_order_summary
 from fieldround.orders.lines import build_lines, record_catalog_difference, update_totals
 from fieldround.orders.models import OrderRow, OrderStatus
@@ -105,6 +106,7 @@ def seed_orders(demo: DemoCompany) -> None:
     managers = {demo.get_member(rep).id: demo.get_manager(rep) for rep in REPS}
     waiting_orders = list({order.member_id: order for order in orders}.values())
     for order in orders:
+        assign_channel(session, order)
         order.note = random.choice(NOTES)
         if order not in waiting_orders:
             decide_order(order, managers[order.member_id], demo.now, random)

@@ -55,6 +55,8 @@ class ClientRow(Record):
     lat: Mapped[float | None]
     lng: Mapped[float | None]
     territory_id: Mapped[UUID | None] = mapped_column(ForeignKey("territories.id"))
+    # The distributor that supplies this client.
+    distributor_id: Mapped[UUID | None] = mapped_column(ForeignKey("clients.id"))
     contact_name: Mapped[str | None] = mapped_column(String(limits.MAX_NAME_LENGTH))
     phone: Mapped[str | None] = mapped_column(String(limits.MAX_PHONE_LENGTH))
     archived: Mapped[bool] = mapped_column(default=False)

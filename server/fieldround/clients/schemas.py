@@ -23,6 +23,7 @@ class Client(RecordSchema):
     lat: float | None
     lng: float | None
     territory_id: UUID | None
+    distributor_id: UUID | None = Field(description="The distributor that supplies this client.")
     contact_name: str | None
     phone: str | None
     archived: bool
@@ -47,6 +48,7 @@ class ClientCreate(Schema):
     lat: Latitude | None = None
     lng: Longitude | None = None
     territory_id: UUID | None = Field(None, description="A rep's default is their own territory.")
+    distributor_id: UUID | None = None
     contact_name: Name | None = None
     phone: Phone | None = None
 
@@ -64,6 +66,7 @@ class ClientUpdate(PatchSchema):
     lat: Latitude | None = OMITTED
     lng: Longitude | None = OMITTED
     territory_id: UUID | None = OMITTED
+    distributor_id: UUID | None = OMITTED
     contact_name: Name | None = OMITTED
     phone: Phone | None = OMITTED
     archived: bool = OMITTED

@@ -5,6 +5,7 @@ from sqlalchemy import Select, or_, select
 
 from fieldround.clients.models import ClientRow, ClientStatus
 from fieldround.clients.schemas import ClientCreate, ClientReview, ClientUpdate
+from fieldround.clients.supply import check_distributor, check_type_change
 from fieldround.core.conflicts import apply_changes, get_field_change, select_winning_changes
 from fieldround.core.context import Context
 from fieldround.core.errors import ForbiddenError, InvalidInputError, NotFoundError
@@ -47,6 +48,7 @@ def create_client(context: Context, body: ClientCreate) -> ClientRow:
         client.status = ClientStatus.PENDING
         client.territory_id = body.territory_id or context.member.territory_id
     check_territory(context, body.territory_id)
+    check_distributor(context, client, body.distributor_id)
     check_unique_value(context, client, ClientRow.code, body.code, "client_code_taken")
     add_record(context, client)
     if client.status is ClientStatus.PENDING:
@@ -89,6 +91,8 @@ def update_client(context: Context, client_id: UUID, body: ClientUpdate) -> Clie
         changes = authorize_rep_changes(context, client, changes)
     changes = select_winning_changes(context, client, changes)
     check_territory(context, changes.get("territory_id"))
+    check_distributor(context, client, changes.get("distributor_id"))
+    check_type_change(context, client, changes.get("type"))
     check_unique_value(context, client, ClientRow.code, changes.get("code"), "client_code_taken")
     if changes.get("archived") is False and client.status is ClientStatus.REJECTED:
         changes["status"] = ClientStatus.APPROVED

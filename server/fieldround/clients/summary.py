@@ -42,12 +42,22 @@ class LastOrder(Schema):
     lines: list[LastOrderLine]
 
 
+class StockLevel(Schema):
+    """One product's stock at a distributor."""
+
+    product_id: UUID
+    qty: int = Field(description="Negative if more was delivered than is known to have been there.")
+    counted_at: Instant | None = Field(description="The entry time of the latest count.")
+    variance: int | None = Field(description="The latest count minus its expected quantity.")
+
+
 class ClientSummary(Schema):
     model_config = ConfigDict(json_schema_serialization_defaults_required=True)
 
     last_visit: LastVisit | None = None
     last_order: LastOrder | None = None
     bought_product_ids: list[UUID] = Field([], description="From recent orders, latest first.")
+    stock: list[StockLevel] = Field([], description="Empty unless the client is a distributor.")
 
 
 def update_summary(client: ClientRow, **parts: object) -> None:

@@ -10,6 +10,7 @@ from fieldround.core.context import Context
 from fieldround.core.fields import SearchText
 from fieldround.core.filters import TeamFilter
 from fieldround.core.records import contains_text
+from fieldround.orders.delivery import build_awaiting_condition
 from fieldround.orders.models import OrderRow, OrderStatus
 
 
@@ -19,6 +20,13 @@ class OrderFilter(TeamFilter):
 
     client_id: Annotated[UUID | None, Query(alias="clientId")] = None
     visit_id: Annotated[UUID | None, Query(alias="visitId")] = None
+    awaiting_distributor_id: Annotated[
+        UUID | None,
+        Query(
+            alias="awaitingDistributorId",
+            description="Only the confirmed orders that this distributor has yet to deliver.",
+        ),
+    ] = None
     status: OrderStatus | None = None
     search_text: Annotated[SearchText, Query(alias="q")] = ""
 
@@ -36,6 +44,8 @@ def select_orders(context: Context, filters: OrderFilter) -> Select[OrderRow]:
         statement = statement.filter_by(client_id=filters.client_id)
     if filters.visit_id:
         statement = statement.filter_by(visit_id=filters.visit_id)
+    if filters.awaiting_distributor_id:
+        statement = statement.where(build_awaiting_condition(filters.awaiting_distributor_id))
     if filters.status:
         statement = statement.filter_by(status=filters.status)
     return statement.where(*map(build_word_condition, filters.search_text.split()))

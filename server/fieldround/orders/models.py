@@ -19,6 +19,12 @@ class OrderStatus(StrEnum):
     CANCELLED = "cancelled"
 
 
+class OrderChannel(StrEnum):
+    PRIMARY = "primary"
+    SECONDARY = "secondary"
+    DIRECT = "direct"
+
+
 # The statuses that count as sales.
 PLACED_STATUSES = (OrderStatus.SUBMITTED, OrderStatus.CONFIRMED)
 
@@ -51,6 +57,11 @@ class OrderRow(DecidableRecord):
         Index(None, "company_id", "date", "ordered_at"),
         Index(None, "company_id", "status", "date", "ordered_at"),
         Index(None, "client_id", "date", "ordered_at"),
+        Index(None, "distributor_id", "delivered_at", "status", "channel"),
+        # Covers a distributor's sales by month.
+        Index(
+            "ix_orders_sales", "distributor_id", "date", "status", "channel", "member_id", "total"
+        ),
     )
 
     client_id: Mapped[UUID] = mapped_column(ForeignKey("clients.id"))
@@ -63,6 +74,14 @@ class OrderRow(DecidableRecord):
     ordered_at: Mapped[datetime]
     date: Mapped[date]
     submit_received_at: Mapped[datetime | None]
+
+    channel: Mapped[OrderChannel] = mapped_column(default=OrderChannel.DIRECT)
+    # Whose stock a delivery changes: the buyer of a primary order, the supplier of a secondary one.
+    distributor_id: Mapped[UUID | None] = mapped_column(ForeignKey("clients.id"))
+    distributor_name: Mapped[str | None] = mapped_column(String(MAX_NAME_LENGTH))
+    # The entry and arrival times of the delivery. Only a confirmed order has them.
+    delivered_at: Mapped[datetime | None]
+    delivery_received_at: Mapped[datetime | None]
 
     subtotal: Mapped[Decimal]
     tax: Mapped[Decimal]

@@ -2,6 +2,7 @@ from fieldround.core.context import Context
 from fieldround.core.errors import require_field
 from fieldround.core.records import get_records
 from fieldround.orders.client_summary import refresh_order_summary
+from fieldround.orders.delivery import revert_deliveries
 from fieldround.orders.models import OrderRow, OrderStatus
 from fieldround.orders.notifications import notify_order_status
 from fieldround.orders.schemas import OrderReview
@@ -24,6 +25,7 @@ def review_orders(context: Context, body: OrderReview) -> list[OrderRow]:
         order.record_decision(context)
         notify_order_status(context, order)
     if is_cancellation:
+        revert_deliveries(context.session, decided_orders)
         for client_id in {order.client_id for order in decided_orders}:
             refresh_order_summary(context.session, client_id)
     return orders

@@ -7,10 +7,10 @@ from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import get_record
 from fieldround.core.routing import ReadContext, WriteContext, transactional
 from fieldround.core.schemas import Page
-from fieldround.orders import review, service
+from fieldround.orders import delivery, review, service
 from fieldround.orders.filters import OrderFilter, select_orders
 from fieldround.orders.models import OrderRow
-from fieldround.orders.schemas import Order, OrderCreate, OrderReview, OrderUpdate
+from fieldround.orders.schemas import Order, OrderCreate, OrderDelivery, OrderReview, OrderUpdate
 from fieldround.orders.sync import ORDERS
 from fieldround.sync.record_set import RecordSet
 
@@ -41,6 +41,14 @@ def list_orders(
 def review_orders(context: WriteContext, body: OrderReview) -> RecordSet:
     """Confirm or cancel orders. One that is already decided is returned unchanged."""
     return RecordSet(orders=ORDERS.serialize_rows(context, review.review_orders(context, body)))
+
+
+@router.post("/deliver")
+@transactional
+def deliver_orders(context: WriteContext, body: OrderDelivery) -> RecordSet:
+    """Mark confirmed orders as delivered. One that was cancelled is returned unchanged."""
+    orders = delivery.deliver_orders(context, body.order_ids)
+    return RecordSet(orders=ORDERS.serialize_rows(context, orders))
 
 
 @router.get("/{id}")

@@ -1,6 +1,6 @@
 from datetime import date
 from decimal import Decimal
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Protocol
 from uuid import UUID
 
 from pydantic import AfterValidator, Field
@@ -8,7 +8,7 @@ from pydantic import AfterValidator, Field
 from fieldround.core.fields import DecimalString, Instant, Name, Note, Percentage, RequiredNote
 from fieldround.core.limits import MAX_REVIEW_BATCH_SIZE
 from fieldround.core.schemas import OMITTED, OwnedRecordSchema, PatchSchema, Schema
-from fieldround.orders.models import OrderStatus
+from fieldround.orders.models import OrderChannel, OrderStatus
 from fieldround.products.schemas import UnitPrice
 
 MAX_QTY = 99_999
@@ -46,6 +46,13 @@ class Order(OwnedRecordSchema):
     ordered_at: Instant = Field(description="The entry time of the submission, or of the draft.")
     date: date
     submit_received_at: Instant | None
+    channel: OrderChannel
+    distributor_id: UUID | None = Field(
+        description="The buyer of a primary order, or the supplier of a secondary one."
+    )
+    distributor_name: str | None
+    delivered_at: Instant | None
+    delivery_received_at: Instant | None
     lines: list[OrderLine]
     subtotal: DecimalString
     tax: DecimalString
@@ -67,7 +74,11 @@ class OrderLineInput(Schema):
     tax_pct: Percentage
 
 
-def check_distinct_products(lines: list[OrderLineInput]) -> list[OrderLineInput]:
+class ProductLine(Protocol):
+    product_id: UUID
+
+
+def check_distinct_products(lines: list[ProductLine]) -> list[ProductLine]:
     if len({line.product_id for line in lines}) < len(lines):
         raise ValueError("Each `productId` may appear on one line only")
     return lines
@@ -101,3 +112,7 @@ class OrderReview(Schema):
         OrderStatus.SUBMITTED,
         description="The status that the manager saw. An order with another is left unchanged.",
     )
+
+
+class OrderDelivery(Schema):
+    order_ids: list[UUID] = Field(min_length=1, max_length=MAX_REVIEW_BATCH_SIZE)

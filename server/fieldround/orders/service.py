@@ -9,6 +9,7 @@ from fieldround.core.conflicts import apply_changes
 from fieldround.core.context import Context
 from fieldround.core.errors import ConflictError, InvalidInputError
 from fieldround.core.records import add_record, get_company_record, get_own_record
+from fieldround.orders.channel import assign_channel
 from fieldround.orders.client_summary import refresh_order_summary
 from fieldround.orders.lines import (
     build_lines,
@@ -20,13 +21,7 @@ from fieldround.orders.lines import (
 from fieldround.orders.models import OrderRow, OrderStatus
 from fieldround.orders.notifications import notify_order_status
 from fieldround.orders.schemas import OrderCreate, OrderUpdate
-from fieldround.visits.ownership import find_own_visit
-
-
-def resolve_visit_id(context: Context, body: OrderCreate) -> UUID | None:
-    """Follow a reassigned visit to its substitute. Drop a bad link rather than refuse the order."""
-    visit = find_own_visit(context, body.visit_id) if body.visit_id else None
-    return visit.id if visit and visit.client_id == body.client_id else None
+from fieldround.visits.ownership import resolve_visit_id
 
 
 def get_next_number(context: Context) -> int:
@@ -43,6 +38,7 @@ def submit_order(context: Context, order: OrderRow) -> None:
     order.status = OrderStatus.SUBMITTED
     order.ordered_at, order.date = context.entered_at, context.entry_date
     order.submit_received_at = context.received_at
+    assign_channel(context.session, order)
     for line in order.lines:
         record_catalog_difference(line, products[line.product_id])
     refresh_order_summary(context.session, order.client_id)
@@ -56,7 +52,7 @@ def create_order(context: Context, body: OrderCreate) -> OrderRow:
         member_id=context.member.id,
         client_id=client.id,
         client_name=client.name,
-        visit_id=resolve_visit_id(context, body),
+        visit_id=resolve_visit_id(context, body.visit_id, client.id),
         status=OrderStatus.DRAFT,
         ordered_at=context.entered_at,
         date=context.entry_date,
@@ -65,6 +61,7 @@ def create_order(context: Context, body: OrderCreate) -> OrderRow:
     )
     check_lines(context, order.lines)
     update_totals(order)
+    assign_channel(context.session, order)
     add_record(context, order)
     if body.status is OrderStatus.SUBMITTED:
         submit_order(context, order)

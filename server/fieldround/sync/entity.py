@@ -26,11 +26,17 @@ class SyncedEntity(Generic[RecordT, SchemaT]):
     # attributes that it reads and that can change belong in the model's `scope_attributes`.
     condition: Callable[[Context, date], ColumnElement[bool]] | None = None
 
+    def get_name(self) -> str:
+        return self.model.get_entity_name()
+
     def select_rows(self, context: Context) -> Select[RecordT]:
         statement = select_in_scope(context, self.model)
         if self.condition is None:
             return statement
         return statement.where(self.condition(context, get_recent_start_date(context.today)))
+
+    def select_changed_rows(self, context: Context, since: int) -> Select[RecordT]:
+        return self.select_rows(context).where(self.model.revision > since)
 
     def serialize_rows(self, context: Context, rows: Sequence[RecordT]) -> list[SchemaT]:
         """Flush first, so that changed rows carry their new revision."""

@@ -11,6 +11,8 @@ from fieldround.clients.sync import CLIENTS
 from fieldround.companies.schemas import Company
 from fieldround.companies.sync import COMPANIES
 from fieldround.core.schemas import Schema
+from fieldround.distributors.schemas import Supplier
+from fieldround.distributors.sync import SUPPLIERS
 from fieldround.expenses.schemas import Expense
 from fieldround.expenses.sync import EXPENSES
 from fieldround.field_reports.schemas import FieldReport
@@ -27,6 +29,8 @@ from fieldround.products.schemas import Product
 from fieldround.products.sync import PRODUCTS
 from fieldround.schedules.schemas import Schedule
 from fieldround.schedules.sync import SCHEDULES
+from fieldround.stock_counts.schemas import StockCount
+from fieldround.stock_counts.sync import STOCK_COUNTS
 from fieldround.sync.entity import SyncedEntity
 from fieldround.tasks.schemas import Task
 from fieldround.tasks.sync import TASKS
@@ -53,6 +57,8 @@ class RecordSet(Schema):
     visits: Annotated[list[Visit], VISITS] = EMPTY
     schedules: Annotated[list[Schedule], SCHEDULES] = EMPTY
     orders: Annotated[list[Order], ORDERS] = EMPTY
+    suppliers: Annotated[list[Supplier], SUPPLIERS] = EMPTY
+    stock_counts: Annotated[list[StockCount], STOCK_COUNTS] = EMPTY
     tasks: Annotated[list[Task], TASKS] = EMPTY
     notifications: Annotated[list[Notification], NOTIFICATIONS] = EMPTY
     expenses: Annotated[list[Expense], EXPENSES] = EMPTY
@@ -60,7 +66,7 @@ class RecordSet(Schema):
 
 
 SYNCED_ENTITIES: dict[str, SyncedEntity[Any, Any]] = {
-    entity.model.get_entity_name(): entity
+    entity.get_name(): entity
     for field in RecordSet.model_fields.values()
     for entity in field.metadata
     if isinstance(entity, SyncedEntity)

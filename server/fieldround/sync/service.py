@@ -20,11 +20,13 @@ from fieldround.sync.record_set import SYNCED_ENTITIES, RecordSet
 from fieldround.sync.schemas import RemovedRecord, SyncPage
 
 SYNC_PAGE_SIZE = 2000
+TOMBSTONES = "tombstones"
 
 
-def select_tombstones(context: Context) -> Select[TombstoneRow]:
+def select_tombstones(context: Context, since: int) -> Select[TombstoneRow]:
     return select(TombstoneRow).where(
         TombstoneRow.company_id == context.company.id,
+        TombstoneRow.revision > since,
         or_(TombstoneRow.member_id.is_(None), TombstoneRow.member_id == context.member.id),
     )
 
@@ -48,32 +50,32 @@ def list_removed_records(
 
 def fetch_changed_rows(
     context: Context, since: int, position: SyncPosition
-) -> tuple[dict[Any, Sequence[Any]], SyncPosition | None]:
-    """Return a page of rows by model, and the next position, which is None after the last page."""
-    sources: list[tuple[Any, Any]] = [
-        (entity.model, entity.select_rows) for entity in SYNCED_ENTITIES.values()
+) -> tuple[dict[str, Sequence[Any]], SyncPosition | None]:
+    """Return a page of rows by entity name, and the next position (None after the last page)."""
+    sources: list[tuple[str, Any, Any]] = [
+        (name, entity.model, entity.select_changed_rows) for name, entity in SYNCED_ENTITIES.items()
     ]
     if since > 0:
-        sources.append((TombstoneRow, select_tombstones))
-    rows_by_model: dict[Any, Sequence[Any]] = {}
+        sources.append((TOMBSTONES, TombstoneRow, select_tombstones))
+    rows_by_name: dict[str, Sequence[Any]] = {}
     remaining_count = SYNC_PAGE_SIZE
-    for index, (model, select_rows) in enumerate(sources):
+    for index, (name, model, select_changed_rows) in enumerate(sources):
         if index < position.source_index:
             continue
         sort_key = (model.revision, model.id)
-        statement = select_rows(context).where(model.revision > since)
+        statement = select_changed_rows(context, since)
         if index == position.source_index and position.last_key:
             statement = statement.where(build_keyset_condition(sort_key, position.last_key))
         rows = context.session.scalars(statement.order_by(*sort_key).limit(remaining_count)).all()
-        rows_by_model[model] = rows
+        rows_by_name[name] = rows
         remaining_count -= len(rows)
         if remaining_count == 0:
-            return rows_by_model, SyncPosition(
+            return rows_by_name, SyncPosition(
                 start_revision=position.start_revision,
                 source_index=index,
                 last_key=(rows[-1].revision, rows[-1].id),
             )
-    return rows_by_model, None
+    return rows_by_name, None
 
 
 def build_sync_page(context: Context, cursor_text: str | None) -> SyncPage:
@@ -86,13 +88,13 @@ def build_sync_page(context: Context, cursor_text: str | None) -> SyncPage:
         cursor, is_reset = SyncCursor(scope_version=scope_version), True
 
     position = cursor.position or SyncPosition(start_revision=committed_revision)
-    rows_by_model, next_position = (
+    rows_by_name, next_position = (
         fetch_changed_rows(context, cursor.since, position)
         if cursor.since < committed_revision
         else ({}, None)
     )
     records = {
-        name: entity.serialize_rows(context, rows_by_model.get(entity.model, []))
+        name: entity.serialize_rows(context, rows_by_name.get(name, []))
         for name, entity in SYNCED_ENTITIES.items()
     }
     next_cursor = SyncCursor(
@@ -102,7 +104,7 @@ def build_sync_page(context: Context, cursor_text: str | None) -> SyncPage:
     )
     return SyncPage(
         records=RecordSet.model_validate(records),
-        removed=list_removed_records(context, rows_by_model.get(TombstoneRow, [])),
+        removed=list_removed_records(context, rows_by_name.get(TOMBSTONES, [])),
         cursor=encode_cursor(next_cursor),
         has_more=next_position is not None,
         is_reset=is_reset,

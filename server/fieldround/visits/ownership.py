@@ -29,6 +29,12 @@ def find_own_visit(context: Context, visit_id: UUID) -> VisitRow | None:
     return find_substitute(context, visit_id) or own_row
 
 
+def resolve_visit_id(context: Context, visit_id: UUID | None, client_id: UUID) -> UUID | None:
+    """Follow a reassigned visit to its substitute. Drop a bad link rather than refuse the work."""
+    visit = find_own_visit(context, visit_id) if visit_id else None
+    return visit.id if visit and visit.client_id == client_id else None
+
+
 def get_own_visit(context: Context, visit_id: UUID) -> VisitRow:
     if row := find_own_visit(context, visit_id):
         return row

@@ -5,6 +5,7 @@ from sqlalchemy import func, select
 from fieldround.companies.models import CompanyRow
 from fieldround.core.company_time import get_business_date
 from fieldround.core.database import open_transaction
+from fieldround.orders.channel import assign_channel
 from fieldround.orders.client_summary import refresh_order_summary
 from fieldround.orders.lines import build_lines, update_totals
 from fieldround.orders.models import OrderRow, OrderStatus
@@ -47,6 +48,7 @@ def create_order(
             **values,
         )
         update_totals(order)
+        assign_channel(session, order)
         session.add(order)
         refresh_order_summary(session, outlet.id)
     return order

@@ -275,6 +275,7 @@ def upgrade() -> None:
         sa.Column("lat", sa.Double(), nullable=True),
         sa.Column("lng", sa.Double(), nullable=True),
         sa.Column("territory_id", sa.BINARY(16), nullable=True),
+        sa.Column("distributor_id", sa.BINARY(16), nullable=True),
         sa.Column("contact_name", sa.String(length=120), nullable=True),
         sa.Column("phone", sa.String(length=32), nullable=True),
         sa.Column("archived", sa.Boolean(), nullable=False),
@@ -295,6 +296,9 @@ def upgrade() -> None:
             ["company_id"], ["companies.id"], name=op.f("fk_clients_company_id")
         ),
         sa.ForeignKeyConstraint(["created_by"], ["members.id"], name=op.f("fk_clients_created_by")),
+        sa.ForeignKeyConstraint(
+            ["distributor_id"], ["clients.id"], name=op.f("fk_clients_distributor_id")
+        ),
         sa.ForeignKeyConstraint(
             ["territory_id"], ["territories.id"], name=op.f("fk_clients_territory_id")
         ),
@@ -963,6 +967,17 @@ def upgrade() -> None:
         sa.Column("ordered_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("submit_received_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column(
+            "channel",
+            sa.Enum(
+                "primary", "secondary", "direct", name="orderchannel", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("distributor_id", sa.BINARY(16), nullable=True),
+        sa.Column("distributor_name", sa.String(length=120), nullable=True),
+        sa.Column("delivered_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("delivery_received_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("subtotal", sa.Numeric(precision=20, scale=2), nullable=False),
         sa.Column("tax", sa.Numeric(precision=20, scale=2), nullable=False),
         sa.Column("total", sa.Numeric(precision=20, scale=2), nullable=False),
@@ -980,6 +995,9 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(
             ["decision_by"], ["members.id"], name=op.f("fk_orders_decision_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["distributor_id"], ["clients.id"], name=op.f("fk_orders_distributor_id")
         ),
         sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_orders_member_id")),
         sa.ForeignKeyConstraint(
@@ -1010,10 +1028,63 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_orders_distributor_id_delivered_at_status_channel"),
+        "orders",
+        ["distributor_id", "delivered_at", "status", "channel"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_orders_member_id_date_ordered_at"),
         "orders",
         ["member_id", "date", "ordered_at"],
         unique=False,
+    )
+    op.create_index(
+        "ix_orders_sales",
+        "orders",
+        ["distributor_id", "date", "status", "channel", "member_id", "total"],
+        unique=False,
+    )
+    op.create_table(
+        "stock_counts",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("member_id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("client_id", sa.BINARY(16), nullable=False),
+        sa.Column("visit_id", sa.BINARY(16), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("field_changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_stock_counts_client_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_stock_counts_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_stock_counts_member_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["visit_id"], ["visits.id"], name=op.f("fk_stock_counts_visit_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_stock_counts_client_id_entered_at"),
+        "stock_counts",
+        ["client_id", "entered_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stock_counts_company_id_revision"),
+        "stock_counts",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stock_counts_member_id_date"), "stock_counts", ["member_id", "date"], unique=False
     )
     op.create_table(
         "order_lines",
@@ -1035,10 +1106,29 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("order_id", "position"),
     )
+    op.create_table(
+        "stock_count_lines",
+        sa.Column("stock_count_id", sa.BINARY(16), nullable=False),
+        sa.Column("product_id", sa.BINARY(16), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("expected_qty", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_stock_count_lines_product_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["stock_count_id"],
+            ["stock_counts.id"],
+            name=op.f("fk_stock_count_lines_stock_count_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("stock_count_id", "product_id"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("stock_count_lines")
     op.drop_table("order_lines")
+    op.drop_table("stock_counts")
     op.drop_table("orders")
     op.drop_table("visits")
     op.drop_table("task_comments")

@@ -1,0 +1,49 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Query
+
+from fieldround.core.filters import TeamFilter
+from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.records import get_record
+from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.schemas import Page
+from fieldround.stock_counts import service
+from fieldround.stock_counts.models import StockCountRow
+from fieldround.stock_counts.schemas import StockCount, StockCountCreate
+from fieldround.stock_counts.sync import STOCK_COUNTS
+
+router = APIRouter(prefix="/stock-counts", tags=["stock counts"])
+
+SORT_KEY = (StockCountRow.entered_at, StockCountRow.id)
+
+
+@router.post("", status_code=201)
+@transactional
+def create_stock_count(context: WriteContext, body: StockCountCreate) -> StockCount:
+    return STOCK_COUNTS.serialize_row(context, service.create_stock_count(context, body))
+
+
+@router.get("")
+@transactional
+def list_stock_counts(
+    context: ReadContext,
+    page: PageQuery,
+    filters: Annotated[TeamFilter, Depends()],
+    client_id: Annotated[UUID | None, Query(alias="clientId")] = None,
+    visit_id: Annotated[UUID | None, Query(alias="visitId")] = None,
+) -> Page[StockCount]:
+    """Newest first."""
+    statement = filters.select_rows(context, StockCountRow, StockCountRow.date)
+    if client_id:
+        statement = statement.filter_by(client_id=client_id)
+    if visit_id:
+        statement = statement.filter_by(visit_id=visit_id)
+    rows, next_cursor = fetch_page(context.session, statement, page, SORT_KEY, descending=True)
+    return Page(items=STOCK_COUNTS.serialize_rows(context, rows), next_cursor=next_cursor)
+
+
+@router.get("/{id}")
+@transactional
+def get_stock_count(context: ReadContext, id: UUID) -> StockCount:
+    return STOCK_COUNTS.serialize_row(context, get_record(context, StockCountRow, id))

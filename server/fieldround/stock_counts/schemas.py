@@ -1,0 +1,44 @@
+from datetime import date
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field
+
+from fieldround.core.schemas import OwnedRecordSchema, Schema
+from fieldround.orders.schemas import check_distinct_products
+
+MAX_COUNTED_QTY = 9_999_999
+MAX_COUNTED_PRODUCT_COUNT = 2_000
+
+
+class StockCountLine(Schema):
+    product_id: UUID
+    qty: int
+    expected_qty: int | None = Field(
+        description="The derived stock just before the count. Null if unknown or negative."
+    )
+
+
+class StockCount(OwnedRecordSchema):
+    client_id: UUID
+    visit_id: UUID | None
+    date: date
+    lines: list[StockCountLine]
+
+
+class StockCountLineInput(Schema):
+    product_id: UUID
+    qty: int = Field(ge=0, le=MAX_COUNTED_QTY, strict=True)
+
+
+class StockCountCreate(Schema):
+    """A product that has no line keeps its stock."""
+
+    id: UUID
+    client_id: UUID
+    visit_id: UUID | None = None
+    lines: Annotated[
+        list[StockCountLineInput],
+        Field(min_length=1, max_length=MAX_COUNTED_PRODUCT_COUNT),
+        AfterValidator(check_distinct_products),
+    ]
