@@ -112,6 +112,18 @@ export const NOTIFICATION_TEMPLATES: Record<Notification["kind"], NotificationTe
     pluralTitle: "new clients to approve",
     getListRoute: () => "/approvals?section=clients",
   },
+  deletion_requested: {
+    icon: "account-remove-outline",
+    tone: "warning",
+    title: "{actor} asked to have their data deleted",
+    getListRoute: () => "/deletion-requests",
+  },
+  deletion_refused: {
+    icon: "account-remove-outline",
+    tone: "danger",
+    title: "{actor} refused your deletion request",
+    getListRoute: () => "/data-deletion",
+  },
   attendance_corrected: {
     icon: "clock-edit-outline",
     tone: "info",

@@ -45,4 +45,5 @@ export type OrderLine = Schemas["OrderLine"];
 export type Task = EntityRecord<"tasks">;
 export type Notification = EntityRecord<"notifications">;
 export type Invitation = EntityRecord<"invitations">;
+export type DeletionRequest = EntityRecord<"deletion-requests">;
 export type Territory = EntityRecord<"territories">;

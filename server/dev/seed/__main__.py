@@ -7,6 +7,7 @@ from dev.roster import COMPANY_NAME, read_accounts
 from dev.seed.attendance import seed_attendance
 from dev.seed.clients import seed_clients
 from dev.seed.company import DemoCompany, seed_company
+from dev.seed.deletion_requests import seed_deletion_requests
 from dev.seed.distributors import seed_stock, seed_suppliers
 from dev.seed.expenses import seed_expenses
 from dev.seed.field_reports import seed_field_reports
@@ -25,6 +26,7 @@ from fieldround.core.domains import load_models
 # In order: a step can read the rows of the steps before it.
 SEED_STEPS: list[Callable[[DemoCompany], None]] = [
     seed_invitations,
+    seed_deletion_requests,
     seed_attendance,
     seed_clients,
     seed_suppliers,

@@ -11,6 +11,7 @@ from fieldround.companies.schemas import CompanyCreate
 from fieldround.core.errors import ConflictError, InvalidInputError
 from fieldround.core.identity import load_identity
 from fieldround.core.models import RevisionCounterRow
+from fieldround.core.revisions import lock_company
 from fieldround.invitations.service import redeem_invitation
 from fieldround.members.models import MemberRow, Role
 
@@ -62,6 +63,16 @@ def create_company(session: Session, account_id: UUID, body: CompanyCreate) -> M
     return add_member(session, company, account, Role.ADMIN)
 
 
+def find_locked_company(session: Session, invite_code: str) -> CompanyRow | None:
+    statement = select(CompanyRow).where(CompanyRow.invite_code == invite_code)
+    company = session.scalar(statement)
+    if company is None:
+        return None
+    lock_company(session, company.id)
+    # The lock's previous holder may have replaced the code, or started to delete the company.
+    return session.scalar(statement)
+
+
 def join_company(session: Session, account_id: UUID, invite_code: str) -> MemberRow:
     """`invite_code` is an invitation's mailed code, or the company's own, which admits a rep."""
     account = get_account_without_company(session, account_id)
@@ -71,7 +82,7 @@ def join_company(session: Session, account_id: UUID, invite_code: str) -> Member
         member.territory_id = invitation.territory_id
         member.manager_id = invitation.manager_id
         return member
-    company = session.scalar(select(CompanyRow).where(CompanyRow.invite_code == invite_code))
+    company = find_locked_company(session, invite_code)
     if company is None:
         raise InvalidInputError.for_field(
             "inviteCode", "No company has this invite code", code="invite_code_invalid"

@@ -7,7 +7,6 @@ from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
 from fieldround.core.context import Context
-from fieldround.core.database import run_after_commit
 from fieldround.core.errors import ConflictError, InvalidInputError, NotFoundError
 from fieldround.core.models import Base, Record
 from fieldround.core.records import find_record
@@ -100,8 +99,8 @@ def append_photos(
 
 
 def delete_member_photos(session: Session, member_id: UUID) -> None:
-    """Delete every photo that the member uploaded. The files go once the transaction commits."""
-    session.execute(delete(MediaRow).where(MediaRow.member_id == member_id))
+    """Delete every photo that the member uploaded. A file error raises, so that the job retries."""
     directory = get_member_directory(member_id)
     if directory.exists():
-        run_after_commit(session, lambda: shutil.rmtree(directory))
+        shutil.rmtree(directory)
+    session.execute(delete(MediaRow).where(MediaRow.member_id == member_id))

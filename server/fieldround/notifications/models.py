@@ -25,6 +25,8 @@ class NotificationKind(StrEnum):
     EXPENSE_REJECTED = "expense_rejected"
     CLIENT_SUBMITTED = "client_submitted"
     ATTENDANCE_CORRECTED = "attendance_corrected"
+    DELETION_REQUESTED = "deletion_requested"
+    DELETION_REFUSED = "deletion_refused"
 
 
 class NotificationRow(OwnedRecord):

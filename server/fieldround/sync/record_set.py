@@ -11,6 +11,8 @@ from fieldround.clients.sync import CLIENTS
 from fieldround.companies.schemas import Company
 from fieldround.companies.sync import COMPANIES
 from fieldround.core.schemas import Schema
+from fieldround.deletion_requests.schemas import DeletionRequest
+from fieldround.deletion_requests.sync import DELETION_REQUESTS
 from fieldround.distributors.schemas import Supplier
 from fieldround.distributors.sync import SUPPLIERS
 from fieldround.expenses.schemas import Expense
@@ -51,6 +53,7 @@ class RecordSet(Schema):
     members: Annotated[list[Member], MEMBERS] = EMPTY
     territories: Annotated[list[Territory], TERRITORIES] = EMPTY
     invitations: Annotated[list[Invitation], INVITATIONS] = EMPTY
+    deletion_requests: Annotated[list[DeletionRequest], DELETION_REQUESTS] = EMPTY
     attendance: Annotated[list[Attendance], ATTENDANCE] = EMPTY
     clients: Annotated[list[Client], CLIENTS] = EMPTY
     products: Annotated[list[Product], PRODUCTS] = EMPTY

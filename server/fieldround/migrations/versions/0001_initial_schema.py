@@ -158,6 +158,7 @@ def upgrade() -> None:
         sa.Column("manager_id", sa.BINARY(16), nullable=True),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("push_token", sa.String(length=512), nullable=True),
+        sa.Column("is_former", sa.Boolean(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
@@ -361,6 +362,65 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_daily_totals_member_id_date"), "daily_totals", ["member_id", "date"], unique=False
+    )
+    op.create_table(
+        "deletion_requests",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("member_id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "done",
+                "refused",
+                name="deletionrequeststatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("refusal_reason", sa.Text(), nullable=True),
+        sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("field_changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_deletion_requests_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_deletion_requests_member_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_deletion_requests_company_id_entered_at"),
+        "deletion_requests",
+        ["company_id", "entered_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_deletion_requests_company_id_revision"),
+        "deletion_requests",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
+        "erasure_jobs",
+        sa.Column("member_id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("email", sa.String(length=254), nullable=True),
+        sa.Column("deletes_company", sa.Boolean(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_erasure_jobs_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id"),
     )
     op.create_table(
         "expenses",
@@ -573,6 +633,8 @@ def upgrade() -> None:
                 "expense_rejected",
                 "client_submitted",
                 "attendance_corrected",
+                "deletion_requested",
+                "deletion_refused",
                 name="notificationkind",
                 native_enum=False,
                 length=32,
@@ -1144,6 +1206,8 @@ def downgrade() -> None:
     op.drop_table("invitations")
     op.drop_table("idempotent_responses")
     op.drop_table("expenses")
+    op.drop_table("erasure_jobs")
+    op.drop_table("deletion_requests")
     op.drop_table("daily_totals")
     op.drop_table("daily_product_sales")
     op.drop_table("clients")

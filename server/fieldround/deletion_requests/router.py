@@ -1,0 +1,67 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.records import get_record, select_in_scope
+from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.schemas import Page
+from fieldround.deletion_requests import service
+from fieldround.deletion_requests.models import DeletionRequestRow, DeletionRequestStatus
+from fieldround.deletion_requests.schemas import (
+    DeletionRequest,
+    DeletionRequestCreate,
+    DeletionRequestRefusal,
+)
+from fieldround.deletion_requests.sync import DELETION_REQUESTS
+
+router = APIRouter(prefix="/deletion-requests", tags=["deletion requests"])
+
+SORT_KEY = (DeletionRequestRow.entered_at, DeletionRequestRow.id)
+
+
+@router.post("", status_code=201)
+@transactional
+def create_deletion_request(context: WriteContext, body: DeletionRequestCreate) -> DeletionRequest:
+    return DELETION_REQUESTS.serialize_row(context, service.create_request(context, body))
+
+
+@router.get("")
+@transactional
+def list_deletion_requests(
+    context: ReadContext, page: PageQuery, status: DeletionRequestStatus | None = None
+) -> Page[DeletionRequest]:
+    """Newest first."""
+    statement = select_in_scope(context, DeletionRequestRow)
+    if status:
+        statement = statement.filter_by(status=status)
+    rows, next_cursor = fetch_page(context.session, statement, page, SORT_KEY, descending=True)
+    return Page(items=DELETION_REQUESTS.serialize_rows(context, rows), next_cursor=next_cursor)
+
+
+@router.get("/{id}")
+@transactional
+def get_deletion_request(context: ReadContext, id: UUID) -> DeletionRequest:
+    return DELETION_REQUESTS.serialize_row(context, get_record(context, DeletionRequestRow, id))
+
+
+@router.delete("/{id}", status_code=204)
+@transactional
+def withdraw_deletion_request(context: WriteContext, id: UUID) -> None:
+    service.withdraw_request(context, id)
+
+
+@router.post("/{id}/complete")
+@transactional
+def complete_deletion_request(context: WriteContext, id: UUID) -> DeletionRequest:
+    """Erase the member's account now, and their records in a background job."""
+    return DELETION_REQUESTS.serialize_row(context, service.complete_request(context, id))
+
+
+@router.post("/{id}/refuse")
+@transactional
+def refuse_deletion_request(
+    context: WriteContext, id: UUID, body: DeletionRequestRefusal
+) -> DeletionRequest:
+    request = service.refuse_request(context, id, body.reason)
+    return DELETION_REQUESTS.serialize_row(context, request)
