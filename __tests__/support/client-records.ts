@@ -12,6 +12,8 @@ export function buildClient(fields = {}) {
     distributorId: null,
     contactName: null,
     phone: null,
+    openingBalance: "0.00",
+    creditLimit: null,
     archived: false,
     status: "approved",
     createdBy: null,

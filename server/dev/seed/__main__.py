@@ -14,6 +14,7 @@ from dev.seed.field_reports import seed_field_reports
 from dev.seed.invitations import seed_invitations
 from dev.seed.notifications import seed_notifications
 from dev.seed.orders import seed_orders
+from dev.seed.payments import seed_payments
 from dev.seed.products import seed_products
 from dev.seed.schedules import seed_schedules
 from dev.seed.tasks import seed_tasks
@@ -35,6 +36,7 @@ SEED_STEPS: list[Callable[[DemoCompany], None]] = [
     seed_schedules,
     seed_orders,
     seed_stock,
+    seed_payments,
     seed_tasks,
     seed_notifications,
     seed_expenses,

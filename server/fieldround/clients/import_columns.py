@@ -1,14 +1,17 @@
+from decimal import Decimal
 from uuid import UUID
 
 from fieldround.clients.models import ClientRow, ClientStatus, ClientType
 from fieldround.clients.schemas import ClientUpdate
 from fieldround.core.context import Context
+from fieldround.core.fields import ZERO_MONEY
 from fieldround.core.records import select_in_scope
 from fieldround.imports.cells import (
     create_option_parser,
     parse_boolean,
     parse_coordinate,
     parse_identifier,
+    parse_money,
 )
 from fieldround.imports.columns import ImportColumn, ImportKind, OnBlank, Reference, Values
 from fieldround.territories.models import TerritoryRow
@@ -95,6 +98,16 @@ CLIENT_COLUMNS = (
         example=-0.1276,
         on_blank=OnBlank.KEEP,
     ),
+    ImportColumn(
+        "opening_balance",
+        "Opening balance",
+        parse_money,
+        aliases=("starting balance", "balance brought forward"),
+        example=Decimal("250.00"),
+        default=ZERO_MONEY,
+        on_blank=OnBlank.KEEP,
+    ),
+    ImportColumn("credit_limit", "Credit limit", parse_money, example=Decimal("1500.00")),
     ImportColumn(
         "archived", "Archived", parse_boolean, example=False, default=False, on_blank=OnBlank.KEEP
     ),

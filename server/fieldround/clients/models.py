@@ -1,3 +1,4 @@
+from decimal import Decimal
 from enum import StrEnum
 from typing import TYPE_CHECKING, Any
 from uuid import UUID
@@ -5,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import (
     JSON,
     ColumnElement,
+    Computed,
     ForeignKey,
     Index,
     String,
@@ -17,6 +19,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from fieldround.core import limits
 from fieldround.core.company_time import get_recent_start_date
+from fieldround.core.fields import ZERO_MONEY
 from fieldround.core.models import Record
 from fieldround.visits.models import VisitRow, VisitStatus
 
@@ -44,7 +47,11 @@ class ClientStatus(StrEnum):
 
 class ClientRow(Record):
     __tablename__ = "clients"
-    __table_args__ = (UniqueConstraint("company_id", "code"), Index(None, "company_id", "name"))
+    __table_args__ = (
+        UniqueConstraint("company_id", "code"),
+        Index(None, "company_id", "name"),
+        Index(None, "company_id", "balance_due"),
+    )
 
     scope_attributes = ("territory_id",)
 
@@ -64,6 +71,14 @@ class ClientRow(Record):
     created_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
     # A `ClientSummary` as JSON. Only clients.summary writes it.
     summary: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))
+
+    opening_balance: Mapped[Decimal] = mapped_column(default=ZERO_MONEY)
+    credit_limit: Mapped[Decimal | None]
+    # Confirmed orders minus payments. Only balances.ledger writes it.
+    ledger_total: Mapped[Decimal] = mapped_column(default=ZERO_MONEY)
+    balance_due: Mapped[Decimal] = mapped_column(
+        Computed("opening_balance + ledger_total", persisted=True)
+    )
 
     @classmethod
     def build_scope_condition(cls, context: "Context") -> ColumnElement[bool]:

@@ -6,13 +6,25 @@ from pydantic_core import PydanticCustomError
 
 from fieldround.clients.models import MAX_ADDRESS_LENGTH, MAX_CODE_LENGTH, ClientStatus, ClientType
 from fieldround.clients.summary import ClientSummary
-from fieldround.core.fields import Instant, Latitude, Longitude, Name, Phone, limit_text
+from fieldround.core.fields import (
+    ZERO_MONEY,
+    DecimalString,
+    Instant,
+    Latitude,
+    Longitude,
+    Money,
+    Name,
+    Phone,
+    limit_text,
+)
+from fieldround.core.limits import MAX_ACCOUNT_AMOUNT
 from fieldround.core.schemas import OMITTED, PatchSchema, RecordSchema, Schema
 
 MAX_REVIEW_BATCH_SIZE = 500
 
 ClientCode = Annotated[str, limit_text(MAX_CODE_LENGTH, min_length=1)]
 Address = Annotated[str, limit_text(MAX_ADDRESS_LENGTH)]
+AccountAmount = Annotated[Money, Field(ge=0, le=MAX_ACCOUNT_AMOUNT)]
 
 
 class Client(RecordSchema):
@@ -26,6 +38,8 @@ class Client(RecordSchema):
     distributor_id: UUID | None = Field(description="The distributor that supplies this client.")
     contact_name: str | None
     phone: str | None
+    opening_balance: DecimalString
+    credit_limit: DecimalString | None
     archived: bool
     status: ClientStatus
     created_by: UUID | None
@@ -51,6 +65,8 @@ class ClientCreate(Schema):
     distributor_id: UUID | None = None
     contact_name: Name | None = None
     phone: Phone | None = None
+    opening_balance: AccountAmount = Field(default_factory=lambda: ZERO_MONEY)
+    credit_limit: AccountAmount | None = None
 
     @model_validator(mode="after")
     def validate_pin(self) -> Self:
@@ -69,6 +85,8 @@ class ClientUpdate(PatchSchema):
     distributor_id: UUID | None = OMITTED
     contact_name: Name | None = OMITTED
     phone: Phone | None = OMITTED
+    opening_balance: AccountAmount = OMITTED
+    credit_limit: AccountAmount | None = OMITTED
     archived: bool = OMITTED
 
     @model_validator(mode="after")

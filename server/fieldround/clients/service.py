@@ -22,7 +22,7 @@ from fieldround.notifications.service import notify_members
 from fieldround.territories.models import TerritoryRow
 
 PIN_ATTRIBUTES = {"lat", "lng"}
-MANAGER_ATTRIBUTES = {"code", "territory_id", "archived"}
+MANAGER_ATTRIBUTES = {"code", "territory_id", "archived", "opening_balance", "credit_limit"}
 
 
 def select_matching_clients(context: Context, query: str) -> Select[ClientRow]:
@@ -44,6 +44,8 @@ def check_territory(context: Context, territory_id: UUID | None) -> None:
 
 def create_client(context: Context, body: ClientCreate) -> ClientRow:
     client = ClientRow(**body.model_dump(by_alias=False), created_by=context.member.id)
+    if body.opening_balance or body.credit_limit is not None:
+        context.require_manager()
     if not context.is_manager:
         client.status = ClientStatus.PENDING
         client.territory_id = body.territory_id or context.member.territory_id

@@ -51,9 +51,21 @@ class StockLevel(Schema):
     variance: int | None = Field(description="The latest count minus its expected quantity.")
 
 
+class Ledger(Schema):
+    """The balance due is the client's `openingBalance` plus `orderTotal` minus `paymentTotal`.
+
+    It includes each payment whose revision is at most the client's.
+    """
+
+    order_total: DecimalString = Field(description="Confirmed orders.")
+    payment_total: DecimalString = Field(description="Payments that are not voided.")
+    last_payment_date: date | None
+
+
 class ClientSummary(Schema):
     model_config = ConfigDict(json_schema_serialization_defaults_required=True)
 
+    ledger: Ledger | None = None
     last_visit: LastVisit | None = None
     last_order: LastOrder | None = None
     bought_product_ids: list[UUID] = Field([], description="From recent orders, latest first.")

@@ -8,11 +8,13 @@ from sqlalchemy.orm import Session
 from fieldround.core.models import Record
 from fieldround.expenses.models import ExpenseRow
 from fieldround.orders.models import OrderRow
+from fieldround.payments.models import PaymentRow
 
 # Every table whose rows record money. Catalog prices and mileage rates are only settings.
 MONEY_MODELS: list[type[Record]] = [
     OrderRow,
     ExpenseRow,
+    PaymentRow,
 ]
 
 

@@ -23,6 +23,7 @@ DateT = TypeVar("DateT", bound=date)
 
 DECIMAL_PATTERN = re.compile(r"-?[0-9]{1,18}(\.[0-9]{1,18})?")
 CENT = Decimal("0.01")
+ZERO_MONEY = Decimal("0.00")
 
 
 def limit_text(max_length: int, *, min_length: int = 0) -> StringConstraints:

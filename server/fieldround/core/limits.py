@@ -18,5 +18,8 @@ MAX_PAGE_SIZE = 500
 MAX_REVIEW_BATCH_SIZE = 500
 MAX_DATE_RANGE_DAYS = 366
 
+# A payment, an opening balance or a credit limit.
+MAX_ACCOUNT_AMOUNT = 10_000_000_000
+
 MIN_YEAR = 2000
 MAX_YEAR = 2100

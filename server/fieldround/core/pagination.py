@@ -8,15 +8,17 @@ from typing import Annotated, Any, TypeVar
 from fastapi import Depends, Query
 from pydantic import AfterValidator, AwareDatetime, ConfigDict, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Select, and_, or_
+from sqlalchemy import ColumnElement, Row, Select, and_, or_
 from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy.sql.elements import KeyedColumnElement
 
 from fieldround.core.errors import InvalidInputError
 from fieldround.core.fields import check_year
 from fieldround.core.limits import DEFAULT_PAGE_SIZE, MAX_CURSOR_LENGTH, MAX_PAGE_SIZE
 
 RowT = TypeVar("RowT")
-SortKey = Sequence[InstrumentedAttribute[Any]]
+SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
+SortKey = Sequence[InstrumentedAttribute[Any] | KeyedColumnElement[Any]]
 CursorInstant = Annotated[AwareDatetime, AfterValidator(check_year)]
 
 
@@ -65,6 +67,26 @@ def build_keyset_condition(
     return or_(is_after, and_(column == value, remainder))
 
 
+def limit_to_page(
+    statement: SelectT, page: PageRequest, sort_key: SortKey, *, descending: bool
+) -> SelectT:
+    """Select one row more than the page holds, which shows whether another page follows."""
+    if page.cursor:
+        values = decode_sort_values(page.cursor, sort_key)
+        statement = statement.where(build_keyset_condition(sort_key, values, descending=descending))
+    ordering = [column.desc() if descending else column.asc() for column in sort_key]
+    return statement.order_by(*ordering).limit(page.limit + 1)
+
+
+def split_page(
+    rows: Sequence[RowT], page: PageRequest, sort_key: SortKey
+) -> tuple[Sequence[RowT], str | None]:
+    if len(rows) <= page.limit:
+        return rows, None
+    last_row = rows[page.limit - 1]
+    return rows[: page.limit], encode_cursor([getattr(last_row, c.key) for c in sort_key])
+
+
 def fetch_page(
     session: Session,
     statement: Select[RowT],
@@ -74,12 +96,18 @@ def fetch_page(
     descending: bool = False,
 ) -> tuple[Sequence[RowT], str | None]:
     """Return one page and the next cursor. `sort_key` has no nullable column and ends in the id."""
-    if page.cursor:
-        values = decode_sort_values(page.cursor, sort_key)
-        statement = statement.where(build_keyset_condition(sort_key, values, descending=descending))
-    ordering = [column.desc() if descending else column.asc() for column in sort_key]
-    rows = session.scalars(statement.order_by(*ordering).limit(page.limit + 1)).all()
-    if len(rows) <= page.limit:
-        return rows, None
-    last_row = rows[page.limit - 1]
-    return rows[: page.limit], encode_cursor([getattr(last_row, c.key) for c in sort_key])
+    statement = limit_to_page(statement, page, sort_key, descending=descending)
+    return split_page(session.scalars(statement).all(), page, sort_key)
+
+
+def fetch_row_page(
+    session: Session,
+    statement: Select[*tuple[Any, ...]],
+    page: PageRequest,
+    sort_key: SortKey,
+    *,
+    descending: bool = False,
+) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
+    """As `fetch_page`, for a statement that selects columns, including those of `sort_key`."""
+    statement = limit_to_page(statement, page, sort_key, descending=descending)
+    return split_page(session.execute(statement).all(), page, sort_key)

@@ -1,3 +1,4 @@
+from fieldround.balances.ledger import refresh_ledger
 from fieldround.core.context import Context
 from fieldround.core.errors import require_field
 from fieldround.core.records import get_records
@@ -26,6 +27,8 @@ def review_orders(context: Context, body: OrderReview) -> list[OrderRow]:
         notify_order_status(context, order)
     if is_cancellation:
         revert_deliveries(context.session, decided_orders)
-        for client_id in {order.client_id for order in decided_orders}:
+    for client_id in {order.client_id for order in decided_orders}:
+        refresh_ledger(context.session, client_id)
+        if is_cancellation:
             refresh_order_summary(context.session, client_id)
     return orders

@@ -27,6 +27,8 @@ from fieldround.notifications.schemas import Notification
 from fieldround.notifications.sync import NOTIFICATIONS
 from fieldround.orders.schemas import Order
 from fieldround.orders.sync import ORDERS
+from fieldround.payments.schemas import Payment
+from fieldround.payments.sync import PAYMENTS
 from fieldround.products.schemas import Product
 from fieldround.products.sync import PRODUCTS
 from fieldround.schedules.schemas import Schedule
@@ -62,6 +64,7 @@ class RecordSet(Schema):
     orders: Annotated[list[Order], ORDERS] = EMPTY
     suppliers: Annotated[list[Supplier], SUPPLIERS] = EMPTY
     stock_counts: Annotated[list[StockCount], STOCK_COUNTS] = EMPTY
+    payments: Annotated[list[Payment], PAYMENTS] = EMPTY
     tasks: Annotated[list[Task], TASKS] = EMPTY
     notifications: Annotated[list[Notification], NOTIFICATIONS] = EMPTY
     expenses: Annotated[list[Expense], EXPENSES] = EMPTY

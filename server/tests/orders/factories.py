@@ -2,6 +2,7 @@ from datetime import datetime
 
 from sqlalchemy import func, select
 
+from fieldround.balances.ledger import refresh_ledger
 from fieldround.companies.models import CompanyRow
 from fieldround.core.company_time import get_business_date
 from fieldround.core.database import open_transaction
@@ -51,4 +52,6 @@ def create_order(
         assign_channel(session, order)
         session.add(order)
         refresh_order_summary(session, outlet.id)
+        if status is OrderStatus.CONFIRMED:
+            refresh_ledger(session, outlet.id)
     return order

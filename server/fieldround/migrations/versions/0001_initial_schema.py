@@ -289,6 +289,15 @@ def upgrade() -> None:
         ),
         sa.Column("created_by", sa.BINARY(16), nullable=True),
         sa.Column("summary", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("opening_balance", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("credit_limit", sa.Numeric(precision=20, scale=2), nullable=True),
+        sa.Column("ledger_total", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column(
+            "balance_due",
+            sa.Numeric(precision=20, scale=2),
+            sa.Computed("opening_balance + ledger_total", persisted=True),
+            nullable=False,
+        ),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
@@ -305,6 +314,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("company_id", "code", name=op.f("uq_clients_company_id_code")),
+    )
+    op.create_index(
+        op.f("ix_clients_company_id_balance_due"),
+        "clients",
+        ["company_id", "balance_due"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_clients_company_id_name"), "clients", ["company_id", "name"], unique=False
@@ -1108,6 +1123,72 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "payments",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("member_id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("client_id", sa.BINARY(16), nullable=False),
+        sa.Column("client_name", sa.String(length=120), nullable=False),
+        sa.Column("visit_id", sa.BINARY(16), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "cash", "cheque", "transfer", name="paymentmethod", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("reference", sa.String(length=60), nullable=False),
+        sa.Column("photo_url", sa.String(length=64), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("recorded", "voided", name="paymentstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("voided_by", sa.BINARY(16), nullable=True),
+        sa.Column("voided_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("void_reason", sa.Text(), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("field_changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_payments_client_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_payments_company_id")
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_payments_member_id")),
+        sa.ForeignKeyConstraint(
+            ["visit_id"], ["visits.id"], name=op.f("fk_payments_visit_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["voided_by"], ["members.id"], name=op.f("fk_payments_voided_by")),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_payments_client_id_date_entered_at"),
+        "payments",
+        ["client_id", "date", "entered_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_company_id_date_entered_at"),
+        "payments",
+        ["company_id", "date", "entered_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_company_id_revision"),
+        "payments",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_member_id_date_entered_at"),
+        "payments",
+        ["member_id", "date", "entered_at"],
+        unique=False,
+    )
+    op.create_table(
         "stock_counts",
         sa.Column("id", sa.BINARY(16), nullable=False),
         sa.Column("member_id", sa.BINARY(16), nullable=False),
@@ -1191,6 +1272,7 @@ def downgrade() -> None:
     op.drop_table("stock_count_lines")
     op.drop_table("order_lines")
     op.drop_table("stock_counts")
+    op.drop_table("payments")
     op.drop_table("orders")
     op.drop_table("visits")
     op.drop_table("task_comments")

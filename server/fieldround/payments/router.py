@@ -1,0 +1,75 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends
+
+from fieldround.core.filters import TeamFilter
+from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.records import get_record
+from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.schemas import Page
+from fieldround.payments import collections, service
+from fieldround.payments.filters import PaymentFilter, select_payments
+from fieldround.payments.models import PaymentRow
+from fieldround.payments.schemas import (
+    CollectionTotals,
+    DailyCollection,
+    Payment,
+    PaymentCreate,
+    PaymentVoid,
+)
+from fieldround.payments.sync import PAYMENTS
+from fieldround.sync.record_set import RecordSet
+
+router = APIRouter(prefix="/payments", tags=["payments"])
+
+SORT_KEY = (PaymentRow.date, PaymentRow.entered_at, PaymentRow.id)
+
+
+@router.post("", status_code=201)
+@transactional
+def create_payment(context: WriteContext, body: PaymentCreate) -> Payment:
+    """The payment is dated by `X-Changed-At`. It may exceed the client's balance."""
+    return PAYMENTS.serialize_row(context, service.create_payment(context, body))
+
+
+@router.get("")
+@transactional
+def list_payments(
+    context: ReadContext, page: PageQuery, filters: Annotated[PaymentFilter, Depends()]
+) -> Page[Payment]:
+    """Newest first, including voided payments."""
+    statement = select_payments(context, filters)
+    rows, next_cursor = fetch_page(context.session, statement, page, SORT_KEY, descending=True)
+    return Page(items=PAYMENTS.serialize_rows(context, rows), next_cursor=next_cursor)
+
+
+@router.get("/collections")
+@transactional
+def list_daily_collections(
+    context: ReadContext, page: PageQuery, filters: Annotated[TeamFilter, Depends()]
+) -> Page[DailyCollection]:
+    """One item per member and date, newest first."""
+    return collections.list_daily_collections(context, filters, page)
+
+
+@router.get("/collection-totals")
+@transactional
+def get_collection_totals(
+    context: ReadContext, filters: Annotated[TeamFilter, Depends()]
+) -> CollectionTotals:
+    return collections.sum_collections(context, filters)
+
+
+@router.get("/{id}")
+@transactional
+def get_payment(context: ReadContext, id: UUID) -> Payment:
+    return PAYMENTS.serialize_row(context, get_record(context, PaymentRow, id))
+
+
+@router.post("/{id}/void")
+@transactional
+def void_payment(context: WriteContext, id: UUID, body: PaymentVoid) -> RecordSet:
+    """A payment that is already voided is returned unchanged."""
+    payment = service.void_payment(context, id, body)
+    return RecordSet(payments=PAYMENTS.serialize_rows(context, [payment]))
