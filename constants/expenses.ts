@@ -1,5 +1,6 @@
 import type { IconName } from "@/components/ui";
 import type { Tone } from "@/constants/theme";
+import type { TravelMode } from "@/constants/travel-modes";
 import type { Expense } from "@/types/entities";
 
 export const EXPENSE_CATEGORIES: Record<Expense["category"], { label: string; icon: IconName }> = {
@@ -7,6 +8,15 @@ export const EXPENSE_CATEGORIES: Record<Expense["category"], { label: string; ic
   food: { label: "Food", icon: "food-outline" },
   lodging: { label: "Lodging", icon: "bed-outline" },
   other: { label: "Other", icon: "receipt-text-outline" },
+};
+
+export const TRAVEL_MODE_ICONS: Record<TravelMode, IconName> = {
+  motorbike: "motorbike",
+  car: "car-outline",
+  bicycle: "bike",
+  bus: "bus",
+  train: "train",
+  taxi: "taxi",
 };
 
 export const EXPENSE_STATUSES: Record<Expense["status"], { label: string; tone: Tone }> = {

@@ -1,6 +1,7 @@
 import Big from "big.js";
 
-import { EXPENSE_CATEGORIES } from "@/constants/expenses";
+import type { IconName } from "@/components/ui";
+import { EXPENSE_CATEGORIES, TRAVEL_MODE_ICONS } from "@/constants/expenses";
 import { TRAVEL_MODE_LABELS } from "@/constants/travel-modes";
 import type { Expense, Member } from "@/types/entities";
 
@@ -22,6 +23,10 @@ export interface MonthTotals {
 export function getExpenseTitle({ category, mode }: Pick<Expense, "category" | "mode">): string {
   const { label } = EXPENSE_CATEGORIES[category];
   return mode ? `${label} · ${TRAVEL_MODE_LABELS[mode]}` : label;
+}
+
+export function getExpenseIcon({ category, mode }: Expense): IconName {
+  return mode ? TRAVEL_MODE_ICONS[mode] : EXPENSE_CATEGORIES[category].icon;
 }
 
 export function isDecided({ status }: Expense): boolean {

@@ -11,6 +11,8 @@ export function DistanceChip({ expense }: { expense: Expense }): ReactElement | 
   const { distanceKm, trackedDistanceKm } = expense;
   if (distanceKm === null) return null;
   const claim = `${formatKilometers(distanceKm)} claimed`;
+  // The server adds the tracked distance when the submission arrives.
+  if (expense.submitReceivedAt === null) return <StatusChip label={claim} />;
   if (trackedDistanceKm === null) {
     return <StatusChip icon="map-marker-off-outline" label={`${claim}, no tracking`} />;
   }

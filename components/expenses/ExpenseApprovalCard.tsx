@@ -6,12 +6,11 @@ import { ApprovalCard, type ApprovalControls } from "@/components/approvals/Appr
 import { PhotoGrid } from "@/components/photos";
 import { LateArrivalNote } from "@/components/sync/LateArrivalNote";
 import { AppText, StatusChip, TintedIcon, Touchable } from "@/components/ui";
-import { EXPENSE_CATEGORIES } from "@/constants/expenses";
 import { sizes, spacing } from "@/constants/theme";
 import { useOwnerName } from "@/hooks/team/use-owner-name";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Expense } from "@/types/entities";
-import { getExpenseTitle } from "@/utils/expenses";
+import { getExpenseIcon, getExpenseTitle } from "@/utils/expenses";
 
 import { DistanceChip } from "./DistanceChip";
 
@@ -39,11 +38,7 @@ export function ExpenseApprovalCard({ expense, controls }: ExpenseApprovalCardPr
         {receiptUrl ? (
           <PhotoGrid urls={[receiptUrl]} label="Receipt" tileSize={RECEIPT_SIZE} />
         ) : (
-          <TintedIcon
-            name={EXPENSE_CATEGORIES[expense.category].icon}
-            tone="neutral"
-            size={RECEIPT_SIZE}
-          />
+          <TintedIcon name={getExpenseIcon(expense)} tone="neutral" size={RECEIPT_SIZE} />
         )}
         <Touchable onPress={() => router.push(`/expenses/${expense.id}`)} style={styles.details}>
           <AppText color={note ? "text" : "textSecondary"} numberOfLines={3}>

@@ -3,11 +3,11 @@ import type { ReactElement } from "react";
 
 import { UnsentChip } from "@/components/sync/UnsentChip";
 import { AppText, ListRow, StatusChip } from "@/components/ui";
-import { EXPENSE_CATEGORIES, EXPENSE_STATUSES } from "@/constants/expenses";
+import { EXPENSE_STATUSES } from "@/constants/expenses";
 import { useOwnerName } from "@/hooks/team/use-owner-name";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Expense } from "@/types/entities";
-import { getExpenseTitle } from "@/utils/expenses";
+import { getExpenseIcon, getExpenseTitle } from "@/utils/expenses";
 
 interface ExpenseRowProps {
   expense: Expense;
@@ -24,7 +24,7 @@ export function ExpenseRow({ expense, showsOwner = false }: ExpenseRowProps): Re
   const detail = showsOwner ? title : distanceKm ? formatKilometers(distanceKm) : note;
   return (
     <ListRow
-      icon={EXPENSE_CATEGORIES[expense.category].icon}
+      icon={getExpenseIcon(expense)}
       title={showsOwner ? ownerName : title}
       trailing={
         <>

@@ -4,11 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { LateArrivalNote } from "@/components/sync/LateArrivalNote";
 import { UnsentChip } from "@/components/sync/UnsentChip";
 import { AppText, Card, TintedIcon } from "@/components/ui";
-import { EXPENSE_CATEGORIES } from "@/constants/expenses";
 import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Expense } from "@/types/entities";
-import { getExpenseTitle } from "@/utils/expenses";
+import { getExpenseIcon, getExpenseTitle } from "@/utils/expenses";
 
 import { DistanceChip } from "./DistanceChip";
 
@@ -17,7 +16,7 @@ export function ExpenseSummaryCard({ expense }: { expense: Expense }): ReactElem
   return (
     <Card>
       <View style={styles.header}>
-        <TintedIcon name={EXPENSE_CATEGORIES[expense.category].icon} size={52} />
+        <TintedIcon name={getExpenseIcon(expense)} size={52} />
         <View style={styles.text}>
           <AppText variant="title" isNumeric>
             {formatMoney(expense.amount)}

@@ -62,7 +62,11 @@ export function FieldReportDetail({ report }: { report: FieldReport }): ReactEle
         <UnsentChip id={id} />
       </Card>
       <RowGroup>
-        <ListRow leading={<Avatar name={ownerName} />} title={ownerName} subtitle="Reported by" />
+        <ListRow
+          leading={<Avatar name={ownerName} />}
+          title={ownerName}
+          subtitle="Filed this report"
+        />
         {clientName !== null && (
           <ListRow
             icon="storefront-outline"

@@ -59,3 +59,11 @@ test("a rejected expense is copied into a new draft", async () => {
   expect(copy.id).not.toBe(REJECTED.id);
   expect(screen).toHavePathname("/expenses");
 });
+
+test("a claim that the server has not received does not report missing tracking", async () => {
+  const travel = { category: "travel", mode: "car", distanceKm: "39.00" } as const;
+  const expenses = [buildExpense(REP, { ...travel, submitReceivedAt: null })];
+  await renderExpenses({ route: "/expenses", records: { expenses } });
+  await pressButton(/Travel · Car/);
+  expect(screen.getByText("39 km claimed")).toBeOnTheScreen();
+});

@@ -25,10 +25,8 @@ PURCHASES = {
     ExpenseCategory.OTHER: ("Court St Printing", "Price cards for the spring display", 12, 48),
     ExpenseCategory.LODGING: ("Harborview Inn", "One night, trade fair", 120, 190),
 }
-REJECT_REASONS = (
-    "The receipt is missing. Add it and send the expense again.",
-    "This is over the daily limit. Claim the allowed part only.",
-)
+MILEAGE_REJECT_REASON = "The drive from home doesn't count. Claim from the first client."
+PURCHASE_REJECT_REASON = "This is over the daily limit. Claim the allowed part only."
 
 
 def build_expense(demo: DemoCompany, rep: DemoRep, day: date) -> ExpenseRow:
@@ -91,8 +89,8 @@ def build_rep_expenses(demo: DemoCompany, rep: DemoRep) -> list[ExpenseRow]:
     builders = (build_mileage_claim, build_purchase)
     decided = [random.choice(builders)(demo, rep, day, random) for day in earlier_days]
     for index, expense in enumerate(reversed(decided)):
-        reason = REJECT_REASONS[bool(expense.receipt_url)] if index % 12 == 1 else None
-        decide_expense(demo, rep, expense, reason)
+        reason = MILEAGE_REJECT_REASON if expense.mode else PURCHASE_REJECT_REASON
+        decide_expense(demo, rep, expense, reason if index % 12 == 1 else None)
     build_latest = build_purchase if REPS.index(rep) % 3 == 2 else build_mileage_claim
     return [*decided, build_latest(demo, rep, last_day, random)]
 

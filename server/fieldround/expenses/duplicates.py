@@ -1,10 +1,22 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import and_, select
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import Session
 
 from fieldround.expenses.models import CLAIMED_STATUSES, ExpenseRow, ExpenseStatus
+
+EXPENSE = ExpenseRow.__table__.c
+OTHER = ExpenseRow.__table__.alias("other").c
+DUPLICATES_QUERY = select(EXPENSE.id, OTHER.id).where(
+    EXPENSE.id.in_(bindparam("expense_ids", expanding=True)),
+    OTHER.id != EXPENSE.id,
+    OTHER.member_id == EXPENSE.member_id,
+    OTHER.date == EXPENSE.date,
+    OTHER.category == EXPENSE.category,
+    OTHER.amount == EXPENSE.amount,
+    OTHER.status.in_(CLAIMED_STATUSES),
+)
 
 
 def find_duplicate_ids(session: Session, expenses: Sequence[ExpenseRow]) -> dict[UUID, UUID]:
@@ -12,18 +24,4 @@ def find_duplicate_ids(session: Session, expenses: Sequence[ExpenseRow]) -> dict
     submitted_ids = [row.id for row in expenses if row.status is ExpenseStatus.SUBMITTED]
     if not submitted_ids:
         return {}
-    other = aliased(ExpenseRow)
-    is_duplicate = and_(
-        other.id != ExpenseRow.id,
-        other.member_id == ExpenseRow.member_id,
-        other.date == ExpenseRow.date,
-        other.category == ExpenseRow.category,
-        other.amount == ExpenseRow.amount,
-        other.status.in_(CLAIMED_STATUSES),
-    )
-    statement = (
-        select(ExpenseRow.id, other.id)
-        .join(other, is_duplicate)
-        .where(ExpenseRow.id.in_(submitted_ids))
-    )
-    return dict(session.execute(statement).all())
+    return dict(session.execute(DUPLICATES_QUERY, {"expense_ids": submitted_ids}).all())

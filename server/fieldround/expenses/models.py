@@ -33,6 +33,7 @@ class ExpenseRow(DecidableRecord):
     __table_args__ = (
         Index(None, "member_id", "date", "entered_at"),
         Index(None, "company_id", "date", "entered_at"),
+        Index(None, "company_id", "category", "date", "entered_at"),
         Index(None, "company_id", "status", "date", "entered_at"),
     )
 
