@@ -1,16 +1,15 @@
-import type { IconName } from "@/components/ui";
 import type { Tone } from "@/constants/theme";
 import type { FieldReport } from "@/types/entities";
 
 interface ReportTypeStyle {
   label: string;
-  icon: IconName;
+  icon: string;
   tone: Tone;
   /** The placeholder of the report's text. */
   prompt: string;
 }
 
-export const FIELD_REPORT_TYPES: Record<FieldReport["type"], ReportTypeStyle> = {
+export const FIELD_REPORT_TYPES = {
   market: {
     label: "Market",
     icon: "trending-up",
@@ -35,4 +34,4 @@ export const FIELD_REPORT_TYPES: Record<FieldReport["type"], ReportTypeStyle> = 
     tone: "danger",
     prompt: "What went wrong, and what does the client need?",
   },
-};
+} as const satisfies Record<FieldReport["type"], ReportTypeStyle>;

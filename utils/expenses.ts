@@ -1,8 +1,7 @@
 import Big from "big.js";
 
-import type { IconName } from "@/components/ui";
 import { EXPENSE_CATEGORIES, TRAVEL_MODE_ICONS } from "@/constants/expenses";
-import { TRAVEL_MODE_LABELS } from "@/constants/travel-modes";
+import { TRAVEL_MODE_LABELS, type TravelMode } from "@/constants/travel-modes";
 import type { Expense, Member } from "@/types/entities";
 
 import { roundMoney, sumMoney } from "./money";
@@ -10,6 +9,9 @@ import { roundMoney, sumMoney } from "./money";
 /** A trail cuts corners and starts at check-in, so an honest claim is somewhat longer. */
 const DISTANCE_TOLERANCE_FACTOR = 1.2;
 const DISTANCE_TOLERANCE_KM = 2;
+
+type ExpenseIcon =
+  (typeof TRAVEL_MODE_ICONS)[TravelMode] | (typeof EXPENSE_CATEGORIES)[Expense["category"]]["icon"];
 
 export interface MonthTotals {
   /** Submitted and approved. */
@@ -25,7 +27,7 @@ export function getExpenseTitle({ category, mode }: Pick<Expense, "category" | "
   return mode ? `${label} · ${TRAVEL_MODE_LABELS[mode]}` : label;
 }
 
-export function getExpenseIcon({ category, mode }: Expense): IconName {
+export function getExpenseIcon({ category, mode }: Expense): ExpenseIcon {
   return mode ? TRAVEL_MODE_ICONS[mode] : EXPENSE_CATEGORIES[category].icon;
 }
 

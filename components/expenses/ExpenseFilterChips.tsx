@@ -4,7 +4,7 @@ import { TeamFilterChips } from "@/components/team/TeamFilterChips";
 import { SelectChip } from "@/components/ui";
 import { EXPENSE_CATEGORIES } from "@/constants/expenses";
 import type { ExpenseChoicesState } from "@/hooks/expenses/use-filtered-expenses";
-import { listOptions } from "@/utils/options";
+import { listOptions } from "@/components/ui/list-options";
 
 const CATEGORY_OPTIONS = listOptions({
   all: { label: "Any category", icon: "shape-outline" },

@@ -33,6 +33,6 @@ export function ExpenseSummaryCard({ expense }: { expense: Expense }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  text: { flex: 1 },
+  header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.md },
+  text: { maxWidth: "100%" },
 });

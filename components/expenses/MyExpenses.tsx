@@ -10,7 +10,7 @@ import { useFormatters, useToday } from "@/hooks/use-company-time";
 import { describeError } from "@/services/api/error-messages";
 import type { Expense } from "@/types/entities";
 import { calculateMonthTotals } from "@/utils/expenses";
-import { listOptions } from "@/utils/options";
+import { listOptions } from "@/components/ui/list-options";
 import { getRecentStartDate } from "@/utils/periods";
 
 import { ExpenseRow } from "./ExpenseRow";

@@ -8,7 +8,7 @@ import { useFieldReports } from "@/hooks/field-reports/use-field-reports";
 import { useListState } from "@/hooks/records/use-list-state";
 import { useTeamChoices } from "@/hooks/team/use-team-choices";
 import type { FieldReport } from "@/types/entities";
-import { listOptions } from "@/utils/options";
+import { listOptions } from "@/components/ui/list-options";
 
 import { FieldReportCard } from "./FieldReportCard";
 

@@ -15,7 +15,7 @@ import {
   fieldReportSchema,
   getFieldReportFields,
 } from "@/utils/field-report-form";
-import { listOptions } from "@/utils/options";
+import { listOptions } from "@/components/ui/list-options";
 
 const TYPE_OPTIONS = listOptions(FIELD_REPORT_TYPES).map(({ value, label }) => ({ value, label }));
 

@@ -1,4 +1,3 @@
-import type { DataListProps } from "@/components/ui/DataList";
 import { type ExpenseFilters, useTeamExpenses } from "@/hooks/expenses/use-team-expenses";
 import { useListState } from "@/hooks/records/use-list-state";
 import { type TeamChoicesState, useTeamChoices } from "@/hooks/team/use-team-choices";
@@ -10,7 +9,9 @@ export type ExpenseChoicesState = TeamChoicesState<ExpenseChoices>;
 
 interface FilteredExpenses {
   choicesState: ExpenseChoicesState;
-  listProps: ReturnType<typeof useListState<Expense>> & Pick<DataListProps<Expense>, "noMatch">;
+  listProps: ReturnType<typeof useListState<Expense>> & {
+    noMatch?: { message: string; onClear: () => void };
+  };
 }
 
 /** The team's expenses that match both `baseFilters` and the user's filter chips. */

@@ -17,7 +17,7 @@ import { type ExpenseFormSource, useExpenseForm } from "@/hooks/expenses/use-exp
 import { goBack } from "@/hooks/navigation/go-back";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useRefusal } from "@/hooks/sync/use-refusal";
-import { listOptions } from "@/utils/options";
+import { listOptions } from "@/components/ui/list-options";
 
 import { AmountField } from "./AmountField";
 import { DeleteDraftButton } from "./DeleteDraftButton";

@@ -509,6 +509,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(
+        op.f("ix_expenses_company_id_category_date_entered_at"),
+        "expenses",
+        ["company_id", "category", "date", "entered_at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_expenses_company_id_date_entered_at"),
         "expenses",
         ["company_id", "date", "entered_at"],

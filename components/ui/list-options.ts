@@ -1,4 +1,5 @@
-import type { IconName, Option } from "@/components/ui";
+import type { IconName } from "./Icon";
+import type { Option } from "./option";
 
 /** Converts a table of labels to the options of a picker, in the table's order. */
 export function listOptions<Value extends string>(
