@@ -22,7 +22,12 @@ def sum_intervals(intervals: Iterable[Interval]) -> timedelta:
     return total
 
 
-def calculate_hours(intervals: Iterable[Interval]) -> Decimal:
-    """Sum `intervals`, then round half up to two decimals."""
-    hours = Decimal(sum_intervals(intervals) // MICROSECOND) / MICROSECONDS_PER_HOUR
+def round_to_hours(duration: timedelta) -> Decimal:
+    """Round half up to two decimals."""
+    hours = Decimal(duration // MICROSECOND) / MICROSECONDS_PER_HOUR
     return hours.quantize(Decimal("0.01"), ROUND_HALF_UP)
+
+
+def calculate_hours(intervals: Iterable[Interval]) -> Decimal:
+    """Sum `intervals`, then round."""
+    return round_to_hours(sum_intervals(intervals))

@@ -62,6 +62,8 @@ class OrderRow(DecidableRecord):
         Index(
             "ix_orders_sales", "distributor_id", "date", "status", "channel", "member_id", "total"
         ),
+        # Covers the ranking of clients.
+        Index(None, "company_id", "status", "date", "member_id", "client_id", "total"),
     )
 
     client_id: Mapped[UUID] = mapped_column(ForeignKey("clients.id"))
