@@ -47,3 +47,6 @@ export type Notification = EntityRecord<"notifications">;
 export type Invitation = EntityRecord<"invitations">;
 export type DeletionRequest = EntityRecord<"deletion-requests">;
 export type Territory = EntityRecord<"territories">;
+
+export type ReportSummary = Schemas["ReportSummary"];
+export type ReportFigures = Schemas["ReportFigures"];

@@ -1,0 +1,55 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+
+import type { TeamRecordsResult } from "@/hooks/records/use-team-records";
+import { REPORTS_KEY } from "@/hooks/reports/use-report-data";
+import type { ReportQuery } from "@/hooks/reports/use-report-scope";
+import { useApi } from "@/hooks/use-app-services";
+import { readData } from "@/services/api/api-client";
+import type { EntityRecord, RecordSet, Schemas } from "@/types/entities";
+
+const ENTITIES = ["visits", "orders", "attendance", "expenses", "tasks"] as const;
+
+export type ReportRecord = {
+  [E in (typeof ENTITIES)[number]]: { entity: E; record: EntityRecord<E> };
+}[(typeof ENTITIES)[number]];
+
+export type ReportRecordQuery = ReportQuery & { productId?: string; clientId?: string };
+
+function listRecords(recordSet: RecordSet): ReportRecord[] {
+  return ENTITIES.flatMap((entity) =>
+    (recordSet[entity] ?? []).map((record) => ({ entity, record }) as ReportRecord),
+  );
+}
+
+/** The records that a figure counts, newest first. Like the figure, it has no unsent changes. */
+export function useReportRecords(
+  kind: Schemas["RecordKind"],
+  query: ReportRecordQuery,
+): TeamRecordsResult<ReportRecord> {
+  const api = useApi();
+  const list = useInfiniteQuery({
+    queryKey: [REPORTS_KEY, "records", kind, query],
+    queryFn: ({ pageParam: cursor }) =>
+      readData(
+        api.GET("/reports/records/{kind}", {
+          params: { path: { kind }, query: { ...query, cursor: cursor ?? undefined } },
+        }),
+      ),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    enabled: useIsFocused(),
+  });
+  return {
+    records: list.data?.pages.flatMap((page) => listRecords(page.records)) ?? [],
+    isLoading: list.isPending,
+    error: list.data ? null : list.error,
+    refresh: list.refetch,
+    staleSince: list.isError && list.data ? list.dataUpdatedAt : null,
+    hasMore: list.hasNextPage,
+    isLoadingMore: list.isFetchingNextPage,
+    loadMore: () => {
+      if (list.hasNextPage && !list.isFetching) void list.fetchNextPage();
+    },
+  };
+}
