@@ -18,6 +18,7 @@ const EMPTY_TITLES_BY_ROUTE = {
   "/products": "No products yet",
   "/tasks": "No tasks to do",
   "/notifications": "No notifications yet",
+  "/reports": "No activity in this period",
   "/all-orders": "No orders yet",
   "/my-expenses": "No expenses yet",
   "/expense-history": "No decided expenses yet",

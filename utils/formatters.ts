@@ -6,7 +6,9 @@ const DATE_STYLES = {
   dayMonth: { day: "numeric", month: "long" },
   short: { day: "numeric", month: "short" },
   withYear: { day: "numeric", month: "long", year: "numeric" },
+  shortWithYear: { day: "numeric", month: "short", year: "numeric" },
   weekday: { weekday: "short" },
+  shortMonth: { month: "short" },
   month: { month: "long", year: "numeric" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

@@ -15,8 +15,13 @@ export const PERIODS = [
 
 export type Period = (typeof PERIODS)[number]["value"];
 
-function getMonthStart(date: string): string {
+export function getMonthStart(date: string): string {
   return `${date.slice(0, 7)}-01`;
+}
+
+export function getMonthBefore(date: string): { from: string; to: string } {
+  const to = addDays(getMonthStart(date), -1);
+  return { from: getMonthStart(to), to };
 }
 
 /** The first date whose records the phone keeps: the first of the month three months back. */
@@ -37,9 +42,7 @@ export function getPeriodDates(period: Period, today: string): { from?: string; 
       return { from: getWeekStart(today), to: today };
     case "thisMonth":
       return { from: getMonthStart(today), to: today };
-    case "lastMonth": {
-      const to = addDays(getMonthStart(today), -1);
-      return { from: getMonthStart(to), to };
-    }
+    case "lastMonth":
+      return getMonthBefore(today);
   }
 }

@@ -1,7 +1,8 @@
 import dayjs from "dayjs";
 import { z } from "zod";
 
-import { addDays, countDaysBetween, getMonthStart, getWeekStart } from "./company-time";
+import { addDays, countDaysBetween, getWeekStart } from "./company-time";
+import { getMonthBefore, getMonthStart } from "./periods";
 
 /** The API's limit. */
 export const MAX_RANGE_DAYS = 366;
@@ -48,11 +49,6 @@ export const dateRangeSchema = z
     path: ["to"],
     message: `A report covers at most ${MAX_RANGE_DAYS} days.`,
   });
-
-function getMonthBefore(date: string): DateRange {
-  const to = addDays(getMonthStart(date), -1);
-  return { from: getMonthStart(to), to };
-}
 
 function shiftRange({ from, to }: DateRange, count: number, unit: "day" | "month"): DateRange {
   const shiftDate = (date: string): string => dayjs.utc(date).add(count, unit).format("YYYY-MM-DD");

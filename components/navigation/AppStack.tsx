@@ -12,6 +12,8 @@ const MANAGER_ROUTES: readonly string[] = [
   "all-clients",
   "tasks/new",
   "all-orders",
+  "reports/[figure]",
+  "reports/ranked-orders",
   "schedules/index",
   "schedules/new",
   "schedules/[id]",

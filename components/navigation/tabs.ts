@@ -29,5 +29,6 @@ export const TABS: readonly TabDefinition[] = [
     roles: MANAGER_ROLES,
     Badge: ApprovalsBadge,
   },
+  { name: "reports", title: "Reports", icon: "chart-bar", roles: MANAGER_ROLES },
   { name: "more", title: "More", icon: "dots-horizontal", roles: ALL_ROLES },
 ];

@@ -1,14 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import {
-  AppText,
-  IconButton,
-  ListRow,
-  ProgressBar,
-  Sheet,
-  type IconName,
-} from "@/components/ui";
+import { AppText, IconButton, ListRow, ProgressBar, Sheet, type IconName } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useCsvExport } from "@/hooks/files/use-csv-export";
 import { useReportScope } from "@/hooks/reports/use-report-scope";

@@ -11,16 +11,22 @@ interface MemberFilterChipProps {
   /** Null filters nobody out. */
   memberId: string | null;
   onChange: (memberId: string | null) => void;
+  /** False saves width in a row of three chips. */
+  hasIcon?: boolean;
 }
 
-export function MemberFilterChip({ memberId, onChange }: MemberFilterChipProps): ReactElement {
+export function MemberFilterChip({
+  memberId,
+  onChange,
+  hasIcon = true,
+}: MemberFilterChipProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const member = useRecords("members").recordsById.get(memberId ?? "");
   return (
     <>
       <FilterChip
         hasDropdown
-        icon="account-outline"
+        icon={hasIcon ? "account-outline" : undefined}
         label={member?.name ?? EVERYONE_LABEL}
         isSelected={memberId !== null}
         onPress={() => setIsOpen(true)}

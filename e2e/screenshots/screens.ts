@@ -3,6 +3,7 @@ import { CATALOG_SCREENS, MANAGER_CLIENT_SCREENS, REP_CLIENT_SCREENS } from "./c
 import { IMPORT_SCREENS } from "./import-screens";
 import { MANAGER_EXPENSE_SCREENS, REP_EXPENSE_SCREENS } from "./expense-screens";
 import { MANAGER_ORDER_SCREENS, REP_ORDER_SCREENS } from "./order-screens";
+import { REPORT_SCREENS } from "./report-screens";
 import { MANAGER_VISIT_SCREENS, REP_VISIT_SCREENS } from "./visit-screens";
 import { HANDOVER_SCREEN, MANAGER_TASK_SCREENS, REP_TASK_SCREENS } from "./task-screens";
 
@@ -86,6 +87,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     { route: "/attendance/new" },
     ...MANAGER_CLIENT_SCREENS,
     ...MANAGER_ORDER_SCREENS,
+    ...REPORT_SCREENS,
     ...MANAGER_EXPENSE_SCREENS,
     ...MANAGER_TASK_SCREENS,
   ],
