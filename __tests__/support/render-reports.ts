@@ -1,5 +1,5 @@
 import { buildMember, buildTerritory } from "./records";
-import { renderApp } from "./render-app";
+import { advanceAppTime, renderApp } from "./render-app";
 import { buildSummary } from "./report-records";
 
 export const REP = buildMember({ name: "Lena Meyer" });
@@ -23,8 +23,8 @@ const SUMMARY = buildSummary(
   { completionPct: "71.0", orderValue: "1000.00" },
 );
 
-export function renderReports({ handlers = {}, ...options } = {}) {
-  return renderApp({
+export async function renderReports({ handlers = {}, ...options } = {}) {
+  const app = await renderApp({
     role: "manager",
     route: "/reports",
     records: { members: [REP], territories: [TERRITORY] },
@@ -37,6 +37,8 @@ export function renderReports({ handlers = {}, ...options } = {}) {
     },
     ...options,
   });
+  await advanceAppTime(100);
+  return app;
 }
 
 export function getLastQuery(server, path) {

@@ -5,11 +5,14 @@ import { Area, Bar, BarGroup, CartesianChart, Line } from "victory-native";
 import { useTheme } from "@/hooks/theme/use-theme";
 import type { ChartColumn, ChartKind } from "@/types/charts";
 
+export const GRID_HEIGHT = 100;
 /** Room above and below the grid for the line's width and its point. */
-export const CHART_OVERHANG = 8;
+export const CHART_OVERHANG = 10;
 
 const MAX_BAR_WIDTH = 28;
 const BAR_RADIUS = 4;
+/** In a narrower column, a pair's value is drawn over its total. */
+const MIN_PAIR_WIDTH = 16;
 
 interface ChartMarksProps {
   kind: ChartKind;
@@ -28,14 +31,15 @@ export function ChartMarks({
   selectedIndex,
 }: ChartMarksProps): ReactElement {
   const { colors } = useTheme();
-  // Fractions of `axisMax`, because the library would round any other domain.
+  // In points, which keeps the domain round. The library would extend any other.
   const data = columns.map(({ value, total = 0 }, index) => ({
     index,
-    value: value / axisMax,
-    total: total / axisMax,
+    value: (value / axisMax) * GRID_HEIGHT,
+    total: (total / axisMax) * GRID_HEIGHT,
   }));
   const columnWidth = width / columns.length;
-  const barWidth = Math.min(columnWidth * (kind === "pairs" ? 0.33 : 0.6), MAX_BAR_WIDTH);
+  const isSideBySide = kind === "pairs" && columnWidth >= MIN_PAIR_WIDTH;
+  const barWidth = Math.min(columnWidth * (isSideBySide ? 0.33 : 0.6), MAX_BAR_WIDTH);
   const cornerRadius = Math.min(BAR_RADIUS, barWidth / 2);
   const roundedCorners = { topLeft: cornerRadius, topRight: cornerRadius };
   return (
@@ -43,14 +47,16 @@ export function ChartMarks({
       data={data}
       xKey="index"
       yKeys={["value", "total"]}
-      domain={{ x: [-0.5, columns.length - 0.5], y: [0, 1] }}
-      domainPadding={{ top: CHART_OVERHANG, bottom: CHART_OVERHANG }}
+      domain={{
+        x: [-0.5, columns.length - 0.5],
+        y: [-CHART_OVERHANG, GRID_HEIGHT + CHART_OVERHANG],
+      }}
       xAxis={{ lineWidth: 0, labelOffset: 0 }}
       yAxis={[{ lineWidth: 0, labelOffset: 0 }]}
       frame={{ lineWidth: 0 }}
     >
       {({ points, chartBounds, yScale }) => {
-        if (kind === "pairs") {
+        if (isSideBySide) {
           return (
             <BarGroup
               chartBounds={chartBounds}
@@ -63,15 +69,13 @@ export function ChartMarks({
             </BarGroup>
           );
         }
-        if (kind === "bars") {
+        if (kind !== "area") {
+          const barProps = { chartBounds, barWidth, roundedCorners };
           return (
-            <Bar
-              points={points.value}
-              chartBounds={chartBounds}
-              barWidth={barWidth}
-              roundedCorners={roundedCorners}
-              color={colors.chartPrimary}
-            />
+            <>
+              <Bar {...barProps} points={points.total} color={colors.chartSecondary} />
+              <Bar {...barProps} points={points.value} color={colors.chartPrimary} />
+            </>
           );
         }
         const point = points.value[selectedIndex ?? -1];
@@ -79,7 +83,7 @@ export function ChartMarks({
           <>
             <Area points={points.value} y0={yScale(0)} opacity={0.3}>
               <LinearGradient
-                start={vec(0, yScale(1))}
+                start={vec(0, yScale(GRID_HEIGHT))}
                 end={vec(0, yScale(0))}
                 colors={[colors.chartPrimary, colors.card]}
               />

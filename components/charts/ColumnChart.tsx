@@ -9,10 +9,9 @@ import { useFormatters } from "@/hooks/use-company-time";
 import type { ChartColumn, ChartKind } from "@/types/charts";
 import { formatAxisValue, getAxisMax, getColumnIndex } from "@/utils/chart-axes";
 
-import { CHART_OVERHANG, ChartMarks } from "./ChartMarks";
+import { CHART_OVERHANG, ChartMarks, GRID_HEIGHT } from "./ChartMarks";
 import { ColumnLabels, MAX_AXIS_FONT_SCALE } from "./ColumnLabels";
 
-const GRID_HEIGHT = 104;
 const PAN_THRESHOLD = 8;
 
 interface ColumnChartProps {

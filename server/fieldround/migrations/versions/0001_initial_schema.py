@@ -1105,6 +1105,12 @@ def upgrade() -> None:
         op.f("ix_orders_company_id_revision"), "orders", ["company_id", "revision"], unique=False
     )
     op.create_index(
+        op.f("ix_orders_company_id_status_date_member_id_client_id_total"),
+        "orders",
+        ["company_id", "status", "date", "member_id", "client_id", "total"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_orders_company_id_status_date_ordered_at"),
         "orders",
         ["company_id", "status", "date", "ordered_at"],
