@@ -5,6 +5,7 @@ from collections.abc import Callable
 from dev.environment import apply_dev_environment
 from dev.roster import COMPANY_NAME, read_accounts
 from dev.seed.attendance import seed_attendance
+from dev.seed.audits import seed_audits
 from dev.seed.clients import seed_clients
 from dev.seed.company import DemoCompany, seed_company
 from dev.seed.deletion_requests import seed_deletion_requests
@@ -37,6 +38,7 @@ SEED_STEPS: list[Callable[[DemoCompany], None]] = [
     seed_orders,
     seed_stock,
     seed_payments,
+    seed_audits,
     seed_tasks,
     seed_notifications,
     seed_expenses,

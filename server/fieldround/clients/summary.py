@@ -62,12 +62,38 @@ class Ledger(Schema):
     last_payment_date: date | None
 
 
+class LastAuditLine(Schema):
+    product_id: UUID
+    in_stock: bool
+    facings: int
+    shelf_price: DecimalString | None
+
+
+class LastAuditAnswer(Schema):
+    id: UUID
+    is_yes: bool | None
+
+
+class LastAudit(Schema):
+    """The latest shelf audit, from which the next one starts."""
+
+    id: UUID
+    date: date
+    entered_at: Instant
+    availability_pct: int
+    share_of_shelf_pct: int | None
+    category_facings: int
+    lines: list[LastAuditLine]
+    answers: list[LastAuditAnswer]
+
+
 class ClientSummary(Schema):
     model_config = ConfigDict(json_schema_serialization_defaults_required=True)
 
     ledger: Ledger | None = None
     last_visit: LastVisit | None = None
     last_order: LastOrder | None = None
+    last_audit: LastAudit | None = None
     bought_product_ids: list[UUID] = Field([], description="From recent orders, latest first.")
     stock: list[StockLevel] = Field([], description="Empty unless the client is a distributor.")
 

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
+from fieldround.audits.models import AuditRow
 from fieldround.core.models import Record
 from fieldround.expenses.models import ExpenseRow
 from fieldround.orders.models import OrderRow
@@ -12,6 +13,7 @@ from fieldround.payments.models import PaymentRow
 
 # Every table whose rows record money. Catalog prices and mileage rates are only settings.
 MONEY_MODELS: list[type[Record]] = [
+    AuditRow,
     OrderRow,
     ExpenseRow,
     PaymentRow,

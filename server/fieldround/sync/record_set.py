@@ -6,6 +6,8 @@ from pydantic import ConfigDict, Field
 
 from fieldround.attendance.schemas import Attendance
 from fieldround.attendance.sync import ATTENDANCE
+from fieldround.audits.schemas import Audit, AuditTemplate
+from fieldround.audits.sync import AUDIT_TEMPLATES, AUDITS
 from fieldround.clients.schemas import Client
 from fieldround.clients.sync import CLIENTS
 from fieldround.companies.schemas import Company
@@ -65,6 +67,8 @@ class RecordSet(Schema):
     suppliers: Annotated[list[Supplier], SUPPLIERS] = EMPTY
     stock_counts: Annotated[list[StockCount], STOCK_COUNTS] = EMPTY
     payments: Annotated[list[Payment], PAYMENTS] = EMPTY
+    audit_templates: Annotated[list[AuditTemplate], AUDIT_TEMPLATES] = EMPTY
+    audits: Annotated[list[Audit], AUDITS] = EMPTY
     tasks: Annotated[list[Task], TASKS] = EMPTY
     notifications: Annotated[list[Notification], NOTIFICATIONS] = EMPTY
     expenses: Annotated[list[Expense], EXPENSES] = EMPTY

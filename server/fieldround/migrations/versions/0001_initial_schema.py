@@ -49,6 +49,43 @@ def upgrade() -> None:
         op.f("ix_revoked_sign_ins_expires_at"), "revoked_sign_ins", ["expires_at"], unique=False
     )
     op.create_table(
+        "audit_templates",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column(
+            "client_type",
+            sa.Enum(
+                "retailer",
+                "distributor",
+                "clinic",
+                "other",
+                name="clienttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("product_ids", sa.JSON(), nullable=False),
+        sa.Column("questions", sa.JSON(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("field_changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_audit_templates_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "company_id", "client_type", name=op.f("uq_audit_templates_company_id_client_type")
+        ),
+    )
+    op.create_index(
+        op.f("ix_audit_templates_company_id_revision"),
+        "audit_templates",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
         "password_resets",
         sa.Column("account_id", sa.BINARY(16), nullable=False),
         sa.Column("code_hash", sa.String(length=64), nullable=False),
@@ -1026,6 +1063,56 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_visits_source_visit_id"), "visits", ["source_visit_id"], unique=False)
     op.create_table(
+        "audits",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("member_id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("client_id", sa.BINARY(16), nullable=False),
+        sa.Column("client_name", sa.String(length=120), nullable=False),
+        sa.Column("visit_id", sa.BINARY(16), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("category_facings", sa.Integer(), nullable=False),
+        sa.Column("answers", sa.JSON(), nullable=False),
+        sa.Column("photo_urls", sa.JSON(), nullable=False),
+        sa.Column("product_count", sa.Integer(), nullable=False),
+        sa.Column("in_stock_count", sa.Integer(), nullable=False),
+        sa.Column("own_facings", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("field_changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_audits_client_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_audits_company_id")
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_audits_member_id")),
+        sa.ForeignKeyConstraint(
+            ["visit_id"], ["visits.id"], name=op.f("fk_audits_visit_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_audits_client_id_date_entered_at"),
+        "audits",
+        ["client_id", "date", "entered_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audits_company_id_date_entered_at"),
+        "audits",
+        ["company_id", "date", "entered_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audits_company_id_revision"), "audits", ["company_id", "revision"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audits_member_id_date_entered_at"),
+        "audits",
+        ["member_id", "date", "entered_at"],
+        unique=False,
+    )
+    op.create_table(
         "orders",
         sa.Column("id", sa.BINARY(16), nullable=False),
         sa.Column("member_id", sa.BINARY(16), nullable=False),
@@ -1242,6 +1329,23 @@ def upgrade() -> None:
         op.f("ix_stock_counts_member_id_date"), "stock_counts", ["member_id", "date"], unique=False
     )
     op.create_table(
+        "audit_lines",
+        sa.Column("audit_id", sa.BINARY(16), nullable=False),
+        sa.Column("position", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("product_id", sa.BINARY(16), nullable=False),
+        sa.Column("name", sa.String(length=120), nullable=False),
+        sa.Column("in_stock", sa.Boolean(), nullable=False),
+        sa.Column("facings", sa.Integer(), nullable=False),
+        sa.Column("shelf_price", sa.Numeric(precision=20, scale=2), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["audit_id"], ["audits.id"], name=op.f("fk_audit_lines_audit_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_audit_lines_product_id")
+        ),
+        sa.PrimaryKeyConstraint("audit_id", "position"),
+    )
+    op.create_table(
         "order_lines",
         sa.Column("order_id", sa.BINARY(16), nullable=False),
         sa.Column("position", sa.Integer(), autoincrement=False, nullable=False),
@@ -1283,9 +1387,11 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("stock_count_lines")
     op.drop_table("order_lines")
+    op.drop_table("audit_lines")
     op.drop_table("stock_counts")
     op.drop_table("payments")
     op.drop_table("orders")
+    op.drop_table("audits")
     op.drop_table("visits")
     op.drop_table("task_comments")
     op.drop_table("media_attachments")
@@ -1312,6 +1418,7 @@ def downgrade() -> None:
     op.drop_table("refresh_tokens")
     op.drop_table("products")
     op.drop_table("password_resets")
+    op.drop_table("audit_templates")
     op.drop_table("revoked_sign_ins")
     op.drop_table("companies")
     op.drop_table("accounts")

@@ -1,0 +1,92 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Query
+
+from fieldround.audits import service, templates
+from fieldround.audits.models import AuditRow
+from fieldround.audits.overview import build_overview
+from fieldround.audits.schemas import (
+    Audit,
+    AuditCreate,
+    AuditOverview,
+    AuditTemplate,
+    AuditTemplateCreate,
+    AuditTemplateUpdate,
+    AuditUpdate,
+)
+from fieldround.audits.sync import AUDIT_TEMPLATES, AUDITS
+from fieldround.core.filters import TeamFilter
+from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.records import get_record
+from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.schemas import Page
+
+router = APIRouter(tags=["audits"])
+
+SORT_KEY = (AuditRow.date, AuditRow.entered_at, AuditRow.id)
+
+
+@router.post("/audit-templates", status_code=201)
+@transactional
+def create_audit_template(context: WriteContext, body: AuditTemplateCreate) -> AuditTemplate:
+    return AUDIT_TEMPLATES.serialize_row(context, templates.create_template(context, body))
+
+
+@router.patch("/audit-templates/{id}")
+@transactional
+def update_audit_template(
+    context: WriteContext, id: UUID, body: AuditTemplateUpdate
+) -> AuditTemplate:
+    return AUDIT_TEMPLATES.serialize_row(context, templates.update_template(context, id, body))
+
+
+@router.delete("/audit-templates/{id}", status_code=204)
+@transactional
+def delete_audit_template(context: WriteContext, id: UUID) -> None:
+    templates.delete_template(context, id)
+
+
+@router.post("/audits", status_code=201)
+@transactional
+def create_audit(context: WriteContext, body: AuditCreate) -> Audit:
+    return AUDITS.serialize_row(context, service.create_audit(context, body))
+
+
+@router.get("/audits")
+@transactional
+def list_audits(
+    context: ReadContext,
+    page: PageQuery,
+    filters: Annotated[TeamFilter, Depends()],
+    client_id: Annotated[UUID | None, Query(alias="clientId")] = None,
+    visit_id: Annotated[UUID | None, Query(alias="visitId")] = None,
+) -> Page[Audit]:
+    """Newest first."""
+    statement = filters.select_rows(context, AuditRow, AuditRow.date)
+    if client_id:
+        statement = statement.filter_by(client_id=client_id)
+    if visit_id:
+        statement = statement.filter_by(visit_id=visit_id)
+    rows, next_cursor = fetch_page(context.session, statement, page, SORT_KEY, descending=True)
+    return Page(items=AUDITS.serialize_rows(context, rows), next_cursor=next_cursor)
+
+
+@router.get("/audits/overview")
+@transactional
+def get_audit_overview(
+    context: ReadContext, filters: Annotated[TeamFilter, Depends()]
+) -> AuditOverview:
+    return build_overview(context.session, filters.select_rows(context, AuditRow, AuditRow.date))
+
+
+@router.get("/audits/{id}")
+@transactional
+def get_audit(context: ReadContext, id: UUID) -> Audit:
+    return AUDITS.serialize_row(context, get_record(context, AuditRow, id))
+
+
+@router.patch("/audits/{id}")
+@transactional
+def update_audit(context: WriteContext, id: UUID, body: AuditUpdate) -> Audit:
+    return AUDITS.serialize_row(context, service.update_audit(context, id, body))
