@@ -81,6 +81,13 @@ export const NOTIFICATION_TEMPLATES: Record<Notification["kind"], NotificationTe
     recordRoute: "/orders",
     getListRoute: getOwnOrdersRoute,
   },
+  payment_voided: {
+    icon: "cash-remove",
+    tone: "danger",
+    title: "{actor} voided a payment you recorded",
+    recordRoute: "/payments",
+    getListRoute: () => "/my-payments",
+  },
   expense_submitted: {
     icon: "receipt-text-outline",
     tone: "warning",

@@ -16,6 +16,7 @@ from fieldround.expenses.models import ExpenseRow
 from fieldround.field_reports.models import FieldReportRow
 from fieldround.notifications.models import NotificationRow
 from fieldround.orders.models import OrderRow, OrderStatus
+from fieldround.payments.models import PaymentRow
 from fieldround.schedules.models import ScheduleRow
 from fieldround.tasks.models import TaskCommentRow, TaskRow
 from fieldround.visits.last_visit import refresh_last_visit
@@ -54,6 +55,8 @@ RULES: list[Rule] = [
     delete_rows(OrderRow.member_id, OrderRow.status == OrderStatus.DRAFT),
     move_rows(OrderRow.member_id, note="", cancel_reason=None, visit_id=None),
     move_rows(OrderRow.decision_by),
+    move_rows(PaymentRow.member_id, photo_url=None, void_reason=None, visit_id=None),
+    move_rows(PaymentRow.voided_by),
     Rule(VisitRow.member_id, delete_visits),
     remove_from_list(VisitRow.former_member_ids),
     delete_rows(ScheduleRow.member_id),

@@ -20,6 +20,7 @@ class NotificationKind(StrEnum):
     ORDER_SUBMITTED = "order_submitted"
     ORDER_CONFIRMED = "order_confirmed"
     ORDER_CANCELLED = "order_cancelled"
+    PAYMENT_VOIDED = "payment_voided"
     EXPENSE_SUBMITTED = "expense_submitted"
     EXPENSE_APPROVED = "expense_approved"
     EXPENSE_REJECTED = "expense_rejected"

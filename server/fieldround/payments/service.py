@@ -6,6 +6,8 @@ from fieldround.core.context import Context
 from fieldround.core.errors import InvalidInputError
 from fieldround.core.records import add_record, get_company_record, get_record
 from fieldround.media.service import attach_photos
+from fieldround.notifications.models import NotificationKind
+from fieldround.notifications.service import notify_members
 from fieldround.payments.models import PaymentMethod, PaymentRow, PaymentStatus
 from fieldround.payments.schemas import PaymentCreate, PaymentVoid
 from fieldround.visits.ownership import resolve_visit_id
@@ -42,4 +44,13 @@ def void_payment(context: Context, payment_id: UUID, body: PaymentVoid) -> Payme
     payment.status, payment.void_reason = PaymentStatus.VOIDED, body.reason
     payment.voided_by, payment.voided_at = context.member.id, context.entered_at
     refresh_ledger(context.session, payment.client_id)
+    notify_members(
+        context,
+        [payment.member_id],
+        NotificationKind.PAYMENT_VOIDED,
+        record_id=payment.id,
+        subject=payment.client_name,
+        detail=body.reason,
+        amount=payment.amount,
+    )
     return payment

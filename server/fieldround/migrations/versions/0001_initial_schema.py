@@ -686,6 +686,7 @@ def upgrade() -> None:
                 "order_submitted",
                 "order_confirmed",
                 "order_cancelled",
+                "payment_voided",
                 "expense_submitted",
                 "expense_approved",
                 "expense_rejected",
@@ -1273,6 +1274,12 @@ def upgrade() -> None:
         op.f("ix_payments_company_id_date_entered_at"),
         "payments",
         ["company_id", "date", "entered_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_company_id_date_member_id"),
+        "payments",
+        ["company_id", "date", "member_id"],
         unique=False,
     )
     op.create_index(
