@@ -54,13 +54,13 @@ export const NOTIFICATION_TEMPLATES: Record<Notification["kind"], NotificationTe
   plan_changed: {
     icon: "map-marker-path",
     tone: "info",
-    title: "{actor} changed your visit plan",
+    title: "{actor} changed your plan",
     getListRoute: ({ date }) => (date ? `/my-route?date=${date}` : "/my-route"),
   },
   order_submitted: {
     icon: "cart-outline",
     tone: "warning",
-    title: "Order from {actor} to confirm",
+    title: "{actor} sent an order",
     pluralTitle: "orders to confirm",
     recordRoute: "/orders",
     getListRoute: () => "/approvals?section=orders",
@@ -91,7 +91,7 @@ export const NOTIFICATION_TEMPLATES: Record<Notification["kind"], NotificationTe
   expense_submitted: {
     icon: "receipt-text-outline",
     tone: "warning",
-    title: "Expense from {actor} to approve",
+    title: "{actor} sent an expense",
     pluralTitle: "expenses to approve",
     recordRoute: "/expenses",
     getListRoute: () => "/approvals?section=expenses",
@@ -115,7 +115,7 @@ export const NOTIFICATION_TEMPLATES: Record<Notification["kind"], NotificationTe
   client_submitted: {
     icon: "storefront-plus-outline",
     tone: "warning",
-    title: "New client from {actor} to approve",
+    title: "{actor} added a client",
     pluralTitle: "new clients to approve",
     getListRoute: () => "/approvals?section=clients",
   },

@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
   composer: { gap: spacing.sm },
   box: { paddingRight: spacing.xs },
   input: { minHeight: 0 },
-  buttons: { flexDirection: "row" },
+  buttons: { flexDirection: "row", alignSelf: "flex-start", paddingTop: 2 },
 });

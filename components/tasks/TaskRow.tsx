@@ -22,10 +22,7 @@ export function TaskRow({ task, nowMs, showsAssignee = false }: TaskRowProps): R
   const state = getTaskState(task, nowMs);
   const { label, tone, icon } = TASK_STATE_STYLES[state];
   const isUrgent = task.priority === "high" && isActiveTask(task);
-  const details = [
-    showsAssignee && task.assigneeName,
-    task.comments.length > 0 && formatCount(task.comments.length, "comment"),
-  ].filter(Boolean);
+  const commentCount = task.comments.length;
   return (
     <ListRow
       icon={icon}
@@ -35,13 +32,28 @@ export function TaskRow({ task, nowMs, showsAssignee = false }: TaskRowProps): R
       trailing={state === "open" ? undefined : <StatusChip label={label} tone={tone} />}
       onPress={() => router.push(`/tasks/${task.id}`)}
     >
-      {details.length > 0 && <AppText variant="caption">{details.join(" · ")}</AppText>}
-      {isUrgent && (
-        <View style={styles.priority}>
-          <Icon name="flag-outline" size={14} color="warning" />
-          <AppText variant="chip" color="warning">
-            High priority
-          </AppText>
+      {(showsAssignee || isUrgent || commentCount > 0) && (
+        <View style={styles.details}>
+          {showsAssignee && <AppText variant="caption">{task.assigneeName}</AppText>}
+          {isUrgent && (
+            <View accessible role="img" aria-label="High priority" style={styles.marker}>
+              <Icon name="flag" size={14} color="warning" />
+              <AppText variant="chip" color="warning">
+                High
+              </AppText>
+            </View>
+          )}
+          {commentCount > 0 && (
+            <View
+              accessible
+              role="img"
+              aria-label={formatCount(commentCount, "comment")}
+              style={styles.marker}
+            >
+              <Icon name="comment-outline" size={14} color="textSecondary" />
+              <AppText variant="caption">{commentCount}</AppText>
+            </View>
+          )}
         </View>
       )}
       <UnsentChip id={task.id} />
@@ -50,5 +62,6 @@ export function TaskRow({ task, nowMs, showsAssignee = false }: TaskRowProps): R
 }
 
 const styles = StyleSheet.create({
-  priority: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  details: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  marker: { flexDirection: "row", alignItems: "center", gap: 2 },
 });

@@ -27,7 +27,7 @@ export function TaskStatusButtons({ task }: { task: Task }): ReactElement {
           onPress={() => void setStatus(task, "in_progress")}
         />
       )}
-      <Button label="Mark as done" icon="check" onPress={() => void setStatus(task, "done")} />
+      <Button label="Mark as done" onPress={() => void setStatus(task, "done")} />
     </ButtonRow>
   );
 }

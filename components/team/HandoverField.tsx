@@ -17,7 +17,7 @@ export function HandoverField({ member, successorId, onChange }: HandoverFieldPr
   const options = useMemberOptions().filter(({ value }) => value !== member.id);
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <FieldFrame label={LABEL} hint="Planned visits, schedules and open tasks move to this person.">
+    <FieldFrame label={LABEL} hint="They get the planned visits, schedules and open tasks.">
       <PickerBox
         label={LABEL}
         valueText={options.find(({ value }) => value === successorId)?.label}
