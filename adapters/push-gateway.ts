@@ -1,5 +1,3 @@
-import type { ServerEvent } from "@/services/realtime/event-connection";
-
 import type { Unsubscribe } from "./types";
 
 export interface PushGateway {
@@ -11,5 +9,5 @@ export interface PushGateway {
 
 /** The signed-in member's WebSocket. */
 export interface ServerEventSource {
-  subscribe(listener: (event: ServerEvent) => void): Unsubscribe;
+  subscribe(listener: (event: { type: string; entities?: string[] }) => void): Unsubscribe;
 }

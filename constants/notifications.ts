@@ -1,6 +1,6 @@
-import type { IconName } from "@/components/ui";
 import type { Tone } from "@/constants/theme";
 import type { Member, Notification } from "@/types/entities";
+import type { IconName } from "@/types/icons";
 
 interface NotificationTemplate {
   icon: IconName;

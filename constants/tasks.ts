@@ -1,6 +1,6 @@
-import type { IconName } from "@/components/ui";
 import type { Tone } from "@/constants/theme";
 import type { Task } from "@/types/entities";
+import type { IconName } from "@/types/icons";
 
 export const MAX_COMMENT_LENGTH = 2000;
 

@@ -1,7 +1,7 @@
-import type { IconName } from "@/components/ui";
 import { NOTIFICATION_TEMPLATES } from "@/constants/notifications";
 import type { Tone } from "@/constants/theme";
 import type { Member, Notification } from "@/types/entities";
+import type { IconName } from "@/types/icons";
 import type { Formatters } from "@/utils/formatters";
 
 interface NotificationContent {

@@ -6,7 +6,7 @@ export function createSocketPushGateway(events: ServerEventSource): PushGateway 
     register: async () => null,
     onMessage: (listener) =>
       events.subscribe((event) => {
-        if (event.type === "changed" && event.entities.includes("notifications")) listener();
+        if (event.type === "changed" && event.entities?.includes("notifications")) listener();
       }),
   };
 }

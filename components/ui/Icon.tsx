@@ -3,8 +3,9 @@ import type { ReactElement } from "react";
 
 import type { ColorName } from "@/constants/theme";
 import { useTheme } from "@/hooks/theme/use-theme";
+import type { IconName } from "@/types/icons";
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type { IconName };
 
 interface IconProps {
   name: IconName;

@@ -6,6 +6,7 @@ from dev.photos import create_photo, draw_shelf
 from dev.roster import REPS, DemoRep
 from dev.seed.company import DemoCompany
 from fieldround.core.company_time import get_day_start
+from fieldround.members.models import MemberRow
 from fieldround.tasks.models import (
     ACTIVE_STATUSES,
     TaskCommentRow,
@@ -59,7 +60,7 @@ def add_task(
 def add_thread(demo: DemoCompany, rep: DemoRep, task: TaskRow) -> None:
     member, manager = demo.get_member(rep), demo.get_manager(rep)
     photo_url = create_photo(demo.session, member, draw_shelf(7), attach_to=task)
-    comments = (
+    comments: tuple[tuple[MemberRow, str, list[str]], ...] = (
         (member, "The owner was out this morning. This is how the shelf looks now.", [photo_url]),
         (manager, "Thanks. Try again after 3, she is usually back by then.", []),
     )

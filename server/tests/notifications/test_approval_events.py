@@ -33,7 +33,7 @@ def test_a_submitted_expense_goes_to_the_nearest_manager_only(client, admin, man
     assert list_notifications(client, admin, "kind") == []
 
 
-def test_admins_stand_in_for_a_deactivated_manager(client, admin, manager, rep):
+def test_admins_are_notified_when_the_manager_is_deactivated(client, admin, manager, rep):
     update_row(manager, active=False)
 
     expenses.post_expense(client, rep)

@@ -832,7 +832,6 @@ def upgrade() -> None:
         ["assignee_id", "status", "due"],
         unique=False,
     )
-    op.create_index(op.f("ix_tasks_company_id_due"), "tasks", ["company_id", "due"], unique=False)
     op.create_index(
         op.f("ix_tasks_company_id_revision"), "tasks", ["company_id", "revision"], unique=False
     )
