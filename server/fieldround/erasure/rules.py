@@ -18,6 +18,7 @@ from fieldround.notifications.models import NotificationRow
 from fieldround.orders.models import OrderRow, OrderStatus
 from fieldround.payments.models import PaymentRow
 from fieldround.schedules.models import ScheduleRow
+from fieldround.stock_counts.models import StockCountRow
 from fieldround.tasks.models import TaskCommentRow, TaskRow
 from fieldround.visits.last_visit import refresh_last_visit
 from fieldround.visits.models import VisitRow, VisitStatus
@@ -57,6 +58,7 @@ RULES: list[Rule] = [
     move_rows(OrderRow.decision_by),
     move_rows(PaymentRow.member_id, photo_url=None, void_reason=None, visit_id=None),
     move_rows(PaymentRow.voided_by),
+    move_rows(StockCountRow.member_id, visit_id=None),
     Rule(VisitRow.member_id, delete_visits),
     remove_from_list(VisitRow.former_member_ids),
     delete_rows(ScheduleRow.member_id),

@@ -16,6 +16,7 @@ from fieldround.visits.last_visit import refresh_last_visit
 from fieldround.visits.models import VisitStatus
 from tests.attendance.support import build_instant, check_in, correct_check_out, set_clock
 from tests.clients.factories import create_client
+from tests.distributors.factories import create_distributor, create_stock_count
 from tests.erasure.support import erase_member, fetch_json, list_columns_containing
 from tests.expenses.factories import create_expense
 from tests.factories import create_account, reload_row
@@ -66,6 +67,19 @@ def test_order_keeps_its_total_without_note_or_visit(
     kept = fetch_json(client, admin, f"/orders/{order.id}")
     assert (kept["memberId"], kept["total"]) == (str(former_member_id), "105.00")
     assert (kept["note"], kept["visitId"]) == ("", None)
+
+
+def test_stock_count_moves_to_the_former_member_without_its_visit(
+    client, company, admin, rep, former_member_id
+):
+    distributor = create_distributor(company)
+    quantities = {create_product(company, "Tea", "50.00", "5.00"): 12}
+    count = create_stock_count(rep, distributor, quantities, visit_id=create_visit(rep, distributor).id)
+
+    erase_member(client, admin, rep)
+
+    kept = reload_row(count)
+    assert (kept.member_id, kept.visit_id, kept.lines[0].qty) == (former_member_id, None, 12)
 
 
 def test_draft_order_is_deleted(client, admin, rep, outlet, lines):
