@@ -28,6 +28,7 @@ const EMPTY_TITLES_BY_ROUTE = {
   "/approvals?section=orders": "No orders to confirm",
   "/approvals?section=clients": "No new clients to review",
   "/team": "It's just you so far",
+  "/deletion-requests": "No requests waiting",
   "/territories": "No territories yet",
   "/setup": "0 of 3 steps done",
 };

@@ -1,25 +1,12 @@
-import { randomUUID } from "node:crypto";
-
 import type { Page } from "@playwright/test";
 
-import type { Client, Order, Product } from "@/types/entities";
+import type { Client, Product } from "@/types/entities";
 
 import { requireData } from "./support/api";
 import { checkIn } from "./support/attendance";
 import { createClient, createProduct } from "./support/clients";
-import type { TestUser } from "./support/company";
 import { expect, test } from "./support/fixtures";
-
-function createOrder(user: TestUser, client: Client, product: Product): Promise<Order> {
-  const { id: productId, name, unitPrice, taxPct } = product;
-  const lines = [{ productId, name, unitPrice, taxPct, qty: 4 }];
-  const body = { id: randomUUID(), clientId: client.id, status: "submitted" as const, lines };
-  return requireData(user.api.POST("/orders", { body }));
-}
-
-async function fetchOrders(user: TestUser): Promise<Order[]> {
-  return (await requireData(user.api.GET("/orders"))).items;
-}
+import { createOrder, fetchOrders } from "./support/orders";
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole("button", { name }).click();

@@ -29,6 +29,8 @@ export const signInSchema = z.object({
   password: z.string().min(1, "Enter your password."),
 });
 
+export const deleteAccountSchema = signInSchema.pick({ password: true });
+
 export const createAccountSchema = z.object({
   name: createNameSchema("Enter your name."),
   email,

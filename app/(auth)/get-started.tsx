@@ -1,15 +1,17 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { HeroScreen } from "@/components/auth/HeroScreen";
-import { Divider, ListRow } from "@/components/ui";
+import { DeleteAccountSheet } from "@/components/data-deletion/DeleteAccountSheet";
+import { Divider, ListRow, TextButton } from "@/components/ui";
 import { useSession } from "@/hooks/session/use-session";
 import { useSignOut } from "@/hooks/session/use-sign-out";
 
 export default function GetStartedScreen(): ReactElement {
   const state = useSession();
   const signOut = useSignOut();
+  const [isDeleting, setIsDeleting] = useState(false);
   const email = state.status === "withoutCompany" ? state.account.email : "";
   return (
     <HeroScreen
@@ -33,6 +35,17 @@ export default function GetStartedScreen(): ReactElement {
           onPress={() => router.push("/join-company")}
         />
       </View>
+      <TextButton
+        label="Delete my account"
+        color="textSecondary"
+        onPress={() => setIsDeleting(true)}
+      />
+      <DeleteAccountSheet
+        isOpen={isDeleting}
+        onClose={() => setIsDeleting(false)}
+        title="Delete your account?"
+        message="Your name, email and password are deleted. This can't be undone."
+      />
     </HeroScreen>
   );
 }

@@ -1,27 +1,18 @@
 import type { ReactElement } from "react";
 
-import { Banner, Button } from "@/components/ui";
-import { useIsOnline } from "@/hooks/sync/use-sync-status";
+import { OfflineBanner } from "@/components/sync/OfflineBanner";
+import { Banner, Button, type ButtonProps } from "@/components/ui";
 
-interface OnlineSubmitProps {
-  label: string;
+interface OnlineSubmitProps extends Pick<ButtonProps, "label" | "variant"> {
   form: { submit: () => void; isSubmitting: boolean; errorMessage: string | undefined };
 }
 
 /** The submit button of a `useOnlineForm` form, under the failure or the offline notice. */
-export function OnlineSubmit({ label, form }: OnlineSubmitProps): ReactElement {
-  const isOnline = useIsOnline();
+export function OnlineSubmit({ form, ...buttonProps }: OnlineSubmitProps): ReactElement {
   return (
     <>
-      {form.errorMessage && <Banner tone="danger" message={form.errorMessage} />}
-      {!form.errorMessage && !isOnline && (
-        <Banner
-          tone="warning"
-          icon="cloud-off-outline"
-          message="You're offline. This step needs a connection."
-        />
-      )}
-      <Button label={label} isLoading={form.isSubmitting} onPress={form.submit} />
+      {form.errorMessage ? <Banner tone="danger" message={form.errorMessage} /> : <OfflineBanner />}
+      <Button {...buttonProps} isLoading={form.isSubmitting} onPress={form.submit} />
     </>
   );
 }

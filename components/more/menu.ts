@@ -111,6 +111,13 @@ export const MENU_SECTIONS: readonly { title: string; items: readonly MenuItem[]
         roles: ["admin"],
       },
       {
+        title: "Deletion requests",
+        subtitle: "Members who asked to delete their data",
+        icon: "shield-account-outline",
+        href: "/deletion-requests",
+        roles: ["admin"],
+      },
+      {
         title: "Settings",
         subtitle: "Timezone, territories and mileage rates",
         icon: "cog-outline",

@@ -28,6 +28,7 @@ const ADMIN_ROUTES: readonly string[] = [
   "team/invite",
   "team/[id]",
   "territories",
+  "deletion-requests",
   "settings/index",
   "settings/company",
   "settings/mileage",

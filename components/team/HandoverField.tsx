@@ -12,7 +12,7 @@ interface HandoverFieldProps {
   onChange: (successorId: string | null) => void;
 }
 
-/** Picks the colleague who takes over from a member who is being deactivated. */
+/** Picks the colleague who takes over from a member who is being deactivated or erased. */
 export function HandoverField({ member, successorId, onChange }: HandoverFieldProps): ReactElement {
   const options = useMemberOptions().filter(({ value }) => value !== member.id);
   const [isOpen, setIsOpen] = useState(false);

@@ -1,5 +1,6 @@
 import type { Phone } from "../support/phone";
 import { CATALOG_SCREENS, MANAGER_CLIENT_SCREENS, REP_CLIENT_SCREENS } from "./client-screens";
+import { ADMIN_DELETION_SCREENS, REP_DELETION_SCREENS } from "./deletion-screens";
 import { IMPORT_SCREENS } from "./import-screens";
 import { MANAGER_EXPENSE_SCREENS, REP_EXPENSE_SCREENS } from "./expense-screens";
 import { MANAGER_ORDER_SCREENS, REP_ORDER_SCREENS } from "./order-screens";
@@ -39,6 +40,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     ...REP_ORDER_SCREENS,
     ...REP_EXPENSE_SCREENS,
     ...REP_TASK_SCREENS,
+    ...REP_DELETION_SCREENS,
   ],
   manager: [
     { route: "/", name: "home" },
@@ -116,5 +118,6 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     { route: "/profile/privacy" },
     ...CATALOG_SCREENS,
     ...IMPORT_SCREENS,
+    ...ADMIN_DELETION_SCREENS,
   ],
 };

@@ -11,6 +11,7 @@ interface AccountActions {
   requestPasswordReset: Request<"/auth/password-reset">;
   resetPassword: Request<"/auth/password-reset/confirm">;
   changePassword: Request<"/me/password">;
+  deleteAccount: Request<"/me/erasure">;
   createCompany: Request<"/companies">;
   joinCompany: Request<"/companies/join">;
 }
@@ -30,6 +31,10 @@ export function useAccountActions(): AccountActions {
       session.start(await readData(api.POST("/auth/password-reset/confirm", { body }))),
     changePassword: async (body) => {
       await api.POST("/me/password", { body });
+    },
+    deleteAccount: async (body) => {
+      await api.POST("/me/erasure", { body });
+      await session.signOut("member_erased");
     },
     createCompany: async (body) => session.enter(await readData(api.POST("/companies", { body }))),
     joinCompany: async (body) =>

@@ -38,6 +38,9 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   territory_name_taken: "Another territory has this name.",
   territory_in_use: "This territory still has members, clients or invitations.",
   currency_fixed: "The currency is fixed, because amounts have been recorded in it.",
+  deletion_request_pending: "You already have a request waiting. Withdraw this one.",
+  deletion_request_decided: "An admin has already decided this request.",
+  company_has_members: "Someone else has joined, so the company can't be deleted.",
   password_incorrect: "This isn't your current password.",
 
   expense_date_in_future: "An expense can't be dated after the day it was entered.",

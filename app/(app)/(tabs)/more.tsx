@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { AdminPrompts } from "@/components/more/AdminPrompts";
+import { DataDeletionRow } from "@/components/more/DataDeletionRow";
 import { InviteCodeCard } from "@/components/more/InviteCodeCard";
 import { MemberCard } from "@/components/more/MemberCard";
 import { MoreMenu } from "@/components/more/MoreMenu";
@@ -21,6 +22,7 @@ export default function MoreScreen(): ReactElement {
       {company.inviteCode !== null && <InviteCodeCard inviteCode={company.inviteCode} />}
       <RowGroup>
         <SyncRow />
+        <DataDeletionRow />
         <SignOutRow />
       </RowGroup>
       <AppText variant="caption" align="center">

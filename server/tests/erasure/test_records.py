@@ -74,7 +74,9 @@ def test_stock_count_moves_to_the_former_member_without_its_visit(
 ):
     distributor = create_distributor(company)
     quantities = {create_product(company, "Tea", "50.00", "5.00"): 12}
-    count = create_stock_count(rep, distributor, quantities, visit_id=create_visit(rep, distributor).id)
+    count = create_stock_count(
+        rep, distributor, quantities, visit_id=create_visit(rep, distributor).id
+    )
 
     erase_member(client, admin, rep)
 

@@ -1,0 +1,44 @@
+import { type ReactElement, useState } from "react";
+
+import { OfflineBanner } from "@/components/sync/OfflineBanner";
+import { DirectReportsBanner } from "@/components/team/DirectReportsBanner";
+import { HandoverField } from "@/components/team/HandoverField";
+import { Banner, ConfirmSheet } from "@/components/ui";
+import { useDeletionDecisions } from "@/hooks/data-deletion/use-deletion-queue";
+import { useConfirmedAction } from "@/hooks/feedback/use-confirmed-action";
+import { useMemberActions } from "@/hooks/team/use-member-actions";
+
+import type { DecisionSheetProps } from "./QueueCard";
+
+export function CompleteRequestSheet({ decision, onClose }: DecisionSheetProps): ReactElement {
+  const { member, requestId } = decision;
+  const { completeRequest } = useDeletionDecisions(requestId);
+  const { handOverWork } = useMemberActions(member.id);
+  const [successorId, setSuccessorId] = useState<string | null>(null);
+  const confirmation = useConfirmedAction({
+    async runAction() {
+      if (successorId) await handOverWork(successorId);
+      await completeRequest();
+    },
+    successMessage: "Request completed",
+    onClose,
+  });
+  return (
+    <ConfirmSheet
+      {...confirmation}
+      isOpen
+      isDestructive
+      title={`Delete the data of ${member.name}?`}
+      message="Their account, attendance, locations, visits, expenses, reports and photos are deleted. Orders, payments and stock counts stay under “Former member”."
+      confirmLabel="Delete for good"
+    >
+      <Banner
+        tone="danger"
+        message="This can't be undone. Unpaid expenses and unsent work on their phone are deleted too."
+      />
+      <DirectReportsBanner manager={member} />
+      <HandoverField member={member} successorId={successorId} onChange={setSuccessorId} />
+      {!confirmation.errorMessage && <OfflineBanner />}
+    </ConfirmSheet>
+  );
+}

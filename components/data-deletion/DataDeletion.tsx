@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+
+import { FailureState, SkeletonRows, StackScreen } from "@/components/ui";
+import { useOwnDeletionRequest } from "@/hooks/data-deletion/use-own-deletion-request";
+import { useCurrentMember } from "@/hooks/session/use-workspace";
+import { useTeam } from "@/hooks/team/use-team";
+import { describeError } from "@/services/api/error-messages";
+import { isOnlyMember } from "@/utils/data-deletion";
+
+import { CompanyDeletion } from "./CompanyDeletion";
+import { DeletionRequestForm } from "./DeletionRequestForm";
+import { PendingRequest } from "./PendingRequest";
+
+export function DataDeletion(): ReactElement {
+  const member = useCurrentMember();
+  const team = useTeam();
+  const { request, isLoading, error, refresh } = useOwnDeletionRequest();
+  const readError = error ?? team.error;
+
+  if (readError || isLoading || team.isLoading) {
+    return (
+      <StackScreen title="Data Deletion Request">
+        {readError ? (
+          <FailureState message={describeError(readError)} onRetry={refresh} />
+        ) : (
+          <SkeletonRows />
+        )}
+      </StackScreen>
+    );
+  }
+  if (isOnlyMember(member, team.members)) return <CompanyDeletion />;
+  if (request?.status === "pending") return <PendingRequest request={request} />;
+  return <DeletionRequestForm previousRequest={request} />;
+}

@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+import { UnsentChip } from "@/components/sync/UnsentChip";
+import { AppText, Card, StatusChip } from "@/components/ui";
+import { DELETION_STATUSES } from "@/constants/data-deletion";
+import { radius, spacing } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/theme/use-theme";
+import { useFormatters } from "@/hooks/use-company-time";
+import type { DeletionRequest } from "@/types/entities";
+
+interface RequestCardProps {
+  request: DeletionRequest;
+  title: string;
+  leading?: ReactNode;
+  children?: ReactNode;
+}
+
+export function RequestCard({ request, title, leading, children }: RequestCardProps): ReactElement {
+  const styles = useStyles();
+  const { formatDateTime } = useFormatters();
+  const { status, reason, refusalReason, createdAt, decidedAt, isErasing } = request;
+  const { label, tone } = DELETION_STATUSES[status];
+  return (
+    <Card>
+      <View style={styles.header}>
+        {leading}
+        <View style={styles.title}>
+          <AppText variant="rowTitle">{title}</AppText>
+          <AppText variant="caption">Asked {formatDateTime(createdAt)}</AppText>
+        </View>
+        <UnsentChip id={request.id} />
+        <StatusChip label={isErasing ? "Deleting" : label} tone={isErasing ? "info" : tone} />
+      </View>
+      {reason ? <AppText>“{reason}”</AppText> : null}
+      {decidedAt && (
+        <View style={styles.decision}>
+          <AppText variant="label" color="textSecondary">
+            {label} {formatDateTime(decidedAt)}
+          </AppText>
+          <AppText>{refusalReason ?? describeErasure(request)}</AppText>
+        </View>
+      )}
+      {children}
+    </Card>
+  );
+}
+
+function describeErasure({ isErasing }: DeletionRequest): string {
+  return isErasing
+    ? "The account is gone. Its records are being deleted now."
+    : "The account and its personal records are gone. Order totals were kept.";
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.md },
+  title: { flex: 1, minWidth: 96, gap: 2 },
+  decision: {
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radius.input,
+    backgroundColor: colors.inset,
+  },
+}));
