@@ -18,6 +18,7 @@ from dev.seed.orders import seed_orders
 from dev.seed.payments import seed_payments
 from dev.seed.products import seed_products
 from dev.seed.schedules import seed_schedules
+from dev.seed.targets import seed_targets
 from dev.seed.tasks import seed_tasks
 from dev.seed.visits import seed_visits
 from fieldround.accounts.service import find_account
@@ -43,6 +44,7 @@ SEED_STEPS: list[Callable[[DemoCompany], None]] = [
     seed_notifications,
     seed_expenses,
     seed_field_reports,
+    seed_targets,
 ]
 
 

@@ -38,6 +38,8 @@ from fieldround.schedules.sync import SCHEDULES
 from fieldround.stock_counts.schemas import StockCount
 from fieldround.stock_counts.sync import STOCK_COUNTS
 from fieldround.sync.entity import SyncedEntity
+from fieldround.targets.schemas import Target
+from fieldround.targets.sync import TARGETS
 from fieldround.tasks.schemas import Task
 from fieldround.tasks.sync import TASKS
 from fieldround.territories.schemas import Territory
@@ -73,6 +75,7 @@ class RecordSet(Schema):
     notifications: Annotated[list[Notification], NOTIFICATIONS] = EMPTY
     expenses: Annotated[list[Expense], EXPENSES] = EMPTY
     field_reports: Annotated[list[FieldReport], FIELD_REPORTS] = EMPTY
+    targets: Annotated[list[Target], TARGETS] = EMPTY
 
 
 SYNCED_ENTITIES: dict[str, SyncedEntity[Any, Any]] = {

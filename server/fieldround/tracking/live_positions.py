@@ -1,4 +1,6 @@
-from sqlalchemy import and_, func
+from typing import Any
+
+from sqlalchemy import Select, and_, func
 
 from fieldround.attendance.models import AttendanceRow, AttendanceStatus
 from fieldround.core.context import Context
@@ -9,9 +11,14 @@ from fieldround.tracking.schemas import LivePosition
 
 
 def list_live_positions(context: Context) -> list[LivePosition]:
-    """List the active members who are checked in today, at their last ping or their check-in."""
+    rows = context.session.execute(select_live_positions(context)).mappings()
+    return [LivePosition(**row) for row in rows]
+
+
+def select_live_positions(context: Context) -> Select[*tuple[Any, ...]]:
+    """Select the active members checked in today, at their last ping or their check-in."""
     latest = LatestPositionRow
-    statement = (
+    return (
         select_in_scope(context, AttendanceRow)
         .with_only_columns(
             AttendanceRow.member_id,
@@ -38,5 +45,3 @@ def list_live_positions(context: Context) -> list[LivePosition]:
             MemberRow.active,
         )
     )
-    rows = context.session.execute(statement).mappings()
-    return [LivePosition(**row) for row in rows]
