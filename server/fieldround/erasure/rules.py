@@ -19,6 +19,7 @@ from fieldround.orders.models import OrderRow, OrderStatus
 from fieldround.payments.models import PaymentRow
 from fieldround.schedules.models import ScheduleRow
 from fieldround.stock_counts.models import StockCountRow
+from fieldround.targets.models import TargetRow
 from fieldround.tasks.models import TaskCommentRow, TaskRow
 from fieldround.visits.last_visit import refresh_last_visit
 from fieldround.visits.models import VisitRow, VisitStatus
@@ -67,6 +68,7 @@ RULES: list[Rule] = [
     delete_rows(ExpenseRow.member_id),
     move_rows(ExpenseRow.decision_by),
     delete_rows(FieldReportRow.member_id),
+    delete_rows(TargetRow.member_id),
     Rule(TaskCommentRow.member_id, delete_comments),
     delete_rows(TaskRow.assignee_id, TaskRow.assigner_id == TaskRow.assignee_id),
     move_rows(TaskRow.assignee_id),

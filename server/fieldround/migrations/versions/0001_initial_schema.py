@@ -789,6 +789,31 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "targets",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("member_id", sa.BINARY(16), nullable=False),
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column("order_value", sa.Numeric(precision=20, scale=2), nullable=True),
+        sa.Column("visit_count", sa.Integer(), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("received_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("field_changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_targets_company_id")
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_targets_member_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("member_id", "month", name=op.f("uq_targets_member_id_month")),
+    )
+    op.create_index(
+        op.f("ix_targets_company_id_month"), "targets", ["company_id", "month"], unique=False
+    )
+    op.create_index(
+        op.f("ix_targets_company_id_revision"), "targets", ["company_id", "revision"], unique=False
+    )
+    op.create_table(
         "tasks",
         sa.Column("id", sa.BINARY(16), nullable=False),
         sa.Column("company_id", sa.BINARY(16), nullable=False),
@@ -1404,6 +1429,7 @@ def downgrade() -> None:
     op.drop_table("field_reports")
     op.drop_table("tombstones")
     op.drop_table("tasks")
+    op.drop_table("targets")
     op.drop_table("schedules")
     op.drop_table("pings")
     op.drop_table("notifications")
