@@ -1,6 +1,6 @@
-import type { IconName } from "@/components/ui";
 import type { Tone } from "@/constants/theme";
 import type { DeletionRequest } from "@/types/entities";
+import type { IconName } from "@/types/icons";
 
 export interface DataCategory {
   icon: IconName;
@@ -28,7 +28,7 @@ export const REMOVED_MEMBER_DATA: readonly DataCategory[] = [
   {
     icon: "camera-outline",
     title: "What you wrote and photographed",
-    subtitle: "Expenses, reports, comments, drafts and photos",
+    subtitle: "Expenses, reports, audits, comments and photos",
   },
   {
     icon: "cellphone",

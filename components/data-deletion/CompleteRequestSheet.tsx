@@ -29,7 +29,7 @@ export function CompleteRequestSheet({ decision, onClose }: DecisionSheetProps):
       isOpen
       isDestructive
       title={`Delete the data of ${member.name}?`}
-      message="Their account, attendance, locations, visits, expenses, reports and photos are deleted. Orders, payments and stock counts stay under “Former member”."
+      message="Their account, attendance, locations, visits, expenses, reports, audits and photos are deleted. Orders, payments and stock counts stay under “Former member”."
       confirmLabel="Delete for good"
     >
       <Banner

@@ -1,11 +1,11 @@
 import { type ComponentProps, type ReactElement, useState } from "react";
 
 import { DataList, type EmptyState, SegmentedControl, StackScreen } from "@/components/ui";
+import { listOptions } from "@/components/ui/list-options";
 import { DELETION_STATUSES } from "@/constants/data-deletion";
 import { useDeletionQueue } from "@/hooks/data-deletion/use-deletion-queue";
 import { useListState } from "@/hooks/records/use-list-state";
 import type { DeletionRequest } from "@/types/entities";
-import { listOptions } from "@/utils/options";
 
 import { CompleteRequestSheet } from "./CompleteRequestSheet";
 import { type Decision, QueueCard } from "./QueueCard";

@@ -1,6 +1,8 @@
 """What erasure does with each column that refers to a member. tests/erasure finds a missing one."""
 
 from fieldround.attendance.models import AttendanceRow
+from fieldround.audits.client_summary import refresh_audit_summary
+from fieldround.audits.models import AuditRow
 from fieldround.clients.models import ClientRow
 from fieldround.core.revisions import stamp_record
 from fieldround.deletion_requests.models import DeletionRequestRow, DeletionRequestStatus
@@ -32,6 +34,13 @@ def delete_visits(batch: Batch) -> None:
         refresh_last_visit(batch.session, client)
 
 
+def delete_audits(batch: Batch) -> None:
+    client_ids = {audit.client_id for audit in batch.rows}
+    delete_batch(batch)
+    for client_id in client_ids:
+        refresh_audit_summary(batch.session, client_id)
+
+
 def delete_comments(batch: Batch) -> None:
     for task_id in {comment.task_id for comment in batch.rows}:
         stamp_record(batch.session, batch.session.get_one(TaskRow, task_id))
@@ -60,6 +69,7 @@ RULES: list[Rule] = [
     move_rows(PaymentRow.member_id, photo_url=None, void_reason=None, visit_id=None),
     move_rows(PaymentRow.voided_by),
     move_rows(StockCountRow.member_id, visit_id=None),
+    Rule(AuditRow.member_id, delete_audits),
     Rule(VisitRow.member_id, delete_visits),
     remove_from_list(VisitRow.former_member_ids),
     delete_rows(ScheduleRow.member_id),

@@ -15,6 +15,7 @@ from fieldround.rollups.models import DailyTotalRow
 from fieldround.visits.last_visit import refresh_last_visit
 from fieldround.visits.models import VisitStatus
 from tests.attendance.support import build_instant, check_in, correct_check_out, set_clock
+from tests.audits.factories import build_audit_line, create_audit
 from tests.clients.factories import create_client
 from tests.distributors.factories import create_distributor, create_stock_count
 from tests.erasure.support import erase_member, fetch_json, list_columns_containing
@@ -115,6 +116,18 @@ def test_clients_last_visit_falls_back_to_a_colleagues(client, admin, rep, other
 
     [synced_client] = fetch_sync_page(client, other_rep, cursor)["records"]["clients"]
     assert synced_client["summary"]["lastVisit"]["id"] == str(earlier_visit.id)
+
+
+def test_clients_last_audit_falls_back_to_a_colleagues(
+    client, company, admin, rep, other_rep, outlet
+):
+    lines = [build_audit_line(create_product(company, "Tea", "50.00", "5.00"))]
+    earlier_audit = create_audit(other_rep, outlet, lines, build_instant("09:00"))
+    create_audit(rep, outlet, lines, build_instant("11:00"))
+
+    erase_member(client, admin, rep)
+
+    assert reload_row(outlet).summary["last_audit"]["id"] == str(earlier_audit.id)
 
 
 def test_task_reaches_its_assignee_without_the_erased_members_comment(client, admin, manager, rep):
