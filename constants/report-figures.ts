@@ -1,5 +1,5 @@
-import type { IconName } from "@/components/ui";
 import type { ReportFigures, Schemas } from "@/types/entities";
+import type { IconName } from "@/types/icons";
 import type { Formatters } from "@/utils/formatters";
 
 export interface FigureDefinition {
@@ -9,6 +9,8 @@ export interface FigureDefinition {
   /** How it is counted, in the user's words. */
   definition: string;
   recordKind: Schemas["RecordKind"];
+  /** Narrows the records of the kind "orders". */
+  channel?: Schemas["OrderChannel"];
   /** True when a rise is neither good nor bad. */
   isNeutral?: boolean;
   /** A decimal string, or null when there is nothing to divide by. */
@@ -23,7 +25,7 @@ const FIGURE_DEFINITIONS = {
     icon: "cart-outline",
     unit: "money",
     definition:
-      "The total of submitted and confirmed orders, with tax, on the day each was taken. Drafts and cancelled orders are left out.",
+      "The total of submitted and confirmed orders, with tax, on the day each was taken. Drafts and cancelled orders are left out. It adds up primary, secondary and direct sales.",
     recordKind: "orders",
     getValue: ({ orderValue }) => orderValue,
     describe: ({ orderCount }, { formatQuantity }) => formatQuantity(orderCount, "order"),
@@ -97,6 +99,56 @@ const FIGURE_DEFINITIONS = {
     getValue: ({ averageOrder }) => averageOrder,
     describe: ({ orderCount }, { formatQuantity }) =>
       orderCount ? formatQuantity(orderCount, "order") : "No orders",
+  },
+  "primary-sales": {
+    title: "Primary sales",
+    icon: "warehouse",
+    unit: "money",
+    definition: "The part of order value that distributors ordered from the company.",
+    recordKind: "orders",
+    channel: "primary",
+    getValue: ({ primaryValue }) => primaryValue,
+  },
+  "secondary-sales": {
+    title: "Secondary sales",
+    icon: "truck-outline",
+    unit: "money",
+    definition:
+      "The part of order value that clients ordered through a distributor. These goods also count as a primary sale when the distributor buys them.",
+    recordKind: "orders",
+    channel: "secondary",
+    getValue: ({ secondaryValue }) => secondaryValue,
+  },
+  "direct-sales": {
+    title: "Direct sales",
+    icon: "storefront-outline",
+    unit: "money",
+    definition: "The part of order value that clients ordered with no distributor between.",
+    recordKind: "orders",
+    channel: "direct",
+    getValue: ({ directValue }) => directValue,
+  },
+  collections: {
+    title: "Collections",
+    icon: "cash-multiple",
+    unit: "money",
+    definition:
+      "Cash, cheques and transfers, on the day each was received. Voided payments are left out.",
+    recordKind: "payments",
+    getValue: ({ paymentTotal }) => paymentTotal,
+    describe: ({ paymentCount }, { formatQuantity }) => formatQuantity(paymentCount, "payment"),
+  },
+  availability: {
+    title: "Shelf availability",
+    icon: "clipboard-check-outline",
+    unit: "percent",
+    definition: "Products found in stock, out of all products checked in shelf audits.",
+    recordKind: "audits",
+    getValue: ({ availabilityPct }) => availabilityPct,
+    describe: ({ productsInStock, productsAudited }, { formatNumber }) =>
+      productsAudited
+        ? `${formatNumber(productsInStock)} of ${formatNumber(productsAudited)} in stock`
+        : "No shelf audits",
   },
 } satisfies Record<string, FigureDefinition>;
 

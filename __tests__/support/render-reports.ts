@@ -18,6 +18,8 @@ const SUMMARY = buildSummary(
     completionPct: "75.0",
     orderCount: 2,
     orderValue: "1120.00",
+    primaryValue: "1000.00",
+    directValue: "120.00",
     averageOrder: "560.00",
   },
   { completionPct: "71.0", orderValue: "1000.00" },

@@ -32,6 +32,7 @@ const OPTIONS: readonly ExportOption[] = [
     subtitle: "Submitted and approved",
     icon: "receipt-text-outline",
   },
+  { kind: "payments", title: "Payments", subtitle: "Collected, not voided", icon: "cash-multiple" },
   {
     kind: "tasks",
     title: "Tasks",

@@ -17,7 +17,7 @@ interface FigureDetailProps {
 
 /** A figure's definition, its records, and its values as a table. */
 export function FigureDetail({ figureKey, filters }: FigureDetailProps): ReactElement {
-  const { title, recordKind } = FIGURES[figureKey];
+  const { title, recordKind, channel } = FIGURES[figureKey];
   const { query, description } = useReportScope(filters);
   const { data: summary, refresh } = useReportSummary(filters);
   const [view, setView] = useState<"records" | "table">("records");
@@ -48,7 +48,7 @@ export function FigureDetail({ figureKey, filters }: FigureDetailProps): ReactEl
           onRefresh={refresh}
         />
       ) : (
-        <ReportRecordList kind={recordKind} query={query} header={header} />
+        <ReportRecordList kind={recordKind} query={{ ...query, channel }} header={header} />
       )}
     </StackScreen>
   );

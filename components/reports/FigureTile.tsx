@@ -26,7 +26,12 @@ export function FigureTile(props: FigureProps): ReactElement {
   return (
     <Touchable
       onPress={() => openFigure(figureKey, filters)}
-      style={{ flexGrow: 1, flexShrink: 1, flexBasis: valueWidth + 2 * spacing.lg }}
+      style={{
+        flexGrow: 1,
+        flexShrink: 1,
+        minWidth: "40%",
+        flexBasis: valueWidth + 2 * spacing.lg,
+      }}
     >
       <MetricTile label={title} icon={icon} value={valueText} variant={isHero ? "hero" : "card"}>
         {value === null ? (

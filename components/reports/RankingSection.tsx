@@ -21,7 +21,7 @@ import { formatFigureValue } from "@/utils/report-text";
 const SUBJECTS = {
   products: {
     title: "Top products",
-    definition: "By order value, before tax",
+    definition: "By order value in all channels, before tax",
     noun: "unit",
     idParam: "productId",
   },

@@ -1,10 +1,11 @@
-import type { ReactElement } from "react";
+import { Fragment, type ReactElement } from "react";
 
 import { useFormatters } from "@/hooks/use-company-time";
 import type { ReportSummary } from "@/types/entities";
 import { buildReportCharts } from "@/utils/report-charts";
 import type { ReportFilters } from "@/utils/report-filters";
 
+import { ChannelSplit } from "./ChannelSplit";
 import { ChartCard } from "./ChartCard";
 
 interface ReportChartsProps {
@@ -16,7 +17,12 @@ export function ReportCharts({ summary, filters }: ReportChartsProps): ReactElem
   return (
     <>
       {buildReportCharts(summary, useFormatters()).map((chart) => (
-        <ChartCard key={chart.figureKey} chart={chart} summary={summary} filters={filters} />
+        <Fragment key={chart.figureKey}>
+          <ChartCard chart={chart} summary={summary} filters={filters} />
+          {chart.figureKey === "order-value" && (
+            <ChannelSplit summary={summary} filters={filters} />
+          )}
+        </Fragment>
       ))}
     </>
   );

@@ -14,6 +14,7 @@ import { useCompanyTime, useFormatters, useNow, useToday } from "@/hooks/use-com
 import type { Schemas } from "@/types/entities";
 import { formatDateRange } from "@/utils/report-text";
 
+import { ClientRecordRow } from "./ClientRecordRow";
 import { TeamSessionRow } from "./TeamSessionRow";
 import { TeamVisitRow } from "./TeamVisitRow";
 
@@ -49,6 +50,19 @@ export function ReportRecordList({ kind, query, header }: ReportRecordListProps)
         return <TeamVisitRow visit={record} />;
       case "orders":
         return <OrderRow order={record} context="list" />;
+      case "payments":
+        return (
+          <ClientRecordRow record={record} valueText={formatters.formatMoney(record.amount)} />
+        );
+      case "audits": {
+        const inStockCount = record.lines.filter(({ inStock }) => inStock).length;
+        return (
+          <ClientRecordRow
+            record={record}
+            valueText={`${inStockCount} of ${record.lines.length}`}
+          />
+        );
+      }
       case "attendance":
         return <TeamSessionRow session={record} />;
       case "expenses":

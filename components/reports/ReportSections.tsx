@@ -32,6 +32,8 @@ export function ReportSections({ filters, onChange }: ReportSectionsProps): Reac
           <TileRow>
             <FigureTile figureKey="strike-rate" summary={summary} filters={filters} />
             <FigureTile figureKey="average-order" summary={summary} filters={filters} />
+            <FigureTile figureKey="collections" summary={summary} filters={filters} />
+            <FigureTile figureKey="availability" summary={summary} filters={filters} />
           </TileRow>
           {summary.totals.orderCount > 0 && (
             <>

@@ -8,13 +8,25 @@ import { useApi } from "@/hooks/use-app-services";
 import { readData } from "@/services/api/api-client";
 import type { EntityRecord, RecordSet, Schemas } from "@/types/entities";
 
-const ENTITIES = ["visits", "orders", "attendance", "expenses", "tasks"] as const;
+const ENTITIES = [
+  "visits",
+  "orders",
+  "payments",
+  "audits",
+  "attendance",
+  "expenses",
+  "tasks",
+] as const;
 
 export type ReportRecord = {
   [E in (typeof ENTITIES)[number]]: { entity: E; record: EntityRecord<E> };
 }[(typeof ENTITIES)[number]];
 
-export type ReportRecordQuery = ReportQuery & { productId?: string; clientId?: string };
+export type ReportRecordQuery = ReportQuery & {
+  productId?: string;
+  clientId?: string;
+  channel?: Schemas["OrderChannel"];
+};
 
 function listRecords(recordSet: RecordSet): ReportRecord[] {
   return ENTITIES.flatMap((entity) =>

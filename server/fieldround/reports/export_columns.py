@@ -11,6 +11,7 @@ from fieldround.clients.models import ClientRow
 from fieldround.expenses.models import ExpenseRow
 from fieldround.members.models import MemberRow
 from fieldround.orders.models import OrderLineRow, OrderRow
+from fieldround.payments.models import PaymentRow
 from fieldround.products.models import ProductRow
 from fieldround.rollups.sources import HAS_ORDER
 from fieldround.tasks.models import TaskRow
@@ -63,6 +64,8 @@ ORDER_LINE_COLUMNS: Columns = {
     "Rep": select_related(MemberRow.name, OrderRow.member_id),
     "Client": OrderRow.client_name,
     "Status": OrderRow.status,
+    "Channel": OrderRow.channel,
+    "Distributor": OrderRow.distributor_name,
     "SKU": select_related(ProductRow.sku, OrderLineRow.product_id),
     "Product": OrderLineRow.name,
     "Quantity": OrderLineRow.qty,
@@ -83,6 +86,16 @@ EXPENSE_COLUMNS: Columns = {
     "Travel mode": ExpenseRow.mode,
     "Distance (km)": ExpenseRow.distance_km,
     "Note": ExpenseRow.note,
+}
+
+PAYMENT_COLUMNS: Columns = {
+    "Date": PaymentRow.date,
+    "Rep": select_related(MemberRow.name, PaymentRow.member_id),
+    "Client": PaymentRow.client_name,
+    "Amount": PaymentRow.amount,
+    "Method": PaymentRow.method,
+    "Reference": PaymentRow.reference,
+    "Received at": PaymentRow.entered_at,
 }
 
 TASK_COLUMNS: Columns = {

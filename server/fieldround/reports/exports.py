@@ -24,6 +24,7 @@ class ExportKind(StrEnum):
     VISITS = "visits"
     ORDER_LINES = "order-lines"
     EXPENSES = "expenses"
+    PAYMENTS = "payments"
     TASKS = "tasks"
 
 
@@ -32,6 +33,7 @@ RECORD_EXPORTS = {
     ExportKind.VISITS: (RecordKind.VISITS, export_columns.VISIT_COLUMNS),
     ExportKind.ORDER_LINES: (RecordKind.ORDERS, export_columns.ORDER_LINE_COLUMNS),
     ExportKind.EXPENSES: (RecordKind.EXPENSES, export_columns.EXPENSE_COLUMNS),
+    ExportKind.PAYMENTS: (RecordKind.PAYMENTS, export_columns.PAYMENT_COLUMNS),
     ExportKind.TASKS: (RecordKind.TASKS, export_columns.TASK_COLUMNS),
 }
 
@@ -50,6 +52,13 @@ def build_summary_cells(period: str, figures: ReportFigures) -> dict[str, Cell]:
         "Orders": figures.order_count,
         "Order value": figures.order_value,
         "Average order": figures.average_order,
+        "Primary sales": figures.primary_value,
+        "Secondary sales": figures.secondary_value,
+        "Direct sales": figures.direct_value,
+        "Collections": figures.payment_total,
+        "Products audited": figures.products_audited,
+        "Products in stock": figures.products_in_stock,
+        "Shelf availability %": figures.availability_pct,
         "Hours worked": figures.hours_worked,
         **{f"{item.category.title()} expenses": item.amount for item in figures.expenses},
         "Total expenses": figures.expense_total,

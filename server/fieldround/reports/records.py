@@ -11,13 +11,17 @@ from sqlalchemy import ColumnElement, select
 
 from fieldround.attendance.models import AttendanceRow
 from fieldround.attendance.sync import ATTENDANCE
+from fieldround.audits.models import AuditRow
+from fieldround.audits.sync import AUDITS
 from fieldround.core.company_time import get_day_start
 from fieldround.core.context import Context
 from fieldround.core.pagination import PageRequest, SortKey, fetch_page
 from fieldround.expenses.models import ExpenseRow
 from fieldround.expenses.sync import EXPENSES
-from fieldround.orders.models import OrderLineRow, OrderRow
+from fieldround.orders.models import OrderChannel, OrderLineRow, OrderRow
 from fieldround.orders.sync import ORDERS
+from fieldround.payments.models import PaymentRow
+from fieldround.payments.sync import PAYMENTS
 from fieldround.reports.filters import ReportScope
 from fieldround.reports.schemas import ReportRecordPage
 from fieldround.rollups import sources
@@ -33,6 +37,8 @@ class RecordKind(StrEnum):
     VISITS = "visits"
     COMPLETED_VISITS = "completed-visits"
     ORDERS = "orders"
+    PAYMENTS = "payments"
+    AUDITS = "audits"
     ATTENDANCE = "attendance"
     EXPENSES = "expenses"
     TASKS = "tasks"
@@ -63,6 +69,18 @@ def select_records(context: Context, scope: ReportScope, kind: RecordKind) -> Re
                 [sources.ORDERS.condition, *scope.build_conditions(OrderRow)],
                 (OrderRow.date, OrderRow.ordered_at, OrderRow.id),
             )
+        case RecordKind.PAYMENTS:
+            return RecordSelection(
+                PAYMENTS,
+                [sources.PAYMENTS.condition, *scope.build_conditions(PaymentRow)],
+                (PaymentRow.date, PaymentRow.entered_at, PaymentRow.id),
+            )
+        case RecordKind.AUDITS:
+            return RecordSelection(
+                AUDITS,
+                scope.build_conditions(AuditRow),
+                (AuditRow.date, AuditRow.entered_at, AuditRow.id),
+            )
         case RecordKind.ATTENDANCE:
             return RecordSelection(
                 ATTENDANCE,
@@ -87,28 +105,36 @@ def select_records(context: Context, scope: ReportScope, kind: RecordKind) -> Re
 
 
 @dataclass(frozen=True)
-class RankingFilter:
-    """Narrows the kind `orders` to one entry of a ranking. Other kinds ignore it."""
+class OrderSubset:
+    """Narrows the kind `orders` to a product, a client or a channel. Other kinds ignore it."""
 
     product_id: Annotated[UUID | None, Query(alias="productId")] = None
     client_id: Annotated[UUID | None, Query(alias="clientId")] = None
+    channel: OrderChannel | None = None
+
+    def build_conditions(self) -> list[ColumnElement[bool]]:
+        conditions = []
+        if self.product_id:
+            conditions.append(OrderRow.lines.any(OrderLineRow.product_id == self.product_id))
+        if self.client_id:
+            conditions.append(OrderRow.client_id == self.client_id)
+        if self.channel:
+            conditions.append(OrderRow.channel == self.channel)
+        return conditions
 
 
 def fetch_record_page(
     context: Context,
     scope: ReportScope,
     kind: RecordKind,
-    ranking_filter: RankingFilter,
+    order_subset: OrderSubset,
     page: PageRequest,
 ) -> ReportRecordPage:
     selection = select_records(context, scope, kind)
     model = selection.entity.model
     statement = select(model).where(*selection.conditions)
-    if kind is RecordKind.ORDERS and ranking_filter.client_id:
-        statement = statement.where(OrderRow.client_id == ranking_filter.client_id)
-    if kind is RecordKind.ORDERS and ranking_filter.product_id:
-        has_product = OrderRow.lines.any(OrderLineRow.product_id == ranking_filter.product_id)
-        statement = statement.where(has_product)
+    if kind is RecordKind.ORDERS:
+        statement = statement.where(*order_subset.build_conditions())
     rows, next_cursor = fetch_page(
         context.session, statement, page, selection.sort_key, descending=True
     )

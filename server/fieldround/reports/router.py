@@ -9,7 +9,7 @@ from fieldround.core.routing import ReadContext, transactional
 from fieldround.reports import rankings
 from fieldround.reports.exports import ExportKind, build_table
 from fieldround.reports.filters import ReportQuery
-from fieldround.reports.records import RankingFilter, RecordKind, fetch_record_page
+from fieldround.reports.records import OrderSubset, RecordKind, fetch_record_page
 from fieldround.reports.schemas import Ranking, ReportRecordPage, ReportSummary
 from fieldround.reports.summary import build_summary
 
@@ -49,11 +49,11 @@ def list_report_records(
     context: ReadContext,
     kind: RecordKind,
     filters: ReportQuery,
-    ranking_filter: Annotated[RankingFilter, Depends()],
+    order_subset: Annotated[OrderSubset, Depends()],
     page: PageQuery,
 ) -> ReportRecordPage:
     """The records behind a figure, newest first."""
-    return fetch_record_page(context, filters.resolve_scope(context), kind, ranking_filter, page)
+    return fetch_record_page(context, filters.resolve_scope(context), kind, order_subset, page)
 
 
 @router.get("/exports/{kind}", response_class=CsvResponse)

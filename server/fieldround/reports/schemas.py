@@ -31,6 +31,17 @@ class ReportFigures(Schema):
     order_count: int
     order_value: Money
     average_order: Money | None
+    # The three add up to `order_value`.
+    primary_value: Money
+    secondary_value: Money
+    direct_value: Money
+
+    payment_count: int
+    payment_total: Money
+
+    products_audited: int
+    products_in_stock: int
+    availability_pct: DecimalString | None
 
     hours_worked: DecimalString
 

@@ -15,18 +15,19 @@ from fieldround.reports.periods import (
     resolve_previous_range,
 )
 from fieldround.reports.schemas import ReportFigures, ReportSummary
-from fieldround.rollups.models import DailyTotalRow
+from fieldround.rollups.models import CompanyDailyTotalRow, DailyTotalRow
 from fieldround.rollups.service import COLUMN_NAMES
 
 DailySums = Mapping[date, Mapping[str, Decimal]]
 
 
 def load_daily_sums(session: Session, scope: ReportScope) -> DailySums:
-    sums = [func.sum(getattr(DailyTotalRow, name)) for name in COLUMN_NAMES]
-    statement = select(DailyTotalRow.date, *sums).where(*scope.build_conditions(DailyTotalRow))
+    model = CompanyDailyTotalRow if scope.members.member_ids is None else DailyTotalRow
+    sums = [func.sum(getattr(model, name)) for name in COLUMN_NAMES]
+    statement = select(model.date, *sums).where(*scope.build_conditions(model))
     return {
         day: dict(zip(COLUMN_NAMES, values, strict=True))
-        for day, *values in session.execute(statement.group_by(DailyTotalRow.date))
+        for day, *values in session.execute(statement.group_by(model.date))
     }
 
 
@@ -51,7 +52,7 @@ def build_summary(
     dates = list_dates(scope.from_date, scope.to_date)
     grouping = choose_grouping(len(dates))
     return ReportSummary(
-        has_records=bool(daily_sums),
+        has_records=any(any(sums.values()) for sums in daily_sums.values()),
         totals=sum_figures(daily_sums, dates),
         previous_totals=sum_figures(previous_sums, list_dates(previous_from, previous_to)),
         grouping=grouping,

@@ -15,18 +15,20 @@ class RollupRow(Base):
 
     __abstract__ = True
 
-    company_id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
-    date: Mapped[datetime.date] = mapped_column(primary_key=True, sort_order=-1)
+    company_id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-3)
+    date: Mapped[datetime.date] = mapped_column(primary_key=True, sort_order=-2)
+
+
+class MemberRollupRow(RollupRow):
+    __abstract__ = True
+
     member_id: Mapped[UUID] = mapped_column(
         ForeignKey("members.id", ondelete="CASCADE"), primary_key=True, sort_order=-1
     )
 
 
-class DailyTotalRow(RollupRow):
-    """One member's figures on one business date. `rollups.sources` defines each column."""
-
-    __tablename__ = "daily_totals"
-    __table_args__ = (Index(None, "member_id", "date"),)
+class FigureColumns:
+    """`rollups.sources` defines each column."""
 
     visits_planned: Mapped[int]
     visits_completed: Mapped[int]
@@ -35,6 +37,15 @@ class DailyTotalRow(RollupRow):
 
     order_count: Mapped[int]
     order_value: Mapped[Decimal]
+    order_value_primary: Mapped[Decimal]
+    order_value_secondary: Mapped[Decimal]
+    order_value_direct: Mapped[Decimal]
+
+    payment_count: Mapped[int]
+    payment_total: Mapped[Decimal]
+
+    products_audited: Mapped[int]
+    products_in_stock: Mapped[int]
 
     worked_ms: Mapped[int] = mapped_column(BigInteger)
 
@@ -47,7 +58,20 @@ class DailyTotalRow(RollupRow):
     tasks_done: Mapped[int]
 
 
-class DailyProductSaleRow(RollupRow):
+class DailyTotalRow(FigureColumns, MemberRollupRow):
+    """One member's figures on one business date."""
+
+    __tablename__ = "daily_totals"
+    __table_args__ = (Index(None, "member_id", "date"),)
+
+
+class CompanyDailyTotalRow(FigureColumns, RollupRow):
+    """The sum of a date's `daily_totals`, so that a company's year is 365 rows at any size."""
+
+    __tablename__ = "company_daily_totals"
+
+
+class DailyProductSaleRow(MemberRollupRow):
     """The lines of one member's placed orders on one business date, summed by product."""
 
     __tablename__ = "daily_product_sales"

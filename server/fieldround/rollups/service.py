@@ -1,6 +1,8 @@
 """Recomputes rollup rows from the records, so that no sequence of writes can make them drift."""
 
+from collections import defaultdict
 from collections.abc import Collection, Mapping
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import delete, func, select, tuple_
@@ -9,7 +11,7 @@ from sqlalchemy.orm import Session
 
 from fieldround.core.revisions import lock_company
 from fieldround.orders.models import OrderLineRow, OrderRow
-from fieldround.rollups.models import DailyProductSaleRow, DailyTotalRow
+from fieldround.rollups.models import CompanyDailyTotalRow, DailyProductSaleRow, DailyTotalRow
 from fieldround.rollups.selection import Selection
 from fieldround.rollups.source import Figures, MemberDay, Source
 from fieldround.rollups.sources import IS_PLACED, ORDERS, SOURCES
@@ -20,6 +22,13 @@ EMPTY_FIGURES: Figures = dict.fromkeys(COLUMN_NAMES, 0)
 TOTALS_INSERT = insert(DailyTotalRow)
 TOTALS_UPSERT = TOTALS_INSERT.on_duplicate_key_update(
     {name: TOTALS_INSERT.inserted[name] for name in COLUMN_NAMES}
+)
+COMPANY_TOTALS_INSERT = insert(CompanyDailyTotalRow)
+COMPANY_TOTALS_INCREMENT = COMPANY_TOTALS_INSERT.on_duplicate_key_update(
+    {
+        name: getattr(CompanyDailyTotalRow, name) + COMPANY_TOTALS_INSERT.inserted[name]
+        for name in COLUMN_NAMES
+    }
 )
 
 
@@ -39,7 +48,9 @@ def recompute_rollups(
         for key, figures in totals.items()
         if figures != stored_totals.get(key, EMPTY_FIGURES)
     }
-    store_totals(session, selection.company_id, changed_totals)
+    if changed_totals:
+        store_totals(session, selection.company_id, changed_totals)
+        update_company_totals(session, selection.company_id, stored_totals, changed_totals)
     if ORDERS in sources:
         replace_product_sales(session, selection)
 
@@ -65,6 +76,24 @@ def store_totals(session: Session, company_id: UUID, totals: Mapping[MemberDay, 
     if empty_keys := [key for key, figures in totals.items() if figures == EMPTY_FIGURES]:
         is_empty = tuple_(DailyTotalRow.member_id, DailyTotalRow.date).in_(empty_keys)
         session.connection().execute(delete(DailyTotalRow).where(is_empty))
+
+
+def update_company_totals(
+    session: Session,
+    company_id: UUID,
+    old_totals: Mapping[MemberDay, Figures],
+    new_totals: Mapping[MemberDay, Figures],
+) -> None:
+    """Add the differences. They are exact, because both were read under the company's lock."""
+    differences: dict[date, Figures] = defaultdict(EMPTY_FIGURES.copy)
+    for (member_id, day), figures in new_totals.items():
+        old_figures = old_totals.get((member_id, day), EMPTY_FIGURES)
+        for name in COLUMN_NAMES:
+            differences[day][name] += figures[name] - old_figures[name]
+    rows = [
+        {"company_id": company_id, "date": day, **values} for day, values in differences.items()
+    ]
+    session.connection().execute(COMPANY_TOTALS_INCREMENT, rows)
 
 
 def replace_product_sales(session: Session, selection: Selection) -> None:

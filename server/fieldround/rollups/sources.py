@@ -3,15 +3,17 @@
 from collections import defaultdict
 from datetime import timedelta
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, func, select, true
 from sqlalchemy.orm import Session
 
 from fieldround.attendance.hours import Interval, sum_intervals
 from fieldround.attendance.models import AttendanceRow
+from fieldround.audits.models import AuditRow
 from fieldround.companies.models import CompanyRow
 from fieldround.core.company_time import get_business_date, get_day_start
 from fieldround.expenses.models import CLAIMED_STATUSES, ExpenseCategory, ExpenseRow
-from fieldround.orders.models import PLACED_STATUSES, OrderRow
+from fieldround.orders.models import PLACED_STATUSES, OrderChannel, OrderRow
+from fieldround.payments.models import PaymentRow, PaymentStatus
 from fieldround.rollups.selection import Selection
 from fieldround.rollups.source import (
     AggregateSource,
@@ -92,7 +94,29 @@ VISITS = AggregateSource(
     date_attribute="planned_date",
 )
 ORDERS = AggregateSource(
-    OrderRow, IS_PLACED, {"order_count": func.count(), "order_value": func.sum(OrderRow.total)}
+    OrderRow,
+    IS_PLACED,
+    {
+        "order_count": func.count(),
+        "order_value": func.sum(OrderRow.total),
+        **{
+            f"order_value_{channel}": sum_where(OrderRow.channel == channel, OrderRow.total)
+            for channel in OrderChannel
+        },
+    },
+)
+PAYMENTS = AggregateSource(
+    PaymentRow,
+    PaymentRow.status == PaymentStatus.RECORDED,
+    {"payment_count": func.count(), "payment_total": func.sum(PaymentRow.amount)},
+)
+AUDITS = AggregateSource(
+    AuditRow,
+    true(),
+    {
+        "products_audited": func.sum(AuditRow.product_count),
+        "products_in_stock": func.sum(AuditRow.in_stock_count),
+    },
 )
 EXPENSES = AggregateSource(
     ExpenseRow,
@@ -104,4 +128,12 @@ EXPENSES = AggregateSource(
 )
 TASKS = TaskSource()
 
-SOURCES: tuple[Source, ...] = (VISITS, ORDERS, AttendanceSource(), EXPENSES, TASKS)
+SOURCES: tuple[Source, ...] = (
+    VISITS,
+    ORDERS,
+    PAYMENTS,
+    AUDITS,
+    AttendanceSource(),
+    EXPENSES,
+    TASKS,
+)

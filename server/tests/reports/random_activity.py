@@ -4,6 +4,7 @@ from collections import Counter, defaultdict
 from uuid import uuid4
 
 from tests.attendance.support import build_instant, end_day
+from tests.audits.factories import build_audit_content, build_audit_line
 from tests.helpers import build_headers
 from tests.orders.factories import build_line
 
@@ -128,6 +129,21 @@ class RandomActivity:
         body = {"orderIds": [self.choose_record("orders")[1]["id"]], "status": status}
         self.send_request(status, self.admin, "POST", "/orders/review", body | {"reason": "Stock"})
 
+    def collect_payment(self):
+        rep, outlet = self.random.choice(self.reps), self.random.choice(self.outlets)
+        body = {"clientId": str(outlet.id), "amount": self.choose_amount(), "method": "cash"}
+        self.create_record("payments", rep, rep, body, self.choose_instant())
+
+    def void_payment(self):
+        path = f"/payments/{self.choose_record('payments')[1]['id']}/void"
+        self.send_request("void payment", self.admin, "POST", path, {"reason": "Counted twice"})
+
+    def audit_shelf(self):
+        rep, outlet = self.random.choice(self.reps), self.random.choice(self.outlets)
+        lines = [build_audit_line(product, self.random.randrange(3)) for product in self.products]
+        body = {"clientId": str(outlet.id), **build_audit_content(lines)}
+        self.create_record("audits", rep, rep, body, self.choose_instant())
+
     def build_expense_fields(self):
         return {
             "category": self.random.choice(["travel", "food", "lodging", "other"]),
@@ -179,6 +195,8 @@ class RandomActivity:
             self.record_session,
             self.plan_visit,
             self.take_order,
+            self.collect_payment,
+            self.audit_shelf,
             self.claim_expense,
             self.assign_task,
         ]
@@ -188,6 +206,7 @@ class RandomActivity:
             self.change_visit,
             self.submit_order,
             self.review_order,
+            self.void_payment,
             self.edit_expense,
             self.review_expense,
             self.change_task,

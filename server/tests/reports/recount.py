@@ -8,9 +8,11 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 
 from fieldround.attendance.models import AttendanceRow
+from fieldround.audits.models import AuditRow
 from fieldround.core.database import open_transaction
 from fieldround.expenses.models import ExpenseRow
 from fieldround.orders.models import OrderRow
+from fieldround.payments.models import PaymentRow
 from fieldround.tasks.models import TaskRow
 from fieldround.visits.models import VisitRow
 from tests.reports.support import fetch_csv_rows, fetch_report
@@ -24,6 +26,12 @@ SUMMARY_HEADERS = {
     "visitsWithOrder": "Visits with an order",
     "orderCount": "Orders",
     "orderValue": "Order value",
+    "primaryValue": "Primary sales",
+    "secondaryValue": "Secondary sales",
+    "directValue": "Direct sales",
+    "paymentTotal": "Collections",
+    "productsAudited": "Products audited",
+    "productsInStock": "Products in stock",
     "hoursWorked": "Hours worked",
     "tasksDue": "Tasks due",
     "tasksDone": "Tasks done",
@@ -59,6 +67,14 @@ class Tally:
             visitsWithOrder=int(has_order and is_completed),
         )
 
+    def add_order(self, day, channel, total):
+        self.add_figures(day, orderCount=1, orderValue=total, **{f"{channel}Value": total})
+
+    def add_audit(self, day, in_stock_flags):
+        self.add_figures(
+            day, productsAudited=len(in_stock_flags), productsInStock=sum(in_stock_flags)
+        )
+
     def add_session(self, day, member, start, end):
         self.worked_seconds[day, member].update(range(int(start.timestamp()), int(end.timestamp())))
 
@@ -86,7 +102,13 @@ def recount_records(member_ids, params):
             )
     for order in orders:
         if order.member_id in member_ids:
-            tally.add_figures(order.date, orderCount=1, orderValue=order.total)
+            tally.add_order(order.date, order.channel, order.total)
+    for payment in load_rows(PaymentRow):
+        if payment.member_id in member_ids and payment.status == "recorded":
+            tally.add_figures(payment.date, paymentTotal=payment.amount)
+    for audit in load_rows(AuditRow):
+        if audit.member_id in member_ids:
+            tally.add_audit(audit.date, [line.in_stock for line in audit.lines])
     for row in load_rows(AttendanceRow):
         if row.member_id in member_ids and row.check_out_at:
             tally.add_session(row.date, row.member_id, row.check_in_at, row.check_out_at)
@@ -129,13 +151,20 @@ def read_summary_export(client, member, params):
 
 
 def read_record_exports(client, member, params):
+    """Audits have no export, so they come from their record list."""
     tally = Tally()
+    for audit in fetch_report(client, member, "records/audits", params)["records"].get(
+        "audits", []
+    ):
+        tally.add_audit(audit["date"], [line["inStock"] for line in audit["lines"]])
     for row in fetch_csv_rows(client, member, "visits", params):
         flags = {"is_planned": row["Planned"] == "yes", "has_order": row["Has order"] == "yes"}
         tally.add_visit(row["Date"], status=row["Status"], **flags)
     for row in fetch_csv_rows(client, member, "order-lines", params):
         if row["Order total"]:
-            tally.add_figures(row["Date"], orderCount=1, orderValue=Decimal(row["Order total"]))
+            tally.add_order(row["Date"], row["Channel"], Decimal(row["Order total"]))
+    for row in fetch_csv_rows(client, member, "payments", params):
+        tally.add_figures(row["Date"], paymentTotal=Decimal(row["Amount"]))
     for row in fetch_csv_rows(client, member, "attendance", params):
         if row["Check-out"]:
             times = (datetime.fromisoformat(f"{row[name]}Z") for name in ("Check-in", "Check-out"))

@@ -5,12 +5,19 @@ import pytest
 
 from fieldround.expenses.models import ExpenseCategory, ExpenseStatus
 from fieldround.orders.models import OrderStatus
+from fieldround.payments.models import PaymentStatus
 from fieldround.reports.figures import calculate_percentage
 from fieldround.tasks.models import TaskStatus
 from fieldround.visits.models import VisitStatus
 from tests.attendance.support import check_in, check_out
+from tests.audits.factories import build_audit_line, create_audit
+from tests.clients.factories import create_client
+from tests.distributors.factories import create_distributor
 from tests.expenses.factories import create_expense
+from tests.factories import delete_row
 from tests.orders.factories import build_line, create_order
+from tests.payments.factories import create_payment
+from tests.products.factories import create_product
 from tests.reports.support import fetch_report, fetch_totals
 from tests.tasks.factories import create_task
 from tests.visits.factories import create_visit
@@ -56,6 +63,39 @@ def test_order_figures_leave_out_drafts_and_cancelled_orders(client, rep, outlet
     assert (totals["orderValue"], totals["averageOrder"]) == ("262.50", "131.25")
 
 
+def test_order_value_is_split_by_channel(client, company, rep, outlet, product):
+    distributor = create_distributor(company)
+    supplied_outlet = create_client(company, distributor_id=distributor.id)
+    for qty, buyer in enumerate((distributor, supplied_outlet, outlet), start=1):
+        create_order(rep, buyer, [build_line(product, qty)])
+
+    totals = fetch_totals(client, rep)
+
+    values = [totals[f"{channel}Value"] for channel in ("primary", "secondary", "direct")]
+    assert values == ["52.50", "105.00", "157.50"]
+
+
+def test_shelf_availability_weighs_every_audited_product(client, company, rep, outlet, product):
+    lines = [build_audit_line(create_product(company, f"Item {index}")) for index in range(3)]
+    create_audit(rep, outlet, lines)
+    create_audit(rep, outlet, [build_audit_line(product, facings=0)])
+
+    assert fetch_totals(client, rep)["availabilityPct"] == "75.0"
+
+
+def test_collections_leave_out_voided_payments(client, rep, outlet):
+    for status in PaymentStatus:
+        create_payment(rep, outlet, "100.00", status=status)
+
+    assert fetch_totals(client, rep)["paymentTotal"] == "100.00"
+
+
+def test_a_range_whose_only_record_was_deleted_has_no_records(client, admin, rep):
+    delete_row(create_expense(rep))
+
+    assert fetch_report(client, admin, "summary")["hasRecords"] is False
+
+
 def test_hours_are_rounded_after_summing_the_days(client, rep):
     for day in ("2026-03-02", "2026-03-03", "2026-03-04"):
         check_out(client, rep, check_in(client, rep, "09:00", day), "16:20")
@@ -83,7 +123,13 @@ def test_task_completion_leaves_out_cancelled_tasks(client, manager, rep):
 def test_a_range_without_records_has_no_ratios(client, manager):
     summary = fetch_report(client, manager, "summary")
 
-    ratios = ("completionPct", "strikeRatePct", "averageOrder", "taskCompletionPct")
+    ratios = (
+        "completionPct",
+        "strikeRatePct",
+        "averageOrder",
+        "availabilityPct",
+        "taskCompletionPct",
+    )
     assert summary["hasRecords"] is False
     assert {summary["totals"][name] for name in ratios} == {None}
 

@@ -1,4 +1,5 @@
 from tests.clients.factories import create_client
+from tests.distributors.factories import create_distributor
 from tests.orders.factories import build_line, create_order
 from tests.products.factories import create_product
 from tests.reports.support import fetch_report
@@ -45,3 +46,10 @@ def test_a_ranked_client_opens_its_orders(client, company, rep, outlet, product)
     create_order(rep, create_client(company, "Other"), [build_line(product)])
 
     assert list_order_numbers(client, rep, {"clientId": outlet.id}) == [1]
+
+
+def test_a_channel_opens_its_orders(client, company, rep, outlet, product):
+    create_order(rep, outlet, [build_line(product)])
+    create_order(rep, create_distributor(company), [build_line(product)])
+
+    assert list_order_numbers(client, rep, {"channel": "primary"}) == [2]

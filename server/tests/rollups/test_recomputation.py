@@ -1,18 +1,21 @@
 from datetime import UTC, date, datetime
 from decimal import Decimal
+from functools import partial
 
 import pytest
 from sqlalchemy import delete, select
 
 from fieldround.core.database import open_transaction
 from fieldround.orders.models import OrderStatus
-from fieldround.rollups.models import DailyProductSaleRow, DailyTotalRow
+from fieldround.rollups.models import CompanyDailyTotalRow, DailyProductSaleRow, DailyTotalRow
 from fieldround.rollups.selection import Selection
 from fieldround.rollups.service import recompute_rollups
 from fieldround.visits.models import VisitRow, VisitStatus
 from tests.clients.factories import create_client
 from tests.expenses.factories import create_expense
+from tests.expenses.support import post_expense
 from tests.factories import delete_row, update_row
+from tests.helpers import run_concurrently
 from tests.orders.factories import build_line, create_order
 from tests.products.factories import create_product
 from tests.tasks.factories import create_task
@@ -91,3 +94,10 @@ def test_recompute_rollups_follows_a_bulk_statement(company, rep, other_rep, out
         recompute_rollups(session, Selection(company.id, [rep.id]))
 
     assert load_column(DailyTotalRow.visits_planned) == {(other_rep.id, DAY): 1}
+
+
+def test_concurrent_writes_all_reach_the_company_total(client, rep, other_rep):
+    run_concurrently(*(partial(post_expense, client, member) for member in [rep, other_rep] * 4))
+
+    with open_transaction() as session:
+        assert session.scalars(select(CompanyDailyTotalRow.expenses_food)).all() == [100]

@@ -40,6 +40,32 @@ def upgrade() -> None:
         sa.UniqueConstraint("invite_code", name=op.f("uq_companies_invite_code")),
     )
     op.create_table(
+        "company_daily_totals",
+        sa.Column("company_id", sa.BINARY(16), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("visits_planned", sa.Integer(), nullable=False),
+        sa.Column("visits_completed", sa.Integer(), nullable=False),
+        sa.Column("visits_unplanned", sa.Integer(), nullable=False),
+        sa.Column("visits_with_order", sa.Integer(), nullable=False),
+        sa.Column("order_count", sa.Integer(), nullable=False),
+        sa.Column("order_value", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("order_value_primary", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("order_value_secondary", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("order_value_direct", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("payment_count", sa.Integer(), nullable=False),
+        sa.Column("payment_total", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("products_audited", sa.Integer(), nullable=False),
+        sa.Column("products_in_stock", sa.Integer(), nullable=False),
+        sa.Column("worked_ms", sa.BigInteger(), nullable=False),
+        sa.Column("expenses_travel", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("expenses_food", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("expenses_lodging", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("expenses_other", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("tasks_due", sa.Integer(), nullable=False),
+        sa.Column("tasks_done", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("company_id", "date"),
+    )
+    op.create_table(
         "revoked_sign_ins",
         sa.Column("sign_in_id", sa.BINARY(16), nullable=False),
         sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
@@ -397,6 +423,13 @@ def upgrade() -> None:
         sa.Column("visits_with_order", sa.Integer(), nullable=False),
         sa.Column("order_count", sa.Integer(), nullable=False),
         sa.Column("order_value", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("order_value_primary", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("order_value_secondary", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("order_value_direct", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("payment_count", sa.Integer(), nullable=False),
+        sa.Column("payment_total", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("products_audited", sa.Integer(), nullable=False),
+        sa.Column("products_in_stock", sa.Integer(), nullable=False),
         sa.Column("worked_ms", sa.BigInteger(), nullable=False),
         sa.Column("expenses_travel", sa.Numeric(precision=20, scale=2), nullable=False),
         sa.Column("expenses_food", sa.Numeric(precision=20, scale=2), nullable=False),
@@ -1452,5 +1485,6 @@ def downgrade() -> None:
     op.drop_table("password_resets")
     op.drop_table("audit_templates")
     op.drop_table("revoked_sign_ins")
+    op.drop_table("company_daily_totals")
     op.drop_table("companies")
     op.drop_table("accounts")
