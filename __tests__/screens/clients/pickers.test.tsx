@@ -84,5 +84,7 @@ test("checking more than maxCount names the limit", async () => {
   await renderMultiPicker({ maxCount: 1 });
   await pressOption("checkbox", /Elm Grocers/);
   await pressOption("checkbox", /Acorn Deli/);
-  expect(screen.getByText("You can add up to 1 client.", { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(
+    screen.getByText("You can add up to 1 client.", { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
 });
