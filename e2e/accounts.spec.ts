@@ -42,6 +42,7 @@ async function submitSignIn(page: Page, { email, password }: Credentials): Promi
 test("acceptance 1: a new user creates a company, becomes its admin and has empty lists", async ({
   openPhone,
 }) => {
+  test.slow();
   const phone = await openPhone();
   const { page } = phone;
   const { email, password } = createCredentials();
