@@ -15,6 +15,7 @@ const EMPTY_TITLES_BY_ROUTE = {
   "/attendance": "No reps yet",
   "/my-attendance": "No attendance yet",
   "/all-clients": "No clients yet",
+  "/audits": "No recent audits",
   "/products": "No products yet",
   "/tasks": "No tasks to do",
   "/notifications": "No notifications yet",

@@ -55,6 +55,16 @@ export function getOrderFormValues({ lines, note }: Order): OrderFormValues {
   };
 }
 
+/** A product that is in `values` already keeps its line. */
+export function addMissingLines(
+  values: OrderFormValues,
+  lines: readonly FormLine[],
+): OrderFormValues {
+  const productIds = new Set(values.lines.map(({ productId }) => productId));
+  const missingLines = lines.filter(({ productId }) => !productIds.has(productId));
+  return { ...values, lines: [...values.lines, ...missingLines] };
+}
+
 export function findOrderFormError(
   { lines }: OrderFormValues,
   status: OwnerStatus,

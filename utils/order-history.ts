@@ -1,6 +1,6 @@
 import type { Client, Order, Product, Schemas } from "@/types/entities";
 
-import { type FormLine, toOfferedProduct } from "./order-form";
+import { type FormLine, NO_DISCOUNT, toOfferedProduct } from "./order-form";
 import { compareOrders, isPlaced } from "./orders";
 
 export type LastOrder = Schemas["LastOrder"];
@@ -35,7 +35,7 @@ export function getOrderHistory(client: Client, ownOrders: readonly Order[]): Or
 
 /** Keeps the quantities and discounts, and takes names, prices and tax from today's catalog. */
 export function repeatOrder(
-  order: LastOrder,
+  order: Pick<LastOrder, "lines">,
   productsById: ReadonlyMap<string, Product>,
 ): RepeatedOrder {
   const result: RepeatedOrder = { lines: [], unavailableNames: [] };
@@ -48,4 +48,19 @@ export function repeatOrder(
     }
   }
   return result;
+}
+
+/** A line for each product, with its quantity in `lastOrder`, or else 1. */
+export function suggestLines(
+  productIds: readonly string[],
+  lastOrder: LastOrder | null,
+  productsById: ReadonlyMap<string, Product>,
+): RepeatedOrder {
+  const lines = productIds
+    .flatMap((id) => productsById.get(id) ?? [])
+    .map(({ id, name }) => {
+      const qty = lastOrder?.lines.find((line) => line.productId === id)?.qty ?? 1;
+      return { productId: id, name, qty, discountPct: NO_DISCOUNT };
+    });
+  return repeatOrder({ lines }, productsById);
 }

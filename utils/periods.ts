@@ -9,6 +9,7 @@ export const PERIODS = [
   { value: "today", label: "Today" },
   { value: "yesterday", label: "Yesterday" },
   { value: "thisWeek", label: "This week" },
+  { value: "last30Days", label: "Last 30 days" },
   { value: "thisMonth", label: "This month" },
   { value: "lastMonth", label: "Last month" },
 ] as const;
@@ -40,6 +41,8 @@ export function getPeriodDates(period: Period, today: string): { from?: string; 
       return { from: addDays(today, -1), to: addDays(today, -1) };
     case "thisWeek":
       return { from: getWeekStart(today), to: today };
+    case "last30Days":
+      return { from: addDays(today, -29), to: today };
     case "thisMonth":
       return { from: getMonthStart(today), to: today };
     case "lastMonth":

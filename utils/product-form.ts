@@ -6,7 +6,7 @@ import { createDecimalSchema } from "./decimal-input";
 import { roundMoney } from "./money";
 import { createOptionalTextSchema, createTextSchema } from "./text-schemas";
 
-const MAX_UNIT_PRICE = 99_999_999.99;
+export const MAX_UNIT_PRICE = 99_999_999.99;
 
 export type ProductFields = Pick<Product, "name" | "sku" | "category" | "unitPrice" | "taxPct">;
 export type ProductFormValues = Record<keyof ProductFields, string>;

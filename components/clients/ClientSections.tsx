@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { ClientLastAudit } from "@/components/audits/ClientLastAudit";
 import { ClientLastOrder } from "@/components/orders/ClientLastOrder";
 import { UnsentChip } from "@/components/sync/UnsentChip";
 import { Button } from "@/components/ui";
@@ -23,6 +24,7 @@ export function ClientSections({ client }: { client: Client }): ReactElement {
       <ClientStatusBanner client={client} />
       <ClientLocationCard client={client} />
       <ClientLastOrder client={client} />
+      <ClientLastAudit client={client} />
       <ClientDetailsSection client={client} />
       <ClientTimeline clientId={client.id} />
       {MANAGER_ROLES.includes(role) && (

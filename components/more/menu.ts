@@ -78,6 +78,13 @@ export const MENU_SECTIONS: readonly { title: string; items: readonly MenuItem[]
         roles: MANAGER_ROLES,
       },
       {
+        title: "Shelf audits",
+        subtitle: "Availability and share of shelf",
+        icon: "view-grid-outline",
+        href: "/audits",
+        roles: MANAGER_ROLES,
+      },
+      {
         title: "Field reports",
         subtitle: "Market, competitors, stock and issues",
         icon: "note-text-outline",
@@ -115,6 +122,13 @@ export const MENU_SECTIONS: readonly { title: string; items: readonly MenuItem[]
         subtitle: "Members who asked to delete their data",
         icon: "shield-account-outline",
         href: "/deletion-requests",
+        roles: ["admin"],
+      },
+      {
+        title: "Audit templates",
+        subtitle: "What reps check on the shelf",
+        icon: "clipboard-list-outline",
+        href: "/audit-templates",
         roles: ["admin"],
       },
       {

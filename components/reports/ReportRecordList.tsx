@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
+import { AuditRow } from "@/components/audits/AuditRow";
 import { ExpenseRow } from "@/components/expenses/ExpenseRow";
 import { OrderRow } from "@/components/orders/OrderRow";
 import { TaskRow } from "@/components/tasks/TaskRow";
@@ -54,15 +55,8 @@ export function ReportRecordList({ kind, query, header }: ReportRecordListProps)
         return (
           <ClientRecordRow record={record} valueText={formatters.formatMoney(record.amount)} />
         );
-      case "audits": {
-        const inStockCount = record.lines.filter(({ inStock }) => inStock).length;
-        return (
-          <ClientRecordRow
-            record={record}
-            valueText={`${inStockCount} of ${record.lines.length}`}
-          />
-        );
-      }
+      case "audits":
+        return <AuditRow audit={record} />;
       case "attendance":
         return <TeamSessionRow session={record} />;
       case "expenses":

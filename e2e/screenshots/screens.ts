@@ -1,4 +1,5 @@
 import type { Phone } from "../support/phone";
+import { ADMIN_AUDIT_SCREENS, MANAGER_AUDIT_SCREENS, REP_AUDIT_SCREENS } from "./audit-screens";
 import { CATALOG_SCREENS, MANAGER_CLIENT_SCREENS, REP_CLIENT_SCREENS } from "./client-screens";
 import { ADMIN_DELETION_SCREENS, REP_DELETION_SCREENS } from "./deletion-screens";
 import { IMPORT_SCREENS } from "./import-screens";
@@ -37,6 +38,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     { route: "/my-attendance" },
     { route: "/more" },
     ...REP_CLIENT_SCREENS,
+    ...REP_AUDIT_SCREENS,
     ...REP_ORDER_SCREENS,
     ...REP_EXPENSE_SCREENS,
     ...REP_TASK_SCREENS,
@@ -88,6 +90,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     },
     { route: "/attendance/new" },
     ...MANAGER_CLIENT_SCREENS,
+    ...MANAGER_AUDIT_SCREENS,
     ...MANAGER_ORDER_SCREENS,
     ...REPORT_SCREENS,
     ...MANAGER_EXPENSE_SCREENS,
@@ -117,6 +120,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     { route: "/profile/password" },
     { route: "/profile/privacy" },
     ...CATALOG_SCREENS,
+    ...ADMIN_AUDIT_SCREENS,
     ...IMPORT_SCREENS,
     ...ADMIN_DELETION_SCREENS,
   ],

@@ -8,7 +8,7 @@ import type { Screen } from "./screens";
 
 const OFFSET_FROM_PIN_DEGREES = 0.0012;
 
-async function signInToApi(role: string): Promise<Api> {
+export async function signInToApi(role: string): Promise<Api> {
   const { email, password } = demoAccounts.find((account) => account.role === role)!;
   const tokens = await requireData(
     createApi().POST("/auth/session", { body: { email, password } }),

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from "react";
 
 import { useDraft } from "@/hooks/forms/use-draft";
 import { createOrderFormStore, type OrderFormStore } from "@/hooks/orders/order-form-store";
-import type { OrderFormValues } from "@/utils/order-form";
+import { addMissingLines, type OrderFormValues } from "@/utils/order-form";
 
 interface OrderForm {
   store: OrderFormStore;
@@ -15,9 +15,15 @@ interface OrderForm {
 }
 
 /** The state of the order form. Each change is stored, so that it survives an app kill. */
-export function useOrderForm(draftKey: string, initialValues: OrderFormValues): OrderForm {
+export function useOrderForm(
+  draftKey: string,
+  initialValues: OrderFormValues,
+  addedLines: OrderFormValues["lines"] = [],
+): OrderForm {
   const { storedValue, saveDraft, clearDraft } = useDraft<OrderFormValues>(draftKey);
-  const [store] = useState(() => createOrderFormStore(storedValue ?? initialValues));
+  const [store] = useState(() =>
+    createOrderFormStore(storedValue ? addMissingLines(storedValue, addedLines) : initialValues),
+  );
   const [isRestored, setIsRestored] = useState(storedValue !== undefined);
   const isClosedRef = useRef(false);
 

@@ -22,7 +22,10 @@ export interface ReportData<Data> extends ReadState {
  * Fetches when its screen gains focus, and every minute while it has it. It ignores `changed`
  * events, of which a large team sends several a second.
  */
-function useReportData<Data>(key: unknown[], fetchData: () => Promise<Data>): ReportData<Data> {
+export function useReportData<Data>(
+  key: unknown[],
+  fetchData: () => Promise<Data>,
+): ReportData<Data> {
   const { data, dataUpdatedAt, error, isPending, refetch } = useQuery({
     queryKey: [REPORTS_KEY, ...key],
     queryFn: fetchData,

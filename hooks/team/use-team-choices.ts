@@ -22,7 +22,7 @@ export interface TeamChoicesState<Choices> {
 export function useTeamChoices<Choices extends object>(
   listDefaults: Choices,
 ): TeamChoicesState<Choices> {
-  const defaults: Choices & TeamChoices = { ...listDefaults, memberId: null, period: "all" };
+  const defaults: Choices & TeamChoices = { memberId: null, period: "all", ...listDefaults };
   const [choices, replaceChoices] = useState(defaults);
   const dates = getPeriodDates(choices.period, useToday());
   return {

@@ -53,6 +53,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   task_reassigned: "This task was given to someone else before your change arrived.",
   too_many_comments: "A task can hold at most 200 comments.",
 
+  audit_locked: "An audit can only be changed on the day it was taken. Discard your change.",
+  audit_template_exists: "Another admin made this template first. Discard yours, then edit theirs.",
   client_code_taken: "Another client already has this code.",
   order_locked: "This order was already submitted, so it can't be changed. Discard your change.",
   sku_taken: "Another product already has this SKU.",

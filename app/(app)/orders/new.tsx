@@ -5,7 +5,14 @@ import { NewOrderForm } from "@/components/orders/form/NewOrderForm";
 import type { NewOrderParams } from "@/components/orders/open-order-form";
 
 export default function NewOrderScreen(): ReactElement {
-  const { clientId, visitId, repeat } = useLocalSearchParams<NewOrderParams>();
+  const { clientId, visitId, repeat, productIds } = useLocalSearchParams<NewOrderParams>();
   if (!clientId) return <Redirect href="/" />;
-  return <NewOrderForm clientId={clientId} visitId={visitId} isRepeat={repeat === "1"} />;
+  return (
+    <NewOrderForm
+      clientId={clientId}
+      visitId={visitId}
+      isRepeat={repeat === "1"}
+      productIds={productIds?.split(",") ?? []}
+    />
+  );
 }

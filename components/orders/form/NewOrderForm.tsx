@@ -7,7 +7,7 @@ import { useOrderHistory } from "@/hooks/orders/use-order-history";
 import { getNewOrderDraftKey } from "@/hooks/orders/use-unfinished-orders";
 import { useRecord } from "@/hooks/records/use-record";
 import { useRecords } from "@/hooks/records/use-records";
-import { repeatOrder } from "@/utils/order-history";
+import { repeatOrder, suggestLines } from "@/utils/order-history";
 
 import { OrderForm } from "./OrderForm";
 
@@ -19,13 +19,20 @@ interface NewOrderFormProps {
   visitId?: string;
   /** Starts from the client's last order. */
   isRepeat: boolean;
+  /** Products to add, also to an unfinished order. */
+  productIds: readonly string[];
 }
 
 function describeUnavailableProducts(names: readonly string[]): string {
   return `No longer sold, so left out: ${names.join("; ")}.`;
 }
 
-export function NewOrderForm({ clientId, visitId, isRepeat }: NewOrderFormProps): ReactElement {
+export function NewOrderForm({
+  clientId,
+  visitId,
+  isRepeat,
+  productIds,
+}: NewOrderFormProps): ReactElement {
   const { record: client, ...clientState } = useRecord("clients", clientId);
   const visits = useRecords("visits");
   const products = useRecords("products");
@@ -43,18 +50,21 @@ export function NewOrderForm({ clientId, visitId, isRepeat }: NewOrderFormProps)
   }
 
   const { lastOrder, boughtProductIds } = history;
-  const repeated = isRepeat && lastOrder ? repeatOrder(lastOrder, products.recordsById) : null;
+  const suggested = suggestLines(productIds, lastOrder, products.recordsById);
+  const { lines, unavailableNames } =
+    isRepeat && lastOrder ? repeatOrder(lastOrder, products.recordsById) : suggested;
   const target = { clientId, clientName, visitId: visitId ?? visit?.id ?? null };
   return (
     <OrderForm
       title={TITLE}
       clientName={clientName}
       draftKey={getNewOrderDraftKey(clientId)}
-      initialValues={{ lines: repeated?.lines ?? [], note: "" }}
+      initialValues={{ lines, note: "" }}
+      addedLines={suggested.lines}
       boughtProductIds={boughtProductIds}
       notice={
-        repeated?.unavailableNames.length ? (
-          <Banner tone="warning" message={describeUnavailableProducts(repeated.unavailableNames)} />
+        unavailableNames.length > 0 ? (
+          <Banner tone="warning" message={describeUnavailableProducts(unavailableNames)} />
         ) : null
       }
       onSave={(values, status) => createOrder(target, values, status)}

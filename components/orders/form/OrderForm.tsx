@@ -17,6 +17,8 @@ interface OrderFormProps {
   clientName: string;
   draftKey: string;
   initialValues: OrderFormValues;
+  /** The lines of `initialValues` that restored input gets too. */
+  addedLines?: OrderFormValues["lines"];
   boughtProductIds: readonly string[];
   /** A banner about `initialValues`. It is hidden while restored input replaces them. */
   notice?: ReactNode;
@@ -28,7 +30,11 @@ interface OrderFormProps {
 export function OrderForm(props: OrderFormProps): ReactElement {
   const { title, clientName, draftKey, initialValues, boughtProductIds, notice, actions } = props;
   const formatters = useFormatters();
-  const { store, isRestored, resetForm, closeForm } = useOrderForm(draftKey, initialValues);
+  const { store, isRestored, resetForm, closeForm } = useOrderForm(
+    draftKey,
+    initialValues,
+    props.addedLines,
+  );
   const [view, setView] = useState<ProductView>(() => {
     if (store.getState().lines.length > 0) return "order";
     return boughtProductIds.length > 0 ? "bought" : "all";

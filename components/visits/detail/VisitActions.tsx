@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AuditTile } from "@/components/audits/AuditTile";
 import { openOrderForm } from "@/components/orders/open-order-form";
 import { AddPhotoSheet } from "@/components/photos";
 import { spacing } from "@/constants/theme";
@@ -19,6 +20,7 @@ export function VisitActions({ visit }: { visit: Visit }): ReactElement {
           label="New order"
           onPress={() => openOrderForm({ clientId: visit.clientId, visitId: visit.id })}
         />
+        <AuditTile visit={visit} />
         <ActionTile
           icon="camera-outline"
           label="Add photo"

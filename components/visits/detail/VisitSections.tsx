@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { VisitAudits } from "@/components/audits/VisitAudits";
 import { VisitOrders } from "@/components/orders/VisitOrders";
 import { PhotoGrid } from "@/components/photos";
 import { AppText, Card, SectionHeader } from "@/components/ui";
@@ -30,6 +31,7 @@ export function VisitSections({ visit, client, isOwn }: VisitSectionsProps): Rea
       <VisitResultCard visit={visit} />
       {canRecordWork && <VisitActions visit={visit} />}
       {visit.startAt && <VisitOrders visit={visit} isOwn={isOwn} />}
+      {visit.startAt && <VisitAudits visitId={visit.id} isOwn={isOwn} />}
       {client && <ClientHistoryCard visit={visit} client={client} canOrder={canRecordWork} />}
       {canRecordWork && <VisitNotesCard key={getNotesDraftKey(visit)} visit={visit} />}
       {!canRecordWork && visit.notes !== "" && (

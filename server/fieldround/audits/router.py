@@ -1,9 +1,9 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter
 
 from fieldround.audits import service, templates
+from fieldround.audits.filters import AuditQuery
 from fieldround.audits.models import AuditRow
 from fieldround.audits.overview import build_overview
 from fieldround.audits.schemas import (
@@ -16,7 +16,6 @@ from fieldround.audits.schemas import (
     AuditUpdate,
 )
 from fieldround.audits.sync import AUDIT_TEMPLATES, AUDITS
-from fieldround.core.filters import TeamFilter
 from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import get_record
 from fieldround.core.routing import ReadContext, WriteContext, transactional
@@ -55,29 +54,17 @@ def create_audit(context: WriteContext, body: AuditCreate) -> Audit:
 
 @router.get("/audits")
 @transactional
-def list_audits(
-    context: ReadContext,
-    page: PageQuery,
-    filters: Annotated[TeamFilter, Depends()],
-    client_id: Annotated[UUID | None, Query(alias="clientId")] = None,
-    visit_id: Annotated[UUID | None, Query(alias="visitId")] = None,
-) -> Page[Audit]:
+def list_audits(context: ReadContext, page: PageQuery, filters: AuditQuery) -> Page[Audit]:
     """Newest first."""
-    statement = filters.select_rows(context, AuditRow, AuditRow.date)
-    if client_id:
-        statement = statement.filter_by(client_id=client_id)
-    if visit_id:
-        statement = statement.filter_by(visit_id=visit_id)
+    statement = filters.select_audits(context)
     rows, next_cursor = fetch_page(context.session, statement, page, SORT_KEY, descending=True)
     return Page(items=AUDITS.serialize_rows(context, rows), next_cursor=next_cursor)
 
 
 @router.get("/audits/overview")
 @transactional
-def get_audit_overview(
-    context: ReadContext, filters: Annotated[TeamFilter, Depends()]
-) -> AuditOverview:
-    return build_overview(context.session, filters.select_rows(context, AuditRow, AuditRow.date))
+def get_audit_overview(context: ReadContext, filters: AuditQuery) -> AuditOverview:
+    return build_overview(context.session, filters.select_audits(context))
 
 
 @router.get("/audits/{id}")

@@ -70,6 +70,12 @@ def test_the_totals_cover_the_periods_audits(client, manager, record_audit, outl
     assert [overview[key] for key in keys] == [2, 1, 75, 25]
 
 
+def test_the_overview_filters_by_client(client, manager, record_audit, outlet, kiosk):
+    record_audit(outlet, 1, 1)
+    record_audit(kiosk, 0, 0)
+    assert fetch_overview(client, manager, clientId=str(outlet.id))["availabilityPct"] == 100
+
+
 def test_products_rank_by_times_out_of_stock(client, manager, record_audit, outlet, kiosk):
     record_audit(outlet, 1, 0)
     record_audit(kiosk, 0, 0)

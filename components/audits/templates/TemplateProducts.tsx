@@ -1,0 +1,87 @@
+import { type ReactElement, useState } from "react";
+import { type Control, useController } from "react-hook-form";
+
+import {
+  AppText,
+  Button,
+  ListRow,
+  MultiOptionSheet,
+  RowGroup,
+  SectionHeader,
+} from "@/components/ui";
+import { useProductSearch } from "@/hooks/products/use-product-search";
+import { useRecords } from "@/hooks/records/use-records";
+import type { AuditTemplateValues } from "@/utils/audit-template-form";
+
+import { RowButtons } from "./RowButtons";
+
+export function TemplateProducts({
+  control,
+}: {
+  control: Control<AuditTemplateValues>;
+}): ReactElement {
+  const { field, fieldState } = useController({ control, name: "productIds" });
+  const { value: productIds, onChange } = field;
+  const { recordsById } = useRecords("products");
+  const activeProducts = useProductSearch("").products;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const products = productIds.flatMap((id) => recordsById.get(id) ?? []);
+
+  function moveUp(productId: string): void {
+    const reorderedIds = productIds.filter((id) => id !== productId);
+    reorderedIds.splice(productIds.indexOf(productId) - 1, 0, productId);
+    onChange(reorderedIds);
+  }
+
+  return (
+    <>
+      <SectionHeader title="Must-stock products" />
+      {products.length === 0 ? (
+        <AppText variant="caption">Reps check the stock, facings and price of each one.</AppText>
+      ) : (
+        <RowGroup>
+          {products.map(({ id, name, sku, active }, index) => (
+            <ListRow
+              key={id}
+              title={name}
+              subtitle={active ? sku : "Archived, so audits skip it"}
+              action={
+                <RowButtons
+                  name={name}
+                  isFirst={index === 0}
+                  onMoveUp={() => moveUp(id)}
+                  onRemove={() => onChange(productIds.filter((otherId) => otherId !== id))}
+                />
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
+      <Button
+        label="Choose products"
+        icon="plus"
+        variant="secondary"
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {fieldState.error && (
+        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
+          {fieldState.error.message}
+        </AppText>
+      )}
+      <MultiOptionSheet
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        title="Must-stock products"
+        searchPlaceholder="Search by product or SKU"
+        emptyMessage="Add products to the catalog first"
+        options={activeProducts.map(({ id, name, sku }) => ({
+          value: id,
+          label: name,
+          description: sku,
+        }))}
+        values={productIds}
+        onConfirm={onChange}
+      />
+    </>
+  );
+}
