@@ -61,6 +61,14 @@ const TEXTS_BY_CAUSE: Record<ImportRefusal["cause"], (parts: RefusalParts) => [s
     `${column} ${value} exists more than once`,
     "Rename one of them in Fieldround.",
   ],
+  self_reference: ({ column, value }) => [
+    `${column} ${value} can't supply itself`,
+    "Clear the cell, or name another one.",
+  ],
+  still_referenced: ({ column, value }) => [
+    `${column} ${value} still supplies other clients`,
+    "Keep its type, or give those clients another one first.",
+  ],
   incomplete_pin: () => ["Only half of the position is given", "Fill in latitude and longitude."],
   extra_cells: () => [
     "More cells than the header has",

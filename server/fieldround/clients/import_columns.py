@@ -32,6 +32,15 @@ def build_territory(territory_id: UUID, name: str) -> TerritoryRow:
     return TerritoryRow(id=territory_id, name=name)
 
 
+def load_distributor_names(context: Context) -> dict[UUID, str]:
+    statement = select_in_scope(context, ClientRow).filter_by(type=ClientType.DISTRIBUTOR)
+    return {distributor.id: distributor.name for distributor in context.session.scalars(statement)}
+
+
+def is_distributor(values: Values) -> bool:
+    return values.get("type") is ClientType.DISTRIBUTOR
+
+
 def approve_restored_client(stored_values: Values, changes: Values) -> Values:
     is_restored = changes.get("archived") is False
     is_rejected = stored_values["status"] is ClientStatus.REJECTED
@@ -76,6 +85,12 @@ CLIENT_COLUMNS = (
         aliases=("territory name", "area", "zone", "region"),
         example="North",
         reference=Reference(load_territory_names, build_territory),
+    ),
+    ImportColumn(
+        "distributor_id",
+        "Distributor",
+        aliases=("distributor name", "supplying distributor", "supplied by", "supplier"),
+        reference=Reference(load_distributor_names, is_target=is_distributor),
     ),
     ImportColumn(
         "contact_name", "Contact", aliases=("contact name", "contact person"), example="Sam Lee"

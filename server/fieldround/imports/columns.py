@@ -34,6 +34,8 @@ class Reference:
     load_names: Callable[[Context], Mapping[UUID, str]]
     # Builds the record for an unknown name. None: such a row is refused.
     build_record: Callable[[UUID, str], Record] | None = None
+    # For a reference into the imported list itself: whether a record can be referred to.
+    is_target: Callable[[Values], bool] | None = None
 
 
 @dataclass(frozen=True)

@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from dataclasses import dataclass, field
 from typing import NamedTuple
+from uuid import uuid4
 
 from sqlalchemy import select
 
@@ -13,6 +14,14 @@ from fieldround.imports.matching import RecordMatcher
 from fieldround.imports.parsing import ParsedFile
 from fieldround.imports.references import ReferenceResolver
 from fieldround.imports.schemas import ImportRefusal, RefusalCause
+from fieldround.imports.self_references import SelfReference
+
+
+class MatchedRow(NamedTuple):
+    number: int
+    values: Values
+    # None for a new record.
+    record: Values | None
 
 
 class RecordUpdate(NamedTuple):
@@ -23,6 +32,7 @@ class RecordUpdate(NamedTuple):
 @dataclass
 class ImportPlan:
     resolvers_by_attribute: dict[str, ReferenceResolver]
+    self_references: list[SelfReference]
     refusals: list[ImportRefusal]
     inserts: list[Values] = field(default_factory=list)
     updates: list[RecordUpdate] = field(default_factory=list)
@@ -52,9 +62,15 @@ def plan_row(kind: ImportKind, plan: ImportPlan, row_values: Values, record: Val
     values = {name: value for name, value in row_values.items() if name != ID_COLUMN.attribute}
     if record is None:
         check_required_values(kind, values)
+    for reference in plan.self_references:
+        reference.check_row(record, (record or kind.defaults) | values)
     for attribute, resolver in plan.resolvers_by_attribute.items():
         if name := values.get(attribute):
             values[attribute] = resolver.resolve_name(name, record[attribute] if record else None)
+    for reference in plan.self_references:
+        if record is None and reference.is_target(kind.defaults | values):
+            values[ID_COLUMN.attribute] = uuid4()
+        reference.register_row(record, (record or kind.defaults) | values)
     if record is None:
         plan.inserts.append(kind.defaults | values)
     elif changes := {name: value for name, value in values.items() if value != record[name]}:
@@ -63,17 +79,36 @@ def plan_row(kind: ImportKind, plan: ImportPlan, row_values: Values, record: Val
         plan.unchanged_count += 1
 
 
+def match_rows(matcher: RecordMatcher, file: ParsedFile, plan: ImportPlan) -> list[MatchedRow]:
+    rows = []
+    for number, values in sorted(file.rows, key=lambda row: matcher.get_priority(row.values)):
+        try:
+            rows.append(MatchedRow(number, values, matcher.match_row(number, values)))
+        except RefusedRowError as error:
+            plan.refusals.append(error.build_refusal(number))
+    return rows
+
+
 def plan_import(context: Context, kind: ImportKind, file: ParsedFile) -> ImportPlan:
     resolvers = {
         column.attribute: ReferenceResolver(context, column.label, column.reference)
         for column in kind.columns
         if column.reference
     }
-    plan = ImportPlan(resolvers, list(file.refusals))
-    matcher = RecordMatcher(kind, load_records(context, kind), file.mapping)
-    for number, values in sorted(file.rows, key=lambda row: matcher.get_priority(row.values)):
+    records = list(load_records(context, kind))
+    self_references = [
+        SelfReference(
+            column.attribute, column.reference.is_target, resolvers[column.attribute], records
+        )
+        for column in kind.columns
+        if column.reference and column.reference.is_target
+    ]
+    plan = ImportPlan(resolvers, self_references, list(file.refusals))
+    rows = match_rows(RecordMatcher(kind, records, file.mapping), file, plan)
+    rows.sort(key=lambda row: [it.get_priority(row.record, row.values) for it in self_references])
+    for number, values, record in rows:
         try:
-            plan_row(kind, plan, values, matcher.match_row(number, values))
+            plan_row(kind, plan, values, record)
         except RefusedRowError as error:
             plan.refusals.append(error.build_refusal(number))
     plan.refusals.sort(key=lambda refusal: refusal.row_number)

@@ -35,6 +35,14 @@ class ReferenceResolver:
             raise RefusedRowError(cause, column_label=self.column_label, value=name)
         return ids[0]
 
+    def add_name(self, record_id: UUID, name: str) -> None:
+        ids = self.ids_by_name[normalize_name(name)]
+        if record_id not in ids:
+            ids.append(record_id)
+
+    def remove_name(self, record_id: UUID, name: str) -> None:
+        self.ids_by_name[normalize_name(name)].remove(record_id)
+
     def check_new_record_count(self) -> None:
         if len(self.new_records_by_name) > MAX_NEW_REFERENCE_COUNT:
             raise InvalidFileError(

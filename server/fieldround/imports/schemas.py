@@ -25,6 +25,8 @@ class RefusalCause(StrEnum):
     UNKNOWN_OPTION = "unknown_option"
     UNKNOWN_REFERENCE = "unknown_reference"
     AMBIGUOUS_REFERENCE = "ambiguous_reference"
+    SELF_REFERENCE = "self_reference"
+    STILL_REFERENCED = "still_referenced"
     INCOMPLETE_PIN = "incomplete_pin"
     EXTRA_CELLS = "extra_cells"
     TOTAL_ROW = "total_row"

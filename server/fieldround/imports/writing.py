@@ -49,7 +49,7 @@ def insert_records(
     # Ascending ids fill the clustered index in order.
     ids = iter(sorted((uuid4() for _ in inserts), key=lambda record_id: record_id.int))
     for batch in split_into_batches(inserts):
-        rows = [values | record_values | {"id": next(ids)} for values in batch]
+        rows = [{"id": next(ids)} | values | record_values for values in batch]
         context.session.execute(insert(get_table(kind)), rows)
 
 
@@ -109,8 +109,9 @@ def write_plan(context: Context, kind: ImportKind, plan: ImportPlan) -> None:
             add_record(context, record)
     revision = track_bulk_write(context.session, context.company.id, kind.model)
     try:
-        update_records(context, kind, plan.updates, revision)
+        # An updated record can refer to a new one.
         insert_records(context, kind, plan.inserts, revision)
+        update_records(context, kind, plan.updates, revision)
     except IntegrityError as error:
         if get_error_number(error) != ER.DUP_ENTRY:
             raise

@@ -60,7 +60,7 @@ def test_an_export_holds_only_the_callers_company(client, company, foreign_admin
     content = Importer(client, foreign_admin, "clients").download_file("/exports/clients")
 
     assert content.decode("utf-8-sig").splitlines() == [
-        "Name,Code,Type,Address,Territory,Contact,Phone,Latitude,Longitude,"
+        "Name,Code,Type,Address,Territory,Distributor,Contact,Phone,Latitude,Longitude,"
         "Opening balance,Credit limit,Archived,Fieldround ID"
     ]
 
