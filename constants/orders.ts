@@ -12,3 +12,16 @@ export const ORDER_STATUSES = {
   confirmed: { label: "Confirmed", tone: "success", icon: "cart-check" },
   cancelled: { label: "Cancelled", tone: "danger", icon: "cart-remove" },
 } as const satisfies Record<Order["status"], unknown>;
+
+/** A delivered order keeps the status `confirmed`. */
+export const DELIVERED_STATUS = {
+  label: "Delivered",
+  tone: "success",
+  icon: "truck-check-outline",
+} as const;
+
+export const CHANNEL_LABELS = {
+  primary: "Primary order",
+  secondary: "Secondary order",
+  direct: "Direct order",
+} as const satisfies Record<Order["channel"], string>;

@@ -16,6 +16,7 @@ const EMPTY_TITLES_BY_ROUTE = {
   "/my-attendance": "No attendance yet",
   "/all-clients": "No clients yet",
   "/audits": "No recent audits",
+  "/distributors": "No distributors yet",
   "/products": "No products yet",
   "/tasks": "No tasks to do",
   "/notifications": "No notifications yet",

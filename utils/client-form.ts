@@ -18,18 +18,23 @@ const CLIENT_FORM_SCHEMA = z
     phone: createOptionalTextSchema(32),
     code: createOptionalTextSchema(40),
     territoryId: z.string().nullable(),
+    distributorId: z.string().nullable(),
   })
   .transform(({ pin, ...fields }) => ({ ...fields, lat: pin?.lat ?? null, lng: pin?.lng ?? null }));
 
 export type ClientFormValues = z.input<typeof CLIENT_FORM_SCHEMA>;
 export type ClientFields = z.output<typeof CLIENT_FORM_SCHEMA>;
 
-/** Refuses a code that one of `clients` has, other than the client with `editedId`. */
+/** Checks the code and the type of the client with `editedId` against the other `clients`. */
 export function createClientFormSchema(
   clients: readonly Client[],
   editedId: string | undefined,
 ): z.ZodType<ClientFields, ClientFormValues> {
-  return CLIENT_FORM_SCHEMA.superRefine(({ code }, context) => {
+  return CLIENT_FORM_SCHEMA.superRefine(({ code, type }, context) => {
+    if (editedId && type !== "distributor" && clients.some((it) => it.distributorId === editedId)) {
+      const message = "It still supplies other clients. Give them another distributor first.";
+      context.addIssue({ code: "custom", path: ["type"], message });
+    }
     const lowerCaseCode = code?.toLowerCase();
     const owner =
       code && clients.find((it) => it.id !== editedId && it.code?.toLowerCase() === lowerCaseCode);
@@ -49,6 +54,7 @@ export function getClientFormValues(client: Client | undefined): ClientFormValue
     phone: client?.phone ?? "",
     code: client?.code ?? "",
     territoryId: client?.territoryId ?? null,
+    distributorId: client?.distributorId ?? null,
   };
 }
 

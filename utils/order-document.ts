@@ -1,9 +1,8 @@
-import { ORDER_STATUSES } from "@/constants/orders";
 import type { Client, Order, OrderLine } from "@/types/entities";
 
 import type { Formatters } from "./formatters";
 import { type Html, html } from "./html";
-import { getOrderTitle } from "./orders";
+import { getDisplayStatus, getOrderTitle } from "./orders";
 
 interface OrderDocumentOptions {
   order: Order;
@@ -52,7 +51,7 @@ export function renderOrderDocument(options: OrderDocumentOptions): Html {
       </div>
       <div>
         <p><strong>${companyName}</strong></p>
-        <p class="muted">${ORDER_STATUSES[order.status].label}</p>
+        <p class="muted">${getDisplayStatus(order).label}</p>
       </div>
     </header>
     <div class="columns">

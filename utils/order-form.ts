@@ -27,9 +27,12 @@ export function toOfferedProduct({ id, name, unitPrice, taxPct }: Product): Offe
 }
 
 /** A blank `qtyText` has neither a quantity nor an error: the product is not ordered. */
-export function parseQty(qtyText: string): { qty?: number; errorMessage?: string } {
+export function parseQty(
+  qtyText: string,
+  schema = qtySchema,
+): { qty?: number; errorMessage?: string } {
   if (qtyText.trim() === "") return {};
-  const { data, error } = qtySchema.safeParse(qtyText);
+  const { data, error } = schema.safeParse(qtyText);
   return error ? { errorMessage: error.issues[0]?.message } : { qty: Number(data) };
 }
 

@@ -1,7 +1,9 @@
+import { DELIVERED_STATUS, ORDER_STATUSES } from "@/constants/orders";
 import type { Order, OrderLine } from "@/types/entities";
 
-import type { Formatters } from "./formatters";
+import { formatCount, type Formatters } from "./formatters";
 import { sumMoney } from "./money";
+import { isAwaitingDistributor } from "./order-channel";
 import { normalizeSearchText, splitSearchWords } from "./search-text";
 
 /** The query parameters of `GET /orders`. */
@@ -11,6 +13,7 @@ export interface OrderFilters {
   memberId?: string;
   clientId?: string;
   visitId?: string;
+  awaitingDistributorId?: string;
   status?: Order["status"];
   q?: string;
 }
@@ -35,10 +38,11 @@ function matchesWord({ clientName, number }: Order, word: string): boolean {
 }
 
 export function matchesOrderFilters(order: Order, filters: OrderFilters): boolean {
-  const { from, to, q = "", ...expectedFields } = filters;
+  const { from, to, q = "", awaitingDistributorId, ...expectedFields } = filters;
   return (
     (!from || order.date >= from) &&
     (!to || order.date <= to) &&
+    (!awaitingDistributorId || isAwaitingDistributor(order, awaitingDistributorId)) &&
     Object.entries(expectedFields).every(
       ([field, value]) => !value || order[field as keyof typeof expectedFields] === value,
     ) &&
@@ -50,6 +54,18 @@ export function matchesOrderFilters(order: Order, filters: OrderFilters): boolea
 export function getOrderTitle({ number, status }: Order): string {
   if (number !== null) return `Order #${number}`;
   return status === "draft" ? "Draft order" : "Order";
+}
+
+export function describeOrders(orders: readonly Order[]): string {
+  const [order] = orders;
+  return order && orders.length === 1 ? getOrderTitle(order) : formatCount(orders.length, "order");
+}
+
+export function getDisplayStatus({
+  status,
+  deliveredAt,
+}: Order): (typeof ORDER_STATUSES)[Order["status"]] | typeof DELIVERED_STATUS {
+  return status === "confirmed" && deliveredAt ? DELIVERED_STATUS : ORDER_STATUSES[status];
 }
 
 export function describeTax(taxPct: string, { formatPercent }: Formatters): string {

@@ -34,7 +34,9 @@ export function ColumnChart({
   const styles = useStyles();
   const formatters = useFormatters();
   const [width, setWidth] = useState(0);
-  const axisMax = getAxisMax(Math.max(...columns.map(({ value, total }) => total ?? value)));
+  const axisMax = getAxisMax(
+    Math.max(...columns.flatMap(({ value, total = 0 }) => [value, total])),
+  );
   const ticks = [axisMax, axisMax / 2, 0];
   const columnWidth = width / columns.length;
 

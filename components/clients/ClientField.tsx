@@ -9,6 +9,7 @@ import { ClientPickerSheet } from "./ClientPickerSheet";
 
 interface ClientFieldProps<Values extends FieldValues, Output>
   extends FieldProps<Values, Output>, ClientPickerOptions {
+  placeholder?: string;
   /** Adds a button that sets the value to null. */
   isClearable?: boolean;
 }
@@ -19,6 +20,7 @@ export function ClientField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
+  placeholder = "Choose a client",
   isClearable = false,
   ...options
 }: ClientFieldProps<Values, Output>): ReactElement {
@@ -36,7 +38,7 @@ export function ClientField<Values extends FieldValues, Output>({
         valueText={
           value ? (recordsById.get(value)?.name ?? "Another territory's client") : undefined
         }
-        placeholder="Choose a client"
+        placeholder={placeholder}
         icon="chevron-down"
         isInvalid={fieldState.invalid}
         onPress={() => setIsOpen(true)}

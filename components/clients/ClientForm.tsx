@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useWatch, type Control } from "react-hook-form";
 
+import { DistributorField } from "@/components/distributors/DistributorField";
 import { Button, ChoiceField, SelectField, StackScreen, TextField } from "@/components/ui";
 import { CLIENT_TYPE_OPTIONS } from "@/constants/clients";
 import { MANAGER_ROLES } from "@/constants/roles";
@@ -102,6 +103,7 @@ export function ClientForm({ client }: { client?: Client }): ReactElement {
         placeholder="Optional"
         inputMode="tel"
       />
+      <DistributorField control={control} clientId={client?.id} />
       {isManager && (
         <TextField
           control={control}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { ClientLastAudit } from "@/components/audits/ClientLastAudit";
+import { ClientSupply } from "@/components/distributors/ClientSupply";
 import { ClientLastOrder } from "@/components/orders/ClientLastOrder";
 import { UnsentChip } from "@/components/sync/UnsentChip";
 import { Button } from "@/components/ui";
@@ -23,6 +24,7 @@ export function ClientSections({ client }: { client: Client }): ReactElement {
       <UnsentChip id={client.id} />
       <ClientStatusBanner client={client} />
       <ClientLocationCard client={client} />
+      <ClientSupply client={client} />
       <ClientLastOrder client={client} />
       <ClientLastAudit client={client} />
       <ClientDetailsSection client={client} />

@@ -111,6 +111,13 @@ export const MENU_SECTIONS: readonly { title: string; items: readonly MenuItem[]
         roles: MANAGER_ROLES,
       },
       {
+        title: "Distributors",
+        subtitle: "Stock, sales and deliveries",
+        icon: "warehouse",
+        href: "/distributors",
+        roles: MANAGER_ROLES,
+      },
+      {
         title: "Catalog",
         subtitle: "Products, prices and tax",
         icon: "package-variant-closed",

@@ -12,6 +12,7 @@ const MANAGER_ROUTES: readonly string[] = [
   "all-clients",
   "tasks/new",
   "all-orders",
+  "distributors/index",
   "reports/[figure]",
   "reports/ranked-orders",
   "audits/index",

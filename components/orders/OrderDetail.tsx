@@ -13,7 +13,6 @@ import {
   StackScreen,
   StatusChip,
 } from "@/components/ui";
-import { ORDER_STATUSES } from "@/constants/orders";
 import { MANAGER_ROLES } from "@/constants/roles";
 import { useOrderReview } from "@/hooks/orders/use-order-review";
 import { useShareOrder } from "@/hooks/orders/use-share-order";
@@ -22,9 +21,11 @@ import { useRefusal } from "@/hooks/sync/use-refusal";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Order } from "@/types/entities";
 import { formatCount } from "@/utils/formatters";
-import { getOrderTitle } from "@/utils/orders";
+import { isDeliverable } from "@/utils/order-channel";
+import { getDisplayStatus, getOrderTitle } from "@/utils/orders";
 
 import { CancelOrdersSheet } from "./CancelOrdersSheet";
+import { DeliverOrdersSheet } from "./DeliverOrdersSheet";
 import { OrderFacts } from "./OrderFacts";
 import { OrderLinesCard } from "./OrderLinesCard";
 
@@ -40,7 +41,8 @@ export function OrderDetail({ order, onRefresh }: OrderDetailProps): ReactElemen
   const reviewOrders = useOrderReview();
   const { shareOrder, isSharing } = useShareOrder(order);
   const [ordersToCancel, setOrdersToCancel] = useState<readonly Order[]>([]);
-  const { label, tone } = ORDER_STATUSES[order.status];
+  const [ordersToDeliver, setOrdersToDeliver] = useState<readonly Order[]>([]);
+  const { label, tone } = getDisplayStatus(order);
   const isEditable = order.status === "draft" || refusal !== null;
   const isDecidable = isManager && order.status === "submitted" && !isEditable;
   const cancelButton = (
@@ -67,6 +69,15 @@ export function OrderDetail({ order, onRefresh }: OrderDetailProps): ReactElemen
         </ButtonRow>
       );
     }
+    if (isDeliverable(order)) {
+      return (
+        <Button
+          label="Mark delivered"
+          icon="truck-check-outline"
+          onPress={() => setOrdersToDeliver([order])}
+        />
+      );
+    }
     return (
       <Button
         label="Share as PDF"
@@ -84,7 +95,7 @@ export function OrderDetail({ order, onRefresh }: OrderDetailProps): ReactElemen
       actions={
         <>
           <StatusChip label={label} tone={tone} />
-          {isDecidable && (
+          {(isDecidable || isDeliverable(order)) && (
             <IconButton
               icon="share-variant-outline"
               label="Share as PDF"
@@ -110,6 +121,7 @@ export function OrderDetail({ order, onRefresh }: OrderDetailProps): ReactElemen
       )}
       {isManager && order.status === "confirmed" && cancelButton}
       <CancelOrdersSheet orders={ordersToCancel} onClose={() => setOrdersToCancel([])} />
+      <DeliverOrdersSheet orders={ordersToDeliver} onClose={() => setOrdersToDeliver([])} />
     </StackScreen>
   );
 }

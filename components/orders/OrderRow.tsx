@@ -3,13 +3,12 @@ import type { ReactElement } from "react";
 
 import { UnsentChip } from "@/components/sync/UnsentChip";
 import { AppText, ListRow, StatusChip } from "@/components/ui";
-import { ORDER_STATUSES } from "@/constants/orders";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useOwnerName } from "@/hooks/team/use-owner-name";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Order } from "@/types/entities";
 import { formatCount } from "@/utils/formatters";
-import { getOrderTitle } from "@/utils/orders";
+import { getDisplayStatus, getOrderTitle } from "@/utils/orders";
 
 interface OrderRowProps {
   order: Order;
@@ -22,7 +21,7 @@ export function OrderRow({ order, context }: OrderRowProps): ReactElement {
   const { formatDate, formatMoney, formatTime } = useFormatters();
   const isOwn = useCurrentMember().id === order.memberId;
   const memberName = useOwnerName(order);
-  const { label, tone, icon } = ORDER_STATUSES[order.status];
+  const { label, tone, icon } = getDisplayStatus(order);
   const isInList = context === "list";
   const details = [
     isInList && order.number !== null && `#${order.number}`,

@@ -3,7 +3,7 @@ import { pressButton } from "./actions";
 import type { Screen } from "./screens";
 
 async function openClient(phone: Phone): Promise<void> {
-  await pressButton(phone, /Confirmed/);
+  await pressButton(phone, /Confirmed|Delivered/);
   await pressButton(phone, /, Brooklyn$/);
 }
 
@@ -14,12 +14,16 @@ async function repeatLastOrder(phone: Phone): Promise<void> {
 
 export const REP_ORDER_SCREENS: Screen[] = [
   { route: "/orders" },
-  { route: "/orders", name: "order", prepare: (phone) => pressButton(phone, /Confirmed/) },
+  {
+    route: "/orders",
+    name: "order",
+    prepare: (phone) => pressButton(phone, /Confirmed|Delivered/),
+  },
   {
     route: "/orders",
     name: "order-visit",
     async prepare(phone) {
-      await pressButton(phone, /Confirmed/);
+      await pressButton(phone, /Confirmed|Delivered/);
       await pressButton(phone, /^Taken by/);
     },
   },

@@ -2,6 +2,7 @@ import type { Phone } from "../support/phone";
 import { ADMIN_AUDIT_SCREENS, MANAGER_AUDIT_SCREENS, REP_AUDIT_SCREENS } from "./audit-screens";
 import { CATALOG_SCREENS, MANAGER_CLIENT_SCREENS, REP_CLIENT_SCREENS } from "./client-screens";
 import { ADMIN_DELETION_SCREENS, REP_DELETION_SCREENS } from "./deletion-screens";
+import { MANAGER_DISTRIBUTOR_SCREENS, REP_DISTRIBUTOR_SCREENS } from "./distributor-screens";
 import { IMPORT_SCREENS } from "./import-screens";
 import { MANAGER_EXPENSE_SCREENS, REP_EXPENSE_SCREENS } from "./expense-screens";
 import { MANAGER_ORDER_SCREENS, REP_ORDER_SCREENS } from "./order-screens";
@@ -40,6 +41,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     ...REP_CLIENT_SCREENS,
     ...REP_AUDIT_SCREENS,
     ...REP_ORDER_SCREENS,
+    ...REP_DISTRIBUTOR_SCREENS,
     ...REP_EXPENSE_SCREENS,
     ...REP_TASK_SCREENS,
     ...REP_DELETION_SCREENS,
@@ -92,6 +94,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     ...MANAGER_CLIENT_SCREENS,
     ...MANAGER_AUDIT_SCREENS,
     ...MANAGER_ORDER_SCREENS,
+    ...MANAGER_DISTRIBUTOR_SCREENS,
     ...REPORT_SCREENS,
     ...MANAGER_EXPENSE_SCREENS,
     ...MANAGER_TASK_SCREENS,

@@ -10,6 +10,8 @@ const MAX_REVIEW_BATCH_SIZE = 500;
 
 interface Review<Item> {
   entity: EntityName;
+  /** The default is `/<entity>/review`. */
+  path?: string;
   records: readonly Item[];
   /** What the sync screen calls the decision. */
   title: string;
@@ -28,12 +30,12 @@ export function useReview<Item extends BaseRecord>(): (review: Review<Item>) => 
   const reportSave = useSaveFeedback();
 
   async function queueReview(review: Review<Item>): Promise<void> {
-    const { entity, title, fields } = review;
+    const { entity, path = `/${entity}/review`, title, fields } = review;
     for (const batch of splitIntoBatches(review.records, MAX_REVIEW_BATCH_SIZE)) {
       await outbox.runAction({
         entity,
         label: { title, detail: review.describeRecords(batch) },
-        path: `/${entity}/review`,
+        path,
         payload: review.buildPayload(batch),
         recordId: createUuid(),
         // `decisionBy` differs when another manager made the same decision first.

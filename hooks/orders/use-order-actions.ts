@@ -1,9 +1,12 @@
+import { useFindDistributor } from "@/hooks/distributors/use-find-distributor";
 import { useSaveFeedback } from "@/hooks/feedback/use-save-feedback";
+import { useRecords } from "@/hooks/records/use-records";
 import { useCurrentMember, useOutbox } from "@/hooks/session/use-workspace";
 import { useAdapters } from "@/hooks/use-app-services";
 import { useCompanyTime, useFormatters } from "@/hooks/use-company-time";
 import type { ItemLabel } from "@/services/outbox/outbox-item";
 import type { Order, UpdatePayload } from "@/types/entities";
+import { getSupplyRoute } from "@/utils/order-channel";
 import {
   getOrderFormValues,
   type OrderFormValues,
@@ -57,6 +60,8 @@ export function useOrderActions(): OrderActions {
   const { getDate } = useCompanyTime();
   const { formatMoney } = useFormatters();
   const reportSave = useSaveFeedback();
+  const clients = useRecords("clients").recordsById;
+  const findDistributor = useFindDistributor();
 
   function createLabel(order: Pick<Order, "id" | "status" | "clientName" | "total">): ItemLabel {
     return {
@@ -71,8 +76,13 @@ export function useOrderActions(): OrderActions {
     const lines = toLineInputs(values.lines);
     const payload = { ...references, id: createUuid(), status, lines, note: values.note.trim() };
     const enteredAt = outbox.getEntryTime();
+    const route = getSupplyRoute(clients.get(target.clientId));
     const record = {
       ...payload,
+      ...route,
+      distributorName: findDistributor(route.distributorId)?.name ?? null,
+      deliveredAt: null,
+      deliveryReceivedAt: null,
       ...deriveAmounts(lines),
       clientName,
       memberId: member.id,

@@ -1,18 +1,12 @@
 import { useReview } from "@/hooks/approvals/use-review";
 import { useCurrentMember, useOutbox } from "@/hooks/session/use-workspace";
 import type { Order, Schemas } from "@/types/entities";
-import { formatCount } from "@/utils/formatters";
-import { getOrderTitle } from "@/utils/orders";
+import { describeOrders } from "@/utils/orders";
 
 type Decision = Pick<Schemas["OrderReview"], "status" | "reason">;
 
 /** Queues a decision on `orders`, which all have one status. Resolves to whether it was saved. */
 type ReviewOrders = (orders: readonly Order[], decision: Decision) => Promise<boolean>;
-
-function describeOrders(orders: readonly Order[]): string {
-  const [order] = orders;
-  return order && orders.length === 1 ? getOrderTitle(order) : formatCount(orders.length, "order");
-}
 
 export function useOrderReview(): ReviewOrders {
   const outbox = useOutbox();

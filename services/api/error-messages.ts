@@ -56,6 +56,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   audit_locked: "An audit can only be changed on the day it was taken. Discard your change.",
   audit_template_exists: "Another admin made this template first. Discard yours, then edit theirs.",
   client_code_taken: "Another client already has this code.",
+  order_not_confirmed: "This order isn't confirmed yet, so it can't be marked delivered.",
   order_locked: "This order was already submitted, so it can't be changed. Discard your change.",
   sku_taken: "Another product already has this SKU.",
 

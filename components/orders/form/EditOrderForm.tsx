@@ -35,6 +35,7 @@ export function EditOrderForm({ order }: { order: Order }): ReactElement {
     <>
       <OrderForm
         title={refusal ? "Correct order" : "Draft order"}
+        clientId={order.clientId}
         clientName={order.clientName}
         draftKey={draftKey}
         initialValues={getOrderFormValues(order)}

@@ -57,6 +57,7 @@ export function NewOrderForm({
   return (
     <OrderForm
       title={TITLE}
+      clientId={clientId}
       clientName={clientName}
       draftKey={getNewOrderDraftKey(clientId)}
       initialValues={{ lines, note: "" }}

@@ -14,6 +14,7 @@ import { ProductViewChips } from "./ProductViewChips";
 
 interface OrderFormProps {
   title: string;
+  clientId: string;
   clientName: string;
   draftKey: string;
   initialValues: OrderFormValues;
@@ -109,6 +110,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
       }
     >
       <OrderProductList
+        clientId={props.clientId}
         store={store}
         view={view}
         query={query}

@@ -6,20 +6,26 @@ import { AppText, StatusChip, Touchable } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
 import { findLine, type OrderFormStore } from "@/hooks/orders/order-form-store";
 import { useFormatters } from "@/hooks/use-company-time";
+import type { StockLevel } from "@/types/entities";
 import { type FormLine, type OfferedProduct, parseQty } from "@/utils/order-form";
 import { calculateLineTotal } from "@/utils/order-totals";
 import { describeTax } from "@/utils/orders";
 
 import { QuantityStepper } from "./QuantityStepper";
+import { StockNote } from "./SupplierStock";
 
 interface OrderLineRowProps {
   store: OrderFormStore;
   product: OfferedProduct;
+  /** The last known stock at the order's distributor. */
+  stockLevel: StockLevel | undefined;
+  isTakenFromStock: boolean;
   onEditDiscount: (line: FormLine) => void;
 }
 
 /** A product of the catalog, with its line if it is in the order. */
-export function OrderLineRow({ store, product, onEditDiscount }: OrderLineRowProps): ReactElement {
+export function OrderLineRow(props: OrderLineRowProps): ReactElement {
+  const { store, product, stockLevel, isTakenFromStock, onEditDiscount } = props;
   const formatters = useFormatters();
   const { productId } = product;
   const line = useStore(store, (state) => findLine(state, productId));
@@ -48,6 +54,9 @@ export function OrderLineRow({ store, product, onEditDiscount }: OrderLineRowPro
           </AppText>
         ) : null}
       </View>
+      {stockLevel && (
+        <StockNote level={stockLevel} requiredQty={isTakenFromStock ? (qty ?? 0) : 0} />
+      )}
       <View style={[styles.line, styles.centered]}>
         <AppText variant="caption" style={styles.price}>
           {`${formatters.formatMoney(unitPrice)} · ${describeTax(taxPct, formatters)}`}

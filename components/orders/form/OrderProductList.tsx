@@ -2,13 +2,17 @@ import { useState, type ReactElement, type ReactNode } from "react";
 
 import { DataList } from "@/components/ui";
 import type { EmptyStateProps } from "@/components/ui/EmptyState";
+import { useDistributorStock } from "@/hooks/distributors/use-distributor-stock";
 import type { OrderFormStore } from "@/hooks/orders/order-form-store";
 import { type ProductView, useOrderProducts } from "@/hooks/orders/use-order-products";
+import { useRecords } from "@/hooks/records/use-records";
 import { describeError } from "@/services/api/error-messages";
+import { getSupplyRoute } from "@/utils/order-channel";
 import type { FormLine } from "@/utils/order-form";
 
 import { DiscountSheet } from "./DiscountSheet";
 import { OrderLineRow } from "./OrderLineRow";
+import { SupplierBanner } from "./SupplierStock";
 
 const EMPTY_STATES: Record<ProductView, EmptyStateProps> = {
   order: {
@@ -29,6 +33,7 @@ const EMPTY_STATES: Record<ProductView, EmptyStateProps> = {
 };
 
 interface OrderProductListProps {
+  clientId: string;
   store: OrderFormStore;
   view: ProductView;
   query: string;
@@ -39,6 +44,7 @@ interface OrderProductListProps {
 }
 
 export function OrderProductList({
+  clientId,
   header,
   footer,
   onShowAll,
@@ -46,6 +52,8 @@ export function OrderProductList({
 }: OrderProductListProps): ReactElement {
   const { store, view, query } = options;
   const { products, isLoading, error, refresh } = useOrderProducts(options);
+  const route = getSupplyRoute(useRecords("clients").recordsById.get(clientId));
+  const { name: distributorName, levels } = useDistributorStock(route.distributorId);
   const [discountLine, setDiscountLine] = useState<FormLine | null>(null);
   const action = view === "all" ? undefined : { label: "Browse the catalog", onPress: onShowAll };
   return (
@@ -55,10 +63,21 @@ export function OrderProductList({
         items={products}
         getKey={({ productId }) => productId}
         renderItem={(product) => (
-          <OrderLineRow store={store} product={product} onEditDiscount={setDiscountLine} />
+          <OrderLineRow
+            store={store}
+            product={product}
+            stockLevel={levels.get(product.productId)}
+            isTakenFromStock={route.channel === "secondary"}
+            onEditDiscount={setDiscountLine}
+          />
         )}
         scrollResetKey={`${view}/${query}`}
-        header={header}
+        header={
+          header ||
+          (distributorName && levels.size > 0 && query === "" ? (
+            <SupplierBanner name={distributorName} levels={levels} />
+          ) : null)
+        }
         footer={footer}
         empty={{ ...EMPTY_STATES[view], action }}
         noMatch={

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AuditTile } from "@/components/audits/AuditTile";
 import { openOrderForm } from "@/components/orders/open-order-form";
 import { AddPhotoSheet } from "@/components/photos";
+import { StockCountTile } from "@/components/stock-counts/StockCountTile";
 import { spacing } from "@/constants/theme";
 import type { Visit } from "@/types/entities";
 
@@ -21,6 +22,7 @@ export function VisitActions({ visit }: { visit: Visit }): ReactElement {
           onPress={() => openOrderForm({ clientId: visit.clientId, visitId: visit.id })}
         />
         <AuditTile visit={visit} />
+        <StockCountTile visit={visit} />
         <ActionTile
           icon="camera-outline"
           label="Add photo"

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { VisitAudits } from "@/components/audits/VisitAudits";
 import { VisitOrders } from "@/components/orders/VisitOrders";
 import { PhotoGrid } from "@/components/photos";
+import { VisitStockCounts } from "@/components/stock-counts/VisitStockCounts";
 import { AppText, Card, SectionHeader } from "@/components/ui";
 import { getNotesDraftKey } from "@/services/visits/visit-notes";
 import type { Client, Visit } from "@/types/entities";
@@ -32,6 +33,9 @@ export function VisitSections({ visit, client, isOwn }: VisitSectionsProps): Rea
       {canRecordWork && <VisitActions visit={visit} />}
       {visit.startAt && <VisitOrders visit={visit} isOwn={isOwn} />}
       {visit.startAt && <VisitAudits visitId={visit.id} isOwn={isOwn} />}
+      {client?.type === "distributor" && (
+        <VisitStockCounts visitId={visit.id} distributor={client} isOwn={isOwn} />
+      )}
       {client && <ClientHistoryCard visit={visit} client={client} canOrder={canRecordWork} />}
       {canRecordWork && <VisitNotesCard key={getNotesDraftKey(visit)} visit={visit} />}
       {!canRecordWork && visit.notes !== "" && (

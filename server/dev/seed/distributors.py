@@ -16,7 +16,8 @@ from fieldround.stock_counts.models import StockCountLineRow, StockCountRow
 from fieldround.visits.models import VisitRow, VisitStatus
 
 DIRECT_RETAILER_INTERVAL = 5
-DELIVERY_DELAY = timedelta(days=2, hours=20)
+DELIVERY_DELAY = timedelta(hours=22)
+AWAITING_DATE_COUNT = 3
 # Days of cover that each product is meant to end with. A negative one shows "count needed".
 FINAL_COVER_DAYS = (-2, 2, 4, 6, *range(9, 45))
 VARIANCES = (0,) * 8 + (-5, -2, -1, 1)
@@ -79,12 +80,13 @@ def seed_counts(demo: DemoCompany, visit: VisitRow, orders: Sequence[OrderRow]) 
 
 def seed_stock(demo: DemoCompany) -> None:
     """Deliver all but the latest confirmed orders, and count at each distributor's last visit."""
-    orders = demo.session.scalars(
+    confirmed_orders = demo.session.scalars(
         select(OrderRow)
         .filter_by(company_id=demo.company.id, status=OrderStatus.CONFIRMED)
-        .where(OrderRow.ordered_at < demo.now - DELIVERY_DELAY)
         .order_by(OrderRow.number)
     ).all()
+    awaiting_dates = sorted({order.date for order in confirmed_orders})[-AWAITING_DATE_COUNT:]
+    orders = [order for order in confirmed_orders if order.date not in awaiting_dates]
     for order in orders:
         order.delivered_at = order.delivery_received_at = order.ordered_at + DELIVERY_DELAY
     visits = demo.session.scalars(

@@ -71,6 +71,8 @@ def list_monthly_sales(context: Context, distributor_id: UUID) -> list[MonthlySa
             context.scope.build_condition(OrderRow.member_id),
         )
         .group_by(month_number, OrderRow.channel)
+        # MySQL otherwise picks the delivery index and reads every order of the distributor.
+        .with_hint(OrderRow, "FORCE INDEX (ix_orders_sales)")
     )
     rows = context.session.execute(statement)
     totals = {(number, channel): total for number, channel, total in rows}

@@ -1,0 +1,77 @@
+import type { ReactElement } from "react";
+
+import { DistributorRow } from "@/components/distributors/DistributorRow";
+import { LateArrivalNote } from "@/components/sync/LateArrivalNote";
+import { UnsentChip } from "@/components/sync/UnsentChip";
+import { AppText, DataList, ListRow, RowGroup, StackScreen } from "@/components/ui";
+import { useRecords } from "@/hooks/records/use-records";
+import { useOwnerName } from "@/hooks/team/use-owner-name";
+import { useFormatters } from "@/hooks/use-company-time";
+import type { StockCount } from "@/types/entities";
+import { getVariance } from "@/utils/stock";
+import { describeCount } from "@/utils/stock-count-form";
+
+import { VarianceChip } from "./VarianceChip";
+
+interface StockCountDetailProps {
+  count: StockCount;
+  onRefresh: () => unknown;
+}
+
+/** The products with a variance come first. */
+export function StockCountDetail({ count, onRefresh }: StockCountDetailProps): ReactElement {
+  const { formatDateTime, formatNumber } = useFormatters();
+  const products = useRecords("products");
+  const distributor = useRecords("clients").recordsById.get(count.clientId);
+  const memberName = useOwnerName(count);
+  const lines = count.lines
+    .map((line) => ({
+      ...line,
+      name: products.recordsById.get(line.productId)?.name ?? "Product",
+      variance: getVariance(line),
+    }))
+    .sort((a, b) => Number(!a.variance) - Number(!b.variance) || a.name.localeCompare(b.name));
+  return (
+    <StackScreen title="Stock count" subtitle={describeCount(count.lines)} isScrollable={false}>
+      <DataList
+        items={products.isLoading ? [] : lines}
+        isLoading={products.isLoading}
+        getKey={({ productId }) => productId}
+        getSectionTitle={({ variance }) => (variance ? "Variances" : "Counted")}
+        renderItem={({ name, qty, expectedQty, variance }) => (
+          <ListRow
+            title={name}
+            subtitle={
+              expectedQty === null ? "No expected stock" : `Expected ${formatNumber(expectedQty)}`
+            }
+            trailing={
+              <>
+                <AppText variant="rowTitle" isNumeric>
+                  {formatNumber(qty)}
+                </AppText>
+                {variance !== 0 && <VarianceChip variance={variance} />}
+              </>
+            }
+          />
+        )}
+        header={
+          <>
+            <UnsentChip id={count.id} />
+            <RowGroup>
+              {distributor && <DistributorRow distributor={distributor} />}
+              <ListRow
+                icon="account-outline"
+                tone="neutral"
+                title={`Counted by ${memberName}`}
+                subtitle={formatDateTime(count.enteredAt)}
+              >
+                <LateArrivalNote enteredAt={count.enteredAt} receivedAt={count.receivedAt} />
+              </ListRow>
+            </RowGroup>
+          </>
+        }
+        onRefresh={onRefresh}
+      />
+    </StackScreen>
+  );
+}
