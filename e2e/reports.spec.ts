@@ -6,6 +6,7 @@ import { requireData } from "./support/api";
 import { createClient } from "./support/clients";
 import type { TestCompany } from "./support/company";
 import { expect, test } from "./support/fixtures";
+import type { Phone } from "./support/phone";
 import { planVisit } from "./support/visits";
 
 const POSITION = { lat: 40.7, lng: -73.95, accuracyM: 10 };
@@ -33,6 +34,10 @@ async function recordVisits(company: TestCompany): Promise<void> {
 async function chooseRep(page: Page, name: string): Promise<void> {
   await page.getByRole("button", { name: "All reps" }).click();
   await page.getByRole("radio", { name }).click();
+}
+
+function listStorageKeys({ page }: Phone): Promise<readonly string[]> {
+  return page.evaluate(() => window.previewPhone.adapters.storage.getAllKeys());
 }
 
 test.beforeEach(({ company }) => recordVisits(company));
@@ -99,7 +104,9 @@ test("an export holds the selected rep's visits", async ({ company, openPhone })
 
 test("a report opens offline after a restart, with its age", async ({ company, openPhone }) => {
   const phone = await openPhone(company.manager, { route: "/reports" });
-  await expect(phone.page.getByText("Visits: 3 of 5")).toBeVisible();
+  await expect
+    .poll(() => listStorageKeys(phone))
+    .toContainEqual(expect.stringContaining('"summary"'));
 
   await phone.setAirplaneMode(true);
   await phone.restart("/reports");

@@ -62,6 +62,7 @@ class OrderRow(DecidableRecord):
         Index(
             "ix_orders_sales", "distributor_id", "date", "status", "channel", "member_id", "total"
         ),
+        Index("ix_orders_visit", "visit_id", "status"),
         # Covers the ranking of clients.
         Index(None, "company_id", "status", "date", "member_id", "client_id", "total"),
     )

@@ -101,6 +101,9 @@ def replace_product_sales(session: Session, selection: Selection) -> None:
     sales = (
         select(*key, func.sum(OrderLineRow.qty), func.sum(OrderLineRow.line_total))
         .join(OrderRow.lines)
+        # With stale statistics, MySQL would start from a scan of all lines.
+        .prefix_with("STRAIGHT_JOIN")
+        .with_hint(OrderLineRow, "FORCE INDEX (PRIMARY)")
         .where(IS_PLACED, *selection.build_conditions(OrderRow))
         .group_by(*key)
     )

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from datetime import timedelta
 
-from sqlalchemy import exists, func, select, true
+from sqlalchemy import func, select, true
 from sqlalchemy.orm import Session
 
 from fieldround.attendance.hours import Interval, sum_intervals
@@ -80,7 +80,13 @@ class TaskSource(Source):
 
 IS_COMPLETED = VisitRow.status == VisitStatus.COMPLETED
 IS_PLACED = OrderRow.status.in_(PLACED_STATUSES)
-HAS_ORDER = exists().where(OrderRow.visit_id == VisitRow.id, IS_PLACED)
+# With stale statistics, or few orders from visits, MySQL would scan all orders for each visit.
+HAS_ORDER = (
+    select(OrderRow.id)
+    .with_hint(OrderRow, "FORCE INDEX (ix_orders_visit)")
+    .where(OrderRow.visit_id == VisitRow.id, IS_PLACED)
+    .exists()
+)
 
 VISITS = AggregateSource(
     VisitRow,

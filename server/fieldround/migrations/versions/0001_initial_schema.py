@@ -1279,6 +1279,7 @@ def upgrade() -> None:
         ["distributor_id", "date", "status", "channel", "member_id", "total"],
         unique=False,
     )
+    op.create_index("ix_orders_visit", "orders", ["visit_id", "status"], unique=False)
     op.create_table(
         "payments",
         sa.Column("id", sa.BINARY(16), nullable=False),
