@@ -6,7 +6,7 @@ import { AppText, Card, StatusChip } from "@/components/ui";
 import { DELETION_STATUSES } from "@/constants/data-deletion";
 import { radius, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/theme/use-theme";
-import { useFormatters } from "@/hooks/use-company-time";
+import { useCompanyTime, useFormatters } from "@/hooks/use-company-time";
 import type { DeletionRequest } from "@/types/entities";
 
 interface RequestCardProps {
@@ -18,7 +18,8 @@ interface RequestCardProps {
 
 export function RequestCard({ request, title, leading, children }: RequestCardProps): ReactElement {
   const styles = useStyles();
-  const { formatDateTime } = useFormatters();
+  const { formatDate } = useFormatters();
+  const companyTime = useCompanyTime();
   const { status, reason, refusalReason, createdAt, decidedAt, isErasing } = request;
   const { label, tone } = DELETION_STATUSES[status];
   return (
@@ -27,16 +28,21 @@ export function RequestCard({ request, title, leading, children }: RequestCardPr
         {leading}
         <View style={styles.title}>
           <AppText variant="rowTitle">{title}</AppText>
-          <AppText variant="caption">Asked {formatDateTime(createdAt)}</AppText>
+          <AppText variant="caption">
+            Asked {formatDate(companyTime.getDate(createdAt), "short")}
+          </AppText>
         </View>
-        <UnsentChip id={request.id} />
-        <StatusChip label={isErasing ? "Deleting" : label} tone={isErasing ? "info" : tone} />
+        {request.revision === 0 ? (
+          <UnsentChip id={request.id} />
+        ) : (
+          <StatusChip label={isErasing ? "Deleting" : label} tone={isErasing ? "info" : tone} />
+        )}
       </View>
       {reason ? <AppText>“{reason}”</AppText> : null}
       {decidedAt && (
         <View style={styles.decision}>
           <AppText variant="label" color="textSecondary">
-            {label} {formatDateTime(decidedAt)}
+            {label} on {formatDate(companyTime.getDate(decidedAt), "withYear")}
           </AppText>
           <AppText>{refusalReason ?? describeErasure(request)}</AppText>
         </View>

@@ -38,7 +38,7 @@ test("a blank reason is refused", async () => {
   expect(screen.getByText("Tell your admin why.")).toBeOnTheScreen();
 });
 
-test("a request made offline shows as waiting and is sent on reconnection", async () => {
+test("a request made offline shows as unsent and is sent on reconnection", async () => {
   const { server, adapters } = await renderApp({ route, member: rep });
   server.addRoute("POST /deletion-requests", ({ body }) => ({
     status: 201,
@@ -47,7 +47,7 @@ test("a request made offline shows as waiting and is sent on reconnection", asyn
   await setAirplaneMode(adapters, true);
   await fillFields({ Reason: "Moving abroad" });
   await pressButton("Request deletion");
-  expect(screen.getByText("Waiting")).toBeOnTheScreen();
+  expect(screen.getByText("Not sent yet")).toBeOnTheScreen();
 
   await setAirplaneMode(adapters, false);
   expect(server.records.list("deletion-requests")).toMatchObject([{ reason: "Moving abroad" }]);

@@ -9,7 +9,7 @@ from sqlalchemy import Select, SQLColumnExpression
 from fieldround.core.context import Context
 from fieldround.core.fields import BusinessDate
 from fieldround.core.records import OwnedRecordT, build_date_conditions, get_record, select_in_scope
-from fieldround.members.models import MemberRow
+from fieldround.members.models import MemberRow, get_former_member_id
 
 
 @dataclass(frozen=True)
@@ -28,4 +28,7 @@ class TeamFilter:
         )
         if self.member_id is None:
             return statement
-        return statement.filter_by(member_id=get_record(context, MemberRow, self.member_id).id)
+        # The Former member cannot be read as a member, but a total by member leads to its records.
+        if self.member_id != get_former_member_id(context.company.id):
+            get_record(context, MemberRow, self.member_id)
+        return statement.filter_by(member_id=self.member_id)

@@ -24,6 +24,7 @@ from tests.factories import create_account, reload_row
 from tests.helpers import build_headers, fetch_sync_page
 from tests.media.helpers import list_files, upload_photo
 from tests.orders.factories import build_line, create_order
+from tests.payments.factories import create_payment
 from tests.products.factories import create_product
 from tests.tasks.factories import create_task
 from tests.visits.factories import create_visit
@@ -83,6 +84,18 @@ def test_stock_count_moves_to_the_former_member_without_its_visit(
 
     kept = reload_row(count)
     assert (kept.member_id, kept.visit_id, kept.lines[0].qty) == (former_member_id, None, 12)
+
+
+def test_only_an_admin_lists_the_former_members_payments(
+    client, admin, manager, rep, outlet, former_member_id
+):
+    payment = create_payment(rep, outlet)
+
+    erase_member(client, admin, rep)
+
+    path = f"/payments?memberId={former_member_id}"
+    assert [item["id"] for item in fetch_json(client, admin, path)["items"]] == [str(payment.id)]
+    assert fetch_json(client, manager, path)["items"] == []
 
 
 def test_draft_order_is_deleted(client, admin, rep, outlet, lines):
