@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { OfflineBanner } from "@/components/sync/OfflineBanner";
+import { ConnectionRequiredBanner } from "@/components/sync/ConnectionRequiredBanner";
 import { Banner, Button, type ButtonProps } from "@/components/ui";
 
 interface OnlineSubmitProps extends Pick<ButtonProps, "label" | "variant"> {
@@ -11,7 +11,11 @@ interface OnlineSubmitProps extends Pick<ButtonProps, "label" | "variant"> {
 export function OnlineSubmit({ form, ...buttonProps }: OnlineSubmitProps): ReactElement {
   return (
     <>
-      {form.errorMessage ? <Banner tone="danger" message={form.errorMessage} /> : <OfflineBanner />}
+      {form.errorMessage ? (
+        <Banner tone="danger" message={form.errorMessage} />
+      ) : (
+        <ConnectionRequiredBanner />
+      )}
       <Button {...buttonProps} isLoading={form.isSubmitting} onPress={form.submit} />
     </>
   );

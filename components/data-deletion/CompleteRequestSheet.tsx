@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 
-import { OfflineBanner } from "@/components/sync/OfflineBanner";
+import { ConnectionRequiredBanner } from "@/components/sync/ConnectionRequiredBanner";
 import { DirectReportsBanner } from "@/components/team/DirectReportsBanner";
 import { HandoverField } from "@/components/team/HandoverField";
 import { Banner, ConfirmSheet } from "@/components/ui";
@@ -38,7 +38,7 @@ export function CompleteRequestSheet({ decision, onClose }: DecisionSheetProps):
       />
       <DirectReportsBanner manager={member} />
       <HandoverField member={member} successorId={successorId} onChange={setSuccessorId} />
-      {!confirmation.errorMessage && <OfflineBanner />}
+      {!confirmation.errorMessage && <ConnectionRequiredBanner />}
     </ConfirmSheet>
   );
 }

@@ -4,7 +4,7 @@ import { Banner } from "@/components/ui";
 import { useIsOnline } from "@/hooks/sync/use-sync-status";
 
 /** For a step that bypasses the outbox. Renders nothing while the phone is online. */
-export function OfflineBanner(): ReactElement | null {
+export function ConnectionRequiredBanner(): ReactElement | null {
   if (useIsOnline()) return null;
   return (
     <Banner
