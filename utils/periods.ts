@@ -20,6 +20,11 @@ export function getMonthStart(date: string): string {
   return `${date.slice(0, 7)}-01`;
 }
 
+/** Returns the first day of the month that is `monthCount` months after that of `date`. */
+export function addMonths(date: string, monthCount: number): string {
+  return dayjs(getMonthStart(date)).add(monthCount, "month").format("YYYY-MM-DD");
+}
+
 export function getMonthBefore(date: string): { from: string; to: string } {
   const to = addDays(getMonthStart(date), -1);
   return { from: getMonthStart(to), to };
@@ -27,7 +32,7 @@ export function getMonthBefore(date: string): { from: string; to: string } {
 
 /** The first date whose records the phone keeps: the first of the month three months back. */
 export function getRecentStartDate(today: string): string {
-  return dayjs(getMonthStart(today)).subtract(RECENT_MONTH_COUNT, "month").format("YYYY-MM-DD");
+  return addMonths(today, -RECENT_MONTH_COUNT);
 }
 
 /** Both dates are inclusive. */

@@ -2,7 +2,7 @@ import dayjs from "dayjs";
 import { z } from "zod";
 
 import { addDays, countDaysBetween, getWeekStart } from "./company-time";
-import { getMonthBefore, getMonthStart } from "./periods";
+import { addMonths, getMonthBefore, getMonthStart } from "./periods";
 
 /** The API's limit. */
 export const MAX_RANGE_DAYS = 366;
@@ -74,6 +74,13 @@ export function getReportRange(filters: ReportFilters, today: string): DateRange
     case "custom":
       return { from: filters.from ?? today, to: filters.to ?? today };
   }
+}
+
+/** Returns the filters for `month`, as a preset where one applies. */
+export function getMonthFilters(month: string, today: string): ReportFilters {
+  if (month === getMonthStart(today)) return { period: "thisMonth" };
+  if (month === addMonths(today, -1)) return { period: "lastMonth" };
+  return { period: "custom", from: month, to: addDays(addMonths(month, 1), -1) };
 }
 
 /** A month or a year in progress is compared with the same part of the one before. */

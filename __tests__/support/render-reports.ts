@@ -35,6 +35,8 @@ export async function renderReports({ handlers = {}, ...options } = {}) {
       "GET /reports/top-products": { items: [TOP_PRODUCT] },
       "GET /reports/top-clients": { items: [] },
       "GET /reports/records/*": { records: {}, nextCursor: null },
+      "GET /attention": { groups: [] },
+      "GET /targets/leaderboard": { items: [], previousTargetMonth: null },
       ...handlers,
     },
     ...options,

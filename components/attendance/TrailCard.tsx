@@ -9,15 +9,11 @@ import { useTrail, type Trail } from "@/hooks/attendance/use-trail";
 import { useFormatters } from "@/hooks/use-company-time";
 import { describeError } from "@/services/api/error-messages";
 import type { Attendance } from "@/types/entities";
-import type { Coordinates } from "@/utils/distance";
+import { toCoordinates } from "@/utils/distance";
 import { formatCount } from "@/utils/formatters";
 
 const MAP_HEIGHT = 280;
 const FOOTER_HEIGHT = 64;
-
-function toCoordinates(lat: number | null, lng: number | null): Coordinates | null {
-  return lat === null || lng === null ? null : { lat, lng };
-}
 
 function describeCoverage({ segments }: Trail): string {
   if (segments.length === 0) return "No positions were recorded on this day";

@@ -12,6 +12,7 @@ import { useFormatters } from "@/hooks/use-company-time";
 import type { LiveRep } from "@/utils/live-team";
 
 import { PresenceChip } from "./PresenceChip";
+import { RepLinks } from "./RepLinks";
 import { RepVisitRow } from "./RepVisitRow";
 
 const UNKNOWN_VALUE = "–";
@@ -99,6 +100,7 @@ export function RepCard({ rep, trail }: { rep: LiveRep; trail: Trail | undefined
           />
         </>
       )}
+      <RepLinks memberId={member.id} />
     </View>
   );
 }

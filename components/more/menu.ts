@@ -57,6 +57,20 @@ export const MENU_SECTIONS: readonly { title: string; items: readonly MenuItem[]
     title: "Team",
     items: [
       {
+        title: "Needs attention",
+        subtitle: "What to look at today",
+        icon: "alert-circle-outline",
+        href: "/attention",
+        roles: MANAGER_ROLES,
+      },
+      {
+        title: "Leaderboard",
+        subtitle: "Monthly targets and scorecards",
+        icon: "podium",
+        href: "/leaderboard",
+        roles: MANAGER_ROLES,
+      },
+      {
         title: "Attendance Board",
         subtitle: "Times and hours of your team",
         icon: "calendar-clock-outline",

@@ -20,6 +20,9 @@ const MANAGER_ROUTES: readonly string[] = [
   "schedules/new",
   "schedules/[id]",
   "expense-history",
+  "attention",
+  "leaderboard",
+  "scorecards/[memberId]",
   "field-reports/index",
 ];
 

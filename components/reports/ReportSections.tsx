@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 
+import { AttentionSummary } from "@/components/attention/AttentionSummary";
+import { LeaderboardSection } from "@/components/targets/LeaderboardSection";
 import { TileRow } from "@/components/ui";
 import { useReportSummary } from "@/hooks/reports/use-report-data";
 import type { ReportFilters } from "@/utils/report-filters";
@@ -22,6 +24,7 @@ export function ReportSections({ filters, onChange }: ReportSectionsProps): Reac
   return (
     <>
       <StaleReportBanner report={report} />
+      <AttentionSummary />
       {summary?.hasRecords ? (
         <>
           <TileRow>
@@ -35,6 +38,7 @@ export function ReportSections({ filters, onChange }: ReportSectionsProps): Reac
             <FigureTile figureKey="collections" summary={summary} filters={filters} />
             <FigureTile figureKey="availability" summary={summary} filters={filters} />
           </TileRow>
+          <LeaderboardSection />
           {summary.totals.orderCount > 0 && (
             <>
               <RankingSection subject="products" filters={filters} />

@@ -6,6 +6,7 @@ import { AttendanceHero } from "@/components/today/AttendanceHero";
 import { ComingDaysSection } from "@/components/today/ComingDaysSection";
 import { OvernightVisitCard } from "@/components/today/OvernightVisitCard";
 import { SessionsSection } from "@/components/today/SessionsSection";
+import { TargetsSection } from "@/components/today/TargetsSection";
 import { TasksSection } from "@/components/today/TasksSection";
 import { VisitsSection } from "@/components/today/VisitsSection";
 import { WeekSection } from "@/components/today/WeekSection";
@@ -36,6 +37,7 @@ export function TodaySections(): ReactElement {
       <AttendanceHero />
       <VisitsSection />
       <TasksSection />
+      <TargetsSection />
       <ComingDaysSection />
       <SessionsSection />
       {error ? <FailureState message={describeError(error)} onRetry={refresh} /> : <WeekSection />}

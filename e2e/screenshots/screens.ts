@@ -9,6 +9,7 @@ import { MANAGER_ORDER_SCREENS, REP_ORDER_SCREENS } from "./order-screens";
 import { REPORT_SCREENS } from "./report-screens";
 import { MANAGER_VISIT_SCREENS, REP_VISIT_SCREENS } from "./visit-screens";
 import { HANDOVER_SCREEN, MANAGER_TASK_SCREENS, REP_TASK_SCREENS } from "./task-screens";
+import { MANAGER_TARGET_SCREENS, REP_TARGET_SCREEN } from "./target-screens";
 
 export interface Screen {
   route: string;
@@ -44,6 +45,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     ...REP_DISTRIBUTOR_SCREENS,
     ...REP_EXPENSE_SCREENS,
     ...REP_TASK_SCREENS,
+    REP_TARGET_SCREEN,
     ...REP_DELETION_SCREENS,
   ],
   manager: [
@@ -96,6 +98,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     ...MANAGER_ORDER_SCREENS,
     ...MANAGER_DISTRIBUTOR_SCREENS,
     ...REPORT_SCREENS,
+    ...MANAGER_TARGET_SCREENS,
     ...MANAGER_EXPENSE_SCREENS,
     ...MANAGER_TASK_SCREENS,
   ],

@@ -27,6 +27,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   visit_already_completed: "This visit is already completed, so it can't be cancelled.",
   too_many_visits: "A day can hold at most 200 visits.",
 
+  month_ended: "This month has ended, so its targets can't be changed.",
+
   invitation_expired: "This invitation has expired. Ask your admin to send it again.",
   invitation_exists: "This address already has an invitation. You can send it again from Team.",
   member_exists: "This person is already in your team. If they're deactivated, reactivate them.",

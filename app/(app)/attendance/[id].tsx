@@ -7,7 +7,8 @@ import { SessionHours } from "@/components/attendance/SessionHours";
 import { SessionTimes } from "@/components/attendance/SessionTimes";
 import { TrailCard } from "@/components/attendance/TrailCard";
 import { PendingScreen } from "@/components/navigation/PendingScreen";
-import { Button, StackScreen } from "@/components/ui";
+import { openRepDay } from "@/components/timeline/open-rep-day";
+import { Button, ListRow, RowGroup, StackScreen } from "@/components/ui";
 import { MANAGER_ROLES } from "@/constants/roles";
 import { useRecord } from "@/hooks/records/use-record";
 import { useRecords } from "@/hooks/records/use-records";
@@ -41,6 +42,14 @@ export default function AttendanceDetailScreen(): ReactElement {
       <SessionHours session={session} />
       <SessionTimes session={session} />
       <TrailCard session={session} />
+      <RowGroup>
+        <ListRow
+          icon="timeline-clock-outline"
+          title="Day timeline"
+          subtitle="Travel, visits and orders in order"
+          onPress={() => openRepDay(session.memberId, session.date)}
+        />
+      </RowGroup>
       {session.history.length > 0 && <CorrectionHistory history={session.history} />}
     </StackScreen>
   );

@@ -1,0 +1,26 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { openRepDay } from "@/components/timeline/open-rep-day";
+import { Button, ButtonRow } from "@/components/ui";
+import { useToday } from "@/hooks/use-company-time";
+
+export function RepLinks({ memberId }: { memberId: string }): ReactElement {
+  const today = useToday();
+  return (
+    <ButtonRow>
+      <Button
+        label="Day timeline"
+        variant="secondary"
+        size="compact"
+        onPress={() => openRepDay(memberId, today)}
+      />
+      <Button
+        label="Scorecard"
+        variant="secondary"
+        size="compact"
+        onPress={() => router.push(`/scorecards/${memberId}`)}
+      />
+    </ButtonRow>
+  );
+}
