@@ -101,6 +101,8 @@ def select_auto_closed_sessions(context: Context) -> ItemSelect:
 
 
 def select_overdue_tasks(context: Context) -> ItemSelect:
+    """An assigner can also read the tasks of a member who left their team. Those are omitted."""
+    team_member_ids = select_in_scope(context, MemberRow).with_only_columns(MemberRow.id)
     return (
         select_tasks(context, TaskFilter(is_overdue=True))
         .with_only_columns(
@@ -110,6 +112,7 @@ def select_overdue_tasks(context: Context) -> ItemSelect:
             TaskRow.title.label("subject"),
             TaskRow.due.label("at"),
         )
+        .where(TaskRow.assignee_id.in_(team_member_ids))
         .order_by(TaskRow.due)
     )
 

@@ -141,6 +141,12 @@ def test_only_an_active_task_past_due_is_overdue(client, manager, rep):
     assert list_ids(client, manager, "overdue_task") == [str(task.id)]
 
 
+def test_task_of_a_member_in_another_team_is_not_listed(client, manager, other_rep):
+    create_task(other_rep, manager, due=LAST_YEAR)
+
+    assert list_ids(client, manager, "overdue_task") == []
+
+
 @pytest.mark.parametrize(("age_days", "is_listed"), [(30, True), (29, False)])
 def test_client_is_listed_30_days_after_a_visit(client, company, admin, rep, age_days, is_listed):
     outlet = create_client(company, entered_at=LAST_YEAR)
