@@ -22,16 +22,18 @@ const ENTRIES = [
   { ...ORDER, orderId: "c", status: "cancelled", total: "900.00" },
 ];
 
+function handleTimelineRequest({ query }) {
+  const entries = query.get("date") === "2027-03-01" ? ENTRIES : [];
+  return { status: 200, body: { entries, workedMs: 0 } };
+}
+
 async function renderRepDay() {
   const app = await renderApp({
     role: "manager",
     route: `/rep-day?memberId=${AMARA.id}`,
     records: { members: [AMARA] },
     handlers: {
-      "GET /timelines": ({ query }) => ({
-        status: 200,
-        body: { entries: query.get("date") === "2027-03-01" ? ENTRIES : [], workedMs: 0 },
-      }),
+      "GET /timelines": handleTimelineRequest,
       "GET /trails": { segments: [], distanceKm: 0 },
     },
   });
@@ -72,7 +74,8 @@ test("a previous day without records shows the empty state", async () => {
 });
 
 test("the Live Map's rep card opens today's timeline", async () => {
-  await renderLiveMap();
+  const { server } = await renderLiveMap();
+  server.addRoute("GET /timelines", handleTimelineRequest);
   await pressElement(screen.getByText("Amara Obi"));
 
   await pressButton("Day timeline");
@@ -82,7 +85,8 @@ test("the Live Map's rep card opens today's timeline", async () => {
 
 test("an attendance record opens the timeline of its day", async () => {
   const session = buildSession();
-  await renderAttendance(`/attendance/${session.id}`, [session]);
+  const { server } = await renderAttendance(`/attendance/${session.id}`, [session]);
+  server.addRoute("GET /timelines", handleTimelineRequest);
 
   await pressElement(screen.getByText("Day timeline"));
 

@@ -79,7 +79,7 @@ def select_off_site_visits(context: Context) -> ItemSelect:
     return (
         select_recent_visits(context)
         .add_columns(VisitRow.start_distance_m.label("distance_m"))
-        .where(VisitRow.is_off_site)
+        .where(VisitRow.is_off_site.is_(True))
         .order_by(VisitRow.start_at.desc())
     )
 
