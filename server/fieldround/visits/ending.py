@@ -1,5 +1,7 @@
 """A member's end of a visit."""
 
+from dataclasses import replace
+
 from fieldround.core.conflicts import apply_changes
 from fieldround.core.context import Context
 from fieldround.core.errors import ConflictError, InvalidInputError, require_field
@@ -33,7 +35,8 @@ def end_visit(context: Context, row: VisitRow, body: VisitEnd) -> list[VisitRow]
     row.end_received_at = context.received_at
     row.outcome = body.outcome
     if row.status is not VisitStatus.CANCELLED:
-        apply_changes(context, row, {"status": VisitStatus.COMPLETED})
+        # An end follows its start whatever their entry times say, so it skips the conflict check.
+        apply_changes(replace(context, base_revision=None), row, {"status": VisitStatus.COMPLETED})
         refresh_last_visit(context.session, row.client)
     if body.outcome is not VisitOutcome.RESCHEDULED:
         return [row]

@@ -35,6 +35,12 @@ def test_end_completes_the_visit(client, rep, started_visit):
     assert record["endReceivedAt"] == build_instant("15:00")
 
 
+def test_end_entered_before_the_start_completes_the_visit(client, rep, started_visit):
+    [record] = end_visit(client, rep, started_visit.id, time="09:30").json()["visits"]
+
+    assert record["status"] == "completed"
+
+
 def test_end_requires_a_start(client, rep, visit):
     assert get_error(end_visit(client, rep, visit.id)) == (409, "visit_not_started")
 
