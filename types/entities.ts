@@ -48,6 +48,7 @@ export type OrderLine = Schemas["OrderLine"];
 export type StockCount = EntityRecord<"stock-counts">;
 export type StockLevel = Schemas["StockLevel"];
 export type Supplier = EntityRecord<"suppliers">;
+export type Payment = EntityRecord<"payments">;
 export type Target = EntityRecord<"targets">;
 export type MonthResult = Schemas["MonthResult"];
 export type AttentionGroup = Schemas["AttentionGroup"];

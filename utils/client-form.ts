@@ -1,12 +1,19 @@
 import { z } from "zod";
 
 import { CLIENT_TYPE_OPTIONS } from "@/constants/clients";
+import { MAX_ACCOUNT_AMOUNT } from "@/constants/payments";
 import { MANAGER_ROLES } from "@/constants/roles";
 import type { Client, Member } from "@/types/entities";
 
 import { getChangedFields } from "./changed-fields";
 import { getPin } from "./client-search";
+import { createDecimalSchema } from "./decimal-input";
+import { roundMoney } from "./money";
 import { createOptionalTextSchema, createTextSchema } from "./text-schemas";
+
+const accountAmountSchema = createDecimalSchema({ min: 0, max: MAX_ACCOUNT_AMOUNT }).transform(
+  (amount) => roundMoney(amount),
+);
 
 const CLIENT_FORM_SCHEMA = z
   .object({
@@ -16,6 +23,14 @@ const CLIENT_FORM_SCHEMA = z
     pin: z.object({ lat: z.number(), lng: z.number() }).nullable(),
     contactName: createOptionalTextSchema(120),
     phone: createOptionalTextSchema(32),
+    openingBalance: z
+      .string()
+      .transform((text) => text.trim() || "0")
+      .pipe(accountAmountSchema),
+    creditLimit: z
+      .string()
+      .transform((text) => text.trim() || null)
+      .pipe(accountAmountSchema.nullable()),
     code: createOptionalTextSchema(40),
     territoryId: z.string().nullable(),
     distributorId: z.string().nullable(),
@@ -52,6 +67,8 @@ export function getClientFormValues(client: Client | undefined): ClientFormValue
     pin: client ? getPin(client) : null,
     contactName: client?.contactName ?? "",
     phone: client?.phone ?? "",
+    openingBalance: client && Number(client.openingBalance) > 0 ? client.openingBalance : "",
+    creditLimit: client?.creditLimit ?? "",
     code: client?.code ?? "",
     territoryId: client?.territoryId ?? null,
     distributorId: client?.distributorId ?? null,

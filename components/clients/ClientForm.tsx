@@ -23,6 +23,7 @@ import {
   type ClientFormValues,
 } from "@/utils/client-form";
 
+import { AccountFields } from "./AccountFields";
 import { AddressField } from "./AddressField";
 import { DuplicateBanner } from "./DuplicateBanner";
 import { PinField } from "./PinField";
@@ -126,6 +127,7 @@ export function ClientForm({ client }: { client?: Client }): ReactElement {
           isClearable
         />
       )}
+      {isManager && <AccountFields control={control} />}
     </StackScreen>
   );
 }

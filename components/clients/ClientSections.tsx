@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { ClientLastAudit } from "@/components/audits/ClientLastAudit";
+import { ClientBalance } from "@/components/balances/ClientBalance";
 import { ClientSupply } from "@/components/distributors/ClientSupply";
 import { ClientLastOrder } from "@/components/orders/ClientLastOrder";
 import { UnsentChip } from "@/components/sync/UnsentChip";
@@ -26,6 +27,7 @@ export function ClientSections({ client }: { client: Client }): ReactElement {
       <ClientLocationCard client={client} />
       <ClientSupply client={client} />
       <ClientLastOrder client={client} />
+      <ClientBalance clientId={client.id} />
       <ClientLastAudit client={client} />
       <ClientDetailsSection client={client} />
       <ClientTimeline clientId={client.id} />

@@ -38,6 +38,13 @@ export const MENU_SECTIONS: readonly { title: string; items: readonly MenuItem[]
         roles: MANAGER_ROLES,
       },
       {
+        title: "My payments",
+        subtitle: "What you collected from clients",
+        icon: "cash-multiple",
+        href: "/my-payments",
+        roles: ALL_ROLES,
+      },
+      {
         title: "My Reports",
         subtitle: "What you see in the field",
         icon: "note-edit-outline",
@@ -82,6 +89,13 @@ export const MENU_SECTIONS: readonly { title: string; items: readonly MenuItem[]
         subtitle: "Assign work and follow it",
         icon: "clipboard-check-outline",
         href: "/tasks",
+        roles: MANAGER_ROLES,
+      },
+      {
+        title: "Collections",
+        subtitle: "Payments by rep, and who owes most",
+        icon: "wallet-outline",
+        href: "/collections",
         roles: MANAGER_ROLES,
       },
       {

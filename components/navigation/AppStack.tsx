@@ -10,6 +10,8 @@ const MANAGER_ROUTES: readonly string[] = [
   "attendance/new",
   "attendance/correct",
   "all-clients",
+  "collections/index",
+  "collections/day",
   "tasks/new",
   "all-orders",
   "distributors/index",

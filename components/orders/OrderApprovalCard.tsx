@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ApprovalCard, type ApprovalControls } from "@/components/approvals/ApprovalCard";
+import { CreditLimitWarning } from "@/components/balances/CreditLimitWarning";
 import { LateArrivalNote } from "@/components/sync/LateArrivalNote";
 import { ListRow, StatusChip } from "@/components/ui";
 import { spacing } from "@/constants/theme";
@@ -54,6 +55,7 @@ export function OrderApprovalCard({ order, controls }: OrderApprovalCardProps): 
           )}
         </ListRow>
       </View>
+      <CreditLimitWarning clientId={order.clientId} orderTotal={order.total} />
     </ApprovalCard>
   );
 }

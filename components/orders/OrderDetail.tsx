@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
+import { CreditLimitWarning } from "@/components/balances/CreditLimitWarning";
 import { UnsentChip } from "@/components/sync/UnsentChip";
 import {
   AppText,
@@ -110,6 +111,9 @@ export function OrderDetail({ order, onRefresh }: OrderDetailProps): ReactElemen
     >
       {refusal ? <Banner tone="danger" message={refusal} /> : <UnsentChip id={order.id} />}
       {order.cancelReason && <Banner tone="danger" message={`Reason: ${order.cancelReason}`} />}
+      {order.status === "submitted" && (
+        <CreditLimitWarning clientId={order.clientId} orderTotal={order.total} />
+      )}
       <OrderFacts order={order} />
       <SectionHeader title={formatCount(order.lines.length, "product")} />
       <OrderLinesCard order={order} />

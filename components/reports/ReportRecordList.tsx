@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { AuditRow } from "@/components/audits/AuditRow";
 import { ExpenseRow } from "@/components/expenses/ExpenseRow";
 import { OrderRow } from "@/components/orders/OrderRow";
+import { PaymentRow } from "@/components/payments/PaymentRow";
 import { TaskRow } from "@/components/tasks/TaskRow";
 import { DataList } from "@/components/ui";
 import { useListState } from "@/hooks/records/use-list-state";
@@ -15,7 +16,6 @@ import { useCompanyTime, useFormatters, useNow, useToday } from "@/hooks/use-com
 import type { Schemas } from "@/types/entities";
 import { formatDateRange } from "@/utils/report-text";
 
-import { ClientRecordRow } from "./ClientRecordRow";
 import { TeamSessionRow } from "./TeamSessionRow";
 import { TeamVisitRow } from "./TeamVisitRow";
 
@@ -52,9 +52,7 @@ export function ReportRecordList({ kind, query, header }: ReportRecordListProps)
       case "orders":
         return <OrderRow order={record} context="list" />;
       case "payments":
-        return (
-          <ClientRecordRow record={record} valueText={formatters.formatMoney(record.amount)} />
-        );
+        return <PaymentRow payment={record} showsOwner />;
       case "audits":
         return <AuditRow audit={record} />;
       case "attendance":

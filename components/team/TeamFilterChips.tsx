@@ -9,7 +9,7 @@ import { MemberFilterChip } from "./MemberFilterChip";
 interface TeamFilterChipsProps<Choices> {
   state: TeamChoicesState<Choices>;
   /** The list's own chips. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function TeamFilterChips<Choices>({

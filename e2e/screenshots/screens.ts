@@ -7,6 +7,7 @@ import { IMPORT_SCREENS } from "./import-screens";
 import { MANAGER_EXPENSE_SCREENS, REP_EXPENSE_SCREENS } from "./expense-screens";
 import { MANAGER_ORDER_SCREENS, REP_ORDER_SCREENS } from "./order-screens";
 import { REPORT_SCREENS } from "./report-screens";
+import { MANAGER_PAYMENT_SCREENS, REP_PAYMENT_SCREENS } from "./payment-screens";
 import { MANAGER_VISIT_SCREENS, REP_VISIT_SCREENS } from "./visit-screens";
 import { HANDOVER_SCREEN, MANAGER_TASK_SCREENS, REP_TASK_SCREENS } from "./task-screens";
 import { MANAGER_TARGET_SCREENS, REP_TARGET_SCREEN } from "./target-screens";
@@ -44,6 +45,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     ...REP_ORDER_SCREENS,
     ...REP_DISTRIBUTOR_SCREENS,
     ...REP_EXPENSE_SCREENS,
+    ...REP_PAYMENT_SCREENS,
     ...REP_TASK_SCREENS,
     REP_TARGET_SCREEN,
     ...REP_DELETION_SCREENS,
@@ -100,6 +102,7 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     ...REPORT_SCREENS,
     ...MANAGER_TARGET_SCREENS,
     ...MANAGER_EXPENSE_SCREENS,
+    ...MANAGER_PAYMENT_SCREENS,
     ...MANAGER_TASK_SCREENS,
   ],
   admin: [

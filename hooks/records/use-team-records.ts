@@ -1,5 +1,4 @@
-import { useInfiniteQuery } from "@tanstack/react-query";
-
+import { usePagedQuery } from "@/hooks/records/use-paged-query";
 import { usePendingChanges } from "@/hooks/records/use-pending-changes";
 import type { ReadState } from "@/hooks/records/use-records";
 import { useWorkspace } from "@/hooks/session/use-workspace";
@@ -33,18 +32,12 @@ export type TeamRecordsResult<T> = ReadState & {
 export function useTeamRecords<E extends EntityName>(
   options: TeamRecordsOptions<E>,
 ): TeamRecordsResult<EntityRecord<E>> {
-  const { entity, filters, fetchPage, matches, compare, isEnabled = true } = options;
+  const { entity, filters, fetchPage, matches, compare, isEnabled } = options;
   const { teamCache } = useWorkspace();
   const changes = usePendingChanges(entity);
-  const query = useInfiniteQuery({
-    queryKey: getListKey(entity, filters),
-    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    enabled: isEnabled,
-  });
+  const list = usePagedQuery({ queryKey: getListKey(entity, filters), fetchPage, isEnabled });
 
-  const fetched = new Map(query.data?.pages.flatMap(({ items }) => items.map((it) => [it.id, it])));
+  const fetched = new Map(list.records.map((record) => [record.id, record]));
   // An unsent change can move a record into this list from another one.
   for (const { id, op } of changes) {
     const record = op === "update" && !fetched.has(id) && teamCache.findRecord(entity, id);
@@ -52,16 +45,5 @@ export function useTeamRecords<E extends EntityName>(
   }
   const records = [...applyChanges(fetched, changes).values()].filter(matches).sort(compare);
 
-  return {
-    records,
-    isLoading: query.isPending,
-    error: query.data || records.length > 0 ? null : query.error,
-    refresh: query.refetch,
-    staleSince: query.isError && query.data ? query.dataUpdatedAt : null,
-    hasMore: query.hasNextPage,
-    isLoadingMore: query.isFetchingNextPage,
-    loadMore: () => {
-      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-    },
-  };
+  return { ...list, records, error: records.length > 0 ? null : list.error };
 }

@@ -1,6 +1,6 @@
-import { useInfiniteQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 
+import { usePagedQuery } from "@/hooks/records/use-paged-query";
 import type { TeamRecordsResult } from "@/hooks/records/use-team-records";
 import { REPORTS_KEY } from "@/hooks/reports/use-report-data";
 import type { ReportQuery } from "@/hooks/reports/use-report-scope";
@@ -40,28 +40,13 @@ export function useReportRecords(
   query: ReportRecordQuery,
 ): TeamRecordsResult<ReportRecord> {
   const api = useApi();
-  const list = useInfiniteQuery({
+  return usePagedQuery({
     queryKey: [REPORTS_KEY, "records", kind, query],
-    queryFn: ({ pageParam: cursor }) =>
-      readData(
-        api.GET("/reports/records/{kind}", {
-          params: { path: { kind }, query: { ...query, cursor: cursor ?? undefined } },
-        }),
-      ),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    enabled: useIsFocused(),
-  });
-  return {
-    records: list.data?.pages.flatMap((page) => listRecords(page.records)) ?? [],
-    isLoading: list.isPending,
-    error: list.data ? null : list.error,
-    refresh: list.refetch,
-    staleSince: list.isError && list.data ? list.dataUpdatedAt : null,
-    hasMore: list.hasNextPage,
-    isLoadingMore: list.isFetchingNextPage,
-    loadMore: () => {
-      if (list.hasNextPage && !list.isFetching) void list.fetchNextPage();
+    async fetchPage(cursor) {
+      const params = { path: { kind }, query: { ...query, cursor } };
+      const page = await readData(api.GET("/reports/records/{kind}", { params }));
+      return { items: listRecords(page.records), nextCursor: page.nextCursor };
     },
-  };
+    isEnabled: useIsFocused(),
+  });
 }

@@ -80,7 +80,7 @@ export class Outbox {
     return this.queue.getEntryTime();
   }
 
-  /** Creating a record again, after the server refused it, corrects the refused item. */
+  /** Creating a record again, after the server refused it or its photo, corrects its item. */
   create<E extends EntityName>(options: CreateOptions<E>): Promise<void> {
     const { entity, payload } = options;
     const fields = { ...options.record, revision: 0 } as unknown as BaseRecord;
@@ -91,8 +91,9 @@ export class Outbox {
       payload,
       changes: [{ entity, id: fields.id, op: "create", fields }],
     });
-    const refused = this.findRefusedItem(fields.id);
-    if (refused?.op !== "create") return this.queue.append(content);
+    const items = this.queue.items.filter((item) => item.recordId === fields.id);
+    const refused = items.some(isRefused) && items.find((item) => item.op === "create");
+    if (!refused) return this.queue.append(content);
     return this.queue.replace([{ ...refused, ...content, enteredAt: refused.enteredAt }]);
   }
 

@@ -102,6 +102,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
       }
       footer={
         <OrderFormFooter
+          clientId={props.clientId}
           store={store}
           attemptedStatus={attemptedStatus}
           isSaving={isSaving}

@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
+import { CreditLimitWarning } from "@/components/balances/CreditLimitWarning";
 import { OrderTotalRows } from "@/components/orders/OrderTotalRows";
 import { Banner, Button } from "@/components/ui";
 import { spacing } from "@/constants/theme";
@@ -13,6 +14,7 @@ import { findOrderFormError, type OwnerStatus, toLineInputs } from "@/utils/orde
 import { calculateTotals } from "@/utils/order-totals";
 
 interface OrderFormFooterProps {
+  clientId: string;
   store: OrderFormStore;
   /** The status of the last attempt to save. Its error shows until it is fixed. */
   attemptedStatus: OwnerStatus | null;
@@ -25,8 +27,17 @@ function LiveTotals({ store, isBrief }: { store: OrderFormStore; isBrief: boolea
   return <OrderTotalRows totals={calculateTotals(toLineInputs(lines))} isBrief={isBrief} />;
 }
 
+function LiveCreditWarning({
+  clientId,
+  store,
+}: Pick<OrderFormFooterProps, "clientId" | "store">): ReactElement {
+  const total = useStore(store, ({ lines }) => calculateTotals(toLineInputs(lines)).total);
+  return <CreditLimitWarning clientId={clientId} orderTotal={total} />;
+}
+
 /** Above the keyboard it shrinks to one line, which leaves room for the list on a small phone. */
 export function OrderFormFooter({
+  clientId,
   store,
   attemptedStatus,
   isSaving,
@@ -52,7 +63,11 @@ export function OrderFormFooter({
   }
   return (
     <>
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+      {errorMessage ? (
+        <Banner tone="danger" message={errorMessage} />
+      ) : (
+        <LiveCreditWarning clientId={clientId} store={store} />
+      )}
       <LiveTotals store={store} isBrief={isStacked} />
       <View style={isStacked ? styles.column : styles.row}>
         <Button

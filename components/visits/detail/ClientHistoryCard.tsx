@@ -1,10 +1,12 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { BalanceRow } from "@/components/balances/BalanceRow";
 import { openOrderForm } from "@/components/orders/open-order-form";
 import { LastOrderRow } from "@/components/orders/LastOrderRow";
 import { useOrderHistory } from "@/hooks/orders/use-order-history";
 import { ListRow, RowGroup } from "@/components/ui";
+import { useBalance } from "@/hooks/balances/use-balance";
 import { useMyVisits } from "@/hooks/visits/use-my-visits";
 import type { Client, Visit } from "@/types/entities";
 import { findPreviousVisit } from "@/utils/visits";
@@ -26,6 +28,7 @@ export function ClientHistoryCard({
   const { visits } = useMyVisits();
   const lastVisit = findPreviousVisit(visit, visits, client.summary?.lastVisit);
   const { lastOrder } = useOrderHistory(client.id);
+  const balance = useBalance(client.id);
   const isOrderEarlier = lastOrder && (!visit.startAt || lastOrder.orderedAt < visit.startAt);
   const repeatLastOrder = (): void =>
     openOrderForm({ clientId: client.id, visitId: visit.id, repeat: "1" });
@@ -34,6 +37,7 @@ export function ClientHistoryCard({
       {isOrderEarlier && (
         <LastOrderRow lastOrder={lastOrder} onRepeat={canOrder ? repeatLastOrder : undefined} />
       )}
+      {balance && <BalanceRow balance={balance} clientId={client.id} />}
       {lastVisit && <LastVisitRow lastVisit={lastVisit} />}
       <ListRow
         icon="storefront-outline"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AuditTile } from "@/components/audits/AuditTile";
 import { openOrderForm } from "@/components/orders/open-order-form";
+import { openPaymentForm } from "@/components/payments/open-payment-form";
 import { AddPhotoSheet } from "@/components/photos";
 import { StockCountTile } from "@/components/stock-counts/StockCountTile";
 import { spacing } from "@/constants/theme";
@@ -23,6 +24,11 @@ export function VisitActions({ visit }: { visit: Visit }): ReactElement {
         />
         <AuditTile visit={visit} />
         <StockCountTile visit={visit} />
+        <ActionTile
+          icon="cash-multiple"
+          label="Payment"
+          onPress={() => openPaymentForm({ clientId: visit.clientId, visitId: visit.id })}
+        />
         <ActionTile
           icon="camera-outline"
           label="Add photo"

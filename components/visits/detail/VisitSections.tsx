@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { VisitAudits } from "@/components/audits/VisitAudits";
 import { VisitOrders } from "@/components/orders/VisitOrders";
+import { VisitPayments } from "@/components/payments/VisitPayments";
 import { PhotoGrid } from "@/components/photos";
 import { VisitStockCounts } from "@/components/stock-counts/VisitStockCounts";
 import { AppText, Card, SectionHeader } from "@/components/ui";
@@ -32,6 +33,7 @@ export function VisitSections({ visit, client, isOwn }: VisitSectionsProps): Rea
       <VisitResultCard visit={visit} />
       {canRecordWork && <VisitActions visit={visit} />}
       {visit.startAt && <VisitOrders visit={visit} isOwn={isOwn} />}
+      {visit.startAt && <VisitPayments visitId={visit.id} isOwn={isOwn} />}
       {visit.startAt && <VisitAudits visitId={visit.id} isOwn={isOwn} />}
       {client?.type === "distributor" && (
         <VisitStockCounts visitId={visit.id} distributor={client} isOwn={isOwn} />

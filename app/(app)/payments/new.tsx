@@ -1,0 +1,10 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { NewPaymentForm } from "@/components/payments/NewPaymentForm";
+import type { NewPaymentParams } from "@/components/payments/open-payment-form";
+
+export default function NewPaymentScreen(): ReactElement {
+  const { clientId, visitId } = useLocalSearchParams<NewPaymentParams>();
+  return <NewPaymentForm clientId={clientId} visitId={visitId} />;
+}

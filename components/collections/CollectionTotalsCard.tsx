@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+
+import { TotalCard } from "@/components/today/TotalCard";
+import { listOptions } from "@/components/ui/list-options";
+import { PAYMENT_METHODS } from "@/constants/payments";
+import { useFormatters } from "@/hooks/use-company-time";
+import type { CollectionTotals } from "@/utils/payments";
+
+interface CollectionTotalsCardProps {
+  label: string;
+  totals: CollectionTotals;
+}
+
+export function CollectionTotalsCard({ label, totals }: CollectionTotalsCardProps): ReactElement {
+  const { formatMoney, formatQuantity } = useFormatters();
+  return (
+    <TotalCard
+      label={`${label} · ${formatQuantity(totals.paymentCount, "payment")}`}
+      value={formatMoney(totals.total)}
+      figures={listOptions(PAYMENT_METHODS).map((method) => ({
+        label: method.label,
+        value: formatMoney(totals[method.value]),
+      }))}
+    />
+  );
+}

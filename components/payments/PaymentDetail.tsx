@@ -1,0 +1,94 @@
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+
+import { PhotoGrid } from "@/components/photos";
+import {
+  Banner,
+  Button,
+  ReasonSheet,
+  SectionHeader,
+  StackScreen,
+  StatusChip,
+} from "@/components/ui";
+import { MANAGER_ROLES } from "@/constants/roles";
+import { usePaymentActions } from "@/hooks/payments/use-payment-actions";
+import { useShareReceipt } from "@/hooks/payments/use-share-receipt";
+import { useCurrentMember } from "@/hooks/session/use-workspace";
+import { useRefusal } from "@/hooks/sync/use-refusal";
+import { useFormatters } from "@/hooks/use-company-time";
+import type { Payment } from "@/types/entities";
+import { getReceiptNumber, isSent } from "@/utils/payments";
+
+import { PaymentFacts } from "./PaymentFacts";
+import { PaymentSummaryCard } from "./PaymentSummaryCard";
+
+interface PaymentDetailProps {
+  payment: Payment;
+  onRefresh: () => unknown;
+}
+
+export function PaymentDetail({ payment, onRefresh }: PaymentDetailProps): ReactElement {
+  const { id, amount, clientName, photoUrl, voidReason } = payment;
+  const isManager = MANAGER_ROLES.includes(useCurrentMember().role);
+  const { formatMoney } = useFormatters();
+  const refusal = useRefusal(id);
+  const { voidPayment } = usePaymentActions();
+  const { shareReceipt, isSharing } = useShareReceipt(payment);
+  const [isVoiding, setIsVoiding] = useState(false);
+  const isVoided = payment.status === "voided";
+  const isCorrectable = refusal !== null && !isSent(payment);
+
+  async function confirmVoid(reason: string): Promise<void> {
+    if (await voidPayment(payment, reason)) setIsVoiding(false);
+  }
+
+  return (
+    <StackScreen
+      title="Payment"
+      subtitle={`Receipt ${getReceiptNumber(payment)}`}
+      actions={isVoided && <StatusChip label="Voided" tone="danger" />}
+      footer={
+        isCorrectable ? (
+          <Button label="Correct payment" onPress={() => router.push(`/payments/${id}/correct`)} />
+        ) : (
+          <Button
+            label="Share receipt"
+            icon="share-variant-outline"
+            isLoading={isSharing}
+            onPress={shareReceipt}
+          />
+        )
+      }
+      onRefresh={onRefresh}
+    >
+      {refusal ? <Banner tone="danger" message={refusal} /> : null}
+      {voidReason ? <Banner tone="danger" message={`Reason: ${voidReason}`} /> : null}
+      <PaymentSummaryCard payment={payment} />
+      <PaymentFacts payment={payment} />
+      {photoUrl && (
+        <>
+          <SectionHeader title="Photo" />
+          <PhotoGrid urls={[photoUrl]} tileSize={160} />
+        </>
+      )}
+      {isManager && !isVoided && !isCorrectable && (
+        <Button
+          label="Void payment"
+          icon="cash-remove"
+          variant="secondary"
+          onPress={() => setIsVoiding(true)}
+        />
+      )}
+      <ReasonSheet
+        isOpen={isVoiding}
+        onClose={() => setIsVoiding(false)}
+        title="Void this payment?"
+        message={`${formatMoney(amount)} goes back on the balance of ${clientName}. This can't be undone.`}
+        placeholder="For example, the cheque bounced"
+        confirmLabel={`Void ${formatMoney(amount)}`}
+        isDestructive
+        onConfirm={confirmVoid}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Phone } from "../support/phone";
+import { pressButton } from "./actions";
+import type { Screen } from "./screens";
+
+const BALANCE_ROW = /^(Balance due|In credit|Nothing due)/;
+
+function openPayment(phone: Phone): Promise<void> {
+  return pressButton(phone, /Cheque/);
+}
+
+async function openStatement(phone: Phone): Promise<void> {
+  await openPayment(phone);
+  await pressButton(phone, BALANCE_ROW);
+}
+
+async function fillPaymentForm(phone: Phone): Promise<void> {
+  await openStatement(phone);
+  await pressButton(phone, "Record payment");
+  await phone.page.getByLabel("Amount").fill("1234567.50");
+}
+
+export const REP_PAYMENT_SCREENS: Screen[] = [
+  { route: "/my-payments" },
+  { route: "/my-payments", name: "payment", prepare: openPayment },
+  {
+    route: "/my-payments",
+    name: "payment-visit",
+    async prepare(phone) {
+      await openPayment(phone);
+      await pressButton(phone, /^Received by/);
+      await phone.page.getByRole("button", { name: BALANCE_ROW }).scrollIntoViewIfNeeded();
+    },
+  },
+  { route: "/my-payments", name: "payment-statement", prepare: openStatement },
+  { route: "/my-payments", name: "payment-form", prepare: fillPaymentForm },
+];
+
+export const MANAGER_PAYMENT_SCREENS: Screen[] = [
+  { route: "/collections" },
+  {
+    route: "/collections",
+    name: "collections-day",
+    prepare: (phone) => pressButton(phone, /\d payments ·/),
+  },
+  { route: "/collections?view=owed", name: "collections-owed" },
+  {
+    route: "/collections?view=owed",
+    name: "collections-statement",
+    prepare: (phone) => pressButton(phone, /over limit/),
+  },
+];
