@@ -1,15 +1,12 @@
-import type { Client, Order, OrderLine } from "@/types/entities";
+import type { Order, OrderLine } from "@/types/entities";
 
+import { type DocumentParties, renderDocumentHead } from "./document-head";
 import type { Formatters } from "./formatters";
 import { type Html, html } from "./html";
 import { getDisplayStatus, getOrderTitle } from "./orders";
 
-interface OrderDocumentOptions {
+interface OrderDocumentOptions extends DocumentParties {
   order: Order;
-  companyName: string;
-  memberName: string;
-  /** Undefined when the client is not on this phone. */
-  client: Client | undefined;
   formatters: Formatters;
 }
 
@@ -40,31 +37,18 @@ function renderNote(title: string, text: string | null): Html | null {
 
 /** The body of an order's PDF. It is for the client, so it shows no catalog differences. */
 export function renderOrderDocument(options: OrderDocumentOptions): Html {
-  const { order, companyName, memberName, client, formatters } = options;
+  const { order, formatters, ...parties } = options;
   const { formatDate, formatMoney, formatTime } = formatters;
   const isNumberPending = order.number === null && order.status !== "draft";
-  const clientDetails = [client?.address, client?.contactName, client?.phone].filter(Boolean);
-  return html`<header>
-      <div>
-        <h1>${getOrderTitle(order)}</h1>
-        <p class="muted">${formatDate(order.date, "withYear")}, ${formatTime(order.orderedAt)}</p>
-      </div>
-      <div>
-        <p><strong>${companyName}</strong></p>
-        <p class="muted">${getDisplayStatus(order).label}</p>
-      </div>
-    </header>
-    <div class="columns">
-      <div>
-        <h2>Client</h2>
-        <p><strong>${order.clientName}</strong></p>
-        ${clientDetails.map((detail) => html`<p>${detail}</p>`)}
-      </div>
-      <div>
-        <h2>Taken by</h2>
-        <p>${memberName}</p>
-      </div>
-    </div>
+  const head = renderDocumentHead({
+    ...parties,
+    title: getOrderTitle(order),
+    dateText: `${formatDate(order.date, "withYear")}, ${formatTime(order.orderedAt)}`,
+    statusLabel: getDisplayStatus(order).label,
+    clientName: order.clientName,
+    memberLabel: "Taken by",
+  });
+  return html`${head}
     <table>
       <thead>
         <tr>

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Banner, RowGroup } from "@/components/ui";
+import { VisitRecords } from "@/components/visits/detail/VisitRecords";
 import { useAudits } from "@/hooks/audits/use-audits";
 
 import { AuditRow } from "./AuditRow";
@@ -10,23 +10,13 @@ interface VisitAuditsProps {
   isOwn: boolean;
 }
 
-export function VisitAudits({ visitId, isOwn }: VisitAuditsProps): ReactElement | null {
+export function VisitAudits({ visitId, isOwn }: VisitAuditsProps): ReactElement {
   const audits = useAudits(isOwn ? "phone" : "server", { visitId });
-  if (audits.error) {
-    return (
-      <Banner
-        tone="warning"
-        message="Couldn't load this visit's shelf audit."
-        action={{ label: "Retry", onPress: () => void audits.refresh() }}
-      />
-    );
-  }
-  if (audits.records.length === 0) return null;
   return (
-    <RowGroup>
-      {audits.records.map((audit) => (
-        <AuditRow key={audit.id} audit={audit} context="visit" />
-      ))}
-    </RowGroup>
+    <VisitRecords
+      list={audits}
+      name="shelf audit"
+      renderRow={(audit) => <AuditRow audit={audit} context="visit" />}
+    />
   );
 }

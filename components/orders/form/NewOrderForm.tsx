@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 
 import { RecordPlaceholder } from "@/components/navigation/RecordPlaceholder";
 import { Banner } from "@/components/ui";
+import { useEntryTarget } from "@/hooks/clients/use-entry-target";
 import { useOrderActions } from "@/hooks/orders/use-order-actions";
 import { useOrderHistory } from "@/hooks/orders/use-order-history";
 import { getNewOrderDraftKey } from "@/hooks/orders/use-unfinished-orders";
-import { useRecord } from "@/hooks/records/use-record";
 import { useRecords } from "@/hooks/records/use-records";
 import { repeatOrder, suggestLines } from "@/utils/order-history";
 
@@ -33,19 +33,13 @@ export function NewOrderForm({
   isRepeat,
   productIds,
 }: NewOrderFormProps): ReactElement {
-  const { record: client, ...clientState } = useRecord("clients", clientId);
-  const visits = useRecords("visits");
+  const { target, ...targetState } = useEntryTarget(clientId, visitId);
   const products = useRecords("products");
   const history = useOrderHistory(clientId);
   const { createOrder } = useOrderActions();
-  const visit = visits.records.find((it) =>
-    visitId ? it.id === visitId : it.clientId === clientId && it.status === "in_progress",
-  );
-  // A visit keeps its client's name after the client has left the member's scope.
-  const clientName = client?.name ?? visit?.clientName;
 
-  if (clientName === undefined) return <RecordPlaceholder title={TITLE} {...clientState} />;
-  if (history.isLoading || visits.isLoading || products.isLoading) {
+  if (!target) return <RecordPlaceholder title={TITLE} {...targetState} />;
+  if (history.isLoading || products.isLoading) {
     return <RecordPlaceholder title={TITLE} {...products} />;
   }
 
@@ -53,12 +47,11 @@ export function NewOrderForm({
   const suggested = suggestLines(productIds, lastOrder, products.recordsById);
   const { lines, unavailableNames } =
     isRepeat && lastOrder ? repeatOrder(lastOrder, products.recordsById) : suggested;
-  const target = { clientId, clientName, visitId: visitId ?? visit?.id ?? null };
   return (
     <OrderForm
       title={TITLE}
       clientId={clientId}
-      clientName={clientName}
+      clientName={target.clientName}
       draftKey={getNewOrderDraftKey(clientId)}
       initialValues={{ lines, note: "" }}
       addedLines={suggested.lines}
