@@ -62,8 +62,10 @@ Email = Annotated[EmailStr, Field(max_length=limits.MAX_EMAIL_LENGTH), AfterVali
 
 Instant = Annotated[
     AwareDatetime,
+    # Checked twice: the conversion to UTC can overflow, and can change the year.
     AfterValidator(check_year),
     AfterValidator(normalize_instant),
+    AfterValidator(check_year),
     PlainSerializer(format_instant, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]

@@ -1,10 +1,11 @@
+import datetime
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
 from fieldround.core import limits
-from fieldround.core.fields import BusinessDate, Money, limit_text
+from fieldround.core.fields import Money, limit_text
 from fieldround.core.schemas import OwnedRecordSchema, Schema
 from fieldround.notifications.models import NotificationKind
 
@@ -18,7 +19,7 @@ class Notification(OwnedRecordSchema):
     record_id: UUID | None
     subject: str | None
     detail: str | None
-    date: BusinessDate | None
+    date: datetime.date | None
     amount: Money | None
     is_read: bool
 

@@ -1,9 +1,9 @@
 from decimal import Decimal
 
 import pytest
-from pydantic import ValidationError
+from pydantic import TypeAdapter, ValidationError
 
-from fieldround.core.fields import Latitude, Money, Percentage, round_money
+from fieldround.core.fields import Instant, Latitude, Money, Percentage, round_money
 from fieldround.core.schemas import Schema
 
 
@@ -41,3 +41,9 @@ def test_a_value_outside_its_type_is_refused(values):
 
 def test_money_rounds_half_up():
     assert round_money(Decimal("1.005")) == Decimal("1.01")
+
+
+@pytest.mark.parametrize("instant", ["2000-01-01T00:00:00+05:30", "2100-12-31T23:00:00-05:00"])
+def test_an_instant_whose_utc_year_is_out_of_range_is_refused(instant):
+    with pytest.raises(ValidationError, match="year must be from 2000 to 2100"):
+        TypeAdapter(Instant).validate_python(instant)
