@@ -9,12 +9,11 @@ from sqlalchemy import make_url
 
 from dev.database import create_database
 from fieldround.app import create_app
-from fieldround.core.database import get_engine
-from fieldround.core.models import Base
-from fieldround.core.redis import get_redis, get_redis_prefix
+from fieldround.core.redis import get_redis
 from fieldround.core.settings import get_settings
 from fieldround.members.models import Role
 from fieldround.migrate import upgrade_database
+from tests.cleanup import delete_all_rows, delete_redis_keys
 from tests.factories import create_company, create_member
 
 DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/fieldround_test"
@@ -48,13 +47,8 @@ def media_directory(tmp_path, monkeypatch):
 @pytest.fixture
 def database(migrated_database, media_directory):
     """Empty tables and no Redis keys."""
-    with get_engine().begin() as connection:
-        connection.exec_driver_sql("SET foreign_key_checks = 0")
-        for table in Base.metadata.tables.values():
-            connection.execute(table.delete())
-        connection.exec_driver_sql("SET foreign_key_checks = 1")
-    for key in get_redis().scan_iter(f"{get_redis_prefix()}*"):
-        get_redis().delete(key)
+    delete_all_rows()
+    delete_redis_keys()
 
 
 @pytest.fixture(scope="session")
