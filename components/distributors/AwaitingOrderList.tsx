@@ -13,7 +13,7 @@ export function AwaitingOrderList({ orders }: { orders: TeamRecordsResult<Order>
   const { formatDate, formatMoney, formatQuantity } = useFormatters();
   const [ordersToDeliver, setOrdersToDeliver] = useState<readonly Order[]>([]);
   const { records, hasMore } = orders;
-  const deliverAll = { label: "All delivered", onPress: () => setOrdersToDeliver(records) };
+  const deliverAll = { label: "Deliver all", onPress: () => setOrdersToDeliver(records) };
   return (
     <>
       <DataList

@@ -79,7 +79,7 @@ test("offline deliveries reduce the stock", async () => {
   const { adapters } = await openTab("Deliveries");
   await act(async () => adapters.network.setAirplaneMode(true));
 
-  await pressButton("All delivered");
+  await pressButton("Deliver all");
   await pressButton("Yes, delivered");
   await pressElement(screen.getByRole("tab", { name: "Stock" }));
 

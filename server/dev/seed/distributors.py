@@ -2,7 +2,7 @@ from collections import Counter
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 from random import Random
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
@@ -18,6 +18,7 @@ from fieldround.visits.models import VisitRow, VisitStatus
 DIRECT_RETAILER_INTERVAL = 5
 DELIVERY_DELAY = timedelta(hours=22)
 AWAITING_DATE_COUNT = 3
+MAX_COUNT_AGE = timedelta(days=7)
 # Days of cover that each product is meant to end with. A negative one shows "count needed".
 FINAL_COVER_DAYS = (-2, 2, 4, 6, *range(9, 45))
 VARIANCES = (0,) * 8 + (-5, -2, -1, 1)
@@ -46,40 +47,56 @@ def choose_opening_stock(orders: Sequence[OrderRow], random: Random) -> dict[UUI
     }
 
 
-def add_count(
-    demo: DemoCompany, visit: VisitRow, at: datetime, quantities: dict[UUID, int]
-) -> None:
-    count = StockCountRow(
+def build_count(demo: DemoCompany, order: OrderRow, counted_at: datetime) -> StockCountRow:
+    """An empty count at the distributor of `order`, by its rep."""
+    return StockCountRow(
+        id=uuid4(),
         company_id=demo.company.id,
-        member_id=visit.member_id,
-        client_id=visit.client_id,
-        visit_id=visit.id if at == visit.end_at else None,
-        entered_at=at,
-        received_at=at,
-        date=get_business_date(at, demo.company.timezone),
-        lines=[StockCountLineRow(product_id=id, qty=qty) for id, qty in quantities.items()],
+        member_id=order.member_id,
+        client_id=order.distributor_id,
+        entered_at=counted_at,
+        received_at=counted_at,
+        date=get_business_date(counted_at, demo.company.timezone),
     )
-    demo.session.add(count)
 
 
-def seed_counts(demo: DemoCompany, visit: VisitRow, orders: Sequence[OrderRow]) -> None:
-    """An opening count before the history, and a count at the end of `visit`."""
-    assert visit.end_at is not None
-    random = Random(visit.client.name)
-    opened_at = demo.now - timedelta(days=HISTORY_DAYS + 1)
+def build_latest_count(demo: DemoCompany, order: OrderRow) -> StockCountRow:
+    """At the end of the last visit to the distributor, if that was recent."""
+    visit = demo.session.scalar(
+        select(VisitRow)
+        .filter_by(client_id=order.distributor_id, status=VisitStatus.COMPLETED)
+        .where(VisitRow.end_at > demo.now - MAX_COUNT_AGE)
+        .order_by(VisitRow.end_at.desc())
+    )
+    if visit is None or visit.end_at is None:
+        return build_count(demo, order, demo.now - MAX_COUNT_AGE)
+    count = build_count(demo, order, visit.end_at)
+    count.member_id, count.visit_id = visit.member_id, visit.id
+    return count
+
+
+def seed_counts(demo: DemoCompany, distributor_id: UUID, orders: Sequence[OrderRow]) -> None:
+    """An opening count before the history, and a recent count with a few variances."""
+    random = Random(orders[0].distributor_name)
     opening_stock = choose_opening_stock(orders, random)
-    add_count(demo, visit, opened_at, opening_stock)
+    opening_count = build_count(demo, orders[0], demo.now - timedelta(days=HISTORY_DAYS + 1))
+    opening_count.lines = [
+        StockCountLineRow(product_id=id, qty=qty) for id, qty in opening_stock.items()
+    ]
+    demo.session.add(opening_count)
     product_ids = {line.product_id for order in orders for line in order.lines}
-    # Marks the time up to which `derive_levels` reads. It is never stored.
-    visit_end = StockCountRow(id=visit.id, entered_at=visit.end_at)
-    levels = derive_levels(demo.session, visit.client_id, product_ids, before=visit_end)
-    counted_stock = {id: max(0, levels[id].qty + random.choice(VARIANCES)) for id in opening_stock}
-    add_count(demo, visit, visit.end_at, counted_stock)
-    refresh_stock(demo.session, visit.client_id, product_ids, opened_at)
+    count = build_latest_count(demo, orders[-1])
+    levels = derive_levels(demo.session, distributor_id, product_ids, before=count)
+    count.lines = [
+        StockCountLineRow(product_id=id, qty=max(0, levels[id].qty + random.choice(VARIANCES)))
+        for id in opening_stock
+    ]
+    demo.session.add(count)
+    refresh_stock(demo.session, distributor_id, product_ids, opening_count.entered_at)
 
 
 def seed_stock(demo: DemoCompany) -> None:
-    """Deliver all but the latest confirmed orders, and count at each distributor's last visit."""
+    """Deliver all but the latest confirmed orders, and count each distributor's stock."""
     confirmed_orders = demo.session.scalars(
         select(OrderRow)
         .filter_by(company_id=demo.company.id, status=OrderStatus.CONFIRMED)
@@ -89,11 +106,5 @@ def seed_stock(demo: DemoCompany) -> None:
     orders = [order for order in confirmed_orders if order.date not in awaiting_dates]
     for order in orders:
         order.delivered_at = order.delivery_received_at = order.ordered_at + DELIVERY_DELAY
-    visits = demo.session.scalars(
-        select(VisitRow)
-        .filter_by(company_id=demo.company.id, status=VisitStatus.COMPLETED)
-        .where(VisitRow.client_id.in_({order.distributor_id for order in orders} - {None}))
-        .order_by(VisitRow.end_at)
-    )
-    for visit in {visit.client_id: visit for visit in visits}.values():
-        seed_counts(demo, visit, [o for o in orders if o.distributor_id == visit.client_id])
+    for distributor_id in filter(None, {order.distributor_id for order in orders}):
+        seed_counts(demo, distributor_id, [o for o in orders if o.distributor_id == distributor_id])

@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from dev.roster import REPS
 from dev.seed.company import DemoCompany
+from dev.seed.restock_orders import build_restock_orders
 from fieldround.clients.models import ClientRow, ClientType
 from fieldround.members.models import MemberRow
 from fieldround.orders.channel import assign_channel
@@ -50,7 +51,7 @@ def choose_lines(
     ]
 
 
-def build_order(visit: VisitRow, lines: list[OrderLineInput], number: int) -> OrderRow:
+def build_order(visit: VisitRow, lines: list[OrderLineInput]) -> OrderRow:
     assert visit.end_at is not None
     ordered_at = visit.end_at - timedelta(minutes=4)
     order = OrderRow(
@@ -62,7 +63,6 @@ def build_order(visit: VisitRow, lines: list[OrderLineInput], number: int) -> Or
         client_name=visit.client.name,
         visit_id=visit.id,
         status=OrderStatus.SUBMITTED,
-        number=number,
         ordered_at=ordered_at,
         date=visit.planned_date,
         submit_received_at=ordered_at,
@@ -99,10 +99,7 @@ def seed_orders(demo: DemoCompany) -> None:
         .filter_by(company_id=demo.company.id, outcome=VisitOutcome.ORDERED)
         .order_by(VisitRow.end_at)
     ).all()
-    orders = [
-        build_order(visit, choose_lines(visit.client, products, random), number)
-        for number, visit in enumerate(visits, start=1)
-    ]
+    orders = [build_order(visit, choose_lines(visit.client, products, random)) for visit in visits]
     managers = {demo.get_member(rep).id: demo.get_manager(rep) for rep in REPS}
     waiting_orders = list({order.member_id: order for order in orders}.values())
     for order in orders:
@@ -112,6 +109,9 @@ def seed_orders(demo: DemoCompany) -> None:
             decide_order(order, managers[order.member_id], demo.now, random)
     for order in waiting_orders[::OUTDATED_PRICE_INTERVAL]:
         apply_outdated_price(demo, order)
+    orders += build_restock_orders(orders)
+    for number, order in enumerate(sorted(orders, key=lambda it: it.ordered_at), start=1):
+        order.number = number
     session.add_all(orders)
     for client_id in {order.client_id for order in orders}:
         refresh_order_summary(session, client_id)

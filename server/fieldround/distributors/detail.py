@@ -1,3 +1,4 @@
+from collections import defaultdict
 from datetime import date, timedelta
 from decimal import Decimal
 from uuid import UUID
@@ -61,26 +62,27 @@ def list_recent_months(today: date) -> list[date]:
 
 def list_monthly_sales(context: Context, distributor_id: UUID) -> list[MonthlySales]:
     months = list_recent_months(context.today)
-    month_number = func.month(OrderRow.date)
     statement = (
-        select(month_number, OrderRow.channel, func.sum(OrderRow.total))
+        select(OrderRow.date, OrderRow.channel, func.sum(OrderRow.total))
         .where(
             OrderRow.distributor_id == distributor_id,
             OrderRow.date.between(months[0], context.today),
             OrderRow.status.in_(PLACED_STATUSES),
             context.scope.build_condition(OrderRow.member_id),
         )
-        .group_by(month_number, OrderRow.channel)
+        # The order of the index, which needs no temporary table.
+        .group_by(OrderRow.date, OrderRow.status, OrderRow.channel)
         # MySQL otherwise picks the delivery index and reads every order of the distributor.
         .with_hint(OrderRow, "FORCE INDEX (ix_orders_sales)")
     )
-    rows = context.session.execute(statement)
-    totals = {(number, channel): total for number, channel, total in rows}
+    totals: dict[tuple[date, OrderChannel], Decimal] = defaultdict(lambda: Decimal("0.00"))
+    for day, channel, total in context.session.execute(statement):
+        totals[day.replace(day=1), channel] += total
     return [
         MonthlySales(
             month=month,
-            primary=totals.get((month.month, OrderChannel.PRIMARY), Decimal("0.00")),
-            secondary=totals.get((month.month, OrderChannel.SECONDARY), Decimal("0.00")),
+            primary=totals[month, OrderChannel.PRIMARY],
+            secondary=totals[month, OrderChannel.SECONDARY],
         )
         for month in months
     ]
