@@ -21,17 +21,13 @@ export function FigureTile(props: FigureProps): ReactElement {
   const { title, icon, unit, getValue, describe } = FIGURES[figureKey];
   const value = getValue(summary.totals);
   const valueText = formatFigureValue(unit, value, formatters);
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const valueWidth = Math.max(valueText.length, MIN_CHARACTER_COUNT) * CHARACTER_WIDTH * fontScale;
+  const minWidth = Math.min(valueWidth + 2 * spacing.lg, width - 2 * spacing.lg);
   return (
     <Touchable
       onPress={() => openFigure(figureKey, filters)}
-      style={{
-        flexGrow: 1,
-        flexShrink: 1,
-        minWidth: "40%",
-        flexBasis: valueWidth + 2 * spacing.lg,
-      }}
+      style={{ flexGrow: 1, flexBasis: "40%", minWidth }}
     >
       <MetricTile label={title} icon={icon} value={valueText} variant={isHero ? "hero" : "card"}>
         {value === null ? (
