@@ -99,3 +99,54 @@ test("tokens that survive a reinstall do not sign anyone in", async () => {
 
   expect(phone.session.state.getState().status).toBe("signedOut");
 });
+
+test("a sign-out that cannot delete the tokens still holds after a restart", async () => {
+  const phone = await startPhone();
+  phone.adapters.secureStorage.setWriteError(new Error("locked"));
+  await expect(phone.session.signOut()).rejects.toThrow("locked");
+
+  await phone.launch({ isOffline: true });
+
+  expect(phone.session.state.getState().status).toBe("signedOut");
+});
+
+test("a sign-in during a slow sign-out survives a restart", async () => {
+  const phone = await startPhone();
+  const { secureStorage } = phone.adapters;
+  const { removeItem } = secureStorage;
+  secureStorage.removeItem = (key) =>
+    new Promise((resolve) => setTimeout(resolve, 1_000)).then(() => removeItem(key));
+  void phone.session.signOut();
+  void phone.signIn();
+  await advanceTime();
+  await advanceTime(1_000);
+
+  await phone.launch();
+
+  expect(phone.session.state.getState().status).toBe("signedIn");
+});
+
+test("a sign-in after a failed one identifies the account with its own token", async () => {
+  const phone = await startPhone();
+  await phone.session.signOut();
+  phone.adapters.storage.setWriteError(new Error("disk full"));
+  await expect(phone.signIn()).rejects.toThrow();
+  phone.adapters.storage.setWriteError(null);
+  const tokens = phone.server.issueTokens();
+
+  await phone.session.start(tokens);
+
+  const { headers } = phone.server.listRequests("GET /me").at(-1);
+  expect(headers.get("authorization")).toBe(`Bearer ${tokens.accessToken}`);
+});
+
+test("a wipe that was interrupted is repeated at the next launch", async () => {
+  const phone = await startWithUnsentOrder();
+  phone.adapters.storage.setReadError(new Error("killed"));
+  phone.server.injectFault("*", { type: "refuse", status: 403, code: "member_erased" });
+  await phone.synchronize();
+
+  await phone.launch();
+
+  expect(await phone.adapters.storage.getAllKeys()).toEqual(["v1/clock"]);
+});

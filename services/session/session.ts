@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
-import { type ApiClient, createApiClient, readData } from "@/services/api/api-client";
+import { type ApiClient, createApiClient } from "@/services/api/api-client";
 import type { Transport } from "@/services/api/transport";
 import { Credentials, type SignOutCode } from "@/services/session/credentials";
 import { readJson, writeJson } from "@/services/storage/json-storage";
@@ -24,6 +24,7 @@ export class Session {
 
   private credentials: Credentials | null = null;
   private activeRestore: Promise<void> | null = null;
+  private lastSignOut: Promise<void> = Promise.resolve();
 
   constructor(
     private readonly environment: WorkspaceEnvironment,
@@ -52,7 +53,10 @@ export class Session {
   /** Starts a session with the tokens from signing in, registering or resetting a password. */
   async start(tokens: Schemas["TokenPair"]): Promise<void> {
     const headers = { authorization: `Bearer ${tokens.accessToken}` };
-    const me = await readData(this.api.GET("/me", { headers }));
+    // `api` would send the token of an account whose sign-in failed after this request.
+    const me = JSON.parse(await this.transport({ method: "GET", path: "/me", headers })) as Me;
+    // An unfinished sign-out would delete the new tokens and stop the new tracker.
+    await this.lastSignOut.catch(() => undefined);
     const credentials = this.createCredentials(me);
     await credentials.storeTokens(tokens);
     this.credentials = credentials;
@@ -66,13 +70,25 @@ export class Session {
   }
 
   /** Keeps the member's store and outbox for their next sign-in, unless they were erased. */
-  async signOut(reason: SignOutCode | null = null): Promise<void> {
+  signOut(reason: SignOutCode | null = null): Promise<void> {
     const { credentials, workspace } = this;
+    if (!credentials) return this.lastSignOut;
     this.credentials = null;
     this.state.setState({ status: "signedOut", reason }, true);
-    await Promise.all([workspace?.close(), credentials?.revoke()]);
-    if (reason === "member_erased") await workspace?.erase();
-    await this.environment.adapters.storage.multiRemove([SESSION_KEY]);
+    this.lastSignOut = this.close(credentials, workspace, reason);
+    return this.lastSignOut;
+  }
+
+  private async close(
+    credentials: Credentials,
+    workspace: Workspace | null,
+    reason: SignOutCode | null,
+  ): Promise<void> {
+    const closing = workspace?.close();
+    // The session outlasts the wipe, so that the next launch repeats an interrupted one.
+    if (reason === "member_erased") await closing?.then(() => workspace?.erase());
+    const { storage } = this.environment.adapters;
+    await Promise.all([closing, storage.multiRemove([SESSION_KEY]), credentials.revoke()]);
   }
 
   private async restoreFromStorage(): Promise<void> {
