@@ -52,3 +52,14 @@ test("an unsent comment is shown beside a colleague's, and only once", () => {
 
   expect(result.get("t").comments.map(({ id }) => id)).toEqual(["colleague", "sent", "unsent"]);
 });
+
+test("one cancellation that overrides two changes gives one notice", async () => {
+  const phone = await startPhone();
+  const task = phone.server.records.put("tasks", { id: crypto.randomUUID(), status: "cancelled" });
+  phone.server.addRoute("PATCH /tasks/*", () => ({ status: 200, body: task }));
+
+  await phone.update("tasks", task, { status: "in_progress" });
+  await phone.update("tasks", task, { status: "done" });
+
+  expect(phone.workspace.notices.values.size).toBe(1);
+});

@@ -19,6 +19,7 @@ export function findConflictNotices(item: OutboxItem, records: RecordSet): Confl
     if (op !== "update" || !record || !item.watchedFields.some(isOverridden)) return [];
     const status = String(record.status);
     const label = { ...item.label, detail };
-    return [{ id: `${item.id}/${id}`, entity, recordId: id, label, status }];
+    // One id per record, so a visit's overridden start and end give one notice.
+    return [{ id: `${entity}/${id}`, entity, recordId: id, label, status }];
   });
 }
