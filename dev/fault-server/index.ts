@@ -27,7 +27,7 @@ type Identity = {
   company: ({ id: string } & Record<string, unknown>) | null;
 };
 
-export function createErrorReply(status: number, code: string, fields = {}): Reply {
+function createErrorReply(status: number, code: string, fields = {}): Reply {
   return { status, body: { code, message: code, fields } };
 }
 
