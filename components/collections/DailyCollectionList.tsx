@@ -8,7 +8,6 @@ import {
   useDailyCollections,
 } from "@/hooks/collections/use-collections";
 import { useListState } from "@/hooks/records/use-list-state";
-import { useRecords } from "@/hooks/records/use-records";
 import { useOwnerName } from "@/hooks/team/use-owner-name";
 import type { TeamChoicesState } from "@/hooks/team/use-team-choices";
 import { useFormatters, useToday } from "@/hooks/use-company-time";
@@ -19,8 +18,6 @@ function DailyCollectionRow({ collection }: { collection: DailyCollection }): Re
   const { memberId, date, paymentCount, total, cash } = collection;
   const { formatMoney, formatQuantity } = useFormatters();
   const memberName = useOwnerName(collection);
-  // The Former member is in no team list, so the API has no filter for it.
-  const canOpen = useRecords("members").recordsById.has(memberId);
   const openDay = (): void =>
     router.push({ pathname: "/collections/day", params: { memberId, date } });
   const cashText = Number(cash) > 0 ? `${formatMoney(cash)} cash` : "no cash";
@@ -34,7 +31,7 @@ function DailyCollectionRow({ collection }: { collection: DailyCollection }): Re
           {formatMoney(total)}
         </AppText>
       }
-      onPress={canOpen ? openDay : undefined}
+      onPress={openDay}
     />
   );
 }

@@ -19,7 +19,9 @@ export function MyPayments(): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const recordAction = { label: "Record payment", onPress: () => setIsPickerOpen(true) };
   const hasPayments = listState.items.length > 0;
-  const todayTotals = sumCollections(listState.items.filter(({ date }) => date === today));
+  const latestDate = listState.items[0]?.date ?? today;
+  const latestTotals = sumCollections(listState.items.filter(({ date }) => date === latestDate));
+  const latestDateText = latestDate === today ? "today" : `on ${formatDate(latestDate)}`;
   return (
     <StackScreen
       title="My payments"
@@ -35,7 +37,7 @@ export function MyPayments(): ReactElement {
           hasPayments && (
             <>
               <SyncBanner />
-              <CollectionTotalsCard label="Collected today" totals={todayTotals} />
+              <CollectionTotalsCard label={`Collected ${latestDateText}`} totals={latestTotals} />
             </>
           )
         }
