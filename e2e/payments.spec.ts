@@ -24,7 +24,7 @@ test("a cheque entered offline in a visit reaches the manager's collections", as
   await checkIn(phone);
   await startVisit(phone, client.name);
   await phone.setAirplaneMode(true);
-  await pressButton(phone.page, "Payment");
+  await pressButton(phone.page, /^Payment$/);
   await fillField(phone.page, "Amount", "200");
   await phone.page.getByRole("radio", { name: "Cheque" }).click();
   await fillField(phone.page, "Cheque number", "004512");
