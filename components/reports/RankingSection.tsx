@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 
 import {
   AppText,
-  Banner,
   ListRow,
   ProgressBar,
   RowGroup,
@@ -14,9 +13,10 @@ import {
 import { spacing } from "@/constants/theme";
 import { useRanking } from "@/hooks/reports/use-report-data";
 import { useFormatters } from "@/hooks/use-company-time";
-import { describeError } from "@/services/api/error-messages";
 import type { ReportFilters } from "@/utils/report-filters";
 import { formatFigureValue } from "@/utils/report-text";
+
+import { ReportErrorBanner } from "./ReportErrorBanner";
 
 const SUBJECTS = {
   products: {
@@ -42,7 +42,8 @@ interface RankingSectionProps {
 export function RankingSection({ subject, filters }: RankingSectionProps): ReactElement {
   const { title, definition, noun, idParam } = SUBJECTS[subject];
   const formatters = useFormatters();
-  const { data, isLoading, error, refresh } = useRanking(subject, filters);
+  const report = useRanking(subject, filters);
+  const { data, isLoading } = report;
   const items = data?.items ?? [];
   const maxValue = Number(items[0]?.value) || 1;
   return (
@@ -52,13 +53,7 @@ export function RankingSection({ subject, filters }: RankingSectionProps): React
         <AppText variant="caption">{definition}</AppText>
       </View>
       {isLoading && <SkeletonRows rowCount={3} />}
-      {error ? (
-        <Banner
-          tone="danger"
-          message={describeError(error)}
-          action={{ label: "Retry", onPress: refresh }}
-        />
-      ) : null}
+      <ReportErrorBanner report={report} />
       {items.length > 0 && (
         <RowGroup>
           {items.map(({ id, name, value, count }) => (

@@ -2,10 +2,10 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { AppText, Banner, RowGroup, SectionHeader, SkeletonRows } from "@/components/ui";
+import { ReportErrorBanner } from "@/components/reports/ReportErrorBanner";
+import { AppText, RowGroup, SectionHeader, SkeletonRows } from "@/components/ui";
 import { useLeaderboard } from "@/hooks/targets/use-target-results";
 import { useToday } from "@/hooks/use-company-time";
-import { describeError } from "@/services/api/error-messages";
 import { getMonthStart } from "@/utils/periods";
 import { rankResults } from "@/utils/targets";
 
@@ -15,7 +15,8 @@ const ROW_COUNT = 3;
 
 /** The top of this month's leaderboard, on Reports. The report's filters do not apply. */
 export function LeaderboardSection(): ReactElement | null {
-  const { data, isLoading, error, refresh } = useLeaderboard(getMonthStart(useToday()));
+  const report = useLeaderboard(getMonthStart(useToday()));
+  const { data, isLoading } = report;
   if (data?.items.length === 0) return null;
   const items = rankResults(data?.items ?? [], "orderValue").slice(0, ROW_COUNT);
   return (
@@ -28,13 +29,7 @@ export function LeaderboardSection(): ReactElement | null {
         <AppText variant="caption">The whole team this month, by order value</AppText>
       </View>
       {isLoading && <SkeletonRows rowCount={ROW_COUNT} />}
-      {error ? (
-        <Banner
-          tone="danger"
-          message={describeError(error)}
-          action={{ label: "Retry", onPress: refresh }}
-        />
-      ) : null}
+      <ReportErrorBanner report={report} />
       {data && (
         <RowGroup>
           {items.map((item) => (

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 
 import { FigureTile } from "@/components/reports/FigureTile";
-import { Banner, Skeleton, TileRow } from "@/components/ui";
+import { ReportErrorBanner } from "@/components/reports/ReportErrorBanner";
+import { Skeleton, TileRow } from "@/components/ui";
 import { radius } from "@/constants/theme";
 import { useReportSummary } from "@/hooks/reports/use-report-data";
 import { useToday } from "@/hooks/use-company-time";
-import { describeError } from "@/services/api/error-messages";
 import { getMonthFilters } from "@/utils/report-filters";
 
 const FIGURE_KEYS = ["visits", "strike-rate", "average-order", "hours"] as const;
@@ -18,11 +18,9 @@ interface ScorecardFiguresProps {
 /** The member's figures as Reports defines them. Each opens its records. */
 export function ScorecardFigures({ memberId, month }: ScorecardFiguresProps): ReactElement {
   const filters = { ...getMonthFilters(month, useToday()), memberId };
-  const { data: summary, error, refresh } = useReportSummary(filters);
-  if (error) {
-    const retryAction = { label: "Retry", onPress: refresh };
-    return <Banner tone="danger" message={describeError(error)} action={retryAction} />;
-  }
+  const report = useReportSummary(filters);
+  const { data: summary } = report;
+  if (report.error) return <ReportErrorBanner report={report} />;
   if (!summary) return <Skeleton height={228} borderRadius={radius.card} />;
   return (
     <TileRow>
