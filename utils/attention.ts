@@ -42,7 +42,7 @@ export function describeAttentionItem(
     case "mocked_location":
       return `${item.entity === "visits" ? "Visit" : "Checked in"} ${item.at && formatDateTime(item.at)}`;
     case "off_site":
-      return `${formatDistance(item.distanceM ?? 0)} away · ${day}`;
+      return `${formatDistance(item.distanceM ?? 0)} away · ${item.date && formatDate(item.date, "short")}`;
     case "missed_visit":
       return `${day}`;
     case "auto_closed":

@@ -12,7 +12,7 @@ import { toCoordinates } from "@/utils/distance";
 import { formatDuration } from "@/utils/formatters";
 import { summarizeTimeline } from "@/utils/timeline";
 
-const MAP_HEIGHT = 200;
+const MAP_HEIGHT = 260;
 const MARKER_DIAMETER = 26;
 
 /** The trail with the timeline's numbered visits, over the day's totals. */
@@ -31,7 +31,7 @@ export function DayMapCard({ day }: { day: RepDayData }): ReactElement {
   const totalsByLabel = {
     Worked: formatDuration(workedMs),
     Route: trailPoints.length > 0 ? formatKilometers(trail.distanceKm) : "–",
-    Visits: formatNumber(visits.length),
+    Visits: formatNumber(visits.filter(({ status }) => status === "completed").length),
     Orders: formatMoney(orderValue, 0),
   };
 

@@ -54,7 +54,7 @@ export function RepDay({ memberId, date, onDateChange }: RepDayProps): ReactElem
       ) : null}
       {report.isLoading && (
         <>
-          <Skeleton height={262} borderRadius={radius.card} />
+          <Skeleton height={322} borderRadius={radius.card} />
           <SkeletonRows rowCount={4} />
         </>
       )}
