@@ -23,7 +23,7 @@ export function AttentionRow({ kind, item }: AttentionRowProps): ReactElement {
   // A member who has not checked in has no attendance record, so their plan opens instead.
   function openRecord(): void {
     if (entity === "members") {
-      router.navigate({ pathname: "/planner", params: { memberId: recordId, date: today } });
+      router.dismissTo({ pathname: "/planner", params: { memberId: recordId, date: today } });
     } else {
       router.push(`/${entity}/${recordId}`);
     }
