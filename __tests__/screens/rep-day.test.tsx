@@ -90,5 +90,6 @@ test("an attendance record opens the timeline of its day", async () => {
 
   await pressElement(screen.getByText("Day timeline"));
 
-  expect(screen).toHaveSearchParams({ memberId: session.memberId, date: session.date });
+  const [{ query }] = server.listRequests("GET /timelines");
+  expect(Object.fromEntries(query)).toEqual({ memberId: session.memberId, date: session.date });
 });
