@@ -92,14 +92,14 @@ export function previewScores(lines: readonly FormLine[], categoryText: string):
   return calculateScores(checkedLines, isTotalValid ? categoryFacings : 0);
 }
 
-/** Names the first invalid field, which can be off the screen. */
+/** Names the first invalid product or question, because a toggle cannot take the focus. */
 export function describeFirstError(values: AuditFormValues): string | null {
   const [issue] = auditSchema.safeParse(values).error?.issues ?? [];
   if (!issue) return null;
   const [field, index] = issue.path;
   if (field === "lines") return `${values.lines[Number(index)]?.name}: ${issue.message}`;
   if (field === "answers") return `${values.answers[Number(index)]?.text} ${issue.message}`;
-  return `Total facings: ${issue.message}`;
+  return null;
 }
 
 function toFormLine(productId: string, name: string, line?: LastAudit["lines"][number]): FormLine {

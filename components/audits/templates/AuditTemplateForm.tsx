@@ -39,7 +39,7 @@ export function AuditTemplateForm({ clientType, template }: AuditTemplateFormPro
   return (
     <StackScreen
       title={`${CLIENT_TYPES[clientType].label} template`}
-      subtitle="Changes apply to new audits only"
+      subtitle="Applies to new audits only"
       actions={
         template && (
           <IconButton
