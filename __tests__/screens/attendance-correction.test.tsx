@@ -111,3 +111,18 @@ test("a link with a malformed date opens the form on today", async () => {
 
   expect(screen.getByLabelText(/^Date: .*2027/)).toHaveTextContent(/March 1,|^1 March/);
 });
+
+test("a refused day is corrected with only the fields that its request takes", async () => {
+  const { server } = await renderAttendance("/attendance", []);
+  const refusal = { type: "refuse", status: 422, code: "validation_failed" };
+  server.injectFault("POST /attendance", refusal);
+  await addDayForDev();
+  const [{ body: refusedBody }] = server.listRequests("POST /attendance");
+
+  act(() => router.push(`/attendance/correct?id=${refusedBody.id}`));
+  await advanceAppTime(200);
+  await submitForm("Save correction", "Left the phone at home");
+
+  const [, { body }] = server.listRequests("POST /attendance");
+  expect(body).toEqual({ ...refusedBody, correctionNote: "Left the phone at home" });
+});

@@ -58,11 +58,13 @@ export function useAttendanceCorrections(): AttendanceCorrections {
 
   function correctSession(session: Attendance, entry: ManagerEntry): Promise<void> {
     const { checkInAt, checkOutAt, correctionNote } = entry;
+    // A correction of a refused day is merged into its POST, which takes no status.
+    const status = session.revision === 0 ? undefined : "corrected";
     return outbox.update({
       entity: "attendance",
       record: session,
       label: createLabel("Attendance correction", session.id, entry),
-      payload: { checkInAt, checkOutAt, correctionNote, status: "corrected" },
+      payload: { checkInAt, checkOutAt, correctionNote, status },
       derivedFields: deriveFields(entry, session),
       isCorrection: true,
     });
