@@ -113,6 +113,17 @@ describe("sending", () => {
     expect(await listFiles()).toEqual([expect.stringContaining("/documents/")]);
   });
 
+  test("replacing a refused photo sends its record", async () => {
+    phone.server.injectFault("POST /media", REFUSAL, 1);
+    const expense = await createExpense();
+    const receiptUrl = await takePhoto();
+
+    await phone.update("expenses", expense, { receiptUrl }, { isCorrection: true });
+
+    expect(phone.server.records.get("expenses", expense.id)).toMatchObject({ receiptUrl });
+    expect(phone.items).toEqual([]);
+  });
+
   test("a corrected record waits for its new photo", async () => {
     phone.server.injectFault("POST /expenses", { ...REFUSAL, code: "validation_failed" }, 1);
     const { id } = await createExpense();

@@ -6,6 +6,7 @@ import {
   type RecordChange,
 } from "@/services/outbox/outbox-item";
 import type { ItemContent, OutboxQueue } from "@/services/outbox/outbox-queue";
+import { listQueuedPhotoIds } from "@/services/outbox/upload-items";
 import type {
   BaseRecord,
   CreatePayload,
@@ -138,11 +139,13 @@ export class Outbox {
     );
   }
 
+  /** An item whose photo was refused counts as refused. It has not been sent, so it can change. */
   private findRefusedItem(recordId: string): OutboxItem | undefined {
-    return this.queue.items.find(
-      (item) =>
-        item.recordId === recordId && isRefused(item) && ["create", "update"].includes(item.op),
-    );
+    const { items } = this.queue;
+    const refusedPhotoIds = listQueuedPhotoIds(items.filter(isRefused));
+    return items
+      .filter((item) => item.recordId === recordId && ["create", "update"].includes(item.op))
+      .find((it) => isRefused(it) || it.referencedIds.some((id) => refusedPhotoIds.includes(id)));
   }
 
   /** Later edits were held back, so they are unsent. They must not bring back the old values. */

@@ -22,7 +22,7 @@ export function createUploadContent(owner: ItemContent, photoId: string): ItemCo
     recordId: owner.recordId,
     path: "/media",
     payload: { url: getPhotoUrl(photoId) },
-    label: { title: "Photo upload", detail: owner.label.title },
+    label: { ...owner.label, title: "Photo upload", detail: owner.label.title },
     changes: [],
     dependsOn: [],
     watchedFields: [],

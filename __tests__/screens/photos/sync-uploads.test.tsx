@@ -10,7 +10,8 @@ async function saveExpenseWithReceipt(uploadFault) {
   await act(async () => {
     const [uri] = await adapters.camera.takePhoto();
     const record = { id: crypto.randomUUID(), receiptUrl: await photos.addPhoto(uri) };
-    await outbox.create({ entity: "expenses", payload: record, record, label: { title: "Lunch" } });
+    const label = { title: "Lunch", correctionRoute: `/expenses/${record.id}/edit` };
+    await outbox.create({ entity: "expenses", payload: record, record, label });
   });
   await advanceAppTime();
 }
@@ -26,4 +27,10 @@ test("a failed upload is listed with its cause", async () => {
 
   expect(screen.getByText("Photo upload")).toBeOnTheScreen();
   expect(screen.getByText(/isn't a photo that Fieldround can read/)).toBeOnTheScreen();
+});
+
+test("a refused upload offers to correct its record", async () => {
+  await saveExpenseWithReceipt({ type: "refuse", status: 422, code: "image_invalid" });
+
+  expect(screen.getByRole("button", { name: "Correct" })).toBeOnTheScreen();
 });
