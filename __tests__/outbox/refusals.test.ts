@@ -92,3 +92,14 @@ test("discarding a refused edit shows the server's value again", async () => {
 
   expect(await phone.read("clients")).toMatchObject([{ name: "Corner Basket" }]);
 });
+
+test("a record that the server has locked shows the server's values", async () => {
+  const phone = await startPhone();
+  const expense = await phone.create("expenses", { amount: "10.00" });
+  phone.server.injectFault("PATCH /expenses/*", { ...REFUSAL, code: "expense_locked" });
+
+  await phone.update("expenses", expense, { amount: "20.00" });
+  await phone.update("expenses", expense, { amount: "30.00" });
+
+  expect(await phone.read("expenses")).toMatchObject([{ amount: "10.00" }]);
+});

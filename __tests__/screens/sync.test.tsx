@@ -65,6 +65,14 @@ test("Correct opens the refused record's form", async () => {
   expect(screen).toHavePathname("/my-attendance");
 });
 
+test("a change to a locked record cannot be corrected", async () => {
+  const app = await renderApp({ route: "/sync" });
+  app.server.injectFault("POST /territories", { ...REFUSAL, code: "expense_locked" });
+  await saveRecord(app, { title: "North", correctionRoute: "/my-attendance" });
+  expect(screen.getByText(/already decided/)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Correct" })).toBeNull();
+});
+
 test("Discard lists the dependent records, then removes them too", async () => {
   const app = await renderWithRefusedRecord();
   await saveRecord(app, { title: "North East" }, { parentId: app.record.id });

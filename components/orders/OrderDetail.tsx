@@ -18,7 +18,7 @@ import { MANAGER_ROLES } from "@/constants/roles";
 import { useOrderReview } from "@/hooks/orders/use-order-review";
 import { useShareOrder } from "@/hooks/orders/use-share-order";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
-import { useRefusal } from "@/hooks/sync/use-refusal";
+import { useIsCorrectable, useRefusal } from "@/hooks/sync/use-refusal";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Order } from "@/types/entities";
 import { formatCount } from "@/utils/formatters";
@@ -39,12 +39,13 @@ export function OrderDetail({ order, onRefresh }: OrderDetailProps): ReactElemen
   const isManager = MANAGER_ROLES.includes(useCurrentMember().role);
   const { formatMoney } = useFormatters();
   const refusal = useRefusal(order.id);
+  const isCorrectable = useIsCorrectable(order.id);
   const reviewOrders = useOrderReview();
   const { shareOrder, isSharing } = useShareOrder(order);
   const [ordersToCancel, setOrdersToCancel] = useState<readonly Order[]>([]);
   const [ordersToDeliver, setOrdersToDeliver] = useState<readonly Order[]>([]);
   const { label, tone } = getDisplayStatus(order);
-  const isEditable = order.status === "draft" || refusal !== null;
+  const isEditable = order.status === "draft" || isCorrectable;
   const isDecidable = isManager && order.status === "submitted" && !isEditable;
   const cancelButton = (
     <Button label="Cancel order" variant="secondary" onPress={() => setOrdersToCancel([order])} />

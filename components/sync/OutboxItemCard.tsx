@@ -6,7 +6,7 @@ import { AppText, Banner, Button, ButtonRow, Card, ListRow } from "@/components/
 import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/hooks/use-company-time";
 import { describeErrorCode } from "@/services/api/error-messages";
-import { isRefused, type OutboxItem } from "@/services/outbox/outbox-item";
+import { isCorrectable, type OutboxItem } from "@/services/outbox/outbox-item";
 
 interface OutboxItemCardProps {
   item: OutboxItem;
@@ -17,7 +17,7 @@ interface OutboxItemCardProps {
 export function OutboxItemCard({ item, onRetry, onDiscard }: OutboxItemCardProps): ReactElement {
   const { formatDateTime } = useFormatters();
   const { title, detail, correctionRoute } = item.label;
-  const canCorrect = isRefused(item) && correctionRoute !== undefined;
+  const canCorrect = isCorrectable(item) && correctionRoute !== undefined;
   return (
     <Card aria-label={title} style={styles.card}>
       <ListRow

@@ -2,7 +2,7 @@ import { useSyncExternalStore } from "react";
 
 import { useWorkspace } from "@/hooks/session/use-workspace";
 import { describeErrorCode } from "@/services/api/error-messages";
-import { isRefused } from "@/services/outbox/outbox-item";
+import { isCorrectable, isRefused } from "@/services/outbox/outbox-item";
 
 /** Why the server refused this phone's change to a record, in the user's words, or null. */
 export function useRefusal(recordId: string): string | null {
@@ -11,4 +11,12 @@ export function useRefusal(recordId: string): string | null {
     const item = queue.items.find((it) => it.recordId === recordId && isRefused(it));
     return item?.lastError ? describeErrorCode(item.lastError) : null;
   });
+}
+
+/** Whether the server refused this phone's change to a record, and would take a correction. */
+export function useIsCorrectable(recordId: string): boolean {
+  const { queue } = useWorkspace();
+  return useSyncExternalStore(queue.subscribe, () =>
+    queue.items.some((item) => item.recordId === recordId && isCorrectable(item)),
+  );
 }

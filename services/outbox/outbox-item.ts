@@ -53,6 +53,7 @@ export type OutboxItem = {
   lastError?: ErrorDetails & { kind: FailureKind };
 };
 
+const LOCKED_RECORD_CODES = ["expense_locked", "expense_not_draft", "order_locked"];
 const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 export function findReferencedIds(path: string, payload: unknown): string[] {
@@ -61,6 +62,15 @@ export function findReferencedIds(path: string, payload: unknown): string[] {
 
 export function isRefused(item: OutboxItem): boolean {
   return item.isFailed && item.lastError?.kind === "refused";
+}
+
+/** The server has locked the record, so no correction can succeed. */
+export function isRefusedAsLocked(item: OutboxItem): boolean {
+  return isRefused(item) && LOCKED_RECORD_CODES.some((code) => code === item.lastError?.code);
+}
+
+export function isCorrectable(item: OutboxItem): boolean {
+  return isRefused(item) && !isRefusedAsLocked(item);
 }
 
 /** Counts records, so several changes to one record count once. */

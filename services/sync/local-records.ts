@@ -2,7 +2,11 @@ import { shallow } from "zustand/shallow";
 
 import type { Unsubscribe } from "@/adapters/types";
 import { applyChanges } from "@/services/outbox/apply-changes";
-import type { OutboxItem, RecordChange } from "@/services/outbox/outbox-item";
+import {
+  isRefusedAsLocked,
+  type OutboxItem,
+  type RecordChange,
+} from "@/services/outbox/outbox-item";
 import type { OutboxQueue } from "@/services/outbox/outbox-queue";
 import type { RecordStore } from "@/services/sync/record-store";
 import type { BaseRecord, EntityName, EntityRecord } from "@/types/entities";
@@ -17,6 +21,12 @@ export type RecordSnapshot<T> = {
 type CacheEntry = { inputs: unknown[]; snapshot: RecordSnapshot<BaseRecord> };
 
 const NO_CHANGES: readonly RecordChange[] = [];
+
+/** Leaves out the changes to a locked record, which shows the server's values. */
+function listShownItems(items: readonly OutboxItem[]): OutboxItem[] {
+  const lockedIds = new Set(items.filter(isRefusedAsLocked).map((item) => item.recordId));
+  return items.filter((item) => !lockedIds.has(item.recordId));
+}
 
 /** What screens read: the record store with the outbox applied on top. */
 export class LocalRecords {
@@ -63,7 +73,7 @@ export class LocalRecords {
 
   private indexChanges(): void {
     const index = new Map<EntityName, RecordChange[]>();
-    for (const { changes } of this.queue.items) {
+    for (const { changes } of listShownItems(this.queue.items)) {
       for (const change of changes) {
         const list = index.get(change.entity);
         if (list) list.push(change);

@@ -6,7 +6,7 @@ import { useDraft } from "@/hooks/forms/use-draft";
 import { goBack } from "@/hooks/navigation/go-back";
 import { useOrderActions } from "@/hooks/orders/use-order-actions";
 import { useOrderHistory } from "@/hooks/orders/use-order-history";
-import { useRefusal } from "@/hooks/sync/use-refusal";
+import { useIsCorrectable, useRefusal } from "@/hooks/sync/use-refusal";
 import type { Order } from "@/types/entities";
 import { getOrderFormValues } from "@/utils/order-form";
 
@@ -16,12 +16,13 @@ import { OrderForm } from "./OrderForm";
 export function EditOrderForm({ order }: { order: Order }): ReactElement {
   const draftKey = `order/${order.id}`;
   const refusal = useRefusal(order.id);
+  const isCorrectable = useIsCorrectable(order.id);
   const { boughtProductIds } = useOrderHistory(order.clientId);
   const { updateOrder, deleteDraft } = useOrderActions();
   const { clearDraft } = useDraft(draftKey);
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
   // Read once, because saving changes both conditions before the screen has closed.
-  const [isEditable] = useState(order.status === "draft" || refusal !== null);
+  const [isEditable] = useState(order.status === "draft" || isCorrectable);
 
   async function confirmDeletion(): Promise<void> {
     setIsDeleteOpen(false);
