@@ -1,59 +1,40 @@
-import { useState, type ReactElement } from "react";
-import { useController, type FieldValues } from "react-hook-form";
+import type { ReactElement } from "react";
+import type { FieldValues } from "react-hook-form";
 
 import { useFormatters, useToday } from "@/hooks/use-company-time";
 
 import { DateTimeSheet } from "./DateTimeSheet";
-import { FieldFrame, type FieldProps } from "./FieldFrame";
-import { PickerBox } from "./PickerBox";
+import { PickerField, type ClearableFieldProps } from "./PickerField";
 
-interface DateFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
+type DateFieldProps<Values extends FieldValues, Output> = ClearableFieldProps<Values, Output> & {
   minDate?: string;
   maxDate?: string;
-  /** Adds a button that sets the value to null. */
-  isClearable?: boolean;
-}
+};
 
 /** Holds a company date as 'YYYY-MM-DD'. */
 export function DateField<Values extends FieldValues, Output>({
-  control,
-  name,
-  label,
-  hint,
   minDate,
   maxDate,
-  isClearable = false,
+  ...fieldProps
 }: DateFieldProps<Values, Output>): ReactElement {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name });
   const { formatDate } = useFormatters();
   const today = useToday();
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
-      <PickerBox
-        ref={ref}
-        label={label}
-        valueText={value ? formatDate(value, "withYear") : undefined}
-        placeholder="Choose a date"
-        icon="calendar-outline"
-        isInvalid={fieldState.invalid}
-        onPress={() => setIsOpen(true)}
-        onClear={isClearable ? () => onChange(null) : undefined}
-      />
-      <DateTimeSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={label}
-        mode="date"
-        value={clampDate(value || today, minDate, maxDate)}
-        minDate={minDate}
-        maxDate={maxDate}
-        onSelect={onChange}
-      />
-    </FieldFrame>
+    <PickerField
+      {...fieldProps}
+      placeholder="Choose a date"
+      icon="calendar-outline"
+      formatValue={(date) => (date ? formatDate(date, "withYear") : undefined)}
+      renderSheet={({ value, ...sheetProps }) => (
+        <DateTimeSheet
+          {...sheetProps}
+          mode="date"
+          value={clampDate(value || today, minDate, maxDate)}
+          minDate={minDate}
+          maxDate={maxDate}
+        />
+      )}
+    />
   );
 }
 

@@ -1,16 +1,13 @@
-import { useState, type ReactElement } from "react";
-import { useController, type FieldValues } from "react-hook-form";
+import type { ReactElement } from "react";
+import type { FieldValues } from "react-hook-form";
 
-import { FieldFrame, type FieldProps } from "./FieldFrame";
 import type { OptionListProps } from "./OptionList";
 import { OptionSheet } from "./OptionSheet";
-import { PickerBox } from "./PickerBox";
+import { PickerField, type ClearableFieldProps } from "./PickerField";
 
 interface SelectFieldProps<Values extends FieldValues, Output>
-  extends FieldProps<Values, Output>, OptionListProps<string> {
+  extends ClearableFieldProps<Values, Output>, OptionListProps<string> {
   placeholder?: string;
-  /** Adds a button that sets the value to null. */
-  isClearable?: boolean;
 }
 
 export function SelectField<Values extends FieldValues, Output>({
@@ -19,34 +16,15 @@ export function SelectField<Values extends FieldValues, Output>({
   label,
   hint,
   placeholder = "Choose",
-  isClearable = false,
+  isClearable,
   ...listProps
 }: SelectFieldProps<Values, Output>): ReactElement {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name });
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
-      <PickerBox
-        ref={ref}
-        label={label}
-        valueText={listProps.options.find((option) => option.value === value)?.label}
-        placeholder={placeholder}
-        icon="chevron-down"
-        isInvalid={fieldState.invalid}
-        onPress={() => setIsOpen(true)}
-        onClear={isClearable ? () => onChange(null) : undefined}
-      />
-      <OptionSheet
-        {...listProps}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={label}
-        value={value}
-        onSelect={onChange}
-      />
-    </FieldFrame>
+    <PickerField
+      {...{ control, name, label, hint, placeholder, isClearable }}
+      icon="chevron-down"
+      formatValue={(value) => listProps.options.find((option) => option.value === value)?.label}
+      renderSheet={(sheetProps) => <OptionSheet {...listProps} {...sheetProps} />}
+    />
   );
 }

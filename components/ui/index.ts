@@ -32,6 +32,7 @@ export { OptionRow } from "./OptionRow";
 export { OptionSheet } from "./OptionSheet";
 export { PasswordField } from "./PasswordField";
 export { PickerBox } from "./PickerBox";
+export { PickerField, type ClearableFieldProps } from "./PickerField";
 export { ProgressBar } from "./ProgressBar";
 export { ReasonSheet } from "./ReasonSheet";
 export { RowGroup } from "./RowGroup";
