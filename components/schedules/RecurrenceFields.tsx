@@ -73,14 +73,17 @@ export function RecurrenceFields({ control, firstDate }: RecurrenceFieldsProps):
 function WeekdaysField({ control }: ScheduleControlProps): ReactElement {
   const styles = useStyles();
   const formatters = useFormatters();
-  const { field, fieldState } = useController({ control, name: "weekdays" });
+  const {
+    field: { ref: registerField, ...field },
+    fieldState,
+  } = useController({ control, name: "weekdays" });
 
   function toggleWeekday(toggled: number): void {
     field.onChange(WEEKDAYS.filter((day) => field.value.includes(day) !== (day === toggled)));
   }
 
   return (
-    <FieldFrame label="Days" errorMessage={fieldState.error?.message}>
+    <FieldFrame registerField={registerField} label="Days" errorMessage={fieldState.error?.message}>
       <View role="group" aria-label="Days" style={styles.days}>
         {WEEKDAYS.map((weekday) => {
           const isChosen = field.value.includes(weekday);

@@ -18,7 +18,10 @@ import type { ScheduleControlProps } from "./RecurrenceFields";
 
 /** The schedule's clients in visiting order. */
 export function RouteField({ control }: ScheduleControlProps): ReactElement {
-  const { field, fieldState } = useController({ control, name: "clientIds" });
+  const {
+    field: { ref: registerField, ...field },
+    fieldState,
+  } = useController({ control, name: "clientIds" });
   const { value: clientIds, onChange } = field;
   const clientsById = useRecords("clients").recordsById;
   const { formatDistance } = useFormatters();
@@ -45,6 +48,7 @@ export function RouteField({ control }: ScheduleControlProps): ReactElement {
 
   return (
     <FieldFrame
+      registerField={registerField}
       label={
         pinCount > 1 ? `Clients · about ${formatDistance(getRouteDistanceM(stops))}` : "Clients"
       }

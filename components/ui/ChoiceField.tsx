@@ -20,9 +20,17 @@ export function ChoiceField<Values extends FieldValues, Output>({
   hint,
   options,
 }: ChoiceFieldProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref: registerField, ...field },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
+    <FieldFrame
+      registerField={registerField}
+      label={label}
+      hint={hint}
+      errorMessage={fieldState.error?.message}
+    >
       <View role="radiogroup" aria-label={label} style={styles.chips}>
         {options.map((option) => (
           <FilterChip

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from "react";
-import type { Control, FieldPath, FieldValues } from "react-hook-form";
+import { use, type ReactElement, type ReactNode } from "react";
+import type { Control, FieldPath, FieldValues, RefCallBack } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/constants/theme";
@@ -7,6 +7,7 @@ import { spacing } from "@/constants/theme";
 import { AppText } from "./AppText";
 import type { Action } from "./SectionHeader";
 import { TextButton } from "./TextButton";
+import { ScrollToViewContext } from "./screen-context";
 
 /** What every form field takes. `Output` is the type that the form's zod schema produces. */
 export interface FieldProps<Values extends FieldValues, Output> {
@@ -22,6 +23,8 @@ interface FieldFrameProps {
   errorMessage?: string;
   /** A link at the end of the label's line. */
   labelAction?: Action;
+  /** The `ref` of a field without a text input. An invalid submit then scrolls to the field. */
+  registerField?: RefCallBack;
   children: ReactNode;
 }
 
@@ -31,10 +34,18 @@ export function FieldFrame({
   hint,
   errorMessage,
   labelAction,
+  registerField,
   children,
 }: FieldFrameProps): ReactElement {
+  const scrollToView = use(ScrollToViewContext);
+
+  // The form calls `focus` on its first invalid field, and on a phone a View ignores that call.
+  function registerView(view: View | null): void {
+    if (view) registerField?.({ focus: () => scrollToView?.(view) });
+  }
+
   return (
-    <View style={styles.field}>
+    <View ref={registerView} style={styles.field}>
       <View style={styles.labelRow}>
         <AppText variant="label" color="textSecondary" style={styles.text}>
           {label}

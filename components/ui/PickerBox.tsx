@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/constants/theme";
@@ -18,7 +18,6 @@ interface PickerBoxProps {
   onPress: () => void;
   /** Adds a button that empties an optional field. */
   onClear?: () => void;
-  ref?: Ref<View>;
 }
 
 /** Looks like an input and opens a picker. Its accessible name is "label: value". */
@@ -30,14 +29,12 @@ export function PickerBox({
   isInvalid,
   onPress,
   onClear,
-  ref,
 }: PickerBoxProps): ReactElement {
   const boxStyles = useInputBoxStyles();
   const canClear = onClear !== undefined && valueText !== undefined;
   return (
     <View style={[boxStyles.box, isInvalid && boxStyles.invalid]}>
       <Touchable
-        ref={ref}
         aria-label={`${label}: ${valueText ?? placeholder}`}
         onPress={onPress}
         style={styles.button}

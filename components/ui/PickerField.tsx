@@ -43,15 +43,19 @@ export function PickerField<Values extends FieldValues, Output>({
   renderSheet,
 }: PickerFieldProps<Values, Output>): ReactElement {
   const {
-    field: { ref, value, onChange },
+    field: { ref: registerField, value, onChange },
     fieldState,
   } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   const onClose = (): void => setIsOpen(false);
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
+    <FieldFrame
+      registerField={registerField}
+      label={label}
+      hint={hint}
+      errorMessage={fieldState.error?.message}
+    >
       <PickerBox
-        ref={ref}
         label={label}
         valueText={formatValue(value)}
         placeholder={placeholder}

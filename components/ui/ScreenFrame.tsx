@@ -1,12 +1,16 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { sizes, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/theme/use-theme";
 
-import { BottomPaddingContext } from "./screen-context";
+import { BottomPaddingContext, ScrollToViewContext } from "./screen-context";
 import { useRefreshControl } from "./use-refresh-control";
 
 const FLOATING_ACTION_CLEARANCE = 88;
@@ -44,18 +48,29 @@ export function ScreenFrame({
   const [footerHeight, setFooterHeight] = useState(0);
   const contentInset = footer ? 0 : bottomInset;
   const bottomPadding = contentInset + (floatingAction ? FLOATING_ACTION_CLEARANCE : spacing.xxl);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+
+  function scrollToView(view: View): void {
+    if (!contentRef.current) return;
+    view.measureLayout(contentRef.current, (_x, y) => scrollViewRef.current?.scrollTo({ y }));
+  }
+
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={[styles.column, styles.header]}>{header}</View>
       <View style={[styles.column, styles.body]}>
         {isScrollable ? (
           <KeyboardAwareScrollView
+            ref={scrollViewRef}
             bottomOffset={footerHeight + spacing.xxxl}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
-            contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
+            contentContainerStyle={styles.scrollContainer}
           >
-            {children}
+            <View ref={contentRef} style={[styles.content, { paddingBottom: bottomPadding }]}>
+              <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+            </View>
           </KeyboardAwareScrollView>
         ) : (
           <BottomPaddingContext value={bottomPadding}>{children}</BottomPaddingContext>
@@ -90,6 +105,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.md,
   },
   body: { flex: 1 },
+  scrollContainer: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   floatingAction: { position: "absolute", right: spacing.lg, maxWidth: "90%" },
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
