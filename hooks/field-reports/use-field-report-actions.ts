@@ -54,10 +54,7 @@ export function useFieldReportActions(): FieldReportActions {
   }
 
   function updateReport(report: FieldReport, fields: FieldReportFields): Promise<boolean> {
-    // `getChangedFields` compares by identity, and the form returns a new array.
-    const hasSamePhotos = fields.photoUrls.join() === report.photoUrls.join();
-    const { photoUrls } = hasSamePhotos ? report : fields;
-    const payload = getChangedFields(report, { ...fields, photoUrls });
+    const payload = getChangedFields(report, fields);
     const write = outbox.update({
       entity: "field-reports",
       label: createLabel(report.id, fields),
