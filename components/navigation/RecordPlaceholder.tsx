@@ -1,14 +1,23 @@
 import type { ReactElement } from "react";
 
-import type { ReadState } from "@/hooks/records/use-records";
+import { FailureState, SkeletonRows, StackScreen } from "@/components/ui";
+import { describeError } from "@/services/api/error-messages";
 
-import { PendingScreen } from "./PendingScreen";
-
-interface RecordPlaceholderProps extends ReadState {
+interface RecordPlaceholderProps {
   title: string;
+  error: unknown;
+  refresh: () => unknown;
 }
 
-/** A PendingScreen for the read state that `useRecord` returns. */
+/** A stack screen whose record is still loading, or could not be loaded. */
 export function RecordPlaceholder({ title, error, refresh }: RecordPlaceholderProps): ReactElement {
-  return <PendingScreen title={title} error={error} onRetry={refresh} />;
+  return (
+    <StackScreen title={title}>
+      {error ? (
+        <FailureState message={describeError(error)} onRetry={refresh} />
+      ) : (
+        <SkeletonRows rowCount={3} />
+      )}
+    </StackScreen>
+  );
 }

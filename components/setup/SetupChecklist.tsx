@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { PendingScreen } from "@/components/navigation/PendingScreen";
+import { RecordPlaceholder } from "@/components/navigation/RecordPlaceholder";
 import { AppText, Button, HeroCard, ProgressBar, StackScreen } from "@/components/ui";
 import { goBack } from "@/hooks/navigation/go-back";
 import { useCompany } from "@/hooks/session/use-workspace";
@@ -15,7 +15,8 @@ export function SetupChecklist(): ReactElement {
   const { name } = useCompany();
   const { counts, doneCount, stepCount, hasOpenSteps, isLoading, error, refresh } =
     useSetupProgress();
-  if (isLoading || error) return <PendingScreen title={TITLE} error={error} onRetry={refresh} />;
+  if (isLoading || error)
+    return <RecordPlaceholder title={TITLE} error={error} refresh={refresh} />;
   return (
     <StackScreen
       title={TITLE}

@@ -6,7 +6,7 @@ import { CorrectionHistory } from "@/components/attendance/CorrectionHistory";
 import { SessionHours } from "@/components/attendance/SessionHours";
 import { SessionTimes } from "@/components/attendance/SessionTimes";
 import { TrailCard } from "@/components/attendance/TrailCard";
-import { PendingScreen } from "@/components/navigation/PendingScreen";
+import { RecordPlaceholder } from "@/components/navigation/RecordPlaceholder";
 import { openRepDay } from "@/components/timeline/open-rep-day";
 import { Button, ListRow, RowGroup, StackScreen } from "@/components/ui";
 import { MANAGER_ROLES } from "@/constants/roles";
@@ -21,7 +21,7 @@ export default function AttendanceDetailScreen(): ReactElement {
   const members = useRecords("members").recordsById;
   const canCorrect = MANAGER_ROLES.includes(useCurrentMember().role);
   const { formatDate } = useFormatters();
-  if (!session) return <PendingScreen title="Attendance" error={error} onRetry={refresh} />;
+  if (!session) return <RecordPlaceholder title="Attendance" error={error} refresh={refresh} />;
 
   return (
     <StackScreen

@@ -2,12 +2,12 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
 import { AttendanceForm } from "@/components/attendance/AttendanceForm";
-import { PendingScreen } from "@/components/navigation/PendingScreen";
+import { RecordPlaceholder } from "@/components/navigation/RecordPlaceholder";
 import { useRecord } from "@/hooks/records/use-record";
 
 export default function CorrectAttendanceScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record: session, error, refresh } = useRecord("attendance", id);
-  if (!session) return <PendingScreen title="Correct times" error={error} onRetry={refresh} />;
+  if (!session) return <RecordPlaceholder title="Correct times" error={error} refresh={refresh} />;
   return <AttendanceForm session={session} />;
 }

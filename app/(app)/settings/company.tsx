@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { PendingScreen } from "@/components/navigation/PendingScreen";
+import { RecordPlaceholder } from "@/components/navigation/RecordPlaceholder";
 import { CompanyForm } from "@/components/settings/CompanyForm";
 import { useCurrencyStatus } from "@/hooks/company/use-currency-status";
 import { useRegionOptions } from "@/hooks/company/use-region-options";
@@ -12,10 +12,10 @@ export default function CompanyDetailsScreen(): ReactElement {
     return <CompanyForm regions={regions.data} isCurrencyFixed={currencyStatus.data.isFixed} />;
   }
   return (
-    <PendingScreen
+    <RecordPlaceholder
       title="Company details"
       error={regions.error ?? currencyStatus.error}
-      onRetry={() => void Promise.all([regions.refetch(), currencyStatus.refetch()])}
+      refresh={() => void Promise.all([regions.refetch(), currencyStatus.refetch()])}
     />
   );
 }
