@@ -57,6 +57,6 @@ test("each phone of a wide window keeps its own position", async ({ page }) => {
   await firstPanel.getByRole("button", { name: "North" }).click();
   await page.getByRole("button", { name: "Add a second phone" }).click();
 
-  await expect(firstPanel.getByLabel("Latitude")).toHaveValue(/^40\.714/);
-  await expect(secondPanel.getByLabel("Latitude")).toHaveValue("40.7128");
+  await expect(firstPanel.getByLabel("Latitude")).toHaveValue(/^40\.688/);
+  await expect(secondPanel.getByLabel("Latitude")).toHaveValue("40.6872");
 });

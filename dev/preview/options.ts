@@ -1,7 +1,7 @@
 export const PREVIEW_OPTIONS_KEY = "preview-options";
 
-/** In the demo company's first territory. */
-export const INITIAL_POSITION = { lat: 40.7128, lng: -73.9533, accuracyM: 12, mocked: false };
+/** Among the clients of the demo rep, in Fort Greene. */
+export const INITIAL_POSITION = { lat: 40.6872, lng: -73.9745, accuracyM: 12, mocked: false };
 
 /** Read from localStorage at run time, so that one export works with any API address. */
 export interface PreviewOptions {
