@@ -23,7 +23,8 @@ const ROUTES_BY_ROLE = {
 
 async function listViolations(page: Page): Promise<string[]> {
   const descriptions: string[] = [];
-  for (const colorScheme of ["light", "dark"] as const) {
+  // Light comes last, because react-native-web misses a change of scheme while the app starts.
+  for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     const { violations } = await new AxeBuilder({ page }).withRules(AXE_RULES).analyze();

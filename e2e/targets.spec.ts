@@ -69,7 +69,7 @@ test("a rep with a plan needs attention until they check in", async ({ company, 
 
   await createCheckIn(company.rep, new Date().toISOString());
   await phone.navigate("/attention");
-  await expect(page.getByText("Nothing needs attention")).toBeVisible();
+  await expect(page.getByText("Nothing needs attention").filter({ visible: true })).toBeVisible();
 });
 
 test("a rep's day shows travel, a gap in tracking and an order", async ({ company, openPhone }) => {
