@@ -17,6 +17,8 @@ SECRET_NAMES = ("email", "refresh_token", "invite_code", "team_text", "company_t
 @pytest.fixture
 def log(caplog):
     caplog.set_level(logging.INFO)
+    # Importing the dev entry point raises the level of this logger.
+    caplog.set_level(logging.INFO, logger="fieldround.requests")
     # The test client's own log holds the URLs that it requests.
     caplog.set_level(logging.WARNING, logger="httpx2")
     stream = StringIO()
