@@ -32,6 +32,7 @@ class ExpenseRow(DecidableRecord):
     __tablename__ = "expenses"
     __table_args__ = (
         Index(None, "member_id", "date", "entered_at"),
+        Index(None, "member_id", "status", "date", "entered_at"),
         Index(None, "company_id", "date", "entered_at"),
         Index(None, "company_id", "category", "date", "entered_at"),
         Index(None, "company_id", "status", "date", "entered_at"),
