@@ -10,20 +10,20 @@ from fieldround.attendance.sync import ATTENDANCE
 from fieldround.core.fields import BusinessDate
 from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import get_record
-from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
 
 router = APIRouter(prefix="/attendance", tags=["attendance"])
 
 
 @router.post("", status_code=201)
-@transactional
+@run_in_transaction
 def create_attendance(context: WriteContext, body: AttendanceCreate) -> Attendance:
     return ATTENDANCE.serialize_row(context, service.create_attendance(context, body))
 
 
 @router.get("")
-@transactional
+@run_in_transaction
 def list_attendance(
     context: ReadContext,
     page: PageQuery,
@@ -39,12 +39,12 @@ def list_attendance(
 
 
 @router.get("/{id}")
-@transactional
+@run_in_transaction
 def get_attendance(context: ReadContext, id: UUID) -> Attendance:
     return ATTENDANCE.serialize_row(context, get_record(context, AttendanceRow, id))
 
 
 @router.patch("/{id}")
-@transactional
+@run_in_transaction
 def update_attendance(context: WriteContext, id: UUID, body: AttendanceUpdate) -> Attendance:
     return ATTENDANCE.serialize_row(context, service.update_attendance(context, id, body))

@@ -18,7 +18,7 @@ from fieldround.audits.schemas import (
 from fieldround.audits.sync import AUDIT_TEMPLATES, AUDITS
 from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import get_record
-from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
 
 router = APIRouter(tags=["audits"])
@@ -27,13 +27,13 @@ SORT_KEY = (AuditRow.date, AuditRow.entered_at, AuditRow.id)
 
 
 @router.post("/audit-templates", status_code=201)
-@transactional
+@run_in_transaction
 def create_audit_template(context: WriteContext, body: AuditTemplateCreate) -> AuditTemplate:
     return AUDIT_TEMPLATES.serialize_row(context, templates.create_template(context, body))
 
 
 @router.patch("/audit-templates/{id}")
-@transactional
+@run_in_transaction
 def update_audit_template(
     context: WriteContext, id: UUID, body: AuditTemplateUpdate
 ) -> AuditTemplate:
@@ -41,19 +41,19 @@ def update_audit_template(
 
 
 @router.delete("/audit-templates/{id}", status_code=204)
-@transactional
+@run_in_transaction
 def delete_audit_template(context: WriteContext, id: UUID) -> None:
     templates.delete_template(context, id)
 
 
 @router.post("/audits", status_code=201)
-@transactional
+@run_in_transaction
 def create_audit(context: WriteContext, body: AuditCreate) -> Audit:
     return AUDITS.serialize_row(context, service.create_audit(context, body))
 
 
 @router.get("/audits")
-@transactional
+@run_in_transaction
 def list_audits(context: ReadContext, page: PageQuery, filters: AuditQuery) -> Page[Audit]:
     """Newest first."""
     statement = filters.select_audits(context)
@@ -62,18 +62,18 @@ def list_audits(context: ReadContext, page: PageQuery, filters: AuditQuery) -> P
 
 
 @router.get("/audits/overview")
-@transactional
+@run_in_transaction
 def get_audit_overview(context: ReadContext, filters: AuditQuery) -> AuditOverview:
     return build_overview(context.session, filters.select_audits(context))
 
 
 @router.get("/audits/{id}")
-@transactional
+@run_in_transaction
 def get_audit(context: ReadContext, id: UUID) -> Audit:
     return AUDITS.serialize_row(context, get_record(context, AuditRow, id))
 
 
 @router.patch("/audits/{id}")
-@transactional
+@run_in_transaction
 def update_audit(context: WriteContext, id: UUID, body: AuditUpdate) -> Audit:
     return AUDITS.serialize_row(context, service.update_audit(context, id, body))

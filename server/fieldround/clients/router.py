@@ -9,7 +9,7 @@ from fieldround.clients.sync import CLIENTS
 from fieldround.core.fields import SearchText
 from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import get_record, select_in_scope
-from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
 from fieldround.sync.record_set import RecordSet
 
@@ -19,7 +19,7 @@ SORT_KEY = (ClientRow.name, ClientRow.id)
 
 
 @router.get("")
-@transactional
+@run_in_transaction
 def list_clients(context: ReadContext, page: PageQuery) -> Page[Client]:
     statement = select_in_scope(context, ClientRow)
     rows, next_cursor = fetch_page(context.session, statement, page, SORT_KEY)
@@ -27,7 +27,7 @@ def list_clients(context: ReadContext, page: PageQuery) -> Page[Client]:
 
 
 @router.get("/search")
-@transactional
+@run_in_transaction
 def search_clients(context: ReadContext, q: SearchText, page: PageQuery) -> Page[Client]:
     """The active clients that match `q`, for address suggestions."""
     statement = service.select_matching_clients(context, q)
@@ -36,26 +36,26 @@ def search_clients(context: ReadContext, q: SearchText, page: PageQuery) -> Page
 
 
 @router.get("/{id}")
-@transactional
+@run_in_transaction
 def get_client(context: ReadContext, id: UUID) -> Client:
     return CLIENTS.serialize_row(context, get_record(context, ClientRow, id))
 
 
 @router.post("", status_code=201)
-@transactional
+@run_in_transaction
 def create_client(context: WriteContext, body: ClientCreate) -> Client:
     return CLIENTS.serialize_row(context, service.create_client(context, body))
 
 
 @router.patch("/{id}")
-@transactional
+@run_in_transaction
 def update_client(context: WriteContext, id: UUID, body: ClientUpdate) -> Client:
     """Restoring a rejected client also approves it."""
     return CLIENTS.serialize_row(context, service.update_client(context, id, body))
 
 
 @router.post("/review")
-@transactional
+@run_in_transaction
 def review_clients(context: WriteContext, body: ClientReview) -> RecordSet:
     """Approve or reject clients that the caller's team added. Rejecting archives."""
     return RecordSet(clients=CLIENTS.serialize_rows(context, service.review_clients(context, body)))

@@ -16,7 +16,7 @@ from fieldround.companies.schemas import (
 from fieldround.companies.sync import COMPANIES
 from fieldround.core.database import open_transaction
 from fieldround.core.rate_limit import RateLimit, limit_address_rate
-from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.tokens import Claims
 
 JOIN_LIMIT = RateLimit("join", max_attempts=10)
@@ -40,19 +40,19 @@ def join_company(claims: Claims, body: CompanyJoin) -> Me:
 
 
 @router.patch("/{id}")
-@transactional
+@run_in_transaction
 def update_company(context: WriteContext, id: UUID, body: CompanyUpdate) -> Company:
     return COMPANIES.serialize_row(context, settings.update_company(context, id, body))
 
 
 @router.post("/{id}/invite-code")
-@transactional
+@run_in_transaction
 def replace_invite_code(context: WriteContext, id: UUID) -> Company:
     return COMPANIES.serialize_row(context, settings.replace_invite_code(context, id))
 
 
 @router.get("/{id}/currency-status")
-@transactional
+@run_in_transaction
 def get_currency_status(context: ReadContext, id: UUID) -> CurrencyStatus:
     company = settings.get_administered_company(context, id)
     return CurrencyStatus(is_fixed=has_recorded_money(context.session, company.id))

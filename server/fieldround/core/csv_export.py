@@ -1,7 +1,7 @@
 """Writes CSV exports that open correctly in Excel.
 
 @router.get("/export", response_class=CsvResponse)
-@transactional
+@run_in_transaction
 def export_clients(context: ReadContext, decimal_comma: DecimalComma = False) -> CsvResponse:
     return create_csv_response(context, "clients", HEADER, rows, decimal_comma=decimal_comma)
 """

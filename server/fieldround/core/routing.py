@@ -1,11 +1,11 @@
 """Runs a route's authentication, work, serialization and commit in one thread call.
 
     @router.post("", status_code=201)
-    @transactional
+    @run_in_transaction
     def create_territory(context: WriteContext, body: TerritoryCreate) -> Territory:
         return Territory.model_validate(service.create_territory(context, body))
 
-The `context` dependency only parses the request into a `Call`, without I/O. `transactional` opens
+The `context` dependency only parses the request into a `Call`, without I/O. `run_in_transaction` opens
 the transaction and passes the route a `Context` in its place.
 """
 
@@ -114,7 +114,7 @@ def render_result(result: RouteResult, status_code: int) -> Response:
     return Response(result.model_dump_json(), status_code, media_type="application/json")
 
 
-def transactional(route: Callable[..., RouteResult]) -> Callable[..., Response]:
+def run_in_transaction(route: Callable[..., RouteResult]) -> Callable[..., Response]:
     """Decorate a synchronous route that has a parameter named `context`."""
 
     @wraps(route)

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import get_record, select_in_scope
-from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
 from fieldround.deletion_requests import service
 from fieldround.deletion_requests.models import DeletionRequestRow, DeletionRequestStatus
@@ -21,13 +21,13 @@ SORT_KEY = (DeletionRequestRow.entered_at, DeletionRequestRow.id)
 
 
 @router.post("", status_code=201)
-@transactional
+@run_in_transaction
 def create_deletion_request(context: WriteContext, body: DeletionRequestCreate) -> DeletionRequest:
     return DELETION_REQUESTS.serialize_row(context, service.create_request(context, body))
 
 
 @router.get("")
-@transactional
+@run_in_transaction
 def list_deletion_requests(
     context: ReadContext, page: PageQuery, status: DeletionRequestStatus | None = None
 ) -> Page[DeletionRequest]:
@@ -40,26 +40,26 @@ def list_deletion_requests(
 
 
 @router.get("/{id}")
-@transactional
+@run_in_transaction
 def get_deletion_request(context: ReadContext, id: UUID) -> DeletionRequest:
     return DELETION_REQUESTS.serialize_row(context, get_record(context, DeletionRequestRow, id))
 
 
 @router.delete("/{id}", status_code=204)
-@transactional
+@run_in_transaction
 def withdraw_deletion_request(context: WriteContext, id: UUID) -> None:
     service.withdraw_request(context, id)
 
 
 @router.post("/{id}/complete")
-@transactional
+@run_in_transaction
 def complete_deletion_request(context: WriteContext, id: UUID) -> DeletionRequest:
     """Erase the member's account now, and their records in a background job."""
     return DELETION_REQUESTS.serialize_row(context, service.complete_request(context, id))
 
 
 @router.post("/{id}/refuse")
-@transactional
+@run_in_transaction
 def refuse_deletion_request(
     context: WriteContext, id: UUID, body: DeletionRequestRefusal
 ) -> DeletionRequest:

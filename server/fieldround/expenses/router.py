@@ -5,7 +5,7 @@ from fastapi import APIRouter, Depends
 
 from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import get_record
-from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
 from fieldround.expenses import review, service
 from fieldround.expenses.filters import ExpenseFilter, select_expenses
@@ -26,13 +26,13 @@ SORT_KEY = (ExpenseRow.date, ExpenseRow.entered_at, ExpenseRow.id)
 
 
 @router.post("", status_code=201)
-@transactional
+@run_in_transaction
 def create_expense(context: WriteContext, body: ExpenseCreate) -> Expense:
     return EXPENSES.serialize_row(context, service.create_expense(context, body))
 
 
 @router.get("")
-@transactional
+@run_in_transaction
 def list_expenses(
     context: ReadContext, page: PageQuery, filters: Annotated[ExpenseFilter, Depends()]
 ) -> Page[Expense]:
@@ -43,14 +43,14 @@ def list_expenses(
 
 
 @router.get("/queue-summary")
-@transactional
+@run_in_transaction
 def get_expense_queue_summary(context: ReadContext) -> ExpenseQueueSummary:
     """Count and sum the expenses that the caller may decide now."""
     return review.summarize_queue(context)
 
 
 @router.post("/review")
-@transactional
+@run_in_transaction
 def review_expenses(context: WriteContext, body: ExpenseReview) -> RecordSet:
     """One that is already decided, or whose amount has changed, is returned unchanged."""
     rows = review.review_expenses(context, body)
@@ -58,19 +58,19 @@ def review_expenses(context: WriteContext, body: ExpenseReview) -> RecordSet:
 
 
 @router.get("/{id}")
-@transactional
+@run_in_transaction
 def get_expense(context: ReadContext, id: UUID) -> Expense:
     return EXPENSES.serialize_row(context, get_record(context, ExpenseRow, id))
 
 
 @router.patch("/{id}")
-@transactional
+@run_in_transaction
 def update_expense(context: WriteContext, id: UUID, body: ExpenseUpdate) -> Expense:
     """Edit or submit the caller's expense, unless it is decided."""
     return EXPENSES.serialize_row(context, service.update_expense(context, id, body))
 
 
 @router.delete("/{id}", status_code=204)
-@transactional
+@run_in_transaction
 def delete_expense(context: WriteContext, id: UUID) -> None:
     service.delete_expense(context, id)

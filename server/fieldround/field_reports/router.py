@@ -6,7 +6,7 @@ from fastapi import APIRouter, Depends, Query
 from fieldround.core.filters import TeamFilter
 from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import get_own_record, get_record
-from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
 from fieldround.field_reports import service
 from fieldround.field_reports.models import FieldReportRow, FieldReportType
@@ -19,13 +19,13 @@ SORT_KEY = (FieldReportRow.date, FieldReportRow.entered_at, FieldReportRow.id)
 
 
 @router.post("", status_code=201)
-@transactional
+@run_in_transaction
 def create_field_report(context: WriteContext, body: FieldReportCreate) -> FieldReport:
     return FIELD_REPORTS.serialize_row(context, service.create_field_report(context, body))
 
 
 @router.get("")
-@transactional
+@run_in_transaction
 def list_field_reports(
     context: ReadContext,
     page: PageQuery,
@@ -44,18 +44,18 @@ def list_field_reports(
 
 
 @router.get("/{id}")
-@transactional
+@run_in_transaction
 def get_field_report(context: ReadContext, id: UUID) -> FieldReport:
     return FIELD_REPORTS.serialize_row(context, get_record(context, FieldReportRow, id))
 
 
 @router.patch("/{id}")
-@transactional
+@run_in_transaction
 def update_field_report(context: WriteContext, id: UUID, body: FieldReportUpdate) -> FieldReport:
     return FIELD_REPORTS.serialize_row(context, service.update_field_report(context, id, body))
 
 
 @router.delete("/{id}", status_code=204)
-@transactional
+@run_in_transaction
 def delete_field_report(context: WriteContext, id: UUID) -> None:
     context.session.delete(get_own_record(context, FieldReportRow, id))

@@ -8,7 +8,13 @@ from fieldround.clients.import_columns import CLIENT_IMPORT
 from fieldround.core.csv_export import CsvResponse, DecimalComma, create_csv_response
 from fieldround.core.database import open_transaction
 from fieldround.core.errors import InvalidInputError
-from fieldround.core.routing import Call, ReadContext, create_context, parse_call, transactional
+from fieldround.core.routing import (
+    Call,
+    ReadContext,
+    create_context,
+    parse_call,
+    run_in_transaction,
+)
 from fieldround.imports.exporting import generate_export_rows
 from fieldround.imports.headers import ColumnMapping
 from fieldround.imports.parsing import ParsedFile, parse_file
@@ -47,7 +53,7 @@ ParsedUpload = Annotated[ParsedFile, Depends(parse_upload)]
 
 
 @router.post("/imports/{kind}/preview")
-@transactional
+@run_in_transaction
 def preview_import(context: ReadContext, kind: ImportKindName, file: ParsedUpload) -> ImportReport:
     """Report what importing a CSV or XLSX file would do."""
     return build_report(KINDS[kind], file, plan_import(context, KINDS[kind], file))
@@ -66,7 +72,7 @@ def commit_import(call: RequestCall, kind: ImportKindName, file: ParsedUpload) -
 
 
 @router.get("/imports/{kind}/template", response_class=CsvResponse)
-@transactional
+@run_in_transaction
 def get_template(
     context: ReadContext, kind: ImportKindName, decimal_comma: DecimalComma = False
 ) -> CsvResponse:
@@ -79,7 +85,7 @@ def get_template(
 
 
 @router.get("/exports/{kind}", response_class=CsvResponse)
-@transactional
+@run_in_transaction
 def export_records(
     context: ReadContext, kind: ImportKindName, decimal_comma: DecimalComma = False
 ) -> CsvResponse:

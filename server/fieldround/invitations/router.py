@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from fieldround.core.mail import Mailer
 from fieldround.core.records import get_record
-from fieldround.core.routing import WriteContext, transactional
+from fieldround.core.routing import WriteContext, run_in_transaction
 from fieldround.invitations import service
 from fieldround.invitations.models import InvitationRow
 from fieldround.invitations.schemas import Invitation, InvitationCreate
@@ -14,7 +14,7 @@ router = APIRouter(prefix="/invitations", tags=["invitations"])
 
 
 @router.post("", status_code=201)
-@transactional
+@run_in_transaction
 def create_invitation(
     context: WriteContext, body: InvitationCreate, send_mail: Mailer
 ) -> Invitation:
@@ -22,12 +22,12 @@ def create_invitation(
 
 
 @router.post("/{id}/resend")
-@transactional
+@run_in_transaction
 def resend_invitation(context: WriteContext, id: UUID, send_mail: Mailer) -> Invitation:
     return INVITATIONS.serialize_row(context, service.resend_invitation(context, id, send_mail))
 
 
 @router.delete("/{id}", status_code=204)
-@transactional
+@run_in_transaction
 def revoke_invitation(context: WriteContext, id: UUID) -> None:
     context.session.delete(get_record(context, InvitationRow, id))

@@ -8,7 +8,13 @@ from starlette.concurrency import run_in_threadpool
 
 from fieldround.core.database import open_transaction
 from fieldround.core.errors import ApiError, NotFoundError
-from fieldround.core.routing import Call, ReadContext, create_context, parse_call, transactional
+from fieldround.core.routing import (
+    Call,
+    ReadContext,
+    create_context,
+    parse_call,
+    run_in_transaction,
+)
 from fieldround.media import service
 from fieldround.media.images import verify_image
 from fieldround.media.models import MediaRow
@@ -51,7 +57,7 @@ async def upload_photo(
 
 
 @router.get("/{id}", response_class=FileResponse, responses={200: {"content": {"image/*": {}}}})
-@transactional
+@run_in_transaction
 def download_photo(context: ReadContext, id: UUID) -> FileResponse:
     media = service.get_media(context, id)
     path = get_file_path(media)

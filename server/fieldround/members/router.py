@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from fieldround.core.fields import SearchText
 from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import contains_text, get_record, select_in_scope
-from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
 from fieldround.members import deactivation, service
 from fieldround.members.models import MemberRow
@@ -17,7 +17,7 @@ router = APIRouter(prefix="/members", tags=["members"])
 
 
 @router.get("")
-@transactional
+@run_in_transaction
 def list_members(context: ReadContext, page: PageQuery, q: SearchText = "") -> Page[Member]:
     statement = select_in_scope(context, MemberRow)
     if q:
@@ -27,25 +27,25 @@ def list_members(context: ReadContext, page: PageQuery, q: SearchText = "") -> P
 
 
 @router.get("/{id}")
-@transactional
+@run_in_transaction
 def get_member(context: ReadContext, id: UUID) -> Member:
     return MEMBERS.serialize_row(context, get_record(context, MemberRow, id))
 
 
 @router.patch("/{id}")
-@transactional
+@run_in_transaction
 def update_member(context: WriteContext, id: UUID, body: MemberUpdate) -> Member:
     return MEMBERS.serialize_row(context, service.update_member(context, id, body))
 
 
 @router.post("/{id}/deactivate")
-@transactional
+@run_in_transaction
 def deactivate_member(context: WriteContext, id: UUID) -> RecordSet:
     rows = deactivation.deactivate_member(context, id)
     return RecordSet(members=MEMBERS.serialize_rows(context, rows))
 
 
 @router.post("/{id}/reactivate")
-@transactional
+@run_in_transaction
 def reactivate_member(context: WriteContext, id: UUID) -> Member:
     return MEMBERS.serialize_row(context, deactivation.reactivate_member(context, id))

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Query
 
 from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import select_in_scope
-from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
 from fieldround.notifications import service
 from fieldround.notifications.models import NotificationRow
@@ -16,7 +16,7 @@ router = APIRouter(prefix="/notifications", tags=["notifications"])
 
 
 @router.get("")
-@transactional
+@run_in_transaction
 def list_notifications(
     context: ReadContext,
     page: PageQuery,
@@ -32,14 +32,14 @@ def list_notifications(
 
 
 @router.post("/read")
-@transactional
+@run_in_transaction
 def read_notifications(context: WriteContext, body: NotificationRead) -> RecordSet:
     rows = service.mark_as_read(context, body.notification_ids)
     return RecordSet(notifications=NOTIFICATIONS.serialize_rows(context, rows))
 
 
 @router.put("/push-token", status_code=204)
-@transactional
+@run_in_transaction
 def store_push_token(context: WriteContext, body: PushTokenUpdate) -> None:
     """Set the caller's `Member.pushToken`. No response ever contains it."""
     context.member.push_token = body.push_token

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Depends
 
 from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import get_record
-from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
 from fieldround.orders import delivery, review, service
 from fieldround.orders.filters import OrderFilter, select_orders
@@ -20,13 +20,13 @@ SORT_KEY = (OrderRow.date, OrderRow.ordered_at, OrderRow.id)
 
 
 @router.post("", status_code=201)
-@transactional
+@run_in_transaction
 def create_order(context: WriteContext, body: OrderCreate) -> Order:
     return ORDERS.serialize_row(context, service.create_order(context, body))
 
 
 @router.get("")
-@transactional
+@run_in_transaction
 def list_orders(
     context: ReadContext, page: PageQuery, filters: Annotated[OrderFilter, Depends()]
 ) -> Page[Order]:
@@ -37,14 +37,14 @@ def list_orders(
 
 
 @router.post("/review")
-@transactional
+@run_in_transaction
 def review_orders(context: WriteContext, body: OrderReview) -> RecordSet:
     """Confirm or cancel orders. One that is already decided is returned unchanged."""
     return RecordSet(orders=ORDERS.serialize_rows(context, review.review_orders(context, body)))
 
 
 @router.post("/deliver")
-@transactional
+@run_in_transaction
 def deliver_orders(context: WriteContext, body: OrderDelivery) -> RecordSet:
     """Mark confirmed orders as delivered. One that was cancelled is returned unchanged."""
     orders = delivery.deliver_orders(context, body.order_ids)
@@ -52,19 +52,19 @@ def deliver_orders(context: WriteContext, body: OrderDelivery) -> RecordSet:
 
 
 @router.get("/{id}")
-@transactional
+@run_in_transaction
 def get_order(context: ReadContext, id: UUID) -> Order:
     return ORDERS.serialize_row(context, get_record(context, OrderRow, id))
 
 
 @router.patch("/{id}")
-@transactional
+@run_in_transaction
 def update_order(context: WriteContext, id: UUID, body: OrderUpdate) -> Order:
     """Edit or submit the caller's draft. `lines` replaces all lines."""
     return ORDERS.serialize_row(context, service.update_order(context, id, body))
 
 
 @router.delete("/{id}", status_code=204)
-@transactional
+@run_in_transaction
 def delete_order(context: WriteContext, id: UUID) -> None:
     service.delete_order(context, id)

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Depends
 from fieldround.core.filters import TeamFilter
 from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import get_record
-from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
 from fieldround.payments import collections, service
 from fieldround.payments.filters import PaymentFilter, select_payments
@@ -27,14 +27,14 @@ SORT_KEY = (PaymentRow.date, PaymentRow.entered_at, PaymentRow.id)
 
 
 @router.post("", status_code=201)
-@transactional
+@run_in_transaction
 def create_payment(context: WriteContext, body: PaymentCreate) -> Payment:
     """The payment is dated by `X-Changed-At`. It may exceed the client's balance."""
     return PAYMENTS.serialize_row(context, service.create_payment(context, body))
 
 
 @router.get("")
-@transactional
+@run_in_transaction
 def list_payments(
     context: ReadContext, page: PageQuery, filters: Annotated[PaymentFilter, Depends()]
 ) -> Page[Payment]:
@@ -45,7 +45,7 @@ def list_payments(
 
 
 @router.get("/collections")
-@transactional
+@run_in_transaction
 def list_daily_collections(
     context: ReadContext, page: PageQuery, filters: Annotated[TeamFilter, Depends()]
 ) -> Page[DailyCollection]:
@@ -54,7 +54,7 @@ def list_daily_collections(
 
 
 @router.get("/collection-totals")
-@transactional
+@run_in_transaction
 def get_collection_totals(
     context: ReadContext, filters: Annotated[TeamFilter, Depends()]
 ) -> CollectionTotals:
@@ -62,13 +62,13 @@ def get_collection_totals(
 
 
 @router.get("/{id}")
-@transactional
+@run_in_transaction
 def get_payment(context: ReadContext, id: UUID) -> Payment:
     return PAYMENTS.serialize_row(context, get_record(context, PaymentRow, id))
 
 
 @router.post("/{id}/void")
-@transactional
+@run_in_transaction
 def void_payment(context: WriteContext, id: UUID, body: PaymentVoid) -> RecordSet:
     """A payment that is already voided is returned unchanged."""
     payment = service.void_payment(context, id, body)

@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from fieldround.core.routing import WriteContext, transactional
+from fieldround.core.routing import WriteContext, run_in_transaction
 from fieldround.planning import handover, service
 from fieldround.planning.schemas import VisitHandover, VisitMove, VisitPlan, VisitSelection
 from fieldround.schedules.sync import SCHEDULES
@@ -11,21 +11,21 @@ router = APIRouter(prefix="/visits", tags=["planning"])
 
 
 @router.post("/plan")
-@transactional
+@run_in_transaction
 def plan_visits(context: WriteContext, body: VisitPlan) -> RecordSet:
     """Add clients to a member's day, or the copy of another day. Returns the whole day."""
     return RecordSet(visits=VISITS.serialize_rows(context, service.plan_visits(context, body)))
 
 
 @router.post("/move")
-@transactional
+@run_in_transaction
 def move_visits(context: WriteContext, body: VisitMove) -> RecordSet:
     """A visit that has started stays where it is."""
     return RecordSet(visits=VISITS.serialize_rows(context, service.move_visits(context, body)))
 
 
 @router.post("/cancel")
-@transactional
+@run_in_transaction
 def cancel_visits(context: WriteContext, body: VisitSelection) -> RecordSet:
     """A visit that has started is not cancelled. `PATCH /visits/{id}` can cancel one."""
     rows = service.cancel_visits(context, body.visit_ids)
@@ -33,14 +33,14 @@ def cancel_visits(context: WriteContext, body: VisitSelection) -> RecordSet:
 
 
 @router.post("/restore")
-@transactional
+@run_in_transaction
 def restore_visits(context: WriteContext, body: VisitSelection) -> RecordSet:
     rows = service.restore_visits(context, body.visit_ids)
     return RecordSet(visits=VISITS.serialize_rows(context, rows))
 
 
 @router.post("/handover")
-@transactional
+@run_in_transaction
 def hand_over_visits(context: WriteContext, body: VisitHandover) -> RecordSet:
     """Move a member's schedules and planned visits to a colleague.
 

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import get_record, select_in_scope
-from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
 from fieldround.products import service
 from fieldround.products.models import ProductRow
@@ -15,7 +15,7 @@ router = APIRouter(prefix="/products", tags=["products"])
 
 
 @router.get("")
-@transactional
+@run_in_transaction
 def list_products(context: ReadContext, page: PageQuery) -> Page[Product]:
     statement = select_in_scope(context, ProductRow)
     sort_key = (ProductRow.name, ProductRow.id)
@@ -24,18 +24,18 @@ def list_products(context: ReadContext, page: PageQuery) -> Page[Product]:
 
 
 @router.get("/{id}")
-@transactional
+@run_in_transaction
 def get_product(context: ReadContext, id: UUID) -> Product:
     return PRODUCTS.serialize_row(context, get_record(context, ProductRow, id))
 
 
 @router.post("", status_code=201)
-@transactional
+@run_in_transaction
 def create_product(context: WriteContext, body: ProductCreate) -> Product:
     return PRODUCTS.serialize_row(context, service.create_product(context, body))
 
 
 @router.patch("/{id}")
-@transactional
+@run_in_transaction
 def update_product(context: WriteContext, id: UUID, body: ProductUpdate) -> Product:
     return PRODUCTS.serialize_row(context, service.update_product(context, id, body))

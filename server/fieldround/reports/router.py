@@ -5,7 +5,7 @@ from fastapi import APIRouter, Depends, Query
 from fieldround.core.csv_export import CsvResponse, DecimalComma, create_csv_response
 from fieldround.core.fields import BusinessDate
 from fieldround.core.pagination import PageQuery
-from fieldround.core.routing import ReadContext, transactional
+from fieldround.core.routing import ReadContext, run_in_transaction
 from fieldround.reports import rankings
 from fieldround.reports.exports import ExportKind, build_table
 from fieldround.reports.filters import ReportQuery
@@ -17,7 +17,7 @@ router = APIRouter(prefix="/reports", tags=["reports"])
 
 
 @router.get("/summary")
-@transactional
+@run_in_transaction
 def get_report_summary(
     context: ReadContext,
     filters: ReportQuery,
@@ -30,21 +30,21 @@ def get_report_summary(
 
 
 @router.get("/top-products")
-@transactional
+@run_in_transaction
 def get_top_products(context: ReadContext, filters: ReportQuery) -> Ranking:
     """By the line totals of placed orders, before tax."""
     return rankings.rank_products(context.session, filters.resolve_scope(context))
 
 
 @router.get("/top-clients")
-@transactional
+@run_in_transaction
 def get_top_clients(context: ReadContext, filters: ReportQuery) -> Ranking:
     """By the totals of placed orders, with tax."""
     return rankings.rank_clients(context.session, filters.resolve_scope(context))
 
 
 @router.get("/records/{kind}")
-@transactional
+@run_in_transaction
 def list_report_records(
     context: ReadContext,
     kind: RecordKind,
@@ -57,7 +57,7 @@ def list_report_records(
 
 
 @router.get("/exports/{kind}", response_class=CsvResponse)
-@transactional
+@run_in_transaction
 def export_report(
     context: ReadContext,
     kind: ExportKind,

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import get_record
-from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
 from fieldround.schedules import service
 from fieldround.schedules.models import ScheduleRow
@@ -16,14 +16,14 @@ router = APIRouter(prefix="/schedules", tags=["schedules"])
 
 
 @router.post("", status_code=201)
-@transactional
+@run_in_transaction
 def create_schedule(context: WriteContext, body: ScheduleCreate) -> Schedule:
     """Also plans its visits from today to 28 days ahead."""
     return SCHEDULES.serialize_row(context, service.create_schedule(context, body))
 
 
 @router.get("")
-@transactional
+@run_in_transaction
 def list_schedules(
     context: ReadContext,
     page: PageQuery,
@@ -37,19 +37,19 @@ def list_schedules(
 
 
 @router.get("/{id}")
-@transactional
+@run_in_transaction
 def get_schedule(context: ReadContext, id: UUID) -> Schedule:
     return SCHEDULES.serialize_row(context, get_record(context, ScheduleRow, id))
 
 
 @router.patch("/{id}")
-@transactional
+@run_in_transaction
 def update_schedule(context: WriteContext, id: UUID, body: ScheduleUpdate) -> Schedule:
     """Also changes its visits from tomorrow on, except those that a member has changed."""
     return SCHEDULES.serialize_row(context, service.update_schedule(context, id, body))
 
 
 @router.delete("/{id}", status_code=204)
-@transactional
+@run_in_transaction
 def delete_schedule(context: WriteContext, id: UUID) -> None:
     service.delete_schedule(context, id)

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Depends, Query
 from fieldround.core.filters import TeamFilter
 from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import get_record
-from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
 from fieldround.stock_counts import service
 from fieldround.stock_counts.models import StockCountRow
@@ -19,13 +19,13 @@ SORT_KEY = (StockCountRow.entered_at, StockCountRow.id)
 
 
 @router.post("", status_code=201)
-@transactional
+@run_in_transaction
 def create_stock_count(context: WriteContext, body: StockCountCreate) -> StockCount:
     return STOCK_COUNTS.serialize_row(context, service.create_stock_count(context, body))
 
 
 @router.get("")
-@transactional
+@run_in_transaction
 def list_stock_counts(
     context: ReadContext,
     page: PageQuery,
@@ -44,6 +44,6 @@ def list_stock_counts(
 
 
 @router.get("/{id}")
-@transactional
+@run_in_transaction
 def get_stock_count(context: ReadContext, id: UUID) -> StockCount:
     return STOCK_COUNTS.serialize_row(context, get_record(context, StockCountRow, id))

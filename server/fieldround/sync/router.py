@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from fieldround.core.limits import MAX_CURSOR_LENGTH
-from fieldround.core.routing import ReadContext, transactional
+from fieldround.core.routing import ReadContext, run_in_transaction
 from fieldround.sync import service
 from fieldround.sync.schemas import SyncPage
 
@@ -11,7 +11,7 @@ router = APIRouter(prefix="/sync", tags=["sync"])
 
 
 @router.get("")
-@transactional
+@run_in_transaction
 def get_sync_page(
     context: ReadContext,
     cursor: Annotated[str | None, Query(max_length=MAX_CURSOR_LENGTH)] = None,

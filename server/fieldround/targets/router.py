@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.sync.record_set import RecordSet
 from fieldround.targets import results, service
 from fieldround.targets.months import Month
@@ -14,26 +14,26 @@ router = APIRouter(prefix="/targets", tags=["targets"])
 
 
 @router.post("/assign")
-@transactional
+@run_in_transaction
 def assign_targets(context: WriteContext, body: TargetAssignment) -> RecordSet:
     return RecordSet(targets=TARGETS.serialize_rows(context, service.assign_targets(context, body)))
 
 
 @router.post("/copy")
-@transactional
+@run_in_transaction
 def copy_targets(context: WriteContext, body: TargetCopy) -> RecordSet:
     rows = service.copy_targets(context, body.month)
     return RecordSet(targets=TARGETS.serialize_rows(context, rows))
 
 
 @router.get("/leaderboard")
-@transactional
+@run_in_transaction
 def get_leaderboard(context: ReadContext, month: Month) -> Leaderboard:
     return results.build_leaderboard(context, month)
 
 
 @router.get("/scorecard")
-@transactional
+@run_in_transaction
 def get_scorecard(
     context: ReadContext, member_id: Annotated[UUID, Query(alias="memberId")], month: Month
 ) -> Scorecard:

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Depends
 
 from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import get_record
-from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
 from fieldround.sync.record_set import RecordSet
 from fieldround.tasks import service
@@ -19,13 +19,13 @@ router = APIRouter(prefix="/tasks", tags=["tasks"])
 
 
 @router.post("", status_code=201)
-@transactional
+@run_in_transaction
 def create_task(context: WriteContext, body: TaskCreate) -> Task:
     return TASKS.serialize_row(context, service.create_task(context, body))
 
 
 @router.get("")
-@transactional
+@run_in_transaction
 def list_tasks(
     context: ReadContext, page: PageQuery, filters: Annotated[TaskFilter, Depends()]
 ) -> Page[Task]:
@@ -41,25 +41,25 @@ def list_tasks(
 
 
 @router.post("/handover", status_code=204)
-@transactional
+@run_in_transaction
 def hand_over_tasks(context: WriteContext, body: TaskHandover) -> None:
     service.hand_over_tasks(context, body)
 
 
 @router.get("/{id}")
-@transactional
+@run_in_transaction
 def get_task(context: ReadContext, id: UUID) -> Task:
     return TASKS.serialize_row(context, get_record(context, TaskRow, id))
 
 
 @router.patch("/{id}")
-@transactional
+@run_in_transaction
 def update_task(context: WriteContext, id: UUID, body: TaskUpdate) -> Task:
     return TASKS.serialize_row(context, service.update_task(context, id, body))
 
 
 @router.post("/{id}/comments")
-@transactional
+@run_in_transaction
 def create_task_comment(context: WriteContext, id: UUID, body: TaskCommentCreate) -> RecordSet:
     """A former assignee's comment is stored too, but the response then holds no task."""
     if reassigned_task := service.find_reassigned_task(context, id):

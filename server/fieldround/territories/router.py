@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import get_record, select_in_scope
-from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
 from fieldround.territories import service
 from fieldround.territories.models import TerritoryRow
@@ -15,7 +15,7 @@ router = APIRouter(prefix="/territories", tags=["territories"])
 
 
 @router.get("")
-@transactional
+@run_in_transaction
 def list_territories(context: ReadContext, page: PageQuery) -> Page[Territory]:
     statement = select_in_scope(context, TerritoryRow)
     sort_key = (TerritoryRow.name, TerritoryRow.id)
@@ -24,24 +24,24 @@ def list_territories(context: ReadContext, page: PageQuery) -> Page[Territory]:
 
 
 @router.get("/{id}")
-@transactional
+@run_in_transaction
 def get_territory(context: ReadContext, id: UUID) -> Territory:
     return TERRITORIES.serialize_row(context, get_record(context, TerritoryRow, id))
 
 
 @router.post("", status_code=201)
-@transactional
+@run_in_transaction
 def create_territory(context: WriteContext, body: TerritoryCreate) -> Territory:
     return TERRITORIES.serialize_row(context, service.create_territory(context, body))
 
 
 @router.patch("/{id}")
-@transactional
+@run_in_transaction
 def rename_territory(context: WriteContext, id: UUID, body: TerritoryUpdate) -> Territory:
     return TERRITORIES.serialize_row(context, service.rename_territory(context, id, body))
 
 
 @router.delete("/{id}", status_code=204)
-@transactional
+@run_in_transaction
 def delete_territory(context: WriteContext, id: UUID) -> None:
     service.delete_territory(context, id)

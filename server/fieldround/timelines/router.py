@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from fieldround.core.fields import BusinessDate
-from fieldround.core.routing import ReadContext, transactional
+from fieldround.core.routing import ReadContext, run_in_transaction
 from fieldround.timelines.schemas import Timeline
 from fieldround.timelines.service import build_timeline
 
@@ -12,7 +12,7 @@ router = APIRouter(prefix="/timelines", tags=["timelines"])
 
 
 @router.get("")
-@transactional
+@run_in_transaction
 def get_timeline(
     context: ReadContext, member_id: Annotated[UUID, Query(alias="memberId")], date: BusinessDate
 ) -> Timeline:

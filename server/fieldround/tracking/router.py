@@ -7,7 +7,7 @@ from fieldround.core.clock import get_now
 from fieldround.core.database import open_transaction
 from fieldround.core.fields import BusinessDate
 from fieldround.core.identity import load_membership_summary
-from fieldround.core.routing import ReadContext, render_result, transactional
+from fieldround.core.routing import ReadContext, render_result, run_in_transaction
 from fieldround.core.tokens import Claims
 from fieldround.tracking import ingest, live_positions, trails
 from fieldround.tracking.schemas import LivePositionList, PingBatch, PingBatchResult, Trail
@@ -26,13 +26,13 @@ def create_pings(claims: Claims, body: PingBatch) -> Response:
 
 
 @router.get("/live-positions")
-@transactional
+@run_in_transaction
 def list_live_positions(context: ReadContext) -> LivePositionList:
     return LivePositionList(items=live_positions.list_live_positions(context))
 
 
 @router.get("/trails")
-@transactional
+@run_in_transaction
 def get_trail(
     context: ReadContext, member_id: Annotated[UUID, Query(alias="memberId")], date: BusinessDate
 ) -> Trail:

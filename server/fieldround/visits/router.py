@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from fieldround.core.fields import BusinessDate
 from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import get_record
-from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
 from fieldround.media.schemas import PhotoAppend
 from fieldround.media.service import append_photos
@@ -21,13 +21,13 @@ router = APIRouter(prefix="/visits", tags=["visits"])
 
 
 @router.post("", status_code=201)
-@transactional
+@run_in_transaction
 def create_visit(context: WriteContext, body: VisitCreate) -> Visit:
     return VISITS.serialize_row(context, service.create_visit(context, body))
 
 
 @router.get("")
-@transactional
+@run_in_transaction
 def list_visits(
     context: ReadContext,
     page: PageQuery,
@@ -46,33 +46,33 @@ def list_visits(
 
 
 @router.post("/reorder")
-@transactional
+@run_in_transaction
 def reorder_visits(context: WriteContext, body: VisitReorder) -> RecordSet:
     return RecordSet(visits=VISITS.serialize_rows(context, plan.reorder_visits(context, body)))
 
 
 @router.get("/{id}")
-@transactional
+@run_in_transaction
 def get_visit(context: ReadContext, id: UUID) -> Visit:
     return VISITS.serialize_row(context, get_record(context, VisitRow, id))
 
 
 @router.patch("/{id}")
-@transactional
+@run_in_transaction
 def update_visit(context: WriteContext, id: UUID, body: VisitUpdate) -> Visit:
     """Work on a visit that was reassigned meanwhile returns an unplanned visit with another id."""
     return VISITS.serialize_row(context, service.update_visit(context, id, body))
 
 
 @router.post("/{id}/end")
-@transactional
+@run_in_transaction
 def end_visit(context: WriteContext, id: UUID, body: VisitEnd) -> RecordSet:
     rows = ending.end_visit(context, get_own_visit(context, id), body)
     return RecordSet(visits=VISITS.serialize_rows(context, rows))
 
 
 @router.post("/{id}/photos")
-@transactional
+@run_in_transaction
 def add_visit_photos(context: WriteContext, id: UUID, body: PhotoAppend) -> RecordSet:
     row = get_own_visit(context, id)
     row.photo_urls = append_photos(context, row, row.photo_urls, body.photo_urls)

@@ -12,7 +12,7 @@ from fieldround.core.fields import Name, Note, limit_text
 from fieldround.core.models import Base, OwnedRecord
 from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import add_record, get_record, select_in_scope
-from fieldround.core.routing import ReadContext, WriteContext, transactional
+from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import OMITTED, OwnedRecordSchema, Page, PatchSchema, Schema
 from fieldround.sync.entity import SyncedEntity, create_serializer
 from tests.helpers import build_headers
@@ -57,7 +57,7 @@ router = APIRouter(prefix="/memos")
 
 
 @router.post("", status_code=201)
-@transactional
+@run_in_transaction
 def create_memo(context: WriteContext, body: MemoCreate) -> Memo:
     row = MemoRow(id=body.id, member_id=context.member.id, title=body.title, status="open")
     add_record(context, row)
@@ -69,7 +69,7 @@ def create_memo(context: WriteContext, body: MemoCreate) -> Memo:
 
 
 @router.get("")
-@transactional
+@run_in_transaction
 def list_memos(context: ReadContext, page: PageQuery) -> Page[Memo]:
     statement = select_in_scope(context, MemoRow)
     sort_key = (MemoRow.entered_at, MemoRow.id)
@@ -78,7 +78,7 @@ def list_memos(context: ReadContext, page: PageQuery) -> Page[Memo]:
 
 
 @router.patch("/{id}")
-@transactional
+@run_in_transaction
 def update_memo(context: WriteContext, id: UUID, body: MemoUpdate) -> Memo:
     row = get_record(context, MemoRow, id)
     apply_changes(context, row, body.get_changes())
@@ -86,7 +86,7 @@ def update_memo(context: WriteContext, id: UUID, body: MemoUpdate) -> Memo:
 
 
 @router.delete("/{id}", status_code=204)
-@transactional
+@run_in_transaction
 def delete_memo(context: WriteContext, id: UUID) -> None:
     context.session.delete(get_record(context, MemoRow, id))
 

@@ -608,6 +608,12 @@ def upgrade() -> None:
         ["member_id", "date", "entered_at"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_expenses_member_id_status_date_entered_at"),
+        "expenses",
+        ["member_id", "status", "date", "entered_at"],
+        unique=False,
+    )
     op.create_table(
         "idempotent_responses",
         sa.Column("member_id", sa.BINARY(16), nullable=False),
