@@ -5,7 +5,7 @@
     def create_territory(context: WriteContext, body: TerritoryCreate) -> Territory:
         return Territory.model_validate(service.create_territory(context, body))
 
-The `context` dependency only parses the request into a `Call`, without I/O. `run_in_transaction` opens
+The `context` dependency only parses the request into a `Call`, without I/O. The decorator opens
 the transaction and passes the route a `Context` in its place.
 """
 
