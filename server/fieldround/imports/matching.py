@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Hashable, Iterable
+from functools import cached_property
 from uuid import UUID
 
 from fieldround.imports.columns import ImportKind, Values
@@ -25,15 +26,21 @@ class RecordMatcher:
             self.name_attributes = []
         self.records_by_id: dict[UUID, Values] = {}
         self.records_by_key: dict[str, Values] = {}
-        self.records_by_name: dict[NameKey, list[Values]] = defaultdict(list)
         for record in records:
             self.records_by_id[record["id"]] = record
             if key := self.build_key(record):
                 self.records_by_key[key] = record
-            if name_key := self.build_name_key(record):
-                self.records_by_name[name_key].append(record)
         # The row that first used each record id, key and name key.
         self.row_numbers: dict[Hashable, int] = {}
+
+    @cached_property
+    def records_by_name(self) -> dict[NameKey, list[Values]]:
+        """Built on first use: a file whose rows all match by id or key does not need it."""
+        records_by_name = defaultdict(list)
+        for record in self.records_by_id.values():
+            if name_key := self.build_name_key(record):
+                records_by_name[name_key].append(record)
+        return records_by_name
 
     def build_key(self, values: Values) -> str:
         return normalize_text(values.get(self.key_column.attribute) or "")

@@ -8,6 +8,8 @@ ANNOTATION_PATTERN = re.compile(r"\(.*?\)|\[.*?\]")
 
 def normalize_text(text: str) -> str:
     """Return a comparison key that ignores case and accents, like the database's collation."""
+    if text.isascii():
+        return text.lower()
     return ACCENT_PATTERN.sub("", unicodedata.normalize("NFKD", text)).casefold()
 
 
