@@ -76,8 +76,9 @@ class ClientRow(Record):
     credit_limit: Mapped[Decimal | None]
     # Confirmed orders minus payments. Only balances.ledger writes it.
     ledger_total: Mapped[Decimal] = mapped_column(default=ZERO_MONEY)
+    # Never null, but MariaDB does not accept NOT NULL on a generated column.
     balance_due: Mapped[Decimal] = mapped_column(
-        Computed("opening_balance + ledger_total", persisted=True)
+        Computed("opening_balance + ledger_total", persisted=True), nullable=True
     )
 
     @classmethod

@@ -359,7 +359,7 @@ def upgrade() -> None:
             "balance_due",
             sa.Numeric(precision=20, scale=2),
             sa.Computed("opening_balance + ledger_total", persisted=True),
-            nullable=False,
+            nullable=True,
         ),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
