@@ -1,8 +1,8 @@
 import { AxeBuilder } from "@axe-core/playwright";
-import type { Page } from "@playwright/test";
 
 import { createClient, createProduct } from "./support/clients";
 import { expect, test } from "./support/fixtures";
+import type { Phone } from "./support/phone";
 
 /** The rules that also hold on a phone. The others concern web documents. */
 const AXE_RULES = [
@@ -21,11 +21,14 @@ const ROUTES_BY_ROLE = {
   admin: ["/live-map", "/planner", "/approvals", "/reports", "/products", "/team", "/tasks/new"],
 };
 
-async function listViolations(page: Page): Promise<string[]> {
+async function listViolations(phone: Phone, route: string): Promise<string[]> {
+  const { page } = phone;
   const descriptions: string[] = [];
-  // Light comes last, because react-native-web misses a change of scheme while the app starts.
-  for (const colorScheme of ["dark", "light"] as const) {
+  for (const colorScheme of ["light", "dark"] as const) {
+    // Set before the app starts: in react-native-web, a component can miss a change of scheme.
     await page.emulateMedia({ colorScheme });
+    await phone.restart(route);
+    await expect(page.getByRole("button").first()).toBeVisible();
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     const { violations } = await new AxeBuilder({ page }).withRules(AXE_RULES).analyze();
     for (const { id, nodes } of violations) {
@@ -38,10 +41,7 @@ async function listViolations(page: Page): Promise<string[]> {
 }
 
 test("sign-in has labelled controls and enough contrast", async ({ openPhone }) => {
-  const { page } = await openPhone();
-  await expect(page.getByRole("button", { name: "Sign in" })).toBeVisible();
-
-  expect(await listViolations(page)).toEqual([]);
+  expect(await listViolations(await openPhone(), "/sign-in")).toEqual([]);
 });
 
 for (const role of ["rep", "admin"] as const) {
@@ -54,9 +54,7 @@ for (const role of ["rep", "admin"] as const) {
     const phone = await openPhone(company[role]);
 
     for (const route of ROUTES_BY_ROLE[role]) {
-      await phone.restart(route);
-      await expect(phone.page.getByRole("button").first()).toBeVisible();
-      expect.soft(await listViolations(phone.page), route).toEqual([]);
+      expect.soft(await listViolations(phone, route), route).toEqual([]);
     }
   });
 }
