@@ -50,7 +50,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    "expo-router",
+    // The theme hook follows the colour scheme, so the router need not render every route again.
+    ["expo-router", { adaptiveColors: false, sitemap: false }],
     "expo-font",
     "expo-localization",
     "@react-native-community/datetimepicker",
