@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
-import { EmailField } from "@/components/auth/EmailField";
-import { FormIntro } from "@/components/auth/FormIntro";
-import { FullNameField } from "@/components/auth/FullNameField";
-import { NewPasswordField } from "@/components/auth/NewPasswordField";
-import { OnlineSubmit } from "@/components/auth/OnlineSubmit";
+import { EmailField } from "@/components/forms/EmailField";
+import { FormIntro } from "@/components/forms/FormIntro";
+import { FullNameField } from "@/components/forms/FullNameField";
+import { NewPasswordField } from "@/components/forms/NewPasswordField";
+import { OnlineSubmit } from "@/components/forms/OnlineSubmit";
 import { Card, StackScreen } from "@/components/ui";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { useAccountActions } from "@/hooks/session/use-account-actions";

@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { EmailField } from "@/components/auth/EmailField";
-import { FormIntro } from "@/components/auth/FormIntro";
-import { OnlineSubmit } from "@/components/auth/OnlineSubmit";
+import { EmailField } from "@/components/forms/EmailField";
+import { FormIntro } from "@/components/forms/FormIntro";
+import { OnlineSubmit } from "@/components/forms/OnlineSubmit";
 import { Card, StackScreen } from "@/components/ui";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { useAccountActions } from "@/hooks/session/use-account-actions";

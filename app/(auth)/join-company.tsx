@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { FormIntro } from "@/components/auth/FormIntro";
-import { OnlineSubmit } from "@/components/auth/OnlineSubmit";
+import { FormIntro } from "@/components/forms/FormIntro";
+import { OnlineSubmit } from "@/components/forms/OnlineSubmit";
 import { Card, StackScreen, TextField } from "@/components/ui";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { useAccountActions } from "@/hooks/session/use-account-actions";

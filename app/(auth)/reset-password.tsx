@@ -1,9 +1,9 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { FormIntro } from "@/components/auth/FormIntro";
-import { NewPasswordField } from "@/components/auth/NewPasswordField";
-import { OnlineSubmit } from "@/components/auth/OnlineSubmit";
+import { FormIntro } from "@/components/forms/FormIntro";
+import { NewPasswordField } from "@/components/forms/NewPasswordField";
+import { OnlineSubmit } from "@/components/forms/OnlineSubmit";
 import { Card, StackScreen, TextField } from "@/components/ui";
 import { useToast } from "@/hooks/feedback/use-toast";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";

@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { EmailField } from "@/components/auth/EmailField";
 import { HeroScreen } from "@/components/auth/HeroScreen";
-import { OnlineSubmit } from "@/components/auth/OnlineSubmit";
+import { EmailField } from "@/components/forms/EmailField";
+import { OnlineSubmit } from "@/components/forms/OnlineSubmit";
 import { Banner, PasswordField } from "@/components/ui";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { useAccountActions } from "@/hooks/session/use-account-actions";

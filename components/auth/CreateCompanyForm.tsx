@@ -1,15 +1,14 @@
 import { useCalendars } from "expo-localization";
 import type { ReactElement } from "react";
 
+import { FormIntro } from "@/components/forms/FormIntro";
+import { OnlineSubmit } from "@/components/forms/OnlineSubmit";
 import { Card, SelectField, StackScreen, TextField } from "@/components/ui";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { useAccountActions } from "@/hooks/session/use-account-actions";
 import { useAdapters } from "@/hooks/use-app-services";
 import { createCompanySchema } from "@/utils/account-schemas";
 import { promoteTimezone, type RegionOptions } from "@/utils/regions";
-
-import { FormIntro } from "./FormIntro";
-import { OnlineSubmit } from "./OnlineSubmit";
 
 export function CreateCompanyForm({ currencies, timezones }: RegionOptions): ReactElement {
   const currencyCode = useAdapters().getCurrencyCode();

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { SelectChip } from "@/components/ui";
 import { CLIENT_TYPE_OPTIONS } from "@/constants/clients";
-import { useTerritoryOptions } from "@/hooks/clients/use-territory-options";
+import { useTerritoryOptions } from "@/hooks/territories/use-territory-options";
 import type { ClientFilters } from "@/utils/client-search";
 
 interface ClientFilterChipsProps {

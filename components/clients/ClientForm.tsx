@@ -7,13 +7,13 @@ import { Button, ChoiceField, SelectField, StackScreen, TextField } from "@/comp
 import { CLIENT_TYPE_OPTIONS } from "@/constants/clients";
 import { MANAGER_ROLES } from "@/constants/roles";
 import { useClientActions } from "@/hooks/clients/use-client-actions";
-import { useTerritoryOptions } from "@/hooks/clients/use-territory-options";
 import { useDraftForm } from "@/hooks/forms/use-draft-form";
 import { useKnownPosition } from "@/hooks/location/use-known-position";
 import { goBack } from "@/hooks/navigation/go-back";
 import { useRecords } from "@/hooks/records/use-records";
 import { useDebouncedValue } from "@/hooks/search/use-debounced-value";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
+import { useTerritoryOptions } from "@/hooks/territories/use-territory-options";
 import type { Client } from "@/types/entities";
 import {
   createClientFormSchema,

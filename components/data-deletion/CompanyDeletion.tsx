@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 
-import { FormIntro } from "@/components/auth/FormIntro";
+import { FormIntro } from "@/components/forms/FormIntro";
 import { Button, Card, StackScreen } from "@/components/ui";
 import { REMOVED_COMPANY_DATA } from "@/constants/data-deletion";
 import { useCompany } from "@/hooks/session/use-workspace";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { OnlineSubmit } from "@/components/auth/OnlineSubmit";
+import { OnlineSubmit } from "@/components/forms/OnlineSubmit";
 import { AppText, Button, PasswordField, Sheet } from "@/components/ui";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { useAccountActions } from "@/hooks/session/use-account-actions";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { FormIntro } from "@/components/auth/FormIntro";
+import { FormIntro } from "@/components/forms/FormIntro";
 import { Button, Card, TextField } from "@/components/ui";
 import { useDeletionRequestActions } from "@/hooks/data-deletion/use-own-deletion-request";
 import { useDraftForm } from "@/hooks/forms/use-draft-form";

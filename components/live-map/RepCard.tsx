@@ -7,7 +7,7 @@ import { AppText, Avatar, ListRow, MetricTile, TileRow } from "@/components/ui";
 import { ROLE_LABELS } from "@/constants/roles";
 import { spacing } from "@/constants/theme";
 import type { Trail } from "@/hooks/attendance/use-trail";
-import { useTerritoryName } from "@/hooks/team/use-territory-name";
+import { useTerritoryName } from "@/hooks/territories/use-territory-name";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { LiveRep } from "@/utils/live-team";
 

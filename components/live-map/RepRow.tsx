@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { MockLocationChip } from "@/components/attendance/MockLocationChip";
 import { Avatar, ListRow } from "@/components/ui";
-import { useTerritoryName } from "@/hooks/team/use-territory-name";
+import { useTerritoryName } from "@/hooks/territories/use-territory-name";
 import type { LiveRep } from "@/utils/live-team";
 
 import { PresenceChip } from "./PresenceChip";

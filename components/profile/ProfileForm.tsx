@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 
-import { FullNameField } from "@/components/auth/FullNameField";
+import { FullNameField } from "@/components/forms/FullNameField";
 import { Button, Card, StackScreen, TextField } from "@/components/ui";
 import { useSaveFeedback } from "@/hooks/feedback/use-save-feedback";
 import { useDraftForm } from "@/hooks/forms/use-draft-form";

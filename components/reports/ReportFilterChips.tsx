@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { MemberFilterChip } from "@/components/team/MemberFilterChip";
 import { ChipRow, SelectChip } from "@/components/ui";
-import { useTerritoryOptions } from "@/hooks/clients/use-territory-options";
+import { useTerritoryOptions } from "@/hooks/territories/use-territory-options";
 import type { ReportFilters } from "@/utils/report-filters";
 
 import { PeriodChip } from "./PeriodChip";

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 
-import { OnlineSubmit } from "@/components/auth/OnlineSubmit";
+import { OnlineSubmit } from "@/components/forms/OnlineSubmit";
 import { Card, ListRow, SelectField, StackScreen, TextField } from "@/components/ui";
 import { useCompanyActions } from "@/hooks/company/use-company-actions";
 import { useToast } from "@/hooks/feedback/use-toast";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { OnlineSubmit } from "@/components/auth/OnlineSubmit";
+import { OnlineSubmit } from "@/components/forms/OnlineSubmit";
 import { Banner, Button, DecimalField } from "@/components/ui";
 import { useConfirmedAction } from "@/hooks/feedback/use-confirmed-action";
 import { useToast } from "@/hooks/feedback/use-toast";

@@ -5,7 +5,7 @@ import { ListRow, RowGroup } from "@/components/ui";
 import { ROLE_LABELS } from "@/constants/roles";
 import { useRecords } from "@/hooks/records/use-records";
 import { useManagerName } from "@/hooks/team/use-manager-name";
-import { useTerritoryName } from "@/hooks/team/use-territory-name";
+import { useTerritoryName } from "@/hooks/territories/use-territory-name";
 import type { Member } from "@/types/entities";
 import { isUnassignedRep } from "@/utils/team";
 

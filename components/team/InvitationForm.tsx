@@ -1,19 +1,19 @@
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 
-import { EmailField } from "@/components/auth/EmailField";
-import { OnlineSubmit } from "@/components/auth/OnlineSubmit";
-import { InviteCodeCard } from "@/components/more/InviteCodeCard";
+import { EmailField } from "@/components/forms/EmailField";
+import { OnlineSubmit } from "@/components/forms/OnlineSubmit";
 import { Card, ChoiceField, SectionHeader, SelectField, StackScreen } from "@/components/ui";
-import { useTerritoryOptions } from "@/hooks/clients/use-territory-options";
 import { useToast } from "@/hooks/feedback/use-toast";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { goBack } from "@/hooks/navigation/go-back";
 import { useCompany, useCurrentMember } from "@/hooks/session/use-workspace";
 import { useInvitationActions } from "@/hooks/team/use-invitation-actions";
 import { useManagerOptions } from "@/hooks/team/use-manager-options";
+import { useTerritoryOptions } from "@/hooks/territories/use-territory-options";
 import { invitationSchema } from "@/utils/account-schemas";
 
+import { InviteCodeCard } from "./InviteCodeCard";
 import { ROLE_DESCRIPTIONS, ROLE_OPTIONS } from "./role-options";
 
 export function InvitationForm(): ReactElement {

@@ -4,7 +4,7 @@ import { AppText, ListRow, MenuSheet, TintedIcon } from "@/components/ui";
 import { ROLE_LABELS } from "@/constants/roles";
 import { useSaveFeedback } from "@/hooks/feedback/use-save-feedback";
 import { useInvitationActions } from "@/hooks/team/use-invitation-actions";
-import { useTerritoryName } from "@/hooks/team/use-territory-name";
+import { useTerritoryName } from "@/hooks/territories/use-territory-name";
 import { useCompanyTime, useFormatters, useNow } from "@/hooks/use-company-time";
 import type { Invitation } from "@/types/entities";
 import { isInvitationExpired } from "@/utils/team";

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from "react";
 import { AppText, Avatar, Button, ListRow } from "@/components/ui";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useManagerName } from "@/hooks/team/use-manager-name";
-import { useTerritoryName } from "@/hooks/team/use-territory-name";
+import { useTerritoryName } from "@/hooks/territories/use-territory-name";
 import type { Member } from "@/types/entities";
 import { isUnassignedRep } from "@/utils/team";
 

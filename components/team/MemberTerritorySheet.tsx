@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
 import { OptionSheet } from "@/components/ui";
-import { useTerritoryOptions } from "@/hooks/clients/use-territory-options";
 import { useSaveFeedback } from "@/hooks/feedback/use-save-feedback";
 import { useMemberActions } from "@/hooks/team/use-member-actions";
+import { useTerritoryOptions } from "@/hooks/territories/use-territory-options";
 
 import type { MemberSheetProps } from "./ManagerSheet";
 

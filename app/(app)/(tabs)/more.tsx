@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 
 import { AdminPrompts } from "@/components/more/AdminPrompts";
 import { DataDeletionRow } from "@/components/more/DataDeletionRow";
-import { InviteCodeCard } from "@/components/more/InviteCodeCard";
 import { MemberCard } from "@/components/more/MemberCard";
 import { MoreMenu } from "@/components/more/MoreMenu";
 import { SignOutRow } from "@/components/more/SignOutRow";
 import { SyncRow } from "@/components/more/SyncRow";
+import { InviteCodeCard } from "@/components/team/InviteCodeCard";
 import { AppText, RowGroup, TabScreen } from "@/components/ui";
 import { useCompany } from "@/hooks/session/use-workspace";
 import { useAdapters } from "@/hooks/use-app-services";

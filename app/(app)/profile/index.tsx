@@ -6,7 +6,7 @@ import { SyncBanner } from "@/components/sync/SyncBanner";
 import { MemberHero } from "@/components/team/MemberHero";
 import { ListRow, RowGroup, StackScreen, ValueRow } from "@/components/ui";
 import { useCompany, useCurrentMember } from "@/hooks/session/use-workspace";
-import { useTerritoryName } from "@/hooks/team/use-territory-name";
+import { useTerritoryName } from "@/hooks/territories/use-territory-name";
 import { useAdapters } from "@/hooks/use-app-services";
 
 export default function ProfileScreen(): ReactElement {

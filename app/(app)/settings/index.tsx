@@ -1,13 +1,13 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { InviteCodeCard } from "@/components/more/InviteCodeCard";
 import { ReplaceCodeRow } from "@/components/settings/ReplaceCodeRow";
 import { SyncBanner } from "@/components/sync/SyncBanner";
+import { InviteCodeCard } from "@/components/team/InviteCodeCard";
 import { ListRow, RowGroup, SectionHeader, StackScreen } from "@/components/ui";
 import { TRAVEL_MODE_LABELS } from "@/constants/travel-modes";
-import { useTerritoryOptions } from "@/hooks/clients/use-territory-options";
 import { useCompany } from "@/hooks/session/use-workspace";
+import { useTerritoryOptions } from "@/hooks/territories/use-territory-options";
 import { formatCount } from "@/utils/formatters";
 
 export default function SettingsScreen(): ReactElement {
