@@ -10,6 +10,7 @@ import { Phone } from "./phone";
 
 /** Chromium logs each refused request, such as a wrong password, as a console error. */
 const REFUSED_REQUEST_PATTERN = /^Failed to load resource: .* status of 4\d\d/;
+const FAILING_CONSOLE_TYPES = ["error", "warning"];
 
 interface PhoneOptions {
   route?: string;
@@ -21,6 +22,12 @@ interface Fixtures {
   company: TestCompany;
   /** Opens a fresh install in its own browser context, signed in when `user` is given. */
   openPhone(user?: Credentials, options?: PhoneOptions): Promise<Phone>;
+}
+
+/** A route handler that is still running when its context closes would throw. */
+async function closeContext(context: BrowserContext): Promise<void> {
+  await Promise.all(context.pages().map((page) => page.unrouteAll({ behavior: "ignoreErrors" })));
+  await context.close();
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -39,7 +46,10 @@ export const test = baseTest.extend<Fixtures>({
       contexts.push(context);
       context.on("weberror", (event) => consoleErrors.push(String(event.error().stack)));
       context.on("console", (message) => {
-        if (message.type() === "error" && !REFUSED_REQUEST_PATTERN.test(message.text())) {
+        if (
+          FAILING_CONSOLE_TYPES.includes(message.type()) &&
+          !REFUSED_REQUEST_PATTERN.test(message.text())
+        ) {
           consoleErrors.push(message.text());
         }
       });
@@ -52,8 +62,8 @@ export const test = baseTest.extend<Fixtures>({
       return phone;
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
-    expect(consoleErrors, "console errors").toEqual([]);
+    await Promise.all(contexts.map(closeContext));
+    expect(consoleErrors, "console errors and warnings").toEqual([]);
   },
 });
 
