@@ -11,7 +11,11 @@ export interface PreviewPhone {
   /** Signs the current user out first, if there is one. */
   signIn(credentials: Credentials): Promise<void>;
   navigate(route: string): void;
+  /** Closes every stack screen. */
+  returnToTabs(): void;
   restart(): void;
+  /** Enlarges text like the system setting, until the next restart. 2 is 200%. */
+  setFontScale(scale: number): void;
 }
 
 /** Dispatched on the parent window after each start. */

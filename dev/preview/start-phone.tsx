@@ -7,6 +7,7 @@ import { readData } from "@/services/api/api-client";
 import { createAppServices } from "@/services/app-services";
 
 import { mountDrawer } from "./controls/mount";
+import { setFontScale } from "./font-scale";
 import { PHONE_STARTED_EVENT } from "./phone";
 import { createPreviewAdapters } from "./preview-adapters";
 
@@ -28,7 +29,9 @@ export function startPhone({ hasControls }: { hasControls: boolean }): void {
       await session.start(tokens);
     },
     navigate: (route) => router.navigate(route as Href),
+    returnToTabs: () => router.dismissTo("/more"),
     restart: () => location.replace("/"),
+    setFontScale,
   };
   window.parent.dispatchEvent(new Event(PHONE_STARTED_EVENT));
   if (hasControls) mountDrawer(window.previewPhone);

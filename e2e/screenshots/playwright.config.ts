@@ -6,5 +6,5 @@ import { createConfig } from "../support/create-config";
 
 export default defineConfig(
   createConfig({ apiPort: readPort("SCREENSHOTS_API_PORT", 8102), hasDemoData: true }),
-  { testMatch: "capture.ts" },
+  { testMatch: "capture-*.ts", fullyParallel: true },
 );

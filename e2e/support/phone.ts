@@ -1,16 +1,30 @@
-import type { Page } from "@playwright/test";
+import type { Page, Request } from "@playwright/test";
 
 import type { FakeLocationState } from "@/dev/fakes/location";
 import { INITIAL_POSITION } from "@/dev/preview/options";
 import type { Credentials } from "@/dev/preview/phone";
 
+/** Longer than the app's longest transition. */
+const ANIMATION_DURATION_MS = 400;
+
 /** One installation of the app. `page.evaluate` reaches every fake at `window.previewPhone`. */
 export class Phone {
-  constructor(readonly page: Page) {}
+  private readonly pendingRequests = new Set<Request>();
+  private requestCount = 0;
+
+  constructor(readonly page: Page) {
+    page.on("request", (request) => {
+      this.pendingRequests.add(request);
+      this.requestCount += 1;
+    });
+    page.on("requestfinished", (request) => this.pendingRequests.delete(request));
+    page.on("requestfailed", (request) => this.pendingRequests.delete(request));
+  }
 
   /** Starts the app at `route` and keeps what it stored, like a restart or a deep link. */
   async restart(route = "/"): Promise<void> {
     await this.page.goto(route);
+    this.pendingRequests.clear();
     await this.page.waitForFunction(() => window.previewPhone);
   }
 
@@ -29,6 +43,19 @@ export class Phone {
       (value) => window.previewPhone.adapters.network.setAirplaneMode(value),
       isEnabled,
     );
+  }
+
+  async setFontScale(scale: number): Promise<void> {
+    await this.page.evaluate((value) => window.previewPhone.setFontScale(value), scale);
+  }
+
+  /** Resolves when no request has run for the length of one animation. */
+  async waitUntilIdle(): Promise<void> {
+    let finishedCount;
+    do {
+      finishedCount = this.requestCount - this.pendingRequests.size;
+      await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+    } while (finishedCount !== this.requestCount);
   }
 
   /** Sets the permission, the answer to its prompt, location services or the position. */
