@@ -25,7 +25,7 @@ test("an admin adds a product with a decimal comma in its price", async ({
   await expect(page.getByRole("button", { name: "Oat bar, box of 12" })).toContainText("$14.40");
   await expect
     .poll(() => fetchProducts(company.rep))
-    .toMatchObject([{ sku: "0042", category: "Snacks", unitPrice: "14.40", taxPct: "5.00" }]);
+    .toMatchObject([{ sku: "0042", category: "Snacks", unitPrice: "14.40", taxPct: "5.000" }]);
 });
 
 test("Undo restores a product that the server has archived", async ({ company, openPhone }) => {

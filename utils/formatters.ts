@@ -73,6 +73,7 @@ export function createFormatters(options: FormatterOptions): Formatters {
       }),
   );
   const trimmedFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
+  const percentFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 3 });
   const rateFormat = new Intl.NumberFormat(locale, {
     style: "currency",
     currency,
@@ -97,7 +98,7 @@ export function createFormatters(options: FormatterOptions): Formatters {
     formatNumber: (value, digits = 0) => getNumberFormat(digits).format(Number(value)),
     formatQuantity: (count, singular) =>
       `${formatters.formatNumber(count)} ${count === 1 ? singular : `${singular}s`}`,
-    formatPercent: (percentage) => `${trimmedFormat.format(Number(percentage))}%`,
+    formatPercent: (percentage) => `${percentFormat.format(Number(percentage))}%`,
     formatMoney: (amount, digits = 2) => getMoneyFormat(digits).format(Number(amount)),
     formatRate: (rate) => rateFormat.format(Number(rate)),
     formatKilometers: (distanceKm) => `${trimmedFormat.format(Number(distanceKm))} km`,

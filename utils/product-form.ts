@@ -1,3 +1,4 @@
+import Big from "big.js";
 import { z } from "zod";
 
 import type { Product } from "@/types/entities";
@@ -7,6 +8,7 @@ import { roundMoney } from "./money";
 import { createOptionalTextSchema, createTextSchema } from "./text-schemas";
 
 export const MAX_UNIT_PRICE = 99_999_999.99;
+const TAX_DECIMAL_PLACES = 3;
 
 export type ProductFields = Pick<Product, "name" | "sku" | "category" | "unitPrice" | "taxPct">;
 export type ProductFormValues = Record<keyof ProductFields, string>;
@@ -33,11 +35,15 @@ export function createProductFormSchema(
     unitPrice: createDecimalSchema({ min: 0, max: MAX_UNIT_PRICE }).transform((price) =>
       roundMoney(price),
     ),
-    taxPct: createDecimalSchema({ min: 0, max: 100 }).transform((rate) => roundMoney(rate)),
+    taxPct: createDecimalSchema({
+      min: 0,
+      max: 100,
+      maxDecimalPlaces: TAX_DECIMAL_PLACES,
+    }).transform((rate) => new Big(rate).toFixed(TAX_DECIMAL_PLACES)),
   });
 }
 
-/** Formats a tax rate without trailing zeros: "5.00" becomes "5". */
+/** Formats a tax rate without trailing zeros: "5.000" becomes "5". */
 function trimTaxPct(taxPct: string): string {
   return String(Number(taxPct));
 }

@@ -13,7 +13,7 @@ const formatters = createFormatters({
 });
 
 function buildLine(fields = {}) {
-  const product = { productId: "1", name: "Cold brew", unitPrice: "50.00", taxPct: "5.00" };
+  const product = { productId: "1", name: "Cold brew", unitPrice: "50.00", taxPct: "5.000" };
   return { ...product, qtyText: "1", discountPct: "0.00", ...fields };
 }
 

@@ -31,7 +31,7 @@ export function buildProduct(fields = {}) {
     name: "Cold brew",
     category: null,
     unitPrice: "50.00",
-    taxPct: "5.00",
+    taxPct: "5.000",
     active: true,
     ...fields,
   };

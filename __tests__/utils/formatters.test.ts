@@ -18,6 +18,13 @@ test("money uses the phone's separators and the company's currency", () => {
 });
 
 test.each([
+  ["8.875", "8,875%"],
+  ["5.000", "5%"],
+])("the percentage %s is %s", (percentage, expected) => {
+  expect(german.formatPercent(percentage)).toBe(expected);
+});
+
+test.each([
   [143, "140 m"],
   [998, "1,0 km"],
   [11_420, "11,4 km"],

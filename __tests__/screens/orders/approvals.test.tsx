@@ -59,7 +59,7 @@ test("a manager is told when an earlier decision stands", async () => {
 });
 
 test("the card leads to each difference from the catalog", async () => {
-  const catalogEntry = { name: "Cold brew", unitPrice: "60.00", taxPct: "5.00", active: false };
+  const catalogEntry = { name: "Cold brew", unitPrice: "60.00", taxPct: "5.000", active: false };
   await renderAsManager([buildOrder(REP, CLIENT, [buildOrderLine(COLD_BREW, { catalogEntry })])]);
   await pressButton(/1 line differs from the catalog/);
   expect(screen.getByText("Catalog price $60.00")).toBeOnTheScreen();

@@ -27,7 +27,7 @@ test("submitting sends the prices that were shown, and the note", async () => {
   await pressButton("Order note");
   await fillFields({ Note: " Side entrance " });
   await pressButton("Submit order");
-  const line = { productId: OAT_BAR.id, qty: 2, unitPrice: "14.40", taxPct: "5.00" };
+  const line = { productId: OAT_BAR.id, qty: 2, unitPrice: "14.40", taxPct: "5.000" };
   expect(listBodies("POST /orders")).toMatchObject([
     { clientId: CLIENT.id, status: "submitted", note: "Side entrance", lines: [line] },
   ]);

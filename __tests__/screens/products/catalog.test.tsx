@@ -53,8 +53,15 @@ test("a new product is sent with decimal strings and a chosen category", async (
   await fillFields(VALID_INPUT);
   await chooseOption("Snacks");
   await pressButton("Save product");
-  const expected = { sku: "0042", category: "Snacks", unitPrice: "1.50", taxPct: "8.00" };
+  const expected = { sku: "0042", category: "Snacks", unitPrice: "1.50", taxPct: "8.000" };
   expect(server.listRequests("POST /products")[0].body).toMatchObject(expected);
+});
+
+test("a tax rate is sent with its third decimal", async () => {
+  const { server } = await renderCatalog("/products/new");
+  await fillFields({ ...VALID_INPUT, Tax: "8,875" });
+  await pressButton("Save product");
+  expect(server.listRequests("POST /products")[0].body).toMatchObject({ taxPct: "8.875" });
 });
 
 test.each([
@@ -62,6 +69,7 @@ test.each([
   [{ "Price before tax": "-1" }, "Enter 0 or more."],
   [{ "Price before tax": "1,000" }, "Use at most 2 decimal places."],
   [{ Tax: "101" }, "Enter 100 or less."],
+  [{ Tax: "8.8755" }, "Use at most 3 decimal places."],
 ])("%j is refused with its cause", async (input, message) => {
   await renderCatalog("/products/new");
   await fillFields({ ...VALID_INPUT, ...input });

@@ -31,7 +31,7 @@ CATALOG = {
         "Beef jerky 40 g, box of 12": "34.80",
         "Rice crackers, box of 12": "13.20",
     },
-    ("Confectionery", "CNF", "8.00"): {
+    ("Confectionery", "CNF", "8.875"): {
         "Dark chocolate 90 g, box of 15": "31.50",
         "Milk chocolate 45 g, box of 36": "32.40",
         "Fruit gummies 120 g, box of 12": "15.00",
@@ -61,7 +61,7 @@ CATALOG = {
         "Strawberry jam 12 oz, case of 12": "33.00",
         "Maple syrup 8 oz, case of 12": "66.00",
     },
-    ("Household", "HSH", "8.00"): {
+    ("Household", "HSH", "8.875"): {
         "Dish soap 500 ml, case of 12": "22.80",
         "Laundry liquid 1.5 L, case of 6": "39.00",
         "Paper towels 2 rolls, case of 12": "28.20",
@@ -70,7 +70,7 @@ CATALOG = {
         "Surface spray 750 ml, case of 9": "24.30",
         "AA batteries 4 pack, box of 12": "35.40",
     },
-    ("Personal care", "PCR", "8.00"): {
+    ("Personal care", "PCR", "8.875"): {
         "Toothpaste 100 ml, case of 12": "25.80",
         "Bar soap 3 pack, case of 16": "30.40",
         "Shampoo 400 ml, case of 6": "21.30",

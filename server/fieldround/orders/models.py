@@ -43,7 +43,7 @@ class OrderLineRow(Base):
     qty: Mapped[int]
     unit_price: Mapped[Decimal]
     discount_pct: Mapped[Decimal] = mapped_column(Numeric(5, 2))
-    tax_pct: Mapped[Decimal] = mapped_column(Numeric(5, 2))
+    tax_pct: Mapped[Decimal] = mapped_column(Numeric(6, 3))
     line_total: Mapped[Decimal]
     # A `CatalogEntry` as JSON, if the product differed from the line when the submission arrived.
     catalog_entry: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))

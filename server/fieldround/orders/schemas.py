@@ -9,7 +9,7 @@ from fieldround.core.fields import DecimalString, Instant, Name, Note, Percentag
 from fieldround.core.limits import MAX_REVIEW_BATCH_SIZE
 from fieldround.core.schemas import OMITTED, OwnedRecordSchema, PatchSchema, Schema
 from fieldround.orders.models import OrderChannel, OrderStatus
-from fieldround.products.schemas import UnitPrice
+from fieldround.products.schemas import TaxRate, UnitPrice
 
 MAX_QTY = 99_999
 MAX_LINE_COUNT = 500
@@ -71,7 +71,7 @@ class OrderLineInput(Schema):
     qty: int = Field(ge=1, le=MAX_QTY, strict=True)
     unit_price: UnitPrice
     discount_pct: Percentage = Decimal("0.00")
-    tax_pct: Percentage
+    tax_pct: TaxRate
 
 
 class ProductLine(Protocol):

@@ -18,6 +18,6 @@ class ProductRow(Record):
     name: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH))
     category: Mapped[str | None] = mapped_column(String(MAX_CATEGORY_LENGTH))
     unit_price: Mapped[Decimal]
-    tax_pct: Mapped[Decimal] = mapped_column(Numeric(5, 2))
+    tax_pct: Mapped[Decimal] = mapped_column(Numeric(6, 3))
     # False: archived.
     active: Mapped[bool] = mapped_column(default=True)

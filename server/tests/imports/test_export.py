@@ -54,6 +54,18 @@ def test_an_export_recreates_the_list_in_another_company(client, company, produc
     assert importer.list_values("sku", "name", "unitPrice") == [("007", "=Tea", "1234.50")]
 
 
+@in_both_dialects
+def test_a_tax_rate_keeps_its_third_decimal_through_export_and_import(
+    client, company, products, foreign_admin, decimal_comma
+):
+    create_product(company, tax_pct="8.875")
+    importer = Importer(client, foreign_admin, "products")
+
+    importer.commit_file(products.download_file("/exports/products", decimal_comma))
+
+    assert importer.list_values("taxPct") == [("8.875",)]
+
+
 def test_an_export_holds_only_the_callers_company(client, company, foreign_admin):
     create_client(company, "Elm")
 

@@ -34,9 +34,9 @@ def test_each_product_sample_gives_the_same_products(products, name):
     products.commit_file(read_sample(name))
 
     assert products.list_values("sku", "name", "unitPrice", "taxPct") == [
-        ("00125", "Café crème 250 g", "4.50", "5.00"),
-        ("MCH-1", "Espresso machine", "1234.50", "18.00"),
-        ("00126", "Green tea, 20 bags", "2.25", "5.50"),
+        ("00125", "Café crème 250 g", "4.50", "5.000"),
+        ("MCH-1", "Espresso machine", "1234.50", "18.000"),
+        ("00126", "Green tea, 20 bags", "2.25", "5.500"),
     ]
 
 

@@ -44,7 +44,7 @@ def test_a_missing_column_erases_nothing(company, products):
     products.commit_file("SKU,Price\nA,7")
 
     assert products.list_values("name", "category", "unitPrice", "taxPct") == [
-        ("Tea", "Drinks", "7.00", "5.00")
+        ("Tea", "Drinks", "7.00", "5.000")
     ]
 
 

@@ -53,7 +53,7 @@ def test_a_line_keeps_the_price_that_was_shown(client, rep, outlet, product, lin
     ("change", "expected"),
     [
         ({"unit_price": 60}, {"unitPrice": "60.00"}),
-        ({"tax_pct": 12}, {"taxPct": "12.00"}),
+        ({"tax_pct": 12}, {"taxPct": "12.000"}),
         ({"name": "Nitro brew"}, {"name": "Nitro brew"}),
         ({"active": False}, {"active": False}),
     ],
@@ -66,7 +66,7 @@ def test_the_manager_sees_a_catalog_change(
 
     [line] = client.get(f"/orders/{order_id}", headers=build_headers(manager)).json()["lines"]
 
-    shown = {"name": "Cold brew", "unitPrice": "50.00", "taxPct": "5.00", "active": True}
+    shown = {"name": "Cold brew", "unitPrice": "50.00", "taxPct": "5.000", "active": True}
     assert line["catalogEntry"] == shown | expected
 
 

@@ -15,9 +15,13 @@ def patch_product(client, member, row, body):
     return client.patch(f"/products/{row.id}", json=body, headers=build_headers(member))
 
 
-def test_price_and_tax_are_decimal_strings_with_two_places(client, admin):
-    created = post_product(client, admin).json()
-    assert (created["unitPrice"], created["taxPct"]) == ("1.50", "5.00")
+def test_a_price_has_two_decimals(client, admin):
+    assert post_product(client, admin).json()["unitPrice"] == "1.50"
+
+
+@pytest.mark.parametrize(("rate", "expected"), [("5", "5.000"), ("8.875", "8.875")])
+def test_a_tax_rate_has_three_decimals(client, admin, rate, expected):
+    assert post_product(client, admin, taxPct=rate).json()["taxPct"] == expected
 
 
 @pytest.mark.parametrize(
@@ -29,6 +33,7 @@ def test_price_and_tax_are_decimal_strings_with_two_places(client, admin):
         ("unitPrice", "100000000"),
         ("unitPrice", 1.5),
         ("taxPct", "100.01"),
+        ("taxPct", "8.8755"),
     ],
 )
 def test_an_invalid_field_is_refused_by_name(client, admin, field, value):

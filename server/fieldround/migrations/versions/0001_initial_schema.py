@@ -133,7 +133,7 @@ def upgrade() -> None:
         sa.Column("name", sa.String(length=120), nullable=False),
         sa.Column("category", sa.String(length=60), nullable=True),
         sa.Column("unit_price", sa.Numeric(precision=20, scale=2), nullable=False),
-        sa.Column("tax_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("tax_pct", sa.Numeric(precision=6, scale=3), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("entered_at", mysql.DATETIME(fsp=6), nullable=False),
@@ -1425,7 +1425,7 @@ def upgrade() -> None:
         sa.Column("qty", sa.Integer(), nullable=False),
         sa.Column("unit_price", sa.Numeric(precision=20, scale=2), nullable=False),
         sa.Column("discount_pct", sa.Numeric(precision=5, scale=2), nullable=False),
-        sa.Column("tax_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("tax_pct", sa.Numeric(precision=6, scale=3), nullable=False),
         sa.Column("line_total", sa.Numeric(precision=20, scale=2), nullable=False),
         sa.Column("catalog_entry", sa.JSON(none_as_null=True), nullable=True),
         sa.ForeignKeyConstraint(
