@@ -3,6 +3,7 @@ from datetime import date
 
 from sqlalchemy import ColumnElement, and_, or_
 
+from fieldround.core.company_time import get_day_start
 from fieldround.core.context import Context
 from fieldround.expenses.duplicates import find_duplicate_ids
 from fieldround.expenses.models import DECIDED_STATUSES, ExpenseRow
@@ -11,10 +12,15 @@ from fieldround.sync.entity import SyncedEntity
 
 
 def build_sync_condition(context: Context, recent_date: date) -> ColumnElement[bool]:
-    """An expense ages out only once it is decided."""
+    """An expense ages out only once its decision has, so that a late decision reaches the phone."""
+    recent_start = get_day_start(recent_date, context.company.timezone)
     return and_(
         ExpenseRow.member_id == context.member.id,
-        or_(ExpenseRow.date >= recent_date, ExpenseRow.status.not_in(DECIDED_STATUSES)),
+        or_(
+            ExpenseRow.date >= recent_date,
+            ExpenseRow.status.not_in(DECIDED_STATUSES),
+            ExpenseRow.decided_at >= recent_start,
+        ),
     )
 
 

@@ -4,7 +4,7 @@ import pytest
 
 from fieldround.expenses.models import ExpenseCategory, ExpenseStatus
 from tests.expenses.factories import create_expense
-from tests.expenses.support import list_amounts, list_expenses
+from tests.expenses.support import list_amounts, list_expenses, post_review
 from tests.helpers import build_headers, fetch_sync_page, list_synced_ids
 
 
@@ -55,6 +55,16 @@ def test_sync_keeps_an_old_expense_until_it_is_decided(client, rep):
     undecided = create_expense(rep, date=date(2020, 1, 1))
     create_expense(rep, status=ExpenseStatus.APPROVED, date=date(2020, 1, 1))
     assert list_synced_ids(fetch_sync_page(client, rep), "expenses") == {str(undecided.id)}
+
+
+def test_a_late_decision_on_an_old_expense_reaches_the_phone(client, manager, rep):
+    expense = create_expense(rep, date=date(2020, 1, 1))
+    cursor = fetch_sync_page(client, rep)["cursor"]
+
+    post_review(client, manager, [expense], "approved")
+
+    [record] = fetch_sync_page(client, rep, cursor)["records"]["expenses"]
+    assert record["status"] == "approved"
 
 
 def test_an_expense_that_repeats_an_approved_one_is_marked(client, manager, rep):
