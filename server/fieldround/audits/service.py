@@ -12,7 +12,7 @@ from fieldround.core.conflicts import apply_changes
 from fieldround.core.context import Context
 from fieldround.core.errors import ConflictError, InvalidInputError
 from fieldround.core.records import add_record, get_company_record, get_own_record
-from fieldround.media.service import attach_photos
+from fieldround.media.service import attach_photos, detach_other_photos
 from fieldround.visits.ownership import resolve_visit_id
 
 
@@ -48,6 +48,7 @@ def complete_write(context: Context, audit: AuditRow) -> AuditRow:
     attach_photos(context, audit, audit.photo_urls)
     answer_urls = [answer["photo_url"] for answer in audit.answers]
     attach_photos(context, audit, answer_urls, field="answers")
+    detach_other_photos(context, audit, [*audit.photo_urls, *answer_urls])
     refresh_audit_summary(context.session, audit.client_id)
     return audit
 

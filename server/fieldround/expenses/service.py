@@ -11,7 +11,7 @@ from fieldround.expenses.models import DECIDED_STATUSES, ExpenseCategory, Expens
 from fieldround.expenses.notifications import notify_expense_status
 from fieldround.expenses.schemas import ExpenseCreate, ExpenseUpdate
 from fieldround.expenses.tracked_distance import update_tracked_distance
-from fieldround.media.service import attach_photos
+from fieldround.media.service import attach_photos, detach_other_photos
 
 MAX_AGE_DAYS = 60
 
@@ -58,6 +58,7 @@ def update_expense(context: Context, expense_id: UUID, body: ExpenseUpdate) -> E
     if is_submission or "date" in applied_changes:
         check_date(context, expense.date)
     complete_write(context, expense, is_submission=is_submission)
+    detach_other_photos(context, expense, [expense.receipt_url])
     return expense
 
 

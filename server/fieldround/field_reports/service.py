@@ -6,7 +6,7 @@ from fieldround.core.context import Context
 from fieldround.core.records import add_record, get_company_record, get_own_record
 from fieldround.field_reports.models import FieldReportRow
 from fieldround.field_reports.schemas import FieldReportCreate, FieldReportUpdate
-from fieldround.media.service import attach_photos
+from fieldround.media.service import attach_photos, detach_other_photos
 
 
 def get_client_name(context: Context, client_id: UUID | None) -> str | None:
@@ -34,4 +34,5 @@ def update_field_report(
         changes["client_name"] = get_client_name(context, body.client_id)
     apply_changes(context, report, changes)
     attach_photos(context, report, report.photo_urls)
+    detach_other_photos(context, report, report.photo_urls)
     return report

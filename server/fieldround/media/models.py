@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, String
+from sqlalchemy import ForeignKey, Index, String
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fieldround.core.clock import get_now
@@ -26,6 +26,7 @@ class AttachmentRow(Base):
     """Lets whoever may read a record download a photo that is attached to it."""
 
     __tablename__ = "media_attachments"
+    __table_args__ = (Index(None, "entity", "record_id"),)
 
     media_id: Mapped[UUID] = mapped_column(
         ForeignKey("media.id", ondelete="CASCADE"), primary_key=True

@@ -86,6 +86,17 @@ def attach_photos(
         session.add(AttachmentRow(**key))
 
 
+def detach_other_photos(context: Context, row: Record, kept_urls: Iterable[str | None]) -> None:
+    """Call it after an edit that can remove a photo from `row`, with all URLs that `row` holds."""
+    context.session.execute(
+        delete(AttachmentRow).where(
+            AttachmentRow.entity == row.get_entity_name(),
+            AttachmentRow.record_id == row.id,
+            AttachmentRow.media_id.not_in([get_media_id(url) for url in kept_urls if url]),
+        )
+    )
+
+
 def append_photos(
     context: Context, row: Record, current_urls: list[str], new_urls: list[str]
 ) -> list[str]:

@@ -1,6 +1,7 @@
 """Photo files, stored as `<media_directory>/<member id>/<file name>`."""
 
 import os
+from collections.abc import Iterable
 from pathlib import Path
 from uuid import UUID
 
@@ -27,3 +28,8 @@ async def write_file(path: Path, content: bytes) -> None:
         await file.write(content)
         await file.flush()
         await run_in_threadpool(os.fsync, file.fileno())
+
+
+def delete_files(paths: Iterable[Path]) -> None:
+    for path in paths:
+        path.unlink(missing_ok=True)

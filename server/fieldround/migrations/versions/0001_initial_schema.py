@@ -1004,6 +1004,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("media_id", "entity", "record_id"),
     )
+    op.create_index(
+        op.f("ix_media_attachments_entity_record_id"),
+        "media_attachments",
+        ["entity", "record_id"],
+        unique=False,
+    )
     op.create_table(
         "task_comments",
         sa.Column("id", sa.BINARY(16), nullable=False),
