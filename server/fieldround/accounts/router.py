@@ -4,6 +4,7 @@ from fastapi import APIRouter, Depends
 
 from fieldround.accounts import password_change, password_reset, refresh_tokens, service
 from fieldround.accounts.hashing import hash_password
+from fieldround.accounts.models import AccountRow
 from fieldround.accounts.schemas import (
     AccountCreate,
     Credentials,
@@ -19,6 +20,8 @@ from fieldround.core.errors import InvalidInputError
 from fieldround.core.mail import Mailer
 from fieldround.core.rate_limit import RateLimit, limit_address_rate
 from fieldround.core.tokens import Claims
+from fieldround.deletion_requests.deactivated_members import create_request_for_account
+from fieldround.deletion_requests.schemas import SignedOutDeletionRequest
 
 SIGN_IN_LIMIT = RateLimit("sign-in", max_attempts=10)
 PASSWORD_RESET_LIMIT = RateLimit("password-reset", max_attempts=5, window_seconds=60 * 60)
@@ -26,6 +29,16 @@ PASSWORD_CHANGE_LIMIT = RateLimit("password-change", max_attempts=10)
 ADDRESS_LIMIT = [Depends(limit_address_rate)]
 
 router = APIRouter(tags=["accounts"])
+
+
+def check_credentials(credentials: Credentials) -> AccountRow:
+    """Rate-limited. The slow hashing runs outside a transaction."""
+    SIGN_IN_LIMIT.count_attempt(credentials.email)
+    with open_transaction() as session:
+        account = service.find_account(session, credentials.email)
+    account = service.check_password(account, credentials.password)
+    SIGN_IN_LIMIT.clear_attempts(credentials.email)
+    return account
 
 
 @router.post("/auth/register", status_code=201, dependencies=ADDRESS_LIMIT)
@@ -40,11 +53,7 @@ def register_account(body: AccountCreate) -> TokenPair:
 
 @router.post("/auth/session", dependencies=ADDRESS_LIMIT)
 def sign_in(body: Credentials) -> TokenPair:
-    SIGN_IN_LIMIT.count_attempt(body.email)
-    with open_transaction() as session:
-        account = service.find_account(session, body.email)
-    account = service.check_password(account, body.password)
-    SIGN_IN_LIMIT.clear_attempts(body.email)
+    account = check_credentials(body)
     with open_transaction() as session:
         return service.start_sign_in(session, account)
 
@@ -81,6 +90,14 @@ def confirm_password_reset(body: PasswordResetConfirmation) -> TokenPair:
         )
     SIGN_IN_LIMIT.clear_attempts(body.email)
     return tokens
+
+
+@router.post("/auth/deletion-request", status_code=204, dependencies=ADDRESS_LIMIT)
+def request_deletion_while_deactivated(body: SignedOutDeletionRequest) -> None:
+    """A deactivated member has no token, so the request holds their credentials."""
+    account = check_credentials(body)
+    with open_transaction() as session:
+        create_request_for_account(session, account, body.reason)
 
 
 @router.get("/me")

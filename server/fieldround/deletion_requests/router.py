@@ -2,6 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from fieldround.core.mail import Mailer
 from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import get_record, select_in_scope
 from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
@@ -61,7 +62,7 @@ def complete_deletion_request(context: WriteContext, id: UUID) -> DeletionReques
 @router.post("/{id}/refuse")
 @run_in_transaction
 def refuse_deletion_request(
-    context: WriteContext, id: UUID, body: DeletionRequestRefusal
+    context: WriteContext, id: UUID, body: DeletionRequestRefusal, send_mail: Mailer
 ) -> DeletionRequest:
-    request = service.refuse_request(context, id, body.reason)
+    request = service.refuse_request(context, id, body.reason, send_mail)
     return DELETION_REQUESTS.serialize_row(context, request)

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from fieldround.accounts.schemas import Credentials
 from fieldround.core.fields import Instant, RequiredNote
 from fieldround.core.schemas import OwnedRecordSchema, Schema
 from fieldround.deletion_requests.models import DeletionRequestStatus
@@ -18,6 +19,10 @@ class DeletionRequest(OwnedRecordSchema):
 
 class DeletionRequestCreate(Schema):
     id: UUID
+    reason: RequiredNote
+
+
+class SignedOutDeletionRequest(Credentials):
     reason: RequiredNote
 
 

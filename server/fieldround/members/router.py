@@ -7,6 +7,7 @@ from fieldround.core.pagination import PageQuery, fetch_page
 from fieldround.core.records import contains_text, get_record, select_in_scope
 from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
+from fieldround.deletion_requests import deactivated_members
 from fieldround.members import deactivation, service
 from fieldround.members.models import MemberRow
 from fieldround.members.schemas import Member, MemberUpdate
@@ -49,3 +50,10 @@ def deactivate_member(context: WriteContext, id: UUID) -> RecordSet:
 @run_in_transaction
 def reactivate_member(context: WriteContext, id: UUID) -> Member:
     return MEMBERS.serialize_row(context, deactivation.reactivate_member(context, id))
+
+
+@router.post("/{id}/erase", status_code=204)
+@run_in_transaction
+def erase_member(context: WriteContext, id: UUID) -> None:
+    """Erase a deactivated member, with or without a deletion request of theirs."""
+    deactivated_members.erase_member(context, id)

@@ -63,11 +63,17 @@ def create_members(company, label, admin):
     assignment = {"name": team_text, "manager_id": manager.id, "territory_id": territory.id}
     rep = create_member(company, Role.REP if admin else Role.ADMIN, **assignment)
     teammate = create_member(company, **assignment)
+    deactivated_rep = create_member(company, active=False, **assignment)
     members = {"admin": admin or rep, "manager": manager, "rep": rep, "teammate": teammate}
     account_ids = {name: member.account_id for name, member in members.items()}
-    rows = members | {"company": company, "territory": territory}
+    rows = members | {
+        "company": company,
+        "territory": territory,
+        "deactivated_rep": deactivated_rep,
+    }
     values = {name: str(row.id) for name, row in rows.items()} | {
         "email": rep.email,
+        "deactivated_email": deactivated_rep.email,
         "invite_code": company.invite_code,
         "team_text": team_text,
         "territory_text": f"{label}-territory-text",

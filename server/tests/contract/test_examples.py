@@ -24,6 +24,7 @@ def test_only_the_expected_operations_are_public():
         "/auth/sign-out",
         "/auth/password-reset",
         "/auth/password-reset/confirm",
+        "/auth/deletion-request",
         "/health",
         "/health/ping",
         "/regions",

@@ -17,6 +17,9 @@ EXAMPLES = {
     "confirm_password_reset": build_example(
         "rep", body={"email": "$email", "code": "$reset_code", "password": PASSWORD}
     ),
+    "request_deletion_while_deactivated": build_example(
+        "rep", body={"email": "$deactivated_email", "password": PASSWORD, "reason": "$team_text"}
+    ),
     "get_me": build_example("rep"),
     "change_password": build_example(
         "rep", body={"currentPassword": PASSWORD, "newPassword": f"new {PASSWORD}"}
@@ -41,6 +44,7 @@ EXAMPLES = {
     "update_member": build_example("admin", "$teammate", body=ASSIGNMENT),
     "deactivate_member": build_example("admin", "$teammate"),
     "reactivate_member": build_example("admin", "$teammate"),
+    "erase_member": build_example("admin", "$deactivated_rep"),
     "create_deletion_request": build_example(
         "rep", body={"id": "$new_deletion_request", "reason": "$team_text"}
     ),
