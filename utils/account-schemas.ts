@@ -1,21 +1,13 @@
 import { z } from "zod";
 
 import { ALL_ROLES } from "@/constants/roles";
+import { createNameSchema } from "@/utils/text-schemas";
 
 import { createOptionalTextSchema } from "./text-schemas";
 
-const MAX_NAME_LENGTH = 120;
 const MAX_PHONE_LENGTH = 32;
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
-
-export function createNameSchema(requiredMessage: string): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .min(1, requiredMessage)
-    .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
-}
 
 const email = z.string().trim().pipe(z.email("Enter an email address, like you@example.com."));
 

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import type { Territory } from "@/types/entities";
 
-import { createNameSchema } from "./account-schemas";
+import { createNameSchema } from "./text-schemas";
 
 // Like the server's collation, it ignores case and accents.
 const nameCollator = new Intl.Collator(undefined, { sensitivity: "base" });

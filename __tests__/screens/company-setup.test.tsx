@@ -59,3 +59,12 @@ test("an account without a company can sign out", async () => {
   await pressButton("Sign out");
   expect(screen).toHavePathname("/sign-in");
 });
+
+test("leaving a company form with a typed name asks first", async () => {
+  await renderWithoutCompany("admin");
+  await pressButton(/Create a company/);
+  await advanceAppTime(100);
+  await fillFields({ "Company name": "Spice Route" });
+  await pressButton("Back");
+  expect(screen.getByText("Discard what you entered?")).toBeOnTheScreen();
+});

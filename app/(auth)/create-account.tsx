@@ -4,8 +4,8 @@ import { EmailField } from "@/components/forms/EmailField";
 import { FormIntro } from "@/components/forms/FormIntro";
 import { FullNameField } from "@/components/forms/FullNameField";
 import { NewPasswordField } from "@/components/forms/NewPasswordField";
-import { OnlineSubmit } from "@/components/forms/OnlineSubmit";
-import { Card, StackScreen } from "@/components/ui";
+import { OnlineFormScreen } from "@/components/forms/OnlineFormScreen";
+import { Card } from "@/components/ui";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { useAccountActions } from "@/hooks/session/use-account-actions";
 import { createAccountSchema } from "@/utils/account-schemas";
@@ -17,10 +17,7 @@ export default function CreateAccountScreen(): ReactElement {
     onSubmit: useAccountActions().createAccount,
   });
   return (
-    <StackScreen
-      title="Create an account"
-      footer={<OnlineSubmit label="Create account" form={form} />}
-    >
+    <OnlineFormScreen title="Create an account" form={form} submitLabel="Create account">
       <Card>
         <FormIntro
           icon="account-plus-outline"
@@ -36,7 +33,6 @@ export default function CreateAccountScreen(): ReactElement {
           control={form.control}
           name="email"
           returnKeyType="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus("password")}
         />
         <NewPasswordField
@@ -46,6 +42,6 @@ export default function CreateAccountScreen(): ReactElement {
           onSubmitEditing={form.submit}
         />
       </Card>
-    </StackScreen>
+    </OnlineFormScreen>
   );
 }

@@ -1,20 +1,17 @@
 import type { ReactElement } from "react";
 
 import { CreateCompanyForm } from "@/components/auth/CreateCompanyForm";
-import { FailureState, SkeletonRows, StackScreen } from "@/components/ui";
+import { RecordPlaceholder } from "@/components/navigation/RecordPlaceholder";
 import { useRegionOptions } from "@/hooks/company/use-region-options";
-import { describeError } from "@/services/api/error-messages";
 
 export default function CreateCompanyScreen(): ReactElement {
   const { data, error, isFetching, refetch } = useRegionOptions();
   if (data) return <CreateCompanyForm {...data} />;
   return (
-    <StackScreen title="Create a company">
-      {isFetching ? (
-        <SkeletonRows rowCount={3} />
-      ) : (
-        <FailureState message={describeError(error)} onRetry={() => void refetch()} />
-      )}
-    </StackScreen>
+    <RecordPlaceholder
+      title="Create a company"
+      error={isFetching ? null : error}
+      refresh={refetch}
+    />
   );
 }

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 
 import { EmailField } from "@/components/forms/EmailField";
 import { FormIntro } from "@/components/forms/FormIntro";
-import { OnlineSubmit } from "@/components/forms/OnlineSubmit";
-import { Card, StackScreen } from "@/components/ui";
+import { OnlineFormScreen } from "@/components/forms/OnlineFormScreen";
+import { Card } from "@/components/ui";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { useAccountActions } from "@/hooks/session/use-account-actions";
 import { forgotPasswordSchema } from "@/utils/account-schemas";
@@ -21,7 +21,12 @@ export default function ForgotPasswordScreen(): ReactElement {
     },
   });
   return (
-    <StackScreen title="Forgot password" footer={<OnlineSubmit label="Send code" form={form} />}>
+    <OnlineFormScreen
+      title="Forgot password"
+      form={form}
+      submitLabel="Send code"
+      hasDiscardPrompt={false}
+    >
       <Card>
         <FormIntro
           icon="lock-reset"
@@ -35,6 +40,6 @@ export default function ForgotPasswordScreen(): ReactElement {
           onSubmitEditing={form.submit}
         />
       </Card>
-    </StackScreen>
+    </OnlineFormScreen>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { FormIntro } from "@/components/forms/FormIntro";
-import { OnlineSubmit } from "@/components/forms/OnlineSubmit";
-import { Card, StackScreen, TextField } from "@/components/ui";
+import { OnlineFormScreen } from "@/components/forms/OnlineFormScreen";
+import { Card, TextField } from "@/components/ui";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { useAccountActions } from "@/hooks/session/use-account-actions";
 import { joinCompanySchema } from "@/utils/account-schemas";
@@ -14,7 +14,12 @@ export default function JoinCompanyScreen(): ReactElement {
     onSubmit: useAccountActions().joinCompany,
   });
   return (
-    <StackScreen title="Join a company" footer={<OnlineSubmit label="Join" form={form} />}>
+    <OnlineFormScreen
+      title="Join a company"
+      form={form}
+      submitLabel="Join"
+      hasDiscardPrompt={false}
+    >
       <Card>
         <FormIntro
           icon="account-group-outline"
@@ -33,6 +38,6 @@ export default function JoinCompanyScreen(): ReactElement {
           onSubmitEditing={form.submit}
         />
       </Card>
-    </StackScreen>
+    </OnlineFormScreen>
   );
 }

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 
 import { FormIntro } from "@/components/forms/FormIntro";
 import { NewPasswordField } from "@/components/forms/NewPasswordField";
-import { OnlineSubmit } from "@/components/forms/OnlineSubmit";
-import { Card, StackScreen, TextField } from "@/components/ui";
+import { OnlineFormScreen } from "@/components/forms/OnlineFormScreen";
+import { Card, TextField } from "@/components/ui";
 import { useToast } from "@/hooks/feedback/use-toast";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { useAccountActions } from "@/hooks/session/use-account-actions";
@@ -36,9 +36,11 @@ function ResetPasswordForm({ email }: { email: string }): ReactElement {
   }
 
   return (
-    <StackScreen
+    <OnlineFormScreen
       title="Reset password"
-      footer={<OnlineSubmit label="Save and sign in" form={form} />}
+      form={form}
+      submitLabel="Save and sign in"
+      hasDiscardPrompt={false}
     >
       <Card>
         <FormIntro
@@ -55,7 +57,6 @@ function ResetPasswordForm({ email }: { email: string }): ReactElement {
           autoComplete="one-time-code"
           inputMode="numeric"
           returnKeyType="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus("password")}
         />
         <NewPasswordField
@@ -65,6 +66,6 @@ function ResetPasswordForm({ email }: { email: string }): ReactElement {
           onSubmitEditing={form.submit}
         />
       </Card>
-    </StackScreen>
+    </OnlineFormScreen>
   );
 }

@@ -37,7 +37,6 @@ export default function SignInScreen(): ReactElement {
         control={form.control}
         name="email"
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus("password")}
       />
       <PasswordField

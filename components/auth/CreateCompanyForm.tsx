@@ -2,8 +2,8 @@ import { useCalendars } from "expo-localization";
 import type { ReactElement } from "react";
 
 import { FormIntro } from "@/components/forms/FormIntro";
-import { OnlineSubmit } from "@/components/forms/OnlineSubmit";
-import { Card, SelectField, StackScreen, TextField } from "@/components/ui";
+import { OnlineFormScreen } from "@/components/forms/OnlineFormScreen";
+import { Card, SelectField, TextField } from "@/components/ui";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { useAccountActions } from "@/hooks/session/use-account-actions";
 import { useAdapters } from "@/hooks/use-app-services";
@@ -23,10 +23,7 @@ export function CreateCompanyForm({ currencies, timezones }: RegionOptions): Rea
     onSubmit: useAccountActions().createCompany,
   });
   return (
-    <StackScreen
-      title="Create a company"
-      footer={<OnlineSubmit label="Create company" form={form} />}
-    >
+    <OnlineFormScreen title="Create a company" form={form} submitLabel="Create company">
       <Card>
         <FormIntro
           icon="domain"
@@ -58,6 +55,6 @@ export function CreateCompanyForm({ currencies, timezones }: RegionOptions): Rea
           hint="Each working day ends at 23:59 in this timezone."
         />
       </Card>
-    </StackScreen>
+    </OnlineFormScreen>
   );
 }

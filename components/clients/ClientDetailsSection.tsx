@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { RowGroup, SectionHeader, ValueRow } from "@/components/ui";
 import { useRecords } from "@/hooks/records/use-records";
+import { useTerritoryName } from "@/hooks/territories/use-territory-name";
 import { useCompanyTime, useFormatters } from "@/hooks/use-company-time";
 import type { Client } from "@/types/entities";
 
@@ -11,7 +12,7 @@ const MAX_HEADER_NAME_LENGTH = 30;
 export function ClientDetailsSection({ client }: { client: Client }): ReactElement {
   const { formatDate } = useFormatters();
   const addedDate = formatDate(useCompanyTime().getDate(client.enteredAt), "withYear");
-  const territory = useRecords("territories").recordsById.get(client.territoryId ?? "");
+  const territoryName = useTerritoryName(client.territoryId);
   const creator = useRecords("members").recordsById.get(client.createdBy ?? "");
   return (
     <>
@@ -23,7 +24,7 @@ export function ClientDetailsSection({ client }: { client: Client }): ReactEleme
         {client.contactName ? <ValueRow label="Contact person" value={client.contactName} /> : null}
         {client.phone ? <ValueRow label="Phone" value={client.phone} /> : null}
         {client.code ? <ValueRow label="Code" value={client.code} /> : null}
-        <ValueRow label="Territory" value={territory?.name ?? "None"} />
+        <ValueRow label="Territory" value={territoryName ?? "None"} />
         <ValueRow label="Added" value={addedDate} />
         {creator && <ValueRow label="Added by" value={creator.name} />}
       </RowGroup>

@@ -25,7 +25,7 @@ import { ClientMap } from "./ClientMap";
 /** The Clients screen: a tab for reps, and a stack screen for managers and admins. */
 export function ClientDirectory({ isTab = false }: { isTab?: boolean }): ReactElement {
   const { isAvailable: hasMap } = useAdapters().map;
-  const { formatNumber } = useFormatters();
+  const { formatQuantity } = useFormatters();
   const [query, setQuery] = useState("");
   const [filters, setFilters] = useState(DEFAULT_CLIENT_FILTERS);
   const [isMapShown, setIsMapShown] = useState(false);
@@ -35,7 +35,7 @@ export function ClientDirectory({ isTab = false }: { isTab?: boolean }): ReactEl
   const count = search.clients.length;
   const countText = search.isLoading
     ? "Loading"
-    : `${formatNumber(count)} ${isArchivedShown ? "archived " : ""}client${count === 1 ? "" : "s"}`;
+    : formatQuantity(count, isArchivedShown ? "archived client" : "client");
 
   function clearFilters(): void {
     setQuery("");

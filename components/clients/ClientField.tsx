@@ -25,8 +25,7 @@ export function ClientField<Values extends FieldValues, Output>({
   const { recordsById } = useRecords("clients");
   return (
     <PickerField
-      {...{ control, name, label, hint, isClearable }}
-      placeholder="Choose a client"
+      {...{ control, name, label, hint, placeholder, isClearable }}
       icon="chevron-down"
       formatValue={(id) =>
         id ? (recordsById.get(id)?.name ?? "Another territory's client") : undefined

@@ -3,7 +3,8 @@ import { useState, type ReactElement } from "react";
 import { useWatch, type Control } from "react-hook-form";
 
 import { DistributorField } from "@/components/distributors/DistributorField";
-import { Button, ChoiceField, SelectField, StackScreen, TextField } from "@/components/ui";
+import { DraftFormScreen } from "@/components/forms/DraftFormScreen";
+import { ChoiceField, SelectField, TextField } from "@/components/ui";
 import { CLIENT_TYPE_OPTIONS } from "@/constants/clients";
 import { MANAGER_ROLES } from "@/constants/roles";
 import { useClientActions } from "@/hooks/clients/use-client-actions";
@@ -14,10 +15,10 @@ import { useRecords } from "@/hooks/records/use-records";
 import { useDebouncedValue } from "@/hooks/search/use-debounced-value";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useTerritoryOptions } from "@/hooks/territories/use-territory-options";
+import { useAdapters } from "@/hooks/use-app-services";
 import type { Client } from "@/types/entities";
 import {
   createClientFormSchema,
-  getClientChanges,
   getClientFormValues,
   type ClientFields,
   type ClientFormValues,
@@ -38,42 +39,26 @@ export function ClientForm({ client }: { client?: Client }): ReactElement {
   const { createClient, updateClient } = useClientActions();
   // Changes are relative to the client as the form opened it, so that a sync is not reverted.
   const [originalClient] = useState(client);
-  const { form, clearDraft } = useDraftForm({
+  const draftForm = useDraftForm({
     draftKey: `client/${client?.id ?? "new"}`,
     schema: createClientFormSchema(clients, client?.id),
     defaultValues: getClientFormValues(originalClient),
   });
-  const { control, setFocus, handleSubmit, formState } = form;
-
-  async function saveClient(fields: ClientFields): Promise<void> {
-    if (originalClient) {
-      const changes = getClientChanges(originalClient, fields);
-      const hasChanges = Object.keys(changes).length > 0;
-      if (hasChanges && !(await updateClient(originalClient, changes))) return;
-      clearDraft();
-      goBack();
-    } else {
-      const createdClient = await createClient(fields);
-      if (!createdClient) return;
-      clearDraft();
-      router.replace(`/clients/${createdClient.id}`);
-    }
-  }
-
+  const { form } = draftForm;
+  const { control, setFocus } = form;
+  const [newClientId] = useState(useAdapters().createUuid);
   return (
-    <StackScreen
+    <DraftFormScreen
       title={client ? "Edit client" : "New client"}
       subtitle={client?.name ?? (isManager ? undefined : "Ready to use as soon as you save it")}
-      footer={
-        <>
-          {!client && <DuplicateCheck control={control} />}
-          <Button
-            label="Save client"
-            isLoading={formState.isSubmitting}
-            onPress={() => void handleSubmit(saveClient)()}
-          />
-        </>
+      draftForm={draftForm}
+      recordId={client?.id}
+      submitLabel="Save client"
+      onSave={(fields) =>
+        originalClient ? updateClient(originalClient, fields) : createClient(newClientId, fields)
       }
+      onSaved={client ? goBack : () => router.replace(`/clients/${newClientId}`)}
+      notice={!client && <DuplicateCheck control={control} />}
     >
       <TextField
         control={control}
@@ -128,7 +113,7 @@ export function ClientForm({ client }: { client?: Client }): ReactElement {
         />
       )}
       {isManager && <AccountFields control={control} />}
-    </StackScreen>
+    </DraftFormScreen>
   );
 }
 

@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 
-import { FailureState, SkeletonRows, StackScreen } from "@/components/ui";
+import { RecordPlaceholder } from "@/components/navigation/RecordPlaceholder";
 import { useOwnDeletionRequest } from "@/hooks/data-deletion/use-own-deletion-request";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useTeam } from "@/hooks/team/use-team";
-import { describeError } from "@/services/api/error-messages";
 import { isOnlyMember } from "@/utils/data-deletion";
 
 import { CompanyDeletion } from "./CompanyDeletion";
@@ -18,15 +17,7 @@ export function DataDeletion(): ReactElement {
   const readError = error ?? team.error;
 
   if (readError || isLoading || team.isLoading) {
-    return (
-      <StackScreen title="Data Deletion Request">
-        {readError ? (
-          <FailureState message={describeError(readError)} onRetry={refresh} />
-        ) : (
-          <SkeletonRows />
-        )}
-      </StackScreen>
-    );
+    return <RecordPlaceholder title="Data Deletion Request" error={readError} refresh={refresh} />;
   }
   if (isOnlyMember(member, team.members)) return <CompanyDeletion />;
   if (request?.status === "pending") return <PendingRequest request={request} />;

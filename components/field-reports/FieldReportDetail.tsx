@@ -1,6 +1,7 @@
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
+import { DeleteButton } from "@/components/forms/DeleteButton";
 import { PhotoGrid } from "@/components/photos";
 import { LateArrivalNote } from "@/components/sync/LateArrivalNote";
 import { UnsentChip } from "@/components/sync/UnsentChip";
@@ -8,10 +9,8 @@ import {
   AppText,
   Avatar,
   Banner,
-  Button,
-  ButtonRow,
   Card,
-  ConfirmSheet,
+  IconButton,
   ListRow,
   RowGroup,
   SectionHeader,
@@ -19,7 +18,6 @@ import {
 } from "@/components/ui";
 import { FIELD_REPORT_TYPES } from "@/constants/field-reports";
 import { useFieldReportActions } from "@/hooks/field-reports/use-field-report-actions";
-import { goBack } from "@/hooks/navigation/go-back";
 import { useRecords } from "@/hooks/records/use-records";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useRefusal } from "@/hooks/sync/use-refusal";
@@ -27,7 +25,12 @@ import { useOwnerName } from "@/hooks/team/use-owner-name";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { FieldReport } from "@/types/entities";
 
-export function FieldReportDetail({ report }: { report: FieldReport }): ReactElement {
+interface FieldReportDetailProps {
+  report: FieldReport;
+  onRefresh: () => unknown;
+}
+
+export function FieldReportDetail({ report, onRefresh }: FieldReportDetailProps): ReactElement {
   const { id, photoUrls, clientName } = report;
   const { formatDateTime } = useFormatters();
   const { deleteReport } = useFieldReportActions();
@@ -35,25 +38,27 @@ export function FieldReportDetail({ report }: { report: FieldReport }): ReactEle
   const ownerName = useOwnerName(report);
   const client = useRecords("clients").recordsById.get(report.clientId ?? "");
   const refusal = useRefusal(id);
-  const [isDeleting, setIsDeleting] = useState(false);
-
-  async function confirmDeletion(): Promise<void> {
-    setIsDeleting(false);
-    if (await deleteReport(report)) goBack();
-  }
-
   return (
     <StackScreen
       title={`${FIELD_REPORT_TYPES[report.type].label} report`}
       subtitle={formatDateTime(report.enteredAt)}
-      footer={
+      actions={
         isOwn && (
-          <ButtonRow>
-            <Button label="Delete" variant="secondary" onPress={() => setIsDeleting(true)} />
-            <Button label="Edit" onPress={() => router.push(`/field-reports/${id}/edit`)} />
-          </ButtonRow>
+          <>
+            <DeleteButton
+              noun="report"
+              message="It also disappears for your manager. You can't get it back."
+              onDelete={() => deleteReport(report)}
+            />
+            <IconButton
+              icon="pencil-outline"
+              label="Edit report"
+              onPress={() => router.push(`/field-reports/${id}/edit`)}
+            />
+          </>
         )
       }
+      onRefresh={onRefresh}
     >
       {refusal ? <Banner tone="danger" message={refusal} /> : null}
       <Card>
@@ -82,15 +87,6 @@ export function FieldReportDetail({ report }: { report: FieldReport }): ReactEle
           <PhotoGrid urls={photoUrls} tileSize={114} />
         </>
       )}
-      <ConfirmSheet
-        isOpen={isDeleting}
-        onClose={() => setIsDeleting(false)}
-        title="Delete this report?"
-        message="It also disappears for your manager. You can't get it back."
-        confirmLabel="Delete report"
-        isDestructive
-        onConfirm={() => void confirmDeletion()}
-      />
     </StackScreen>
   );
 }

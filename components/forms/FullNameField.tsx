@@ -13,7 +13,6 @@ export function FullNameField<Values extends FieldValues, Output>(
       autoComplete="name"
       autoCapitalize="words"
       returnKeyType="next"
-      submitBehavior="submit"
       {...fieldProps}
     />
   );

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { ConnectionRequiredBanner } from "@/components/sync/ConnectionRequiredBanner";
 import { Banner, Button, type ButtonProps } from "@/components/ui";
 import { IMPORT_KINDS, type ImportKind } from "@/constants/import-kinds";
 import type { ImportFlow } from "@/hooks/import/use-import";
@@ -28,13 +29,7 @@ export function ImportFooter({ kind, flow }: { kind: ImportKind; flow: ImportFlo
   return (
     <>
       {errorMessage && <Banner tone="danger" message={errorMessage} />}
-      {!isOnline && (
-        <Banner
-          tone="warning"
-          icon="cloud-off-outline"
-          message="You're offline. Importing needs a connection."
-        />
-      )}
+      <ConnectionRequiredBanner message="Importing needs a connection." />
       <Button {...getMainAction()} isDisabled={!isOnline} />
     </>
   );

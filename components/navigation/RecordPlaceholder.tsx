@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 
-import { FailureState, SkeletonRows, StackScreen } from "@/components/ui";
+import { EmptyState, FailureState, SkeletonRows, StackScreen } from "@/components/ui";
+import { goBack } from "@/hooks/navigation/go-back";
 import { describeError } from "@/services/api/error-messages";
+import { toErrorDetails } from "@/services/api/errors";
 
 interface RecordPlaceholderProps {
   title: string;
@@ -11,13 +13,21 @@ interface RecordPlaceholderProps {
 
 /** A stack screen whose record is still loading, or could not be loaded. */
 export function RecordPlaceholder({ title, error, refresh }: RecordPlaceholderProps): ReactElement {
-  return (
-    <StackScreen title={title}>
-      {error ? (
-        <FailureState message={describeError(error)} onRetry={refresh} />
-      ) : (
-        <SkeletonRows rowCount={3} />
-      )}
-    </StackScreen>
-  );
+  function renderContent(): ReactElement {
+    if (!error) return <SkeletonRows rowCount={3} />;
+    if (toErrorDetails(error).code !== "not_found") {
+      return <FailureState message={describeError(error)} onRetry={refresh} />;
+    }
+    return (
+      <EmptyState
+        icon="file-hidden"
+        tone="neutral"
+        title="Not available"
+        message={describeError(error)}
+        action={{ label: "Go back", onPress: goBack }}
+      />
+    );
+  }
+
+  return <StackScreen title={title}>{renderContent()}</StackScreen>;
 }

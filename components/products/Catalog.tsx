@@ -14,8 +14,8 @@ import {
 } from "@/components/ui";
 import { useImportAction } from "@/hooks/import/use-import-action";
 import { useProductSearch } from "@/hooks/products/use-product-search";
+import { useFormatters } from "@/hooks/use-company-time";
 import { describeError } from "@/services/api/error-messages";
-import { formatCount } from "@/utils/formatters";
 
 import { ProductRow } from "./ProductRow";
 
@@ -34,6 +34,7 @@ export function Catalog(): ReactElement {
     category: category || null,
     isArchived,
   });
+  const { formatQuantity } = useFormatters();
   const importAction = useImportAction("products");
   const noun = isArchived ? "archived product" : "product";
   const conditions =
@@ -73,7 +74,7 @@ export function Catalog(): ReactElement {
   return (
     <StackScreen
       title="Catalog"
-      subtitle={isLoading ? "Loading" : formatCount(products.length, noun)}
+      subtitle={isLoading ? "Loading" : formatQuantity(products.length, noun)}
       actions={<SpreadsheetMenu kind="products" hasRecords={totalCount > 0} />}
       isScrollable={false}
       toolbar={(isLoading || totalCount > 0) && toolbar}

@@ -1,17 +1,14 @@
 import { useState, type ReactElement } from "react";
 
-import { Banner, Button, DecimalField, StackScreen, TextField } from "@/components/ui";
+import { DraftFormScreen } from "@/components/forms/DraftFormScreen";
+import { Banner, Button, DecimalField, TextField } from "@/components/ui";
 import { useDraftForm } from "@/hooks/forms/use-draft-form";
 import { goBack } from "@/hooks/navigation/go-back";
 import { useProductActions } from "@/hooks/products/use-product-actions";
 import { useRecords } from "@/hooks/records/use-records";
 import { useCompany } from "@/hooks/session/use-workspace";
 import type { Product } from "@/types/entities";
-import {
-  createProductFormSchema,
-  getProductFormValues,
-  type ProductFields,
-} from "@/utils/product-form";
+import { createProductFormSchema, getProductFormValues } from "@/utils/product-form";
 
 import { CategoryField } from "./CategoryField";
 
@@ -22,34 +19,27 @@ export function ProductForm({ product }: { product?: Product }): ReactElement {
   const { createProduct, updateProduct, setActive } = useProductActions();
   // Changes are relative to the product as the form opened it, so that a sync is not reverted.
   const [originalProduct] = useState(product);
-  const { form, clearDraft } = useDraftForm({
+  const draftForm = useDraftForm({
     draftKey: `product/${product?.id ?? "new"}`,
     schema: createProductFormSchema(products, product?.id),
     defaultValues: getProductFormValues(originalProduct),
   });
-  const { control, setFocus, handleSubmit, formState } = form;
-
-  async function saveProduct(fields: ProductFields): Promise<void> {
-    const write = originalProduct ? updateProduct(originalProduct, fields) : createProduct(fields);
-    if (!(await write)) return;
-    clearDraft();
-    goBack();
-  }
+  const { form } = draftForm;
+  const { control, setFocus } = form;
 
   async function toggleArchived(storedProduct: Product): Promise<void> {
     if (await setActive(storedProduct, !storedProduct.active)) goBack();
   }
 
   return (
-    <StackScreen
+    <DraftFormScreen
       title={product ? "Edit product" : "New product"}
       subtitle={product?.name}
-      footer={
-        <Button
-          label="Save product"
-          isLoading={formState.isSubmitting}
-          onPress={() => void handleSubmit(saveProduct)()}
-        />
+      draftForm={draftForm}
+      recordId={product?.id}
+      submitLabel="Save product"
+      onSave={(fields) =>
+        originalProduct ? updateProduct(originalProduct, fields) : createProduct(fields)
       }
     >
       {product?.active === false && (
@@ -89,6 +79,6 @@ export function ProductForm({ product }: { product?: Product }): ReactElement {
           onPress={() => void toggleArchived(product)}
         />
       )}
-    </StackScreen>
+    </DraftFormScreen>
   );
 }

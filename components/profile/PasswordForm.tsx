@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { FormIntro } from "@/components/forms/FormIntro";
 import { NewPasswordField } from "@/components/forms/NewPasswordField";
-import { OnlineSubmit } from "@/components/forms/OnlineSubmit";
-import { Card, PasswordField, StackScreen } from "@/components/ui";
+import { OnlineFormScreen } from "@/components/forms/OnlineFormScreen";
+import { Card, PasswordField } from "@/components/ui";
 import { useToast } from "@/hooks/feedback/use-toast";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { goBack } from "@/hooks/navigation/go-back";
@@ -23,9 +23,11 @@ export function PasswordForm(): ReactElement {
     },
   });
   return (
-    <StackScreen
+    <OnlineFormScreen
       title="Change password"
-      footer={<OnlineSubmit label="Save password" form={form} />}
+      form={form}
+      submitLabel="Save password"
+      hasDiscardPrompt={false}
     >
       <Card>
         <FormIntro
@@ -38,7 +40,6 @@ export function PasswordForm(): ReactElement {
           name="currentPassword"
           label="Current password"
           returnKeyType="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus("newPassword")}
         />
         <NewPasswordField
@@ -48,6 +49,6 @@ export function PasswordForm(): ReactElement {
           onSubmitEditing={form.submit}
         />
       </Card>
-    </StackScreen>
+    </OnlineFormScreen>
   );
 }

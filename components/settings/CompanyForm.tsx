@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 
-import { OnlineSubmit } from "@/components/forms/OnlineSubmit";
-import { Card, ListRow, SelectField, StackScreen, TextField } from "@/components/ui";
+import { OnlineFormScreen } from "@/components/forms/OnlineFormScreen";
+import { Card, ListRow, SelectField, TextField } from "@/components/ui";
 import { useCompanyActions } from "@/hooks/company/use-company-actions";
 import { useToast } from "@/hooks/feedback/use-toast";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
@@ -31,7 +31,7 @@ export function CompanyForm({ regions, isCurrencyFixed }: CompanyFormProps): Rea
     },
   });
   return (
-    <StackScreen title="Company details" footer={<OnlineSubmit label="Save" form={form} />}>
+    <OnlineFormScreen title="Company details" form={form} submitLabel="Save">
       <Card>
         <TextField
           control={form.control}
@@ -66,6 +66,6 @@ export function CompanyForm({ regions, isCurrencyFixed }: CompanyFormProps): Rea
           />
         )}
       </Card>
-    </StackScreen>
+    </OnlineFormScreen>
   );
 }

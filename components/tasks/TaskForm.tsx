@@ -1,28 +1,15 @@
 import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
 
-import {
-  Button,
-  ChoiceField,
-  DateField,
-  SelectField,
-  StackScreen,
-  TextField,
-  TimeField,
-} from "@/components/ui";
+import { DraftFormScreen } from "@/components/forms/DraftFormScreen";
+import { ChoiceField, DateField, SelectField, TextField, TimeField } from "@/components/ui";
 import { PRIORITY_LABELS } from "@/constants/tasks";
 import { useDraftForm } from "@/hooks/forms/use-draft-form";
-import { goBack } from "@/hooks/navigation/go-back";
 import { useTaskActions } from "@/hooks/tasks/use-task-actions";
 import { useMemberOptions } from "@/hooks/team/use-member-options";
 import { useCompanyTime, useNow, useToday } from "@/hooks/use-company-time";
 import type { Task } from "@/types/entities";
-import {
-  createTaskFormSchema,
-  getNewTaskValues,
-  getTaskFormValues,
-  type TaskFields,
-} from "@/utils/task-form";
+import { createTaskFormSchema, getNewTaskValues, getTaskFormValues } from "@/utils/task-form";
 
 const PRIORITY_OPTIONS = Object.entries(PRIORITY_LABELS).map(([value, label]) => ({
   value,
@@ -38,33 +25,24 @@ export function TaskForm({ task, assigneeId }: { task?: Task; assigneeId?: strin
   const { createTask, updateTask } = useTaskActions();
   // Changes are relative to the task as the form opened it, so that a sync is not reverted.
   const [originalTask] = useState(task);
-  const { form, clearDraft } = useDraftForm({
+  const draftForm = useDraftForm({
     draftKey: `task/${task?.id ?? "new"}`,
     schema: createTaskFormSchema(companyTime),
     defaultValues: originalTask
       ? getTaskFormValues(originalTask, companyTime)
       : getNewTaskValues(today, assigneeId),
   });
-  const { control, handleSubmit, formState, setFocus } = form;
+  const { control, setFocus } = draftForm.form;
   const [dueDate, dueTime] = useWatch({ control, name: ["dueDate", "dueTime"] });
   const isPastDue = Date.parse(companyTime.toInstant(dueDate, dueTime)) < now;
 
-  async function saveTask(fields: TaskFields): Promise<void> {
-    if (!(await (originalTask ? updateTask(originalTask, fields) : createTask(fields)))) return;
-    clearDraft();
-    goBack();
-  }
-
   return (
-    <StackScreen
+    <DraftFormScreen
       title={task ? "Edit task" : "New task"}
-      footer={
-        <Button
-          label={task ? "Save task" : "Assign task"}
-          isLoading={formState.isSubmitting}
-          onPress={() => void handleSubmit(saveTask)()}
-        />
-      }
+      draftForm={draftForm}
+      recordId={task?.id}
+      submitLabel={task ? "Save task" : "Assign task"}
+      onSave={(fields) => (originalTask ? updateTask(originalTask, fields) : createTask(fields))}
     >
       <TextField
         control={control}
@@ -97,6 +75,6 @@ export function TaskForm({ task, assigneeId }: { task?: Task; assigneeId?: strin
       />
       <TimeField control={control} name="dueTime" label="Due time" />
       <ChoiceField control={control} name="priority" label="Priority" options={PRIORITY_OPTIONS} />
-    </StackScreen>
+    </DraftFormScreen>
   );
 }

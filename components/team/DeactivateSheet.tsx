@@ -6,7 +6,7 @@ import { useMemberActions } from "@/hooks/team/use-member-actions";
 
 import { DirectReportsBanner } from "./DirectReportsBanner";
 import { HandoverField } from "./HandoverField";
-import type { MemberSheetProps } from "./ManagerSheet";
+import type { MemberSheetProps } from "./member-sheet-props";
 
 export function DeactivateSheet({ member, onClose }: MemberSheetProps): ReactElement {
   const { deactivateMember, handOverWork } = useMemberActions(member.id);

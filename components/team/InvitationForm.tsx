@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 
 import { EmailField } from "@/components/forms/EmailField";
-import { OnlineSubmit } from "@/components/forms/OnlineSubmit";
-import { Card, ChoiceField, SectionHeader, SelectField, StackScreen } from "@/components/ui";
+import { OnlineFormScreen } from "@/components/forms/OnlineFormScreen";
+import { Card, ChoiceField, SectionHeader, SelectField } from "@/components/ui";
 import { useToast } from "@/hooks/feedback/use-toast";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { goBack } from "@/hooks/navigation/go-back";
@@ -35,10 +35,7 @@ export function InvitationForm(): ReactElement {
   const { control } = form;
   const role = useWatch({ control, name: "role" });
   return (
-    <StackScreen
-      title="Invite someone"
-      footer={<OnlineSubmit label="Send invitation" form={form} />}
-    >
+    <OnlineFormScreen title="Invite someone" form={form} submitLabel="Send invitation">
       <Card>
         <EmailField
           control={control}
@@ -80,6 +77,6 @@ export function InvitationForm(): ReactElement {
           <InviteCodeCard inviteCode={inviteCode} />
         </>
       )}
-    </StackScreen>
+    </OnlineFormScreen>
   );
 }

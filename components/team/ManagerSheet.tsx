@@ -4,14 +4,10 @@ import { OptionSheet } from "@/components/ui";
 import { useSaveFeedback } from "@/hooks/feedback/use-save-feedback";
 import { useManagerOptions } from "@/hooks/team/use-manager-options";
 import { useMemberActions } from "@/hooks/team/use-member-actions";
-import type { Member } from "@/types/entities";
+
+import type { MemberSheetProps } from "./member-sheet-props";
 
 const NO_MANAGER = { value: "", label: "No manager", description: "Only admins see their work" };
-
-export interface MemberSheetProps {
-  member: Member;
-  onClose: () => void;
-}
 
 export function ManagerSheet({ member, onClose }: MemberSheetProps): ReactElement {
   const options = useManagerOptions(member.id);

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
 
+import { ConnectionRequiredBanner } from "@/components/sync/ConnectionRequiredBanner";
 import { AppText, Banner, Button, DataList, StackScreen } from "@/components/ui";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
-import { useIsOnline } from "@/hooks/sync/use-sync-status";
 import { useTeam } from "@/hooks/team/use-team";
 import { useCompanyTime, useFormatters } from "@/hooks/use-company-time";
 import type { Member } from "@/types/entities";
@@ -20,20 +20,13 @@ export function MemberDetail({ member }: { member: Member }): ReactElement {
   const { members, refresh } = useTeam();
   const { formatDate } = useFormatters();
   const { getDate } = useCompanyTime();
-  const isOnline = useIsOnline();
   const isCurrentMember = useCurrentMember().id === member.id;
   const closeSheet = (): void => setOpenSheet(null);
 
   const header = (
     <>
       <MemberHero member={member} />
-      {!isOnline && (
-        <Banner
-          tone="warning"
-          icon="cloud-off-outline"
-          message="You're offline. Changes to a member need a connection."
-        />
-      )}
+      <ConnectionRequiredBanner message="Changes to a member need a connection." />
       {!member.active && (
         <Banner
           tone="neutral"

@@ -5,7 +5,7 @@ import { useSaveFeedback } from "@/hooks/feedback/use-save-feedback";
 import { useMemberActions } from "@/hooks/team/use-member-actions";
 import { useTerritoryOptions } from "@/hooks/territories/use-territory-options";
 
-import type { MemberSheetProps } from "./ManagerSheet";
+import type { MemberSheetProps } from "./member-sheet-props";
 
 const NO_TERRITORY = { value: "", label: "No territory", description: "Sees every client" };
 

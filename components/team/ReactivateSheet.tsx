@@ -5,7 +5,7 @@ import { ROLE_LABELS } from "@/constants/roles";
 import { useConfirmedAction } from "@/hooks/feedback/use-confirmed-action";
 import { useMemberActions } from "@/hooks/team/use-member-actions";
 
-import type { MemberSheetProps } from "./ManagerSheet";
+import type { MemberSheetProps } from "./member-sheet-props";
 
 export function ReactivateSheet({ member, onClose }: MemberSheetProps): ReactElement {
   const { reactivateMember } = useMemberActions(member.id);

@@ -6,7 +6,7 @@ import { useConfirmedAction } from "@/hooks/feedback/use-confirmed-action";
 import { useMemberActions } from "@/hooks/team/use-member-actions";
 
 import { DirectReportsBanner } from "./DirectReportsBanner";
-import type { MemberSheetProps } from "./ManagerSheet";
+import type { MemberSheetProps } from "./member-sheet-props";
 import { ROLE_OPTIONS } from "./role-options";
 
 export function RoleSheet({ member, onClose }: MemberSheetProps): ReactElement {

@@ -50,6 +50,8 @@ export function Input({
         placeholderTextColor={colors.placeholder}
         selectionColor={colors.brand}
         maxFontSizeMultiplier={2}
+        // The default blurs the input, which closes the keyboard before the next field has focus.
+        submitBehavior={inputProps.returnKeyType === "next" ? "submit" : undefined}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

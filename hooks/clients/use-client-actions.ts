@@ -1,17 +1,15 @@
 import { MANAGER_ROLES } from "@/constants/roles";
 import { useSaveFeedback } from "@/hooks/feedback/use-save-feedback";
 import { useCurrentMember, useOutbox } from "@/hooks/session/use-workspace";
-import { useAdapters } from "@/hooks/use-app-services";
 import type { ItemLabel } from "@/services/outbox/outbox-item";
-import type { Client, UpdatePayload } from "@/types/entities";
-import type { ClientFields } from "@/utils/client-form";
+import type { Client } from "@/types/entities";
+import { getClientChanges, type ClientFields } from "@/utils/client-form";
 import type { Coordinates } from "@/utils/distance";
 
-/** Each action confirms itself or shows its failure. */
+/** Each action confirms itself or shows its failure, and resolves to whether it was saved. */
 interface ClientActions {
-  /** Resolves to the new client, or to null if it was not saved. */
-  createClient(fields: ClientFields): Promise<Client | null>;
-  updateClient(client: Client, changes: UpdatePayload<"clients">): Promise<boolean>;
+  createClient(id: string, fields: ClientFields): Promise<boolean>;
+  updateClient(client: Client, fields: ClientFields): Promise<boolean>;
   setPin(client: Client, pin: Coordinates): Promise<boolean>;
   setArchived(client: Client, archived: boolean): Promise<boolean>;
 }
@@ -23,12 +21,11 @@ function createLabel(title: string, { id, name }: Pick<Client, "id" | "name">): 
 export function useClientActions(): ClientActions {
   const outbox = useOutbox();
   const member = useCurrentMember();
-  const { createUuid } = useAdapters();
   const reportSave = useSaveFeedback();
   const isManager = MANAGER_ROLES.includes(member.role);
 
-  async function createClient(fields: ClientFields): Promise<Client | null> {
-    const payload = { ...fields, id: createUuid() };
+  function createClient(id: string, fields: ClientFields): Promise<boolean> {
+    const payload = { ...fields, id };
     const enteredAt = outbox.getEntryTime();
     const record: Client = {
       ...payload,
@@ -42,10 +39,12 @@ export function useClientActions(): ClientActions {
     };
     const label = createLabel("New client", record);
     const write = outbox.create({ entity: "clients", label, enteredAt, payload, record });
-    return (await reportSave(write, "Client added")) ? record : null;
+    return reportSave(write, "Client added");
   }
 
-  function updateClient(client: Client, payload: UpdatePayload<"clients">): Promise<boolean> {
+  async function updateClient(client: Client, fields: ClientFields): Promise<boolean> {
+    const payload = getClientChanges(client, fields);
+    if (Object.keys(payload).length === 0) return true;
     const label = createLabel("Client details", { ...client, ...payload });
     return reportSave(
       outbox.update({ entity: "clients", label, record: client, payload, isCorrection: true }),

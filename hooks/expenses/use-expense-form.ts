@@ -3,7 +3,7 @@ import type { UseFormReturn } from "react-hook-form";
 
 import { type OwnerStatus, useExpenseActions } from "@/hooks/expenses/use-expense-actions";
 import { useMyExpenses } from "@/hooks/expenses/use-my-expenses";
-import { useDraftForm } from "@/hooks/forms/use-draft-form";
+import { useDraftForm, type DraftForm } from "@/hooks/forms/use-draft-form";
 import { useSyncStatus } from "@/hooks/sync/use-sync-status";
 import { useCompanyTime, useToday } from "@/hooks/use-company-time";
 import { isRefused } from "@/services/outbox/outbox-item";
@@ -27,10 +27,9 @@ export interface ExpenseFormSource {
 }
 
 interface ExpenseFormState {
-  form: ExpenseFormHandle;
+  draftForm: DraftForm<ExpenseFormValues, ExpenseFields>;
   dateLimits: { minDate: string; maxDate: string };
   saveExpense(status: OwnerStatus): void;
-  clearDraft(): void;
 }
 
 export function useExpenseForm(
@@ -54,7 +53,7 @@ export function useExpenseForm(
   );
   const entryDate = refusedItem ? companyTime.getDate(refusedItem.enteredAt) : today;
   const acceptedDate = expense?.status === "submitted" && !refusedItem ? expense.date : undefined;
-  const { form, clearDraft } = useDraftForm({
+  const draftForm = useDraftForm({
     draftKey: `expense/${source?.id ?? "new"}`,
     schema: createExpenseFormSchema(entryDate, acceptedDate),
     defaultValues,
@@ -65,14 +64,14 @@ export function useExpenseForm(
       ? updateExpense(originalExpense, fields, status)
       : createExpense(fields, status);
     if (!(await write)) return;
-    clearDraft();
+    draftForm.clearDraft();
     onSaved();
   }
 
   return {
-    form,
+    draftForm,
     dateLimits: getDateLimits(entryDate),
-    saveExpense: (status) => void form.handleSubmit((fields) => writeExpense(fields, status))(),
-    clearDraft,
+    saveExpense: (status) =>
+      void draftForm.form.handleSubmit((fields) => writeExpense(fields, status))(),
   };
 }

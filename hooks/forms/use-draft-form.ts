@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from "react-hook-form";
 import type { ZodType } from "zod";
 
@@ -12,10 +12,14 @@ type DraftFormOptions<Input, Output> = {
   defaultValues: Input;
 };
 
-type DraftForm<Input extends FieldValues, Output> = {
+export type DraftForm<Input extends FieldValues, Output> = {
   form: UseFormReturn<Input, unknown, Output>;
+  /** True when the form opened with edits from an earlier time, until they are discarded. */
+  isDraftRestored: boolean;
   /** Call it after the record is saved. */
   clearDraft(): void;
+  /** Resets the form to `defaultValues`, and deletes the draft. */
+  discardDraft(): void;
 };
 
 /** A validated form that stores each edited field and restores it when the form opens again. */
@@ -24,6 +28,7 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
 ): DraftForm<Input, Output> {
   const { draftKey, schema, defaultValues } = options;
   const { storedValue, saveDraft, clearDraft } = useDraft<Partial<Input>>(draftKey);
+  const [isDraftRestored, setIsDraftRestored] = useState(Object.keys(storedValue ?? {}).length > 0);
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues: { ...defaultValues, ...storedValue } as DefaultValues<Input>,
@@ -39,5 +44,11 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
     return form.subscribe({ formState: { values: true }, callback: saveEditedFields });
   }, [form, defaultValues, saveDraft]);
 
-  return { form, clearDraft };
+  function discardDraft(): void {
+    form.reset(defaultValues);
+    clearDraft();
+    setIsDraftRestored(false);
+  }
+
+  return { form, isDraftRestored, clearDraft, discardDraft };
 }

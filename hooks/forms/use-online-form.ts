@@ -17,12 +17,14 @@ interface OnlineFormOptions<Input, Output> {
   onSubmit: (values: Output) => Promise<unknown>;
 }
 
-interface OnlineForm<Input extends FieldValues, Output> extends Pick<
+export interface OnlineForm<Input extends FieldValues, Output> extends Pick<
   UseFormReturn<Input, unknown, Output>,
   "control" | "setFocus" | "getValues"
 > {
   submit: () => void;
   isSubmitting: boolean;
+  /** True while the form holds edits that no request has saved or is saving. */
+  hasUnsavedEdits: boolean;
   /** Why the last request failed, unless that is shown under a field. */
   errorMessage: string | undefined;
 }
@@ -38,7 +40,7 @@ export function useOnlineForm<Input extends FieldValues, Output extends FieldVal
     unknown,
     Output
   >({ resolver: zodResolver(schema), defaultValues });
-  const { isSubmitting, errors } = formState;
+  const { isDirty, isSubmitting, isSubmitSuccessful, errors } = formState;
 
   async function sendValues(values: Output): Promise<void> {
     try {
@@ -57,5 +59,13 @@ export function useOnlineForm<Input extends FieldValues, Output extends FieldVal
     if (!isSubmitting) void handleSubmit(sendValues)();
   }
 
-  return { control, setFocus, getValues, submit, isSubmitting, errorMessage: errors.root?.message };
+  return {
+    control,
+    setFocus,
+    getValues,
+    submit,
+    isSubmitting,
+    hasUnsavedEdits: isDirty && !isSubmitting && !isSubmitSuccessful,
+    errorMessage: errors.root?.message,
+  };
 }

@@ -83,3 +83,9 @@ test("a client out of scope says that it is not available", async () => {
   await renderApp({ route: `/clients/${crypto.randomUUID()}` });
   expect(screen.getByText(/no longer have access/)).toBeOnTheScreen();
 });
+
+test("a client out of scope offers a way back", async () => {
+  await renderApp({ route: `/clients/${crypto.randomUUID()}` });
+  await pressButton("Go back");
+  expect(screen).toHavePathname("/today");
+});

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 
 import { buildClient } from "@/__tests__/support/client-records";
 import { listRowTexts } from "@/__tests__/support/list-order";
-import { advanceAppTime, renderApp } from "@/__tests__/support/render-app";
-import { fillFields, pressButton } from "@/__tests__/support/user-actions";
+import { renderApp } from "@/__tests__/support/render-app";
+import { chooseOption, fillFields, pressButton } from "@/__tests__/support/user-actions";
 
 const CLIENTS = [
   buildClient({ name: "Acorn Deli", lat: 40.75, lng: -73.9745 }),
@@ -18,11 +18,6 @@ function renderClients(options = {}) {
 
 function listShownNames() {
   return listRowTexts(/^(Acorn|Épicerie|Lakeview|Old) /);
-}
-
-async function chooseOption(name) {
-  fireEvent.press(screen.getByRole("radio", { name }));
-  await advanceAppTime();
 }
 
 function grantLocation({ adapters }) {

@@ -37,13 +37,33 @@ test("a failed save keeps the input and says why", async () => {
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Casa Verde");
 });
 
-test("the input is back when the form opens again", async () => {
+async function reopenWithDraft() {
   await renderApp({ route: "/clients/new" });
   await fillFields({ Name: "Casa Verde" });
   await pressButton("Back");
   act(() => router.push("/clients/new"));
   await advanceAppTime();
+}
+
+test("the input is back when the form opens again", async () => {
+  await reopenWithDraft();
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Casa Verde");
+});
+
+test("Discard empties a restored draft", async () => {
+  await reopenWithDraft();
+  await pressButton("Discard");
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("");
+});
+
+test("a stored client's address is suggested offline", async () => {
+  const { adapters } = await renderApp({
+    route: "/clients/new",
+    records: { clients: [buildClient()] },
+  });
+  act(() => adapters.network.setAirplaneMode(true));
+  await fillFields({ Address: "maple" });
+  expect(screen.getByRole("button", { name: "Use 18 Maple Street" })).toBeOnTheScreen();
 });
 
 test("a similar name near the phone is pointed out", async () => {
@@ -57,7 +77,7 @@ test("a similar name near the phone is pointed out", async () => {
   expect(screen.getByText("Possible duplicate: Corner Basket is 90 m away")).toBeOnTheScreen();
 });
 
-test("choosing a suggestion fills the address", async () => {
+test("choosing the server's suggestion fills the address", async () => {
   const handlers = { "GET /clients/search": { items: [buildClient()], nextCursor: null } };
   await renderApp({ route: "/clients/new", handlers });
   await fillFields({ Address: "maple" });

@@ -52,12 +52,12 @@ async function pressOption(role, name) {
 
 function ClientFieldForm() {
   const { control } = useForm({ defaultValues: { clientId: null } });
-  return <ClientField control={control} name="clientId" label="Client" />;
+  return <ClientField control={control} name="clientId" label="Client" placeholder="Optional" />;
 }
 
 test("the field shows the client that was picked", async () => {
   await renderInWorkspace(<ClientFieldForm />);
-  await pressButton("Client: Choose a client");
+  await pressButton("Client: Optional");
   await pressOption("radio", /Elm Grocers/);
   expect(screen.getByRole("button", { name: "Client: Elm Grocers" })).toBeOnTheScreen();
 });

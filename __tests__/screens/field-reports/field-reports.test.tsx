@@ -2,7 +2,7 @@ import { act, screen } from "expo-router/testing-library";
 
 import { buildFieldReport } from "@/__tests__/support/expense-records";
 import { buildMember } from "@/__tests__/support/records";
-import { renderApp } from "@/__tests__/support/render-app";
+import { advanceAppTime, renderApp } from "@/__tests__/support/render-app";
 import { chooseOption, fillFields, pressButton } from "@/__tests__/support/user-actions";
 
 const REP = buildMember({ role: "rep", name: "Amara Obi" });
@@ -38,7 +38,7 @@ test("a report without text is refused under its field", async () => {
 test("an edit sends only the changed field", async () => {
   const { server } = await renderMyReports([MARKET_REPORT]);
   await pressButton(/Small packs/);
-  await pressButton("Edit");
+  await pressButton("Edit report");
   await chooseOption("Issue");
   await pressButton("Save changes");
   const bodies = server.listRequests("PATCH /field-reports/*").map(({ body }) => body);
@@ -48,8 +48,8 @@ test("an edit sends only the changed field", async () => {
 test("a deleted report leaves the list", async () => {
   await renderMyReports([MARKET_REPORT]);
   await pressButton(/Small packs/);
-  await pressButton("Delete");
   await pressButton("Delete report");
+  await pressButton("Delete");
   expect(screen.getByText("No reports yet")).toBeOnTheScreen();
 });
 
@@ -66,5 +66,12 @@ test("a manager reads a rep's report and cannot edit it", async () => {
   await screen.findByText("Water is sold out");
   await pressButton(/Water is sold out/);
   expect(screen.getByText("Stock report")).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: "Edit" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Edit report" })).toBeNull();
+});
+
+test("a link to the form of a colleague's report opens the report", async () => {
+  const records = { members: [REP], "field-reports": [STOCK_REPORT] };
+  await renderApp({ role: "manager", route: `/field-reports/${STOCK_REPORT.id}/edit`, records });
+  await advanceAppTime(200);
+  expect(screen).toHavePathname(`/field-reports/${STOCK_REPORT.id}`);
 });

@@ -1,9 +1,9 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 
 import { buildProduct } from "@/__tests__/support/client-records";
 import { listRowTexts } from "@/__tests__/support/list-order";
-import { advanceAppTime, renderApp } from "@/__tests__/support/render-app";
-import { fillFields, pressButton } from "@/__tests__/support/user-actions";
+import { renderApp } from "@/__tests__/support/render-app";
+import { chooseOption, fillFields, pressButton } from "@/__tests__/support/user-actions";
 
 const COLD_BREW = buildProduct({ category: "Beverages" });
 const PRODUCTS = [
@@ -19,11 +19,6 @@ function renderCatalog(route = "/products", role = "admin") {
 
 function listShownNames() {
   return listRowTexts(/^(Cold brew|Oat bar|Truffles)$/);
-}
-
-async function chooseOption(name) {
-  fireEvent.press(screen.getByRole("radio", { name }));
-  await advanceAppTime();
 }
 
 test("search finds a product by SKU", async () => {

@@ -50,6 +50,27 @@ test("a refused invitation keeps the address and says why", async () => {
   expect(screen.getByDisplayValue("rita@example.com")).toBeOnTheScreen();
 });
 
+describe("leaving an invitation that is typed but not sent", () => {
+  async function leaveTypedInvitation() {
+    await renderTeam("/team");
+    await pressButton("Invite");
+    await fillFields({ Email: "nadia@example.com" });
+    await pressButton("Back");
+  }
+
+  test("keeps the address after Keep editing", async () => {
+    await leaveTypedInvitation();
+    await pressButton("Keep editing");
+    expect(screen.getByLabelText("Email")).toHaveDisplayValue("nadia@example.com");
+  });
+
+  test("returns to Team after Discard", async () => {
+    await leaveTypedInvitation();
+    await pressButton("Discard");
+    expect(screen).toHavePathname("/team");
+  });
+});
+
 test("an expired invitation can be sent again", async () => {
   const invitation = buildInvitation({ expiresAt: "2027-02-20T09:00:00Z" });
   const { server } = await renderTeam("/team", { invitations: [invitation] });

@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from "react";
 
-import { Banner, Button, ConfirmSheet, IconButton, StackScreen } from "@/components/ui";
+import { DeleteButton } from "@/components/forms/DeleteButton";
+import { DraftFormScreen } from "@/components/forms/DraftFormScreen";
 import { CLIENT_TYPES } from "@/constants/clients";
 import { useAuditTemplateActions } from "@/hooks/audits/use-audit-template-actions";
 import { useDraftForm } from "@/hooks/forms/use-draft-form";
-import { goBack } from "@/hooks/navigation/go-back";
-import { useRefusal } from "@/hooks/sync/use-refusal";
 import type { AuditTemplate, Client } from "@/types/entities";
 import { auditTemplateSchema, getAuditTemplateValues } from "@/utils/audit-template-form";
 
@@ -19,60 +18,34 @@ interface AuditTemplateFormProps {
 
 export function AuditTemplateForm({ clientType, template }: AuditTemplateFormProps): ReactElement {
   const { saveTemplate, deleteTemplate } = useAuditTemplateActions(clientType);
-  const refusal = useRefusal(template?.id ?? "");
-  const [isDeleting, setIsDeleting] = useState(false);
   const [defaultValues] = useState(() => getAuditTemplateValues(template));
-  const { form, clearDraft } = useDraftForm({
+  const draftForm = useDraftForm({
     draftKey: `audit-template/${clientType}`,
     schema: auditTemplateSchema,
     defaultValues,
   });
-  const { control, handleSubmit, formState } = form;
-
-  async function closeAfter(write: Promise<boolean>): Promise<void> {
-    setIsDeleting(false);
-    if (!(await write)) return;
-    clearDraft();
-    goBack();
-  }
-
+  const { control } = draftForm.form;
   return (
-    <StackScreen
+    <DraftFormScreen
       title={`${CLIENT_TYPES[clientType].label} template`}
       subtitle="Applies to new audits only"
       actions={
         template && (
-          <IconButton
-            icon="trash-can-outline"
-            label="Delete template"
-            onPress={() => setIsDeleting(true)}
+          <DeleteButton
+            noun="template"
+            message="Reps can no longer audit this type of client. Past audits stay as they are."
+            onDelete={() => deleteTemplate(template)}
+            onDeleted={draftForm.clearDraft}
           />
         )
       }
-      footer={
-        <Button
-          label="Save template"
-          isLoading={formState.isSubmitting}
-          onPress={() =>
-            void handleSubmit((values) => closeAfter(saveTemplate(template, values)))()
-          }
-        />
-      }
+      draftForm={draftForm}
+      recordId={template?.id}
+      submitLabel="Save template"
+      onSave={(values) => saveTemplate(template, values)}
     >
-      {refusal ? <Banner tone="danger" message={refusal} /> : null}
       <TemplateProducts control={control} />
       <TemplateQuestions control={control} />
-      {template && (
-        <ConfirmSheet
-          isOpen={isDeleting}
-          onClose={() => setIsDeleting(false)}
-          title="Delete this template?"
-          message="Reps can no longer audit this type of client. Past audits stay as they are."
-          confirmLabel="Delete"
-          isDestructive
-          onConfirm={() => void closeAfter(deleteTemplate(template))}
-        />
-      )}
-    </StackScreen>
+    </DraftFormScreen>
   );
 }

@@ -2,6 +2,8 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 
+import { DeleteButton } from "@/components/forms/DeleteButton";
+import { RestoredDraftBanner } from "@/components/forms/RestoredDraftBanner";
 import { PhotoField } from "@/components/photos";
 import {
   Banner,
@@ -12,15 +14,15 @@ import {
   StackScreen,
   TextField,
 } from "@/components/ui";
+import { listOptions } from "@/components/ui/list-options";
 import { EXPENSE_CATEGORIES } from "@/constants/expenses";
+import { useExpenseActions } from "@/hooks/expenses/use-expense-actions";
 import { type ExpenseFormSource, useExpenseForm } from "@/hooks/expenses/use-expense-form";
 import { goBack } from "@/hooks/navigation/go-back";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useRefusal } from "@/hooks/sync/use-refusal";
-import { listOptions } from "@/components/ui/list-options";
 
 import { AmountField } from "./AmountField";
-import { DeleteDraftButton } from "./DeleteDraftButton";
 import { TravelFields } from "./TravelFields";
 
 const CATEGORY_OPTIONS = listOptions(EXPENSE_CATEGORIES).map(({ value, label }) => ({
@@ -30,10 +32,12 @@ const CATEGORY_OPTIONS = listOptions(EXPENSE_CATEGORIES).map(({ value, label }) 
 
 export function ExpenseForm({ expense, copiedExpense }: ExpenseFormSource): ReactElement {
   const listRoute = useCurrentMember().role === "rep" ? "/expenses" : "/my-expenses";
-  const { form, dateLimits, saveExpense, clearDraft } = useExpenseForm(
+  const { draftForm, dateLimits, saveExpense } = useExpenseForm(
     { expense, copiedExpense },
     copiedExpense ? () => router.dismissTo(listRoute) : goBack,
   );
+  const { deleteDraft } = useExpenseActions();
+  const { form } = draftForm;
   const { control, formState } = form;
   const isTravel = useWatch({ control, name: "category" }) === "travel";
   const refusal = useRefusal(expense?.id ?? "");
@@ -44,7 +48,12 @@ export function ExpenseForm({ expense, copiedExpense }: ExpenseFormSource): Reac
       subtitle={copiedExpense && "Copied from a rejected expense"}
       actions={
         expense?.status === "draft" && (
-          <DeleteDraftButton expense={expense} onDeleted={clearDraft} />
+          <DeleteButton
+            noun="draft"
+            message="You can't get it back."
+            onDelete={() => deleteDraft(expense)}
+            onDeleted={draftForm.clearDraft}
+          />
         )
       }
       footer={
@@ -66,6 +75,7 @@ export function ExpenseForm({ expense, copiedExpense }: ExpenseFormSource): Reac
       }
     >
       {refusal ? <Banner tone="danger" message={refusal} /> : null}
+      <RestoredDraftBanner draftForm={draftForm} />
       {copiedExpense && (
         <Banner tone="warning" message={`Rejected: ${copiedExpense.rejectReason}`} />
       )}

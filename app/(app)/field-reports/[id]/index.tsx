@@ -9,5 +9,5 @@ export default function FieldReportScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record, ...readState } = useRecord("field-reports", id);
   if (!record) return <RecordPlaceholder title="Field report" {...readState} />;
-  return <FieldReportDetail report={record} />;
+  return <FieldReportDetail report={record} onRefresh={readState.refresh} />;
 }
