@@ -55,3 +55,64 @@ test("a corrupt chunk is kept under another key", async () => {
   const corruptKey = (await storage.getAllKeys()).find((key) => key.endsWith(".corrupt"));
   expect(await storage.getItem(corruptKey)).toBe('[{"id":');
 });
+
+describe("values that grow", () => {
+  const growValues = (values) => values.map(({ id }) => ({ id, text: "y".repeat(20_000) }));
+
+  async function createGrownCollection(storage) {
+    const collection = createCollection(storage);
+    await collection.change(() => ({ put: createValues(200) }));
+    await collection.change((values) => ({ put: growValues([...values.values()]) }));
+    return collection;
+  }
+
+  async function readValues(storage) {
+    const collection = createCollection(storage);
+    await collection.load();
+    return collection.values;
+  }
+
+  test("stay within Android's value limit", async () => {
+    const storage = createFakeStorage();
+
+    const collection = await createGrownCollection(storage);
+
+    expect(await readValues(storage)).toEqual(collection.values);
+    expect(collection.values.get("199").text).toHaveLength(20_000);
+  });
+
+  test("do not come back from their old chunk after a removal", async () => {
+    const storage = createFakeStorage();
+    await createGrownCollection(storage);
+
+    await createCollection(storage).change(() => ({ remove: ["199"] }));
+
+    expect((await readValues(storage)).has("199")).toBe(false);
+  });
+
+  test.each([1, 2, 3])("are all kept when write %i of their move fails", async (writeNumber) => {
+    const storage = createFakeStorage();
+    const collection = createCollection(storage);
+    await collection.change(() => ({ put: createValues(200) }));
+    const { setItem } = storage;
+    let writeCount = 0;
+    storage.setItem = (key, text) =>
+      ++writeCount === writeNumber ? Promise.reject(new Error("disk full")) : setItem(key, text);
+
+    const change = collection.change((values) => ({ put: growValues([...values.values()]) }));
+
+    await expect(change).rejects.toMatchObject({ name: "StorageError" });
+    expect((await readValues(storage)).size).toBe(200);
+  });
+});
+
+test("a removal that fails is a storage error", async () => {
+  const storage = createFakeStorage();
+  const collection = createCollection(storage);
+  await collection.change(() => ({ put: [{ id: "only" }] }));
+  storage.setWriteError(new Error("disk full"));
+
+  const removal = collection.change(() => ({ remove: ["only"] }));
+
+  await expect(removal).rejects.toMatchObject({ name: "StorageError" });
+});

@@ -15,6 +15,14 @@ export async function writeText(
   }
 }
 
+export async function removeKeys({ storage }: StorageAdapters, keys: string[]): Promise<void> {
+  try {
+    await storage.multiRemove(keys);
+  } catch (cause) {
+    throw new StorageError(`Cannot remove ${keys.length} keys from storage`, { cause });
+  }
+}
+
 export function writeJson(adapters: StorageAdapters, key: string, value: unknown): Promise<void> {
   return writeText(adapters, key, JSON.stringify(value));
 }
@@ -31,7 +39,7 @@ export async function parseStoredJson<T>(
     // The SyntaxError is not reported, because its message quotes the stored text.
     adapters.crashReporter.reportError(new Error("Stored value is not valid JSON"));
     await writeText(adapters, `${key}.${Date.now()}.corrupt`, text);
-    await adapters.storage.multiRemove([key]);
+    await removeKeys(adapters, [key]);
     return null;
   }
 }
