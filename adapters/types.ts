@@ -38,7 +38,7 @@ export interface AppLifecycle {
 
 export interface CrashReporter {
   /** `metadata` holds codes and entity names only, never record contents. */
-  reportError(error: unknown, metadata?: Record<string, string | number>): void;
+  reportError: (error: unknown, metadata?: Record<string, string | number>) => void;
 }
 
 export interface BatteryAdapter {

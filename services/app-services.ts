@@ -18,11 +18,16 @@ export type AppServices = WorkspaceEnvironment & {
 /** Each entry point calls this once while it loads, so a headless start finds the location task. */
 export function createAppServices(adapters: Adapters): AppServices {
   const clock = new ServerClock(adapters);
-  const environment = { adapters, clock, deviceStatus: createDeviceStatus(adapters) };
+  const deviceStatus = createDeviceStatus(adapters);
+  const environment = { adapters, clock, deviceStatus };
   const transport = createTransport({
     apiUrl: adapters.config.apiUrl,
     network: adapters.network,
-    onServerTime: (serverTimeMs) => clock.recordServerTime(serverTimeMs),
+    onServerTime(serverTimeMs) {
+      clock.recordServerTime(serverTimeMs);
+      deviceStatus.recordRequestOutcome(true);
+    },
+    onNoResponse: () => deviceStatus.recordRequestOutcome(false),
   });
   const session = new Session(environment, transport);
   defineLocationTask(environment, session);

@@ -3,21 +3,34 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Adapters } from "@/adapters/types";
 
-export type DeviceStatus = StoreApi<{ isOnline: boolean; isForeground: boolean }>;
+type DeviceState = { isOnline: boolean; isForeground: boolean };
+
+export type DeviceStatus = StoreApi<DeviceState> & {
+  /** The system can wrongly report no connection, so a response from the API overrules it. */
+  recordRequestOutcome(hasResponse: boolean): void;
+};
 
 /** Follows connectivity and the app's lifecycle, and passes both on to TanStack Query. */
 export function createDeviceStatus({ network, lifecycle }: Adapters): DeviceStatus {
-  const status: DeviceStatus = createStore<ReturnType<DeviceStatus["getState"]>>(() => ({
-    isOnline: true,
-    isForeground: false,
-  }));
-  network.subscribeToConnectivity((isOnline) => {
-    if (isOnline !== status.getState().isOnline) status.setState({ isOnline });
+  const store = createStore<DeviceState>(() => ({ isOnline: true, isForeground: false }));
+  let isReportedOnline: boolean | undefined;
+
+  function setOnline(isOnline: boolean): void {
+    if (isOnline !== store.getState().isOnline) store.setState({ isOnline });
     onlineManager.setOnline(isOnline);
+  }
+
+  network.subscribeToConnectivity((isOnline) => {
+    if (isOnline === isReportedOnline) return;
+    isReportedOnline = isOnline;
+    setOnline(isOnline);
   });
   lifecycle.subscribeToForeground((isForeground) => {
-    if (isForeground !== status.getState().isForeground) status.setState({ isForeground });
+    if (isForeground !== store.getState().isForeground) store.setState({ isForeground });
     focusManager.setFocused(isForeground);
   });
-  return status;
+  return {
+    ...store,
+    recordRequestOutcome: (hasResponse) => setOnline(hasResponse || isReportedOnline !== false),
+  };
 }

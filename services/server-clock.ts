@@ -30,8 +30,8 @@ export class ServerClock {
       Math.abs(serverTimeMs - this.storedReading.serverTimeMs) < MINUTE_MS;
     if (isStoredReadingCurrent) return;
     this.storedReading = this.reading;
-    writeJson(this.adapters, CLOCK_KEY, this.reading).catch((error: unknown) =>
-      this.adapters.crashReporter.reportError(error),
+    writeJson(this.adapters, CLOCK_KEY, this.reading).catch(
+      this.adapters.crashReporter.reportError,
     );
   }
 }

@@ -30,6 +30,7 @@ import { storeResponse } from "@/services/sync/store-response";
 import { TeamCache } from "@/services/sync/team-cache";
 import { Tracker } from "@/services/tracking/tracker";
 import type { Company, Member } from "@/types/entities";
+import { type CompanyTime, createCompanyTime } from "@/utils/company-time";
 
 export type WorkspaceEnvironment = {
   adapters: Adapters;
@@ -128,7 +129,7 @@ export class Workspace {
     if (this.isClosed) throw new NetworkError("Response ignored: the workspace is closed");
     this.queue
       .retry((item) => item.lastError?.kind === "network")
-      .catch((error) => this.environment.adapters.crashReporter.reportError(error));
+      .catch(this.environment.adapters.crashReporter.reportError);
     return text;
   };
 
@@ -140,6 +141,10 @@ export class Workspace {
   getCompany(): Company {
     const { company } = this.membership;
     return this.records.getSnapshot("companies").recordsById.get(company.id) ?? company;
+  }
+
+  getCompanyTime(): CompanyTime {
+    return createCompanyTime(this.getCompany().utcOffsets);
   }
 
   /** Reads what the first screen needs from storage, then starts syncing. */

@@ -66,3 +66,16 @@ test("samples in the foreground do not cut the outbox's backoff short", async ()
 
   expect(phone.server.listRequests("POST /attendance")).toHaveLength(1);
 });
+
+test("a sample in the background sends a failed photo and its record before it finishes", async () => {
+  const phone = await startTrackingPhone();
+  await phone.checkIn();
+  await phone.setForeground(false);
+  phone.server.injectFault("POST /media", { type: "dropRequest" }, 1);
+  const [uri] = await phone.adapters.camera.takePhoto();
+  await phone.create("expenses", { receiptUrl: await phone.workspace.photos.addPhoto(uri) });
+
+  await phone.adapters.location.deliverSample();
+
+  expect(phone.server.records.list("expenses")).toHaveLength(1);
+});

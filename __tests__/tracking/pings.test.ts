@@ -150,3 +150,29 @@ test("another member on the phone sends none of the first member's pings", async
 
   expect(listPingTimes()).toEqual(["09:00:00"]);
 });
+
+test("a full disk does not make a sent batch repeat without pause", async () => {
+  await phone.checkIn();
+  await phone.setOffline(true);
+  await phone.moveTo(1);
+  phone.adapters.storage.setWriteError(new Error("disk full"));
+  // Ends a loop, which would otherwise hang this test.
+  phone.server.addRoute("POST /pings", () => {
+    if (phone.server.listRequests("POST /pings").length > 10) {
+      phone.adapters.storage.setWriteError(null);
+    }
+    return { status: 200, body: { acceptedCount: 1, discardedCount: 0 } };
+  });
+
+  await phone.setOffline(false);
+
+  expect(phone.server.listRequests("POST /pings")).toHaveLength(2);
+});
+
+test("a ping is kept when the battery level cannot be read", async () => {
+  phone.adapters.battery.getPercentage = () => Promise.reject(new Error("unavailable"));
+
+  await phone.checkIn();
+
+  expect(phone.acceptedPings).toMatchObject([{ battery: null }]);
+});

@@ -13,14 +13,15 @@ export interface NetworkTransport {
 }
 
 export interface FakeNetwork extends NetworkAdapter {
-  state: StoreApi<{ isOnline: boolean }>;
+  /** With `isMisreported`, the system reports no connection although requests succeed. */
+  state: StoreApi<{ isOnline: boolean; isMisreported: boolean }>;
   /** Every `FakeWebSocket` that the app has created, oldest first. */
   readonly sockets: FakeWebSocket[];
   setAirplaneMode(isEnabled: boolean): void;
 }
 
 export function createFakeNetwork(transport: NetworkTransport): FakeNetwork {
-  const state = createStore(() => ({ isOnline: true }));
+  const state = createStore(() => ({ isOnline: true, isMisreported: false }));
   const isOnline = (): boolean => state.getState().isOnline;
   const sockets: FakeWebSocket[] = [];
   const connectedSockets = new Set<WebSocket>();
@@ -60,8 +61,9 @@ export function createFakeNetwork(transport: NetworkTransport): FakeNetwork {
       return socket;
     },
     subscribeToConnectivity(listener) {
-      listener(isOnline());
-      return state.subscribe(() => listener(isOnline()));
+      const report = (): void => listener(isOnline() && !state.getState().isMisreported);
+      report();
+      return state.subscribe(report);
     },
     setAirplaneMode: (isEnabled) => state.setState({ isOnline: !isEnabled }),
   };

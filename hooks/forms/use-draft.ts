@@ -13,9 +13,8 @@ type Draft<T> = {
 /** Keeps a form's input under `key`, so that it survives leaving the screen or an app kill. */
 export function useDraft<T>(key: string): Draft<T> {
   const { drafts } = useWorkspace();
-  const { crashReporter } = useAdapters();
+  const { reportError } = useAdapters().crashReporter;
   const [storedValue] = useState(() => drafts.values.get(key)?.value as T | undefined);
-  const reportError = (error: unknown): void => crashReporter.reportError(error);
   return {
     storedValue,
     saveDraft: (value) => void drafts.change(() => ({ put: [{ key, value }] })).catch(reportError),

@@ -31,6 +31,11 @@ export class StorageError extends Error {
   }
 }
 
+/** True for the failures that any request can meet, which are not worth a crash report. */
+export function isRequestFailure(error: unknown): boolean {
+  return error instanceof NetworkError || error instanceof ApiError;
+}
+
 export function toErrorDetails(error: unknown): ErrorDetails {
   if (error instanceof ApiError) {
     return { code: error.code, message: error.message, fields: error.fields };

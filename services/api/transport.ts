@@ -24,9 +24,12 @@ type TransportOptions = {
   apiUrl: string;
   network: NetworkAdapter;
   onServerTime(serverTimeMs: number): void;
+  onNoResponse?(): void;
 };
 
-export function createTransport({ apiUrl, network, onServerTime }: TransportOptions): Transport {
+export function createTransport(options: TransportOptions): Transport {
+  const { apiUrl, network, onServerTime, onNoResponse } = options;
+
   async function fetchText(request: ApiRequest): Promise<{ status: number; text: string }> {
     const { method, path, headers, body, timeoutMs = DEFAULT_TIMEOUT_MS } = request;
     const controller = new AbortController();
@@ -47,6 +50,7 @@ export function createTransport({ apiUrl, network, onServerTime }: TransportOpti
       return { status, text: "" };
     } catch (cause) {
       if (cause instanceof StorageError) throw cause;
+      onNoResponse?.();
       throw new NetworkError(`${method} request got no response from the API`, { cause });
     } finally {
       clearTimeout(timer);

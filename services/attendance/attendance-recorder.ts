@@ -4,7 +4,7 @@ import { locatePhone } from "@/services/tracking/locate";
 import type { Workspace, WorkspaceEnvironment } from "@/services/workspace";
 import type { Attendance } from "@/types/entities";
 import { calculateHours, findOpenSession } from "@/utils/attendance";
-import { createCompanyTime } from "@/utils/company-time";
+import { createSerialQueue } from "@/utils/serial-queue";
 import { resolveWithin } from "@/utils/timeout";
 
 const NOT_CHECKED_OUT = {
@@ -20,7 +20,7 @@ const NOT_CHECKED_OUT = {
 
 /** Writes the member's check-ins and check-outs to the outbox. Repeating either has no effect. */
 export class AttendanceRecorder {
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly enqueueWrite = createSerialQueue();
 
   constructor(
     private readonly environment: WorkspaceEnvironment,
@@ -42,14 +42,12 @@ export class AttendanceRecorder {
 
   /** Runs `write` after earlier writes have settled, so that it sees their result. */
   private runExclusive(write: () => Promise<void>): Promise<void> {
-    const result = this.lastWrite.then(() => this.workspace.records.load("attendance")).then(write);
-    this.lastWrite = result.catch(() => undefined);
-    return result;
+    return this.enqueueWrite(() => this.workspace.records.load("attendance").then(write));
   }
 
   private readEntryContext(): { enteredAt: string; date: string; sessions: Attendance[] } {
     const enteredAt = this.workspace.outbox.getEntryTime();
-    const date = createCompanyTime(this.workspace.getCompany().utcOffsets).getDate(enteredAt);
+    const date = this.workspace.getCompanyTime().getDate(enteredAt);
     const { records } = this.workspace.records.getSnapshot("attendance");
     return { enteredAt, date, sessions: records.filter((session) => session.date === date) };
   }
@@ -80,7 +78,7 @@ export class AttendanceRecorder {
     // The fix predates the session, so the first ping takes the time of the check-in.
     await tracker.pings
       .append(payload.id, [{ ...position, timestamp: Date.parse(enteredAt) }])
-      .catch((error: unknown) => adapters.crashReporter.reportError(error));
+      .catch(adapters.crashReporter.reportError);
   }
 
   private async writeCheckOut(position: Position | null): Promise<void> {

@@ -2,9 +2,10 @@ import type { FilesAdapter } from "@/adapters/files";
 import type { Adapters, Unsubscribe } from "@/adapters/types";
 import { listQueuedPhotoIds } from "@/services/outbox/upload-items";
 import type { Workspace } from "@/services/workspace";
+import { DAY_MS } from "@/utils/company-time";
 import { findPhotoIds } from "@/utils/photo-url";
 
-const MAX_CACHED_FILE_AGE_MS = 7 * 24 * 60 * 60_000;
+const MAX_CACHED_FILE_AGE_MS = 7 * DAY_MS;
 
 async function deleteExpiredFiles(files: FilesAdapter, directoryUri: string): Promise<void> {
   for (const { name, modifiedAtMs } of await files.listFiles(directoryUri)) {
@@ -32,7 +33,7 @@ async function deleteUnusedPhotos(
  */
 export function startFileCleanup(workspace: Workspace, adapters: Adapters): Unsubscribe {
   const { photos, queue, directories } = workspace;
-  const reportError = (error: unknown): void => adapters.crashReporter.reportError(error);
+  const { reportError } = adapters.crashReporter;
   deleteUnusedPhotos(workspace, photos.state.getState().unsentIds).catch(reportError);
   deleteExpiredFiles(adapters.files, directories.cachedPhotos).catch(reportError);
   deleteExpiredFiles(adapters.files, directories.exports).catch(reportError);

@@ -2,7 +2,7 @@ import type { Alert } from "@/adapters/notifications";
 import { StoredCollection } from "@/services/storage/stored-collection";
 import type { Workspace, WorkspaceEnvironment } from "@/services/workspace";
 import type { Notification } from "@/types/entities";
-import { createCompanyTime, DAY_MS } from "@/utils/company-time";
+import { DAY_MS } from "@/utils/company-time";
 import { createFormatters } from "@/utils/formatters";
 import { describeNotification } from "@/utils/notification-content";
 
@@ -71,12 +71,11 @@ export class AlertPresenter {
   }
 
   private buildAlert(notification: Notification): Alert {
-    const { currency, utcOffsets } = this.workspace.getCompany();
     const formatters = createFormatters({
       locale: this.environment.adapters.getLanguageTag(),
       uses24HourClock: null,
-      currency,
-      companyTime: createCompanyTime(utcOffsets),
+      currency: this.workspace.getCompany().currency,
+      companyTime: this.workspace.getCompanyTime(),
     });
     const member = this.workspace.getMember();
     const { title, body, route } = describeNotification(notification, member, formatters);

@@ -40,7 +40,7 @@ export function startCheckOutReminder(
   });
 
   function handleChange(): void {
-    updateReminder().catch((error) => adapters.crashReporter.reportError(error));
+    updateReminder().catch(adapters.crashReporter.reportError);
   }
 
   handleChange();

@@ -1,7 +1,7 @@
 import type { PushGateway } from "@/adapters/push-gateway";
 import type { Unsubscribe } from "@/adapters/types";
 import { readData } from "@/services/api/api-client";
-import { ApiError, NetworkError } from "@/services/api/errors";
+import { isRequestFailure } from "@/services/api/errors";
 import { AlertPresenter, SUMMARY_ALERT_ID } from "@/services/notifications/alert-presenter";
 import { startCheckOutReminder } from "@/services/notifications/check-out-reminder";
 import type { Workspace, WorkspaceEnvironment } from "@/services/workspace";
@@ -104,7 +104,6 @@ export class Inbox {
 
   /** A failed request is not reported, because the next download or message repeats it. */
   private readonly reportError = (error: unknown): void => {
-    if (error instanceof NetworkError || error instanceof ApiError) return;
-    this.environment.adapters.crashReporter.reportError(error);
+    if (!isRequestFailure(error)) this.environment.adapters.crashReporter.reportError(error);
   };
 }

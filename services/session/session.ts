@@ -115,8 +115,7 @@ export class Session {
       accountId: account.id,
       secureStorage,
       transport: this.transport,
-      onSignOutCode: (code) =>
-        this.signOut(code).catch((error) => crashReporter.reportError(error)),
+      onSignOutCode: (code) => this.signOut(code).catch(crashReporter.reportError),
     });
   }
 }

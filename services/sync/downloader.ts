@@ -3,7 +3,11 @@ import { createStore } from "zustand/vanilla";
 import type { Transport } from "@/services/api/transport";
 import type { ServerClock } from "@/services/server-clock";
 import { readJson, type StorageAdapters, writeJson } from "@/services/storage/json-storage";
-import { listRecordsByEntity, type RecordStore } from "@/services/sync/record-store";
+import {
+  isCurrentVersion,
+  listRecordsByEntity,
+  type RecordStore,
+} from "@/services/sync/record-store";
 import type { BaseRecord, RecordSet, Schemas } from "@/types/entities";
 import { coalesceCalls } from "@/utils/coalesce-calls";
 
@@ -26,10 +30,6 @@ type DownloaderOptions = {
   store: RecordStore;
   memberPrefix: string;
 };
-
-export function isCurrentVersion(record: BaseRecord, stored: BaseRecord | undefined): boolean {
-  return !stored || record.revision >= stored.revision;
-}
 
 /** Pages `GET /sync` into the record store. */
 export class Downloader {

@@ -7,6 +7,10 @@ export function listRecordsByEntity(records: RecordSet): [EntityName, BaseRecord
   return Object.entries(records).filter(([, list]) => list?.length) as [EntityName, BaseRecord[]][];
 }
 
+export function isCurrentVersion(record: BaseRecord, stored: BaseRecord | undefined): boolean {
+  return !stored || record.revision >= stored.revision;
+}
+
 /** The last server state of the member's own scope. Each entity loads when it is first used. */
 export class RecordStore {
   private readonly collections = new Map<EntityName, StoredCollection<BaseRecord>>();

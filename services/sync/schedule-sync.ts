@@ -23,8 +23,10 @@ export function scheduleSync(workspace: Workspace, deviceStatus: DeviceStatus): 
   }
 
   const pollTimer = setInterval(() => {
-    if (!isActive()) return;
-    if (events.state.getState().isConnected) void downloader.pull();
+    const { isOnline, isForeground } = deviceStatus.getState();
+    if (!isForeground) return;
+    // While the system reports no connection, a download finds out whether that is true.
+    if (!isOnline || events.state.getState().isConnected) void downloader.pull();
     else refreshEverything();
   }, POLL_INTERVAL_MS);
 

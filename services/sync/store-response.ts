@@ -1,8 +1,12 @@
 import { type ConflictNotice, findConflictNotices } from "@/services/outbox/conflict-notices";
 import type { OutboxItem } from "@/services/outbox/outbox-item";
 import type { StoredCollection } from "@/services/storage/stored-collection";
-import { type Downloader, isCurrentVersion } from "@/services/sync/downloader";
-import { listRecordsByEntity, type RecordStore } from "@/services/sync/record-store";
+import type { Downloader } from "@/services/sync/downloader";
+import {
+  isCurrentVersion,
+  listRecordsByEntity,
+  type RecordStore,
+} from "@/services/sync/record-store";
 import type { TeamCache } from "@/services/sync/team-cache";
 import type { BaseRecord, RecordSet } from "@/types/entities";
 
@@ -28,8 +32,8 @@ export async function storeResponse(
   const updatedIds = new Set(item.changes.filter(({ op }) => op === "update").map(({ id }) => id));
   const deletions = item.changes.filter(({ op }) => op === "delete");
 
-  // An update never adds a record to the store: that record is outside the scope, or has left it.
   downloader.markAcknowledged(records);
+  // An update never adds a record to the store: that record is outside the scope, or has left it.
   await store.put(records, (record, stored) =>
     stored
       ? isCurrentVersion(record, stored)

@@ -3,7 +3,7 @@ import { experimental_createQueryPersister } from "@tanstack/react-query-persist
 
 import type { Adapters } from "@/adapters/types";
 import { listKeys } from "@/services/storage/storage-keys";
-import { isCurrentVersion } from "@/services/sync/downloader";
+import { isCurrentVersion } from "@/services/sync/record-store";
 import type { BaseRecord, EntityName, EntityRecord, Page } from "@/types/entities";
 import { coalesceCalls } from "@/utils/coalesce-calls";
 import { DAY_MS } from "@/utils/company-time";
@@ -35,8 +35,7 @@ export class TeamCache {
       maxAge: CACHE_MAX_AGE_MS,
       storage: {
         getItem: (key) => storage.getItem(key),
-        setItem: (key, value) =>
-          storage.setItem(key, value).catch((error) => crashReporter.reportError(error)),
+        setItem: (key, value) => storage.setItem(key, value).catch(crashReporter.reportError),
         removeItem: (key) => storage.multiRemove([key]),
         entries: async () => {
           const keys = await listKeys(storage, `${memberPrefix}queries/`);
@@ -55,7 +54,7 @@ export class TeamCache {
         mutations: { networkMode: "always" },
       },
     });
-    persister.persisterGc().catch((error) => crashReporter.reportError(error));
+    persister.persisterGc().catch(crashReporter.reportError);
   }
 
   invalidate(entities: readonly string[]): Promise<void> {

@@ -7,16 +7,20 @@ import { resolveWithin } from "@/utils/timeout";
 /** The system allows a background task about 15 s in total. */
 const UPLOAD_TIMEOUT_MS = 10_000;
 
-/** The second flush sends the pings that were waiting for a check-in in the outbox. */
-async function uploadPendingData({ sender, tracker }: Workspace): Promise<void> {
-  await Promise.all([sender.flushNow(), tracker.uploader.flush()]);
-  await tracker.uploader.flush();
+/** Ends every backoff, whose timer pauses in the background. */
+async function uploadPendingData({ sender, uploadSender, tracker }: Workspace): Promise<void> {
+  await Promise.all([
+    // Records wait for their photos, and pings for their check-in.
+    uploadSender.flushNow().then(sender.flush),
+    sender.flushNow().then(tracker.uploader.flush),
+    tracker.uploader.flush(),
+  ]);
 }
 
 /** Registers the handler of location updates, which also runs headless, with no React tree. */
 export function defineLocationTask(environment: WorkspaceEnvironment, session: Session): void {
   const { adapters, deviceStatus } = environment;
-  const reportError = (error: unknown): void => adapters.crashReporter.reportError(error);
+  const { reportError } = adapters.crashReporter;
 
   async function handlePositions(positions: Position[]): Promise<void> {
     await session.restore();

@@ -48,7 +48,7 @@ export class PingQueue {
 
   /** Stores those of `samples` for which a ping is due. Resolves when they are in storage. */
   async append(attendanceId: string, samples: Position[]): Promise<void> {
-    const battery = await this.adapters.battery.getPercentage();
+    const battery = await this.adapters.battery.getPercentage().catch(() => null);
     await this.collection.change(() => {
       const lastPing = this.getLastPing();
       // A ping from the future means that the clock was set back. It must not suppress new pings.

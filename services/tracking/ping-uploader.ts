@@ -1,6 +1,6 @@
 import { MAX_PING_BATCH_SIZE } from "@/constants/tracking";
 import { readData } from "@/services/api/api-client";
-import { ApiError, NetworkError } from "@/services/api/errors";
+import { ApiError, isRequestFailure } from "@/services/api/errors";
 import type { PingQueue, StoredPing } from "@/services/tracking/ping-queue";
 import type { Workspace, WorkspaceEnvironment } from "@/services/workspace";
 import { coalesceCalls } from "@/utils/coalesce-calls";
@@ -24,8 +24,7 @@ export class PingUploader {
         if (!this.isStopped) await this.pings.markSent(batch);
       }
     } catch (error) {
-      const isRequestFailure = error instanceof NetworkError || error instanceof ApiError;
-      if (!isRequestFailure) this.environment.adapters.crashReporter.reportError(error);
+      if (!isRequestFailure(error)) this.environment.adapters.crashReporter.reportError(error);
     }
   });
 

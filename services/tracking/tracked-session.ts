@@ -1,7 +1,6 @@
 import { DAY_END_TIME } from "@/constants/tracking";
 import type { Workspace } from "@/services/workspace";
 import { findOpenSession } from "@/utils/attendance";
-import { createCompanyTime } from "@/utils/company-time";
 
 export type TrackedSession = { attendanceId: string; startMs: number };
 
@@ -11,7 +10,7 @@ export async function findTrackedSession(
   nowMs: number,
 ): Promise<TrackedSession | null> {
   await workspace.records.load("attendance");
-  const companyTime = createCompanyTime(workspace.getCompany().utcOffsets);
+  const companyTime = workspace.getCompanyTime();
   const { records } = workspace.records.getSnapshot("attendance");
   const session = findOpenSession(records, companyTime.getDate(nowMs));
   if (!session || nowMs >= Date.parse(companyTime.toInstant(session.date, DAY_END_TIME))) {

@@ -3,7 +3,6 @@ import type { RecordChange } from "@/services/outbox/outbox-item";
 import { submitNotesDraft } from "@/services/visits/visit-notes";
 import type { Workspace } from "@/services/workspace";
 import type { Schemas, Visit } from "@/types/entities";
-import { createCompanyTime } from "@/utils/company-time";
 import { buildPlannedVisit, getNextSequence, selectDayVisits } from "@/utils/visits";
 
 export interface VisitEnding {
@@ -14,7 +13,7 @@ export interface VisitEnding {
 
 /** A visit left overnight ends with that day's attendance, so that the night is not counted. */
 async function chooseEndTime(workspace: Workspace, visit: Visit, now: string): Promise<string> {
-  const today = createCompanyTime(workspace.getCompany().utcOffsets).getDate(now);
+  const today = workspace.getCompanyTime().getDate(now);
   if (visit.plannedDate >= today) return now;
   await workspace.records.load("attendance");
   const startAt = visit.startAt ?? now;

@@ -3,7 +3,6 @@ import type { Workspace } from "@/services/workspace";
 import type { Attendance, Visit } from "@/types/entities";
 import { findOpenSession } from "@/utils/attendance";
 import { getPin } from "@/utils/client-search";
-import { createCompanyTime } from "@/utils/company-time";
 import {
   buildPlannedVisit,
   canStart,
@@ -32,7 +31,7 @@ export async function readStartContext(workspace: Workspace): Promise<StartConte
   const isOwn = (record: { memberId: string }): boolean => record.memberId === memberId;
   const visits = records.getSnapshot("visits").records.filter(isOwn);
   const enteredAt = outbox.getEntryTime();
-  const date = createCompanyTime(workspace.getCompany().utcOffsets).getDate(enteredAt);
+  const date = workspace.getCompanyTime().getDate(enteredAt);
   return {
     enteredAt,
     date,
