@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { capturePhotos } from "@/services/photos/photo-capture";
 import { endVisit } from "@/services/visits/end-visit";
 import { startVisit } from "@/services/visits/start-visit";
 import type { CreatePayload, EntityName, EntityRecord, Task } from "@/types/entities";
@@ -8,7 +9,7 @@ import type { Random } from "./random";
 import type { SimulatedPhone } from "./simulated-phone";
 
 /** Text that the server's list of `entity` must contain, such as a new record's id. */
-export type Evidence = { entity: EntityName; text: string };
+export type Evidence = { entity: EntityName; text: string; photoUrls?: string[] };
 
 /** Resolves after the app has confirmed it, or with undefined when it was not possible. */
 export type Action = (phone: SimulatedPhone, random: Random) => Promise<Evidence | undefined>;
@@ -68,6 +69,41 @@ const advanceVisit: Action = async (phone, random) => {
   return id ? { entity: "visits", text: id } : undefined;
 };
 
+function takePhoto({ workspace, adapters }: SimulatedPhone): Promise<string[]> {
+  return capturePhotos(workspace, "simulation", adapters.camera.takePhoto);
+}
+
+const fileReport: Action = async (phone) => {
+  const photoUrls = [...(await takePhoto(phone)), ...(await takePhoto(phone))];
+  const payload = { id: randomUUID(), type: "market" as const, text: "New display", photoUrls };
+  return { ...(await createRecord(phone, "field-reports", payload)), photoUrls };
+};
+
+const addVisitPhoto: Action = async (phone, random) => {
+  const visit = random.drawElement(await phone.readRecords("visits"));
+  if (!visit) return undefined;
+  const payload = { photoUrls: await takePhoto(phone) };
+  await phone.workspace.outbox.runAction({
+    entity: "visits",
+    label,
+    recordId: visit.id,
+    path: `/visits/${visit.id}/photos`,
+    payload,
+    changes: [{ entity: "visits", id: visit.id, op: "update", appends: payload }],
+  });
+  return { entity: "visits", text: payload.photoUrls[0]!, ...payload };
+};
+
+/** Runs the location task at a new position, in the foreground or the background. */
+const travel: Action = async ({ adapters: { lifecycle, location } }, random) => {
+  const lat = POSITION.lat + random.drawInteger(1_000) / 1_000;
+  lifecycle.setForeground(random.drawChance(0.5));
+  location.state.setState({ position: { ...POSITION, lat } });
+  await location.deliverSample();
+  lifecycle.setForeground(true);
+  return undefined;
+};
+
 const commentOnTask: Action = async (phone, random) => {
   const task = await drawTask(phone, random);
   if (!task) return undefined;
@@ -98,6 +134,10 @@ export const REP_ACTIONS = [
   checkOut,
   advanceVisit,
   advanceVisit,
+  addVisitPhoto,
+  fileReport,
+  travel,
+  travel,
   commentOnTask,
   completeTask,
 ];

@@ -6,7 +6,7 @@ const NETWORK_FAULT_PROBABILITY = 0.3;
 const STORAGE_FAULT_PROBABILITY = 0.03;
 const CLOCK_SKEWS_MS = [-90 * 60_000, 0, 90 * 60_000];
 
-const getRealTime = Date.now;
+export const getRealTime = Date.now;
 
 type Fetch = NetworkAdapter["fetch"];
 
@@ -16,6 +16,8 @@ export interface AppProcess {
   hasFaults: boolean;
   kill(): void;
 }
+
+export class DiskFullError extends Error {}
 
 function hangForever<T>(): Promise<T> {
   return new Promise(() => undefined);
@@ -57,7 +59,7 @@ export function createFaultyStorage(
     if (process.isKilled) return hangForever();
     if (!process.hasFaults || !random.drawChance(STORAGE_FAULT_PROBABILITY)) return write();
     const fault = random.drawElement(["diskFull", "killBefore", "killAfter"]);
-    if (fault === "diskFull") throw new Error("Disk full");
+    if (fault === "diskFull") throw new DiskFullError();
     if (fault === "killAfter") await write();
     process.kill();
     return hangForever();

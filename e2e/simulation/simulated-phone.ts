@@ -5,21 +5,29 @@ import { createFakeAdapters, type FakeAdapters } from "@/dev/fakes";
 import { createMemoryStorage } from "@/dev/fakes/memory-storage";
 import { StorageError } from "@/services/api/errors";
 import { type AppServices, createAppServices } from "@/services/app-services";
+import type { StoredPing } from "@/services/tracking/ping-queue";
 import type { Workspace } from "@/services/workspace";
 import type { EntityName, EntityRecord } from "@/types/entities";
 
 import { getApiUrl, requireData } from "../support/api";
 import type { TestUser } from "../support/company";
-import { type AppProcess, createFaultyFetch, createFaultyStorage } from "./faults";
+import { type AppProcess, createFaultyFetch, createFaultyStorage, DiskFullError } from "./faults";
 import type { Random } from "./random";
 
 const MAX_DRAIN_ROUNDS = 10;
+/** A PNG of one pixel, because the server decodes each upload. */
+const PHOTO = Buffer.from(
+  "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==",
+  "base64",
+);
 
 type PhoneOptions = { user: TestUser; random: Random; hasIdempotency: boolean };
 
 /** The app's real services on fake adapters, with faults between them and the real server. */
 export class SimulatedPhone {
   adapters!: FakeAdapters;
+  /** Every ping that the phone has stored, by its timestamp. */
+  readonly recordedPings = new Map<number, StoredPing>();
 
   private services!: AppServices;
   private process!: AppProcess;
@@ -38,6 +46,7 @@ export class SimulatedPhone {
     await this.launch();
     const tokens = await requireData(api.POST("/auth/session", { body: { email, password } }));
     await this.services.session.start(tokens);
+    this.observePings();
     await this.workspace.synchronize();
   }
 
@@ -49,7 +58,7 @@ export class SimulatedPhone {
   async runAction<T>(action: () => Promise<T>): Promise<T | undefined> {
     if (this.process.isKilled) await this.launch();
     return Promise.race([action(), this.whenKilled]).catch((error: unknown) => {
-      if (error instanceof StorageError) return undefined;
+      if (error instanceof StorageError || error instanceof DiskFullError) return undefined;
       throw error;
     });
   }
@@ -60,10 +69,12 @@ export class SimulatedPhone {
     await this.launch();
     for (let round = 0; round < MAX_DRAIN_ROUNDS; round++) {
       await this.workspace.queue.retry((item) => item.lastError?.kind !== "refused");
+      await this.workspace.uploadSender.flushNow();
       await this.workspace.synchronize();
       if (this.workspace.queue.items.length === 0) break;
       await sleep(20);
     }
+    await this.workspace.tracker.uploader.flush();
   }
 
   async readRecords<E extends EntityName>(entity: E): Promise<readonly EntityRecord<E>[]> {
@@ -83,12 +94,22 @@ export class SimulatedPhone {
     this.adapters = createFakeAdapters({
       apiUrl: getApiUrl(),
       fetch: this.options.hasIdempotency ? fetch : removeIdempotencyKey(fetch),
+      drawPhoto: async () => PHOTO,
       openStorage: (name) =>
         createFaultyStorage((this.disks[name] ??= createMemoryStorage()), process, random),
     });
+    this.adapters.location.state.setState({ permission: "precise" });
     this.services = createAppServices(this.adapters as unknown as Adapters);
     await this.services.session.restore();
+    if (this.services.session.workspace) this.observePings();
     process.hasFaults = this.hasFaults;
+  }
+
+  private observePings(): void {
+    const { pings } = this.workspace.tracker;
+    pings.subscribe(() =>
+      pings.listUnsent().forEach((ping) => this.recordedPings.set(ping.timestamp, ping)),
+    );
   }
 
   private startProcess(): AppProcess {
@@ -99,6 +120,7 @@ export class SimulatedPhone {
         process.isKilled = true;
         // Only stops the timers: a killed process can no longer write or send.
         void this.services.session.workspace?.close();
+        void this.adapters.location.stopUpdates();
         resolve(undefined);
       };
     });
