@@ -34,8 +34,8 @@ function getScalingProps(element: HTMLElement): ScalingProps {
 function scaleNewText(): void {
   const elements = [...document.querySelectorAll<HTMLElement>(UNSCALED_TEXT_SELECTOR)];
   for (const element of elements) {
-    const { allowFontScaling = true, maxFontSizeMultiplier = Infinity } = getScalingProps(element);
-    const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier) : 1;
+    const { allowFontScaling = true, maxFontSizeMultiplier } = getScalingProps(element);
+    const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier ?? Infinity) : 1;
     const { fontSize, lineHeight } = getComputedStyle(element);
     element.dataset.fontScale = String(scale);
     element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
