@@ -11,8 +11,8 @@ from fieldround.core.logs import configure_logging
 from fieldround.core.mail import MailSender
 from fieldround.core.middleware import BodyLimitMiddleware, RequestMiddleware
 from fieldround.core.settings import get_settings
-from fieldround.core.tasks import enqueue_mail
 from fieldround.events.hub import EventHub
+from fieldround.mail.tasks import enqueue_mail
 
 
 @asynccontextmanager

@@ -1,10 +1,13 @@
 """Each factory commits, and returns a detached row whose attributes stay readable."""
 
+from datetime import datetime
 from uuid import uuid4
 
 from fieldround.accounts.hashing import hash_password
 from fieldround.accounts.models import AccountRow
+from fieldround.companies.models import CompanyRow
 from fieldround.companies.service import insert_company
+from fieldround.core.company_time import get_business_date
 from fieldround.core.database import open_transaction
 from fieldround.members.models import MemberRow, Role
 from fieldround.territories.models import TerritoryRow
@@ -59,6 +62,20 @@ def create_member(company, role=Role.REP, name="Ravi Rep", **values):
             **values,
         )
     )
+
+
+def build_client_work_values(member, outlet, entered_at):
+    """The attributes of a record that `member` made at `outlet`. `entered_at` is ISO 8601."""
+    instant = datetime.fromisoformat(entered_at)
+    company = reload_row(CompanyRow(id=member.company_id))
+    return {
+        "company_id": company.id,
+        "member_id": member.id,
+        "client_id": outlet.id,
+        "client_name": outlet.name,
+        "entered_at": instant,
+        "date": get_business_date(instant, company.timezone),
+    }
 
 
 def create_territory(company, name="North"):

@@ -46,6 +46,10 @@ class PasswordChange(Schema):
     new_password: NewPassword
 
 
+class AccountErasure(Schema):
+    password: Password
+
+
 class TokenPair(Schema):
     access_token: str
     refresh_token: str

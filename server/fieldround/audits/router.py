@@ -1,9 +1,9 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from fieldround.audits import service, templates
-from fieldround.audits.filters import AuditQuery
 from fieldround.audits.models import AuditRow
 from fieldround.audits.overview import build_overview
 from fieldround.audits.schemas import (
@@ -16,7 +16,8 @@ from fieldround.audits.schemas import (
     AuditUpdate,
 )
 from fieldround.audits.sync import AUDIT_TEMPLATES, AUDITS
-from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.filters import ClientWorkFilter
+from fieldround.core.pagination import PageQuery
 from fieldround.core.records import get_record
 from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
@@ -54,17 +55,20 @@ def create_audit(context: WriteContext, body: AuditCreate) -> Audit:
 
 @router.get("/audits")
 @run_in_transaction
-def list_audits(context: ReadContext, page: PageQuery, filters: AuditQuery) -> Page[Audit]:
+def list_audits(
+    context: ReadContext, page: PageQuery, filters: Annotated[ClientWorkFilter, Depends()]
+) -> Page[Audit]:
     """Newest first."""
-    statement = filters.select_audits(context)
-    rows, next_cursor = fetch_page(context.session, statement, page, SORT_KEY, descending=True)
-    return Page(items=AUDITS.serialize_rows(context, rows), next_cursor=next_cursor)
+    statement = filters.select_rows(context, AuditRow, AuditRow.date)
+    return AUDITS.fetch_page(context, statement, page, SORT_KEY, descending=True)
 
 
 @router.get("/audits/overview")
 @run_in_transaction
-def get_audit_overview(context: ReadContext, filters: AuditQuery) -> AuditOverview:
-    return build_overview(context.session, filters.select_audits(context))
+def get_audit_overview(
+    context: ReadContext, filters: Annotated[ClientWorkFilter, Depends()]
+) -> AuditOverview:
+    return build_overview(context.session, filters.select_rows(context, AuditRow, AuditRow.date))
 
 
 @router.get("/audits/{id}")

@@ -1,14 +1,20 @@
-from collections.abc import Sequence
 from datetime import date
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, model_validator
+from pydantic import Field, model_validator
 
 from fieldround.audits.models import AuditQuestionKind
 from fieldround.clients.models import ClientType
-from fieldround.core.fields import Name, limit_text
-from fieldround.core.schemas import OMITTED, OwnedRecordSchema, PatchSchema, RecordSchema, Schema
+from fieldround.core.fields import Name, limit_text, require_distinct
+from fieldround.core.schemas import (
+    OMITTED,
+    ClientWorkCreate,
+    OwnedRecordSchema,
+    PatchSchema,
+    RecordSchema,
+    Schema,
+)
 from fieldround.media.schemas import PhotoUrl, PhotoUrls
 from fieldround.products.schemas import UnitPrice
 
@@ -21,29 +27,16 @@ MAX_CATEGORY_FACINGS = 99_999
 QuestionText = Annotated[str, limit_text(MAX_QUESTION_LENGTH, min_length=1)]
 
 
-def check_distinct_ids(ids: Sequence[UUID]) -> Sequence[UUID]:
-    if len(set(ids)) < len(ids):
-        raise ValueError("Each id may appear once only")
-    return ids
-
-
 class AuditQuestion(Schema):
     id: UUID
     text: QuestionText
     kind: AuditQuestionKind
 
 
-def check_distinct_questions(questions: list[AuditQuestion]) -> list[AuditQuestion]:
-    check_distinct_ids([question.id for question in questions])
-    return questions
-
-
 ProductIds = Annotated[
-    list[UUID],
-    Field(min_length=1, max_length=MAX_PRODUCT_COUNT),
-    AfterValidator(check_distinct_ids),
+    list[UUID], Field(min_length=1, max_length=MAX_PRODUCT_COUNT), require_distinct()
 ]
-QuestionListRules = (Field(max_length=MAX_QUESTION_COUNT), AfterValidator(check_distinct_questions))
+QuestionListRules = (Field(max_length=MAX_QUESTION_COUNT), require_distinct("id"))
 
 
 class AuditTemplate(RecordSchema):
@@ -93,11 +86,6 @@ class AuditAnswer(AuditQuestion):
         return self
 
 
-def check_distinct_lines(lines: list[AuditLine]) -> list[AuditLine]:
-    check_distinct_ids([line.product_id for line in lines])
-    return lines
-
-
 class Audit(OwnedRecordSchema):
     client_id: UUID
     client_name: str = Field(description="The client itself can be outside the member's scope.")
@@ -117,17 +105,15 @@ class AuditUpdate(Schema):
     lines: Annotated[
         list[AuditLine],
         Field(min_length=1, max_length=MAX_PRODUCT_COUNT),
-        AfterValidator(check_distinct_lines),
+        require_distinct("product_id"),
     ]
     category_facings: int = Field(ge=0, le=MAX_CATEGORY_FACINGS, strict=True)
     answers: Annotated[list[AuditAnswer], *QuestionListRules]
     photo_urls: PhotoUrls
 
 
-class AuditCreate(AuditUpdate):
-    id: UUID
-    client_id: UUID
-    visit_id: UUID | None = None
+class AuditCreate(AuditUpdate, ClientWorkCreate):
+    pass
 
 
 class OutOfStockProduct(Schema):

@@ -5,15 +5,14 @@ from uuid import UUID
 
 from fieldround.audits.client_summary import refresh_audit_summary
 from fieldround.audits.models import AuditLineRow, AuditRow
-from fieldround.audits.products import check_product_ids
 from fieldround.audits.schemas import AuditCreate, AuditUpdate
-from fieldround.clients.models import ClientRow
 from fieldround.core.conflicts import apply_changes
 from fieldround.core.context import Context
 from fieldround.core.errors import ConflictError, InvalidInputError
-from fieldround.core.records import add_record, get_company_record, get_own_record
+from fieldround.core.records import add_record, get_own_record
 from fieldround.media.service import attach_photos, detach_other_photos
-from fieldround.visits.ownership import resolve_visit_id
+from fieldround.products.references import require_products
+from fieldround.visits.client_work import build_client_work_values
 
 
 def sum_own_facings(body: AuditUpdate) -> int:
@@ -37,7 +36,7 @@ def build_audit_values(body: AuditUpdate) -> dict[str, Any]:
 
 
 def check_audit(context: Context, body: AuditUpdate) -> None:
-    check_product_ids(context, [line.product_id for line in body.lines], "lines")
+    require_products(context, [line.product_id for line in body.lines])
     own_facings = sum_own_facings(body)
     if own_facings > body.category_facings:
         message = f"Must be at least the {own_facings} facings of the audited products"
@@ -54,17 +53,8 @@ def complete_write(context: Context, audit: AuditRow) -> AuditRow:
 
 
 def create_audit(context: Context, body: AuditCreate) -> AuditRow:
-    client = get_company_record(context, ClientRow, body.client_id)
+    audit = AuditRow(**build_client_work_values(context, body), **build_audit_values(body))
     check_audit(context, body)
-    audit = AuditRow(
-        id=body.id,
-        member_id=context.member.id,
-        client_id=client.id,
-        client_name=client.name,
-        visit_id=resolve_visit_id(context, body.visit_id, client.id),
-        date=context.entry_date,
-        **build_audit_values(body),
-    )
     return complete_write(context, add_record(context, audit))
 
 

@@ -7,7 +7,7 @@ from fieldround.clients.models import ClientRow
 from fieldround.clients.schemas import Client, ClientCreate, ClientReview, ClientUpdate
 from fieldround.clients.sync import CLIENTS
 from fieldround.core.fields import SearchText
-from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.pagination import PageQuery
 from fieldround.core.records import get_record, select_in_scope
 from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
@@ -22,8 +22,7 @@ SORT_KEY = (ClientRow.name, ClientRow.id)
 @run_in_transaction
 def list_clients(context: ReadContext, page: PageQuery) -> Page[Client]:
     statement = select_in_scope(context, ClientRow)
-    rows, next_cursor = fetch_page(context.session, statement, page, SORT_KEY)
-    return Page(items=CLIENTS.serialize_rows(context, rows), next_cursor=next_cursor)
+    return CLIENTS.fetch_page(context, statement, page, SORT_KEY)
 
 
 @router.get("/search")
@@ -31,8 +30,7 @@ def list_clients(context: ReadContext, page: PageQuery) -> Page[Client]:
 def search_clients(context: ReadContext, q: SearchText, page: PageQuery) -> Page[Client]:
     """The active clients that match `q`, for address suggestions."""
     statement = service.select_matching_clients(context, q)
-    rows, next_cursor = fetch_page(context.session, statement, page, SORT_KEY)
-    return Page(items=CLIENTS.serialize_rows(context, rows), next_cursor=next_cursor)
+    return CLIENTS.fetch_page(context, statement, page, SORT_KEY)
 
 
 @router.get("/{id}")

@@ -17,10 +17,8 @@ from fieldround.core.fields import (
     Phone,
     limit_text,
 )
-from fieldround.core.limits import MAX_ACCOUNT_AMOUNT
+from fieldround.core.limits import MAX_ACCOUNT_AMOUNT, MAX_REVIEW_BATCH_SIZE
 from fieldround.core.schemas import OMITTED, PatchSchema, RecordSchema, Schema
-
-MAX_REVIEW_BATCH_SIZE = 500
 
 ClientCode = Annotated[str, limit_text(MAX_CODE_LENGTH, min_length=1)]
 Address = Annotated[str, limit_text(MAX_ADDRESS_LENGTH)]

@@ -4,7 +4,7 @@ from pydantic import AfterValidator, Field
 
 from fieldround.companies.codes import normalize_code
 from fieldround.companies.models import TravelMode
-from fieldround.core.fields import DecimalString, Instant, Name, limit_text
+from fieldround.core.fields import DecimalString, Instant, Name, limit_text, require_distinct
 from fieldround.core.schemas import OMITTED, PatchSchema, RecordSchema, Schema
 from fieldround.regions.schemas import CurrencyCode, TimezoneName
 
@@ -14,12 +14,6 @@ MAX_MILEAGE_RATE = 100_000
 class MileageRate(Schema):
     mode: TravelMode
     rate_per_km: Annotated[DecimalString, Field(gt=0, le=MAX_MILEAGE_RATE, decimal_places=4)]
-
-
-def check_unique_modes(rates: list[MileageRate]) -> list[MileageRate]:
-    if len({rate.mode for rate in rates}) < len(rates):
-        raise ValueError("Each mode may appear only once")
-    return rates
 
 
 class CompanyCreate(Schema):
@@ -34,7 +28,7 @@ class CompanyUpdate(PatchSchema):
     timezone: TimezoneName = OMITTED
     # Replaces all rates.
     mileage_rates: Annotated[
-        list[MileageRate], Field(max_length=len(TravelMode)), AfterValidator(check_unique_modes)
+        list[MileageRate], Field(max_length=len(TravelMode)), require_distinct("mode")
     ] = OMITTED
 
 

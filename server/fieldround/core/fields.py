@@ -15,6 +15,7 @@ from pydantic import (
     StringConstraints,
     WithJsonSchema,
 )
+from pydantic.alias_generators import to_camel
 
 from fieldround.core import limits
 from fieldround.core.clock import format_instant, normalize_instant
@@ -29,6 +30,19 @@ ZERO_MONEY = Decimal("0.00")
 def limit_text(max_length: int, *, min_length: int = 0) -> StringConstraints:
     """Use as `Annotated[str, limit_text(200)]`. Surrounding whitespace is removed first."""
     return StringConstraints(strip_whitespace=True, min_length=min_length, max_length=max_length)
+
+
+def require_distinct(attribute: str | None = None) -> AfterValidator:
+    """Use as `Annotated[list[Line], require_distinct("product_id")]`. None compares the items."""
+    description = f"`{to_camel(attribute)}`" if attribute else "item"
+
+    def check_distinct(items: list[object]) -> list[object]:
+        values = {getattr(item, attribute) if attribute else item for item in items}
+        if len(values) < len(items):
+            raise ValueError(f"Each {description} may appear only once")
+        return items
+
+    return AfterValidator(check_distinct)
 
 
 def check_year(value: DateT) -> DateT:

@@ -32,3 +32,21 @@ class TeamFilter:
         if self.member_id != get_former_member_id(context.company.id):
             get_record(context, MemberRow, self.member_id)
         return statement.filter_by(member_id=self.member_id)
+
+
+@dataclass(frozen=True)
+class ClientWorkFilter(TeamFilter):
+    """For records that a member makes at a client, optionally during a visit."""
+
+    client_id: Annotated[UUID | None, Query(alias="clientId")] = None
+    visit_id: Annotated[UUID | None, Query(alias="visitId")] = None
+
+    def select_rows(
+        self, context: Context, model: type[OwnedRecordT], date_column: SQLColumnExpression[date]
+    ) -> Select[OwnedRecordT]:
+        statement = super().select_rows(context, model, date_column)
+        if self.client_id:
+            statement = statement.filter_by(client_id=self.client_id)
+        if self.visit_id:
+            statement = statement.filter_by(visit_id=self.visit_id)
+        return statement

@@ -83,8 +83,6 @@ async def parse_write_call(
 ReadContext = Annotated[Context, Depends(parse_call)]
 # Holds the company's write lock, and honours the idempotency and conflict headers.
 WriteContext = Annotated[Context, Depends(parse_write_call)]
-# For writes that must not wait for the lock or hold it for long: uploads, passwords.
-UnlockedWriteContext = Annotated[Context, Depends(parse_call)]
 
 
 def create_context(session: Session, call: Call) -> Context:

@@ -47,6 +47,14 @@ class OwnedRecordSchema(RecordSchema):
     received_at: Instant
 
 
+class ClientWorkCreate(Schema):
+    """The body that creates a record at a client, optionally during a visit."""
+
+    id: UUID
+    client_id: UUID
+    visit_id: UUID | None = None
+
+
 class Page(Schema, Generic[ItemT]):
     items: list[ItemT]
     next_cursor: str | None

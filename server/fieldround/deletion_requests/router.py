@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from fieldround.core.mail import Mailer
-from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.pagination import PageQuery
 from fieldround.core.records import get_record, select_in_scope
 from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
@@ -36,8 +36,7 @@ def list_deletion_requests(
     statement = select_in_scope(context, DeletionRequestRow)
     if status:
         statement = statement.filter_by(status=status)
-    rows, next_cursor = fetch_page(context.session, statement, page, SORT_KEY, descending=True)
-    return Page(items=DELETION_REQUESTS.serialize_rows(context, rows), next_cursor=next_cursor)
+    return DELETION_REQUESTS.fetch_page(context, statement, page, SORT_KEY, descending=True)
 
 
 @router.get("/{id}")

@@ -9,9 +9,9 @@ from fieldround.deletion_requests.mail import build_refusal_mail
 from fieldround.deletion_requests.models import DeletionRequestRow, DeletionRequestStatus
 from fieldround.deletion_requests.schemas import DeletionRequestCreate
 from fieldround.erasure.service import start_member_erasure
+from fieldround.members.admins import list_admin_ids
 from fieldround.members.models import MemberRow
 from fieldround.notifications.models import NotificationKind
-from fieldround.notifications.recipients import list_admin_ids
 from fieldround.notifications.service import notify_members
 
 

@@ -16,9 +16,9 @@ from fieldround.core.revisions import add_tombstone
 from fieldround.erasure.models import ErasureJobRow
 from fieldround.erasure.tasks import run_erasure_jobs
 from fieldround.invitations.models import InvitationRow
+from fieldround.members.admins import is_only_admin
 from fieldround.members.assignment import reassign_direct_reports
 from fieldround.members.models import FORMER_MEMBER_NAME, MemberRow, Role
-from fieldround.notifications.recipients import list_admin_ids
 
 
 def scrub_account(session: Session, account: AccountRow) -> None:
@@ -54,7 +54,7 @@ def start_job(session: Session, member: MemberRow, *, deletes_company: bool) -> 
 def start_member_erasure(context: Context, member: MemberRow) -> None:
     """The caller is an admin."""
     session = context.session
-    if list_admin_ids(context) == [member.id]:
+    if is_only_admin(context, member):
         raise ConflictError("other_admin_required", "The last active admin cannot be erased.")
     reassign_direct_reports(session, member)
     invitations = select_in_scope(context, InvitationRow).filter_by(email=member.email)

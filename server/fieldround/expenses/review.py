@@ -1,4 +1,4 @@
-from sqlalchemy import ColumnElement, and_, exists, false, func, select
+from sqlalchemy import ColumnElement, and_, false, func
 
 from fieldround.core.context import Context
 from fieldround.core.errors import ForbiddenError, require_field
@@ -6,17 +6,7 @@ from fieldround.core.records import get_records, select_in_scope
 from fieldround.expenses.models import ExpenseRow, ExpenseStatus
 from fieldround.expenses.notifications import notify_expense_status
 from fieldround.expenses.schemas import ExpenseQueueSummary, ExpenseReview
-from fieldround.members.models import MemberRow, Role
-
-
-def is_only_admin(context: Context) -> bool:
-    has_other_admin = exists().where(
-        MemberRow.company_id == context.company.id,
-        MemberRow.role == Role.ADMIN,
-        MemberRow.active,
-        MemberRow.id != context.member.id,
-    )
-    return context.member.role is Role.ADMIN and not context.session.scalar(select(has_other_admin))
+from fieldround.members.admins import is_only_admin
 
 
 def build_queue_condition(context: Context) -> ColumnElement[bool]:
@@ -24,7 +14,7 @@ def build_queue_condition(context: Context) -> ColumnElement[bool]:
     if not context.is_manager:
         return false()
     is_submitted = ExpenseRow.status == ExpenseStatus.SUBMITTED
-    if is_only_admin(context):
+    if is_only_admin(context, context.member):
         return is_submitted
     return and_(is_submitted, ExpenseRow.member_id != context.member.id)
 
@@ -43,7 +33,8 @@ def review_expenses(context: Context, body: ExpenseReview) -> list[ExpenseRow]:
     reason = require_field("reason", body.reason) if body.status is ExpenseStatus.REJECTED else None
     expected_amounts = {item.id: item.amount for item in body.expenses}
     expenses = get_records(context, ExpenseRow, list(expected_amounts))
-    if any(row.member_id == context.member.id for row in expenses) and not is_only_admin(context):
+    has_own_expense = any(row.member_id == context.member.id for row in expenses)
+    if has_own_expense and not is_only_admin(context, context.member):
         raise ForbiddenError("own_expense", "Another manager or admin must decide this expense.")
 
     decided_expenses = [

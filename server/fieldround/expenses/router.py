@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends
 
-from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.pagination import PageQuery
 from fieldround.core.records import get_record
 from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
@@ -38,8 +38,7 @@ def list_expenses(
 ) -> Page[Expense]:
     """Newest first. A draft is listed only for its owner."""
     statement = select_expenses(context, filters)
-    rows, next_cursor = fetch_page(context.session, statement, page, SORT_KEY, descending=True)
-    return Page(items=EXPENSES.serialize_rows(context, rows), next_cursor=next_cursor)
+    return EXPENSES.fetch_page(context, statement, page, SORT_KEY, descending=True)
 
 
 @router.get("/queue-summary")

@@ -6,9 +6,9 @@ from fieldround.expenses.tracked_distance import refresh_tracked_distances
 
 
 @celery_app.task
-def refresh_claims() -> None:
+def refresh_claim_distances() -> None:
     run_for_each_company("Tracked distance refresh", refresh_tracked_distances)
 
 
 # Pings are uploaded apart from the outbox, so they can arrive after their day's claim.
-schedule_task(refresh_claims, crontab())
+schedule_task(refresh_claim_distances, crontab())

@@ -1,15 +1,15 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Depends
 
-from fieldround.core.filters import TeamFilter
-from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.pagination import PageQuery
 from fieldround.core.records import get_own_record, get_record
 from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
 from fieldround.field_reports import service
-from fieldround.field_reports.models import FieldReportRow, FieldReportType
+from fieldround.field_reports.filters import FieldReportFilter, select_field_reports
+from fieldround.field_reports.models import FieldReportRow
 from fieldround.field_reports.schemas import FieldReport, FieldReportCreate, FieldReportUpdate
 from fieldround.field_reports.sync import FIELD_REPORTS
 
@@ -27,20 +27,11 @@ def create_field_report(context: WriteContext, body: FieldReportCreate) -> Field
 @router.get("")
 @run_in_transaction
 def list_field_reports(
-    context: ReadContext,
-    page: PageQuery,
-    filters: Annotated[TeamFilter, Depends()],
-    report_type: Annotated[FieldReportType | None, Query(alias="type")] = None,
-    client_id: Annotated[UUID | None, Query(alias="clientId")] = None,
+    context: ReadContext, page: PageQuery, filters: Annotated[FieldReportFilter, Depends()]
 ) -> Page[FieldReport]:
     """Newest first."""
-    statement = filters.select_rows(context, FieldReportRow, FieldReportRow.date)
-    if report_type:
-        statement = statement.filter_by(type=report_type)
-    if client_id:
-        statement = statement.filter_by(client_id=client_id)
-    rows, next_cursor = fetch_page(context.session, statement, page, SORT_KEY, descending=True)
-    return Page(items=FIELD_REPORTS.serialize_rows(context, rows), next_cursor=next_cursor)
+    statement = select_field_reports(context, filters)
+    return FIELD_REPORTS.fetch_page(context, statement, page, SORT_KEY, descending=True)
 
 
 @router.get("/{id}")

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from fieldround.core.fields import SearchText
-from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.pagination import PageQuery
 from fieldround.core.records import contains_text, get_record, select_in_scope
 from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
@@ -16,6 +16,8 @@ from fieldround.sync.record_set import RecordSet
 
 router = APIRouter(prefix="/members", tags=["members"])
 
+SORT_KEY = (MemberRow.name, MemberRow.id)
+
 
 @router.get("")
 @run_in_transaction
@@ -23,8 +25,7 @@ def list_members(context: ReadContext, page: PageQuery, q: SearchText = "") -> P
     statement = select_in_scope(context, MemberRow)
     if q:
         statement = statement.where(contains_text(MemberRow.name, q))
-    rows, next_cursor = fetch_page(context.session, statement, page, [MemberRow.name, MemberRow.id])
-    return Page(items=MEMBERS.serialize_rows(context, rows), next_cursor=next_cursor)
+    return MEMBERS.fetch_page(context, statement, page, SORT_KEY)
 
 
 @router.get("/{id}")

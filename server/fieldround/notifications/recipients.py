@@ -1,16 +1,8 @@
 from uuid import UUID
 
-from sqlalchemy import select
-
 from fieldround.core.context import Context
+from fieldround.members.admins import list_admin_ids
 from fieldround.members.models import MemberRow, Role
-
-
-def list_admin_ids(context: Context) -> list[UUID]:
-    statement = select(MemberRow.id).filter_by(
-        company_id=context.company.id, role=Role.ADMIN, active=True
-    )
-    return list(context.session.scalars(statement))
 
 
 def list_approver_ids(context: Context) -> list[UUID]:

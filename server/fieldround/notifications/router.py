@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.pagination import PageQuery
 from fieldround.core.records import select_in_scope
 from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
@@ -13,6 +13,8 @@ from fieldround.notifications.sync import NOTIFICATIONS
 from fieldround.sync.record_set import RecordSet
 
 router = APIRouter(prefix="/notifications", tags=["notifications"])
+
+SORT_KEY = (NotificationRow.received_at, NotificationRow.id)
 
 
 @router.get("")
@@ -26,9 +28,7 @@ def list_notifications(
     statement = select_in_scope(context, NotificationRow)
     if is_read is not None:
         statement = statement.filter_by(is_read=is_read)
-    sort_key = (NotificationRow.received_at, NotificationRow.id)
-    rows, next_cursor = fetch_page(context.session, statement, page, sort_key, descending=True)
-    return Page(items=NOTIFICATIONS.serialize_rows(context, rows), next_cursor=next_cursor)
+    return NOTIFICATIONS.fetch_page(context, statement, page, SORT_KEY, descending=True)
 
 
 @router.post("/read")

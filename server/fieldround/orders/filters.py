@@ -8,18 +8,16 @@ from sqlalchemy.types import String
 
 from fieldround.core.context import Context
 from fieldround.core.fields import SearchText
-from fieldround.core.filters import TeamFilter
+from fieldround.core.filters import ClientWorkFilter
 from fieldround.core.records import contains_text
 from fieldround.orders.delivery import build_awaiting_condition
 from fieldround.orders.models import OrderRow, OrderStatus
 
 
 @dataclass(frozen=True)
-class OrderFilter(TeamFilter):
+class OrderFilter(ClientWorkFilter):
     """The query parameters of the order list."""
 
-    client_id: Annotated[UUID | None, Query(alias="clientId")] = None
-    visit_id: Annotated[UUID | None, Query(alias="visitId")] = None
     awaiting_distributor_id: Annotated[
         UUID | None,
         Query(
@@ -40,10 +38,6 @@ def build_word_condition(word: str) -> ColumnElement[bool]:
 
 def select_orders(context: Context, filters: OrderFilter) -> Select[OrderRow]:
     statement = filters.select_rows(context, OrderRow, OrderRow.date)
-    if filters.client_id:
-        statement = statement.filter_by(client_id=filters.client_id)
-    if filters.visit_id:
-        statement = statement.filter_by(visit_id=filters.visit_id)
     if filters.awaiting_distributor_id:
         statement = statement.where(build_awaiting_condition(filters.awaiting_distributor_id))
     if filters.status:

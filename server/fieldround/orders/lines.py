@@ -1,7 +1,4 @@
 from collections.abc import Sequence
-from uuid import UUID
-
-from sqlalchemy import select
 
 from fieldround.core.context import Context
 from fieldround.core.errors import InvalidInputError
@@ -9,6 +6,7 @@ from fieldround.orders.models import OrderLineRow, OrderRow
 from fieldround.orders.schemas import CatalogEntry, OrderLineInput
 from fieldround.orders.totals import MAX_ORDER_TOTAL, calculate_line_total, calculate_totals
 from fieldround.products.models import ProductRow
+from fieldround.products.references import require_products
 
 
 def build_lines(inputs: Sequence[OrderLineInput]) -> list[OrderLineRow]:
@@ -22,20 +20,8 @@ def build_lines(inputs: Sequence[OrderLineInput]) -> list[OrderLineRow]:
     ]
 
 
-def load_products(context: Context, lines: Sequence[OrderLineRow]) -> dict[UUID, ProductRow]:
-    statement = select(ProductRow).where(
-        ProductRow.company_id == context.company.id,
-        ProductRow.id.in_([line.product_id for line in lines]),
-    )
-    return {product.id: product for product in context.session.scalars(statement)}
-
-
 def check_lines(context: Context, lines: Sequence[OrderLineRow]) -> None:
-    products = load_products(context, lines)
-    for line in lines:
-        if line.product_id not in products:
-            field = f"lines.{line.position}.productId"
-            raise InvalidInputError.for_field(field, "This product does not exist")
+    require_products(context, [line.product_id for line in lines])
     if calculate_totals(lines).total > MAX_ORDER_TOTAL:
         raise InvalidInputError.for_field("lines", f"The limit of the total is {MAX_ORDER_TOTAL:,}")
 

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends
 
-from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.pagination import PageQuery
 from fieldround.core.records import get_record
 from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
@@ -32,8 +32,7 @@ def list_orders(
 ) -> Page[Order]:
     """Newest first. Both dates are inclusive. `q` matches the client's name or the number."""
     statement = select_orders(context, filters)
-    rows, next_cursor = fetch_page(context.session, statement, page, SORT_KEY, descending=True)
-    return Page(items=ORDERS.serialize_rows(context, rows), next_cursor=next_cursor)
+    return ORDERS.fetch_page(context, statement, page, SORT_KEY, descending=True)
 
 
 @router.post("/review")

@@ -1,13 +1,27 @@
 from datetime import date
 from decimal import Decimal
-from typing import Annotated, Literal, Protocol
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
-from fieldround.core.fields import DecimalString, Instant, Name, Note, Percentage, RequiredNote
+from fieldround.core.fields import (
+    DecimalString,
+    Instant,
+    Name,
+    Note,
+    Percentage,
+    RequiredNote,
+    require_distinct,
+)
 from fieldround.core.limits import MAX_REVIEW_BATCH_SIZE
-from fieldround.core.schemas import OMITTED, OwnedRecordSchema, PatchSchema, Schema
+from fieldround.core.schemas import (
+    OMITTED,
+    ClientWorkCreate,
+    OwnedRecordSchema,
+    PatchSchema,
+    Schema,
+)
 from fieldround.orders.models import OrderChannel, OrderStatus
 from fieldround.products.schemas import TaxRate, UnitPrice
 
@@ -74,25 +88,12 @@ class OrderLineInput(Schema):
     tax_pct: TaxRate
 
 
-class ProductLine(Protocol):
-    product_id: UUID
-
-
-def check_distinct_products(lines: list[ProductLine]) -> list[ProductLine]:
-    if len({line.product_id for line in lines}) < len(lines):
-        raise ValueError("Each `productId` may appear on one line only")
-    return lines
-
-
 OrderLinesInput = Annotated[
-    list[OrderLineInput], Field(max_length=MAX_LINE_COUNT), AfterValidator(check_distinct_products)
+    list[OrderLineInput], Field(max_length=MAX_LINE_COUNT), require_distinct("product_id")
 ]
 
 
-class OrderCreate(Schema):
-    id: UUID
-    client_id: UUID
-    visit_id: UUID | None = None
+class OrderCreate(ClientWorkCreate):
     status: OwnerStatus
     lines: OrderLinesInput
     note: Note = ""

@@ -4,24 +4,23 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from fieldround.clients.models import ClientRow
 from fieldround.core.conflicts import apply_changes
 from fieldround.core.context import Context
 from fieldround.core.errors import ConflictError, InvalidInputError
-from fieldround.core.records import add_record, get_company_record, get_own_record
+from fieldround.core.records import add_record, get_own_record
 from fieldround.orders.channel import assign_channel
 from fieldround.orders.client_summary import refresh_order_summary
 from fieldround.orders.lines import (
     build_lines,
     check_lines,
-    load_products,
     record_catalog_difference,
     update_totals,
 )
 from fieldround.orders.models import OrderRow, OrderStatus
 from fieldround.orders.notifications import notify_order_status
 from fieldround.orders.schemas import OrderCreate, OrderUpdate
-from fieldround.visits.ownership import resolve_visit_id
+from fieldround.products.references import require_products
+from fieldround.visits.client_work import build_client_work_values
 
 
 def get_next_number(context: Context) -> int:
@@ -33,7 +32,7 @@ def get_next_number(context: Context) -> int:
 def submit_order(context: Context, order: OrderRow) -> None:
     if not order.lines:
         raise InvalidInputError.for_field("lines", "An order needs at least one product")
-    products = load_products(context, order.lines)
+    products = require_products(context, [line.product_id for line in order.lines])
     order.number = get_next_number(context)
     order.status = OrderStatus.SUBMITTED
     order.ordered_at, order.date = context.entered_at, context.entry_date
@@ -46,16 +45,10 @@ def submit_order(context: Context, order: OrderRow) -> None:
 
 
 def create_order(context: Context, body: OrderCreate) -> OrderRow:
-    client = get_company_record(context, ClientRow, body.client_id)
     order = OrderRow(
-        id=body.id,
-        member_id=context.member.id,
-        client_id=client.id,
-        client_name=client.name,
-        visit_id=resolve_visit_id(context, body.visit_id, client.id),
+        **build_client_work_values(context, body),
         status=OrderStatus.DRAFT,
         ordered_at=context.entered_at,
-        date=context.entry_date,
         lines=build_lines(body.lines),
         note=body.note,
     )

@@ -3,13 +3,12 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends
 
-from fieldround.core.filters import TeamFilter
-from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.filters import ClientWorkFilter, TeamFilter
+from fieldround.core.pagination import PageQuery
 from fieldround.core.records import get_record
 from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
 from fieldround.payments import collections, service
-from fieldround.payments.filters import PaymentFilter, select_payments
 from fieldround.payments.models import PaymentRow
 from fieldround.payments.schemas import (
     CollectionTotals,
@@ -36,12 +35,11 @@ def create_payment(context: WriteContext, body: PaymentCreate) -> Payment:
 @router.get("")
 @run_in_transaction
 def list_payments(
-    context: ReadContext, page: PageQuery, filters: Annotated[PaymentFilter, Depends()]
+    context: ReadContext, page: PageQuery, filters: Annotated[ClientWorkFilter, Depends()]
 ) -> Page[Payment]:
     """Newest first, including voided payments."""
-    statement = select_payments(context, filters)
-    rows, next_cursor = fetch_page(context.session, statement, page, SORT_KEY, descending=True)
-    return Page(items=PAYMENTS.serialize_rows(context, rows), next_cursor=next_cursor)
+    statement = filters.select_rows(context, PaymentRow, PaymentRow.date)
+    return PAYMENTS.fetch_page(context, statement, page, SORT_KEY, descending=True)
 
 
 @router.get("/collections")

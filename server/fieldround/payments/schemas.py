@@ -6,7 +6,7 @@ from pydantic import Field
 
 from fieldround.core.fields import DecimalString, Instant, Money, RequiredNote, limit_text
 from fieldround.core.limits import MAX_ACCOUNT_AMOUNT
-from fieldround.core.schemas import OwnedRecordSchema, Schema
+from fieldround.core.schemas import ClientWorkCreate, OwnedRecordSchema, Schema
 from fieldround.media.schemas import PhotoUrl
 from fieldround.payments.models import MAX_REFERENCE_LENGTH, PaymentMethod, PaymentStatus
 
@@ -26,10 +26,7 @@ class Payment(OwnedRecordSchema):
     void_reason: str | None
 
 
-class PaymentCreate(Schema):
-    id: UUID
-    client_id: UUID
-    visit_id: UUID | None = None
+class PaymentCreate(ClientWorkCreate):
     amount: Annotated[Money, Field(gt=0, le=MAX_ACCOUNT_AMOUNT)]
     method: PaymentMethod
     reference: Annotated[str, limit_text(MAX_REFERENCE_LENGTH)] = Field(

@@ -1,30 +1,22 @@
 from uuid import UUID
 
 from fieldround.balances.ledger import refresh_ledger
-from fieldround.clients.models import ClientRow
 from fieldround.core.context import Context
 from fieldround.core.errors import InvalidInputError
-from fieldround.core.records import add_record, get_company_record, get_record
+from fieldround.core.records import add_record, get_record
 from fieldround.media.service import attach_photos
 from fieldround.notifications.models import NotificationKind
 from fieldround.notifications.service import notify_members
 from fieldround.payments.models import PaymentMethod, PaymentRow, PaymentStatus
 from fieldround.payments.schemas import PaymentCreate, PaymentVoid
-from fieldround.visits.ownership import resolve_visit_id
+from fieldround.visits.client_work import build_client_work_values
 
 
 def create_payment(context: Context, body: PaymentCreate) -> PaymentRow:
-    """Any client of the company is accepted, so that a queued payment survives a scope change."""
     if body.method is not PaymentMethod.CASH and not body.reference:
         raise InvalidInputError.for_field("reference", f"Required when `method` is {body.method}")
-    client = get_company_record(context, ClientRow, body.client_id)
     payment = PaymentRow(
-        id=body.id,
-        member_id=context.member.id,
-        client_id=client.id,
-        client_name=client.name,
-        visit_id=resolve_visit_id(context, body.visit_id, client.id),
-        date=context.entry_date,
+        **build_client_work_values(context, body),
         amount=body.amount,
         method=body.method,
         reference=body.reference,
@@ -32,7 +24,7 @@ def create_payment(context: Context, body: PaymentCreate) -> PaymentRow:
     )
     add_record(context, payment)
     attach_photos(context, payment, [payment.photo_url], field="photoUrl")
-    refresh_ledger(context.session, client.id)
+    refresh_ledger(context.session, payment.client_id)
     return payment
 
 

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.pagination import PageQuery
 from fieldround.core.records import get_record, select_in_scope
 from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
@@ -13,14 +13,14 @@ from fieldround.products.sync import PRODUCTS
 
 router = APIRouter(prefix="/products", tags=["products"])
 
+SORT_KEY = (ProductRow.name, ProductRow.id)
+
 
 @router.get("")
 @run_in_transaction
 def list_products(context: ReadContext, page: PageQuery) -> Page[Product]:
     statement = select_in_scope(context, ProductRow)
-    sort_key = (ProductRow.name, ProductRow.id)
-    rows, next_cursor = fetch_page(context.session, statement, page, sort_key)
-    return Page(items=PRODUCTS.serialize_rows(context, rows), next_cursor=next_cursor)
+    return PRODUCTS.fetch_page(context, statement, page, SORT_KEY)
 
 
 @router.get("/{id}")

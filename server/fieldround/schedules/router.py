@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.pagination import PageQuery
 from fieldround.core.records import get_record
 from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
@@ -32,8 +32,7 @@ def list_schedules(
     """Schedules in the caller's scope, by name."""
     statement = service.select_schedules(context, member_id)
     sort_key = (ScheduleRow.name, ScheduleRow.id)
-    rows, next_cursor = fetch_page(context.session, statement, page, sort_key)
-    return Page(items=SCHEDULES.serialize_rows(context, rows), next_cursor=next_cursor)
+    return SCHEDULES.fetch_page(context, statement, page, sort_key)
 
 
 @router.get("/{id}")

@@ -2,31 +2,25 @@ from datetime import date
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, PlainSerializer
+from pydantic import Field, PlainSerializer
 
-from fieldround.core.fields import BusinessDate, Name
+from fieldround.core.fields import BusinessDate, Name, require_distinct
 from fieldround.core.schemas import OMITTED, OwnedRecordSchema, PatchSchema, Schema
 from fieldround.visits.schemas import MAX_VISITS_PER_DAY
 
 MAX_INTERVAL_WEEKS = 4
 
 
-def check_distinct(values: list[object]) -> list[object]:
-    if len(set(values)) < len(values):
-        raise ValueError("Must not contain duplicates")
-    return values
-
-
 # Each id is dumped as a string, for the JSON column.
 ClientIds = Annotated[
     list[Annotated[UUID, PlainSerializer(str, return_type=str)]],
     Field(min_length=1, max_length=MAX_VISITS_PER_DAY),
-    AfterValidator(check_distinct),
+    require_distinct(),
 ]
 Weekdays = Annotated[
     list[Annotated[int, Field(ge=1, le=7)]],
     Field(min_length=1, max_length=7, description="ISO numbers: Monday is 1."),
-    AfterValidator(check_distinct),
+    require_distinct(),
 ]
 IntervalWeeks = Annotated[int, Field(ge=1, le=MAX_INTERVAL_WEEKS)]
 

@@ -1,10 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Depends
 
-from fieldround.core.filters import TeamFilter
-from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.filters import ClientWorkFilter
+from fieldround.core.pagination import PageQuery
 from fieldround.core.records import get_record
 from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
@@ -27,20 +27,11 @@ def create_stock_count(context: WriteContext, body: StockCountCreate) -> StockCo
 @router.get("")
 @run_in_transaction
 def list_stock_counts(
-    context: ReadContext,
-    page: PageQuery,
-    filters: Annotated[TeamFilter, Depends()],
-    client_id: Annotated[UUID | None, Query(alias="clientId")] = None,
-    visit_id: Annotated[UUID | None, Query(alias="visitId")] = None,
+    context: ReadContext, page: PageQuery, filters: Annotated[ClientWorkFilter, Depends()]
 ) -> Page[StockCount]:
     """Newest first."""
     statement = filters.select_rows(context, StockCountRow, StockCountRow.date)
-    if client_id:
-        statement = statement.filter_by(client_id=client_id)
-    if visit_id:
-        statement = statement.filter_by(visit_id=visit_id)
-    rows, next_cursor = fetch_page(context.session, statement, page, SORT_KEY, descending=True)
-    return Page(items=STOCK_COUNTS.serialize_rows(context, rows), next_cursor=next_cursor)
+    return STOCK_COUNTS.fetch_page(context, statement, page, SORT_KEY, descending=True)
 
 
 @router.get("/{id}")

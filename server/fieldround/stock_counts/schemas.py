@@ -2,10 +2,10 @@ from datetime import date
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
-from fieldround.core.schemas import OwnedRecordSchema, Schema
-from fieldround.orders.schemas import check_distinct_products
+from fieldround.core.fields import require_distinct
+from fieldround.core.schemas import ClientWorkCreate, OwnedRecordSchema, Schema
 
 MAX_COUNTED_QTY = 9_999_999
 MAX_COUNTED_PRODUCT_COUNT = 2_000
@@ -31,14 +31,11 @@ class StockCountLineInput(Schema):
     qty: int = Field(ge=0, le=MAX_COUNTED_QTY, strict=True)
 
 
-class StockCountCreate(Schema):
+class StockCountCreate(ClientWorkCreate):
     """A product that has no line keeps its stock."""
 
-    id: UUID
-    client_id: UUID
-    visit_id: UUID | None = None
     lines: Annotated[
         list[StockCountLineInput],
         Field(min_length=1, max_length=MAX_COUNTED_PRODUCT_COUNT),
-        AfterValidator(check_distinct_products),
+        require_distinct("product_id"),
     ]

@@ -10,8 +10,9 @@ from sqlalchemy import ColumnElement, Select
 from fieldround.core.company_time import get_recent_start_date
 from fieldround.core.context import Context
 from fieldround.core.models import Record
+from fieldround.core.pagination import PageRequest, SortKey, fetch_page
 from fieldround.core.records import select_in_scope
-from fieldround.core.schemas import RecordSchema
+from fieldround.core.schemas import Page, RecordSchema
 
 RecordT = TypeVar("RecordT", bound=Record)
 SchemaT = TypeVar("SchemaT", bound=RecordSchema)
@@ -42,6 +43,21 @@ class SyncedEntity(Generic[RecordT, SchemaT]):
         """Flush first, so that changed rows carry their new revision."""
         context.session.flush()
         return self.serializer(context, rows) if rows else []
+
+    def fetch_page(
+        self,
+        context: Context,
+        statement: Select[RecordT],
+        page: PageRequest,
+        sort_key: SortKey,
+        *,
+        descending: bool = False,
+    ) -> Page[SchemaT]:
+        """Return the response of a list route."""
+        rows, next_cursor = fetch_page(
+            context.session, statement, page, sort_key, descending=descending
+        )
+        return Page(items=self.serialize_rows(context, rows), next_cursor=next_cursor)
 
     def serialize_row(self, context: Context, row: RecordT) -> SchemaT:
         return self.serialize_rows(context, [row])[0]

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends
 
-from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.pagination import PageQuery
 from fieldround.core.records import get_record
 from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
@@ -30,14 +30,13 @@ def list_tasks(
     context: ReadContext, page: PageQuery, filters: Annotated[TaskFilter, Depends()]
 ) -> Page[Task]:
     """By due time: earliest first for active tasks, and latest first when any can be closed."""
-    rows, next_cursor = fetch_page(
-        context.session,
+    return TASKS.fetch_page(
+        context,
         select_tasks(context, filters),
         page,
         (TaskRow.due, TaskRow.id),
         descending=filters.includes_closed_tasks,
     )
-    return Page(items=TASKS.serialize_rows(context, rows), next_cursor=next_cursor)
 
 
 @router.post("/handover", status_code=204)

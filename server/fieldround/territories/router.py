@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.pagination import PageQuery
 from fieldround.core.records import get_record, select_in_scope
 from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
@@ -13,14 +13,14 @@ from fieldround.territories.sync import TERRITORIES
 
 router = APIRouter(prefix="/territories", tags=["territories"])
 
+SORT_KEY = (TerritoryRow.name, TerritoryRow.id)
+
 
 @router.get("")
 @run_in_transaction
 def list_territories(context: ReadContext, page: PageQuery) -> Page[Territory]:
     statement = select_in_scope(context, TerritoryRow)
-    sort_key = (TerritoryRow.name, TerritoryRow.id)
-    rows, next_cursor = fetch_page(context.session, statement, page, sort_key)
-    return Page(items=TERRITORIES.serialize_rows(context, rows), next_cursor=next_cursor)
+    return TERRITORIES.fetch_page(context, statement, page, SORT_KEY)
 
 
 @router.get("/{id}")

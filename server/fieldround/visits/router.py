@@ -1,10 +1,9 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends
 
-from fieldround.core.fields import BusinessDate
-from fieldround.core.pagination import PageQuery, fetch_page
+from fieldround.core.pagination import PageQuery
 from fieldround.core.records import get_record
 from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
 from fieldround.core.schemas import Page
@@ -12,12 +11,15 @@ from fieldround.media.schemas import PhotoAppend
 from fieldround.media.service import append_photos
 from fieldround.sync.record_set import RecordSet
 from fieldround.visits import ending, plan, service
-from fieldround.visits.models import VisitRow, VisitStatus
+from fieldround.visits.filters import VisitFilter, select_visits
+from fieldround.visits.models import VisitRow
 from fieldround.visits.ownership import get_own_visit
 from fieldround.visits.schemas import Visit, VisitCreate, VisitEnd, VisitReorder, VisitUpdate
 from fieldround.visits.sync import VISITS
 
 router = APIRouter(prefix="/visits", tags=["visits"])
+
+SORT_KEY = (VisitRow.planned_date, VisitRow.sequence, VisitRow.id)
 
 
 @router.post("", status_code=201)
@@ -29,20 +31,11 @@ def create_visit(context: WriteContext, body: VisitCreate) -> Visit:
 @router.get("")
 @run_in_transaction
 def list_visits(
-    context: ReadContext,
-    page: PageQuery,
-    from_date: Annotated[BusinessDate | None, Query(alias="from")] = None,
-    to_date: Annotated[BusinessDate | None, Query(alias="to")] = None,
-    member_id: Annotated[UUID | None, Query(alias="memberId")] = None,
-    client_id: Annotated[UUID | None, Query(alias="clientId")] = None,
-    status: VisitStatus | None = None,
+    context: ReadContext, page: PageQuery, filters: Annotated[VisitFilter, Depends()]
 ) -> Page[Visit]:
     """Visits in the caller's scope, by descending date and sequence. Both dates are inclusive."""
-    filters = service.VisitFilter(from_date, to_date, member_id, client_id, status)
-    statement = service.select_visits(context, filters)
-    sort_key = (VisitRow.planned_date, VisitRow.sequence, VisitRow.id)
-    rows, next_cursor = fetch_page(context.session, statement, page, sort_key, descending=True)
-    return Page(items=VISITS.serialize_rows(context, rows), next_cursor=next_cursor)
+    statement = select_visits(context, filters)
+    return VISITS.fetch_page(context, statement, page, SORT_KEY, descending=True)
 
 
 @router.post("/reorder")

@@ -1,50 +1,20 @@
-from dataclasses import dataclass
-from datetime import date
 from uuid import UUID
-
-from sqlalchemy import Select
 
 from fieldround.clients.models import ClientRow
 from fieldround.core.conflicts import apply_changes
 from fieldround.core.context import Context
 from fieldround.core.errors import InvalidInputError, require_field
 from fieldround.core.records import (
-    build_date_conditions,
     get_company_record,
     get_record,
-    select_in_scope,
 )
-from fieldround.members.models import MemberRow
 from fieldround.visits import plan
-from fieldround.visits.models import VisitRow, VisitStatus
+from fieldround.visits.models import VisitRow
 from fieldround.visits.ownership import add_unplanned_visit, get_own_visit, get_visit_to_start
 from fieldround.visits.schemas import VisitCreate, VisitUpdate
 from fieldround.visits.starting import get_start_date, start_visit
 
 OWNER_FIELDS = {"start", "notes"}
-
-
-@dataclass(frozen=True)
-class VisitFilter:
-    from_date: date | None = None
-    to_date: date | None = None
-    member_id: UUID | None = None
-    client_id: UUID | None = None
-    status: VisitStatus | None = None
-
-
-def select_visits(context: Context, filters: VisitFilter) -> Select[VisitRow]:
-    statement = select_in_scope(context, VisitRow).where(
-        *build_date_conditions(VisitRow.planned_date, filters.from_date, filters.to_date)
-    )
-    if filters.member_id:
-        member = get_record(context, MemberRow, filters.member_id)
-        statement = statement.where(VisitRow.member_id == member.id)
-    if filters.client_id:
-        statement = statement.where(VisitRow.client_id == filters.client_id)
-    if filters.status:
-        statement = statement.where(VisitRow.status == filters.status)
-    return statement
 
 
 def plan_visit(context: Context, client: ClientRow, body: VisitCreate) -> VisitRow:

@@ -1,13 +1,11 @@
-from datetime import datetime
 from uuid import uuid4
 
 from fieldround.audits.client_summary import refresh_audit_summary
 from fieldround.audits.models import AuditRow
 from fieldround.audits.schemas import AuditUpdate
 from fieldround.audits.service import build_audit_values
-from fieldround.companies.models import CompanyRow
-from fieldround.core.company_time import get_business_date
 from fieldround.core.database import open_transaction
+from tests.factories import build_client_work_values
 
 DEFAULT_ENTERED_AT = "2026-03-02T10:00:00+05:30"
 
@@ -37,19 +35,10 @@ def build_audit_content(lines, **values):
 
 def create_audit(member, outlet, lines, entered_at=DEFAULT_ENTERED_AT, **values):
     """`outlet` is a `ClientRow`, `entered_at` is ISO 8601, and `values` are camelCase."""
-    instant = datetime.fromisoformat(entered_at)
+    work_values = build_client_work_values(member, outlet, entered_at)
     body = AuditUpdate.model_validate(build_audit_content(lines, **values))
     with open_transaction() as session:
-        company = session.get_one(CompanyRow, member.company_id)
-        audit = AuditRow(
-            company_id=company.id,
-            member_id=member.id,
-            client_id=outlet.id,
-            client_name=outlet.name,
-            entered_at=instant,
-            date=get_business_date(instant, company.timezone),
-            **build_audit_values(body),
-        )
+        audit = AuditRow(**work_values, **build_audit_values(body))
         session.add(audit)
         refresh_audit_summary(session, outlet.id)
     return audit

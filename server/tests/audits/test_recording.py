@@ -48,7 +48,7 @@ def test_own_facings_may_equal_the_category_total(client, rep, outlet, lines):
         ({"facings": 1.5}, "lines.0.facings"),
         ({"shelfPrice": "-0.01"}, "lines.0.shelfPrice"),
         ({"inStock": False}, "lines.0"),
-        ({"productId": str(uuid4())}, "lines"),
+        ({"productId": str(uuid4())}, "lines.0.productId"),
     ],
 )
 def test_an_invalid_line_is_refused(client, rep, outlet, cola, values, expected_field):

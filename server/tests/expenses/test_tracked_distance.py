@@ -1,6 +1,6 @@
 import pytest
 
-from fieldround.expenses.tasks import refresh_claims
+from fieldround.expenses.tasks import refresh_claim_distances
 from tests.attendance.support import build_ping, check_in, post_pings
 from tests.expenses.support import TRAVEL, list_expenses, patch_expense, post_expense
 
@@ -27,11 +27,11 @@ def test_a_day_without_pings_has_no_tracked_distance(client, rep, attendance):
 def test_pings_that_arrive_after_the_claim_update_it(client, manager, rep, attendance):
     post_expense(client, rep, **TRAVEL)
     post_pings(client, rep, build_ping(attendance, "09:06", lat=19.10))
-    refresh_claims()
+    refresh_claim_distances()
     assert list_expenses(client, manager)[0]["trackedDistanceKm"] == 2.2
 
 
 def test_a_refresh_without_new_pings_changes_nothing(client, manager, rep, attendance):
     record = post_expense(client, rep, **TRAVEL).json()
-    refresh_claims()
+    refresh_claim_distances()
     assert list_expenses(client, manager)[0]["revision"] == record["revision"]

@@ -61,7 +61,7 @@ def test_an_invalid_line_is_refused_with_its_field(client, rep, outlet, lines, f
 
 
 def test_a_product_on_two_lines_is_refused(client, rep, outlet, lines):
-    assert "one line" in post_order(client, rep, outlet, lines * 2).json()["fields"]["lines"]
+    assert "only once" in post_order(client, rep, outlet, lines * 2).json()["fields"]["lines"]
 
 
 def test_too_many_lines_are_refused_with_the_limit(client, rep, outlet, lines):

@@ -7,19 +7,19 @@ from sqlalchemy import Select
 
 from fieldround.core.context import Context
 from fieldround.core.filters import TeamFilter
-from fieldround.payments.models import PaymentRow
+from fieldround.visits.models import VisitRow, VisitStatus
 
 
 @dataclass(frozen=True)
-class PaymentFilter(TeamFilter):
+class VisitFilter(TeamFilter):
     client_id: Annotated[UUID | None, Query(alias="clientId")] = None
-    visit_id: Annotated[UUID | None, Query(alias="visitId")] = None
+    status: VisitStatus | None = None
 
 
-def select_payments(context: Context, filters: PaymentFilter) -> Select[PaymentRow]:
-    statement = filters.select_rows(context, PaymentRow, PaymentRow.date)
+def select_visits(context: Context, filters: VisitFilter) -> Select[VisitRow]:
+    statement = filters.select_rows(context, VisitRow, VisitRow.planned_date)
     if filters.client_id:
         statement = statement.filter_by(client_id=filters.client_id)
-    if filters.visit_id:
-        statement = statement.filter_by(visit_id=filters.visit_id)
+    if filters.status:
+        statement = statement.filter_by(status=filters.status)
     return statement

@@ -5,7 +5,7 @@ from threading import Thread
 import pytest
 
 from fieldround.core.settings import get_settings
-from fieldround.core.tasks import send_mail
+from fieldround.mail.tasks import send_mail
 
 
 class SmtpHandler(StreamRequestHandler):
