@@ -2,13 +2,13 @@ import type { ComponentType } from "react";
 
 import { ExpenseApprovals } from "@/components/expenses/ExpenseApprovals";
 import { OrderApprovals } from "@/components/orders/OrderApprovals";
-import { useExpenseQueueSummary } from "@/hooks/expenses/use-expense-queue-summary";
+import { useQueueSummary } from "@/hooks/approvals/use-queue-summary";
+import { useTeamExpenses } from "@/hooks/expenses/use-team-expenses";
 import { useWaitingOrders } from "@/hooks/orders/use-orders";
 import { useFormatters } from "@/hooks/use-company-time";
-import { sumPlacedOrders } from "@/utils/orders";
+import type { Schemas } from "@/types/entities";
 import { NewClientApprovals } from "@/components/clients/NewClientApprovals";
 import { useNewClients } from "@/hooks/clients/use-new-clients";
-import { formatCount } from "@/utils/formatters";
 
 export interface ApprovalSection {
   /** The value of the route's `section` parameter. */
@@ -23,32 +23,38 @@ export interface ApprovalSection {
 
 /** The sections of the Approvals tab, in display order. */
 export function useApprovalSections(): [ApprovalSection, ...ApprovalSection[]] {
-  const { formatMoney } = useFormatters();
-  const expenses = useExpenseQueueSummary();
-  const orders = useWaitingOrders();
+  const { formatMoney, formatQuantity } = useFormatters();
+  const expenseQueue = useTeamExpenses({ decidable: true });
+  const expenses = useQueueSummary("expenses", expenseQueue, ({ amount }) => amount);
+  const orders = useQueueSummary("orders", useWaitingOrders(), ({ total }) => total);
   const newClients = useNewClients();
+
+  function describeQueue(queue: Schemas["QueueSummary"] | null, noun: string): string {
+    return queue
+      ? `${formatQuantity(queue.count, noun)} waiting · ${formatMoney(queue.total)}`
+      : "";
+  }
+
   return [
     {
       key: "expenses",
       label: "Expenses",
-      count: expenses.count,
-      summary: `${formatCount(expenses.count, "expense")} waiting · ${formatMoney(expenses.total)}`,
+      count: expenses?.count ?? null,
+      summary: describeQueue(expenses, "expense"),
       List: ExpenseApprovals,
     },
     {
       key: "orders",
       label: "Orders",
-      count: orders.isLoading ? null : orders.records.length,
-      summary: orders.hasMore
-        ? `More than ${orders.records.length} orders waiting`
-        : `${formatCount(orders.records.length, "order")} waiting · ${formatMoney(sumPlacedOrders(orders.records))}`,
+      count: orders?.count ?? null,
+      summary: describeQueue(orders, "order"),
       List: OrderApprovals,
     },
     {
       key: "clients",
       label: "New clients",
       count: newClients.isLoading ? null : newClients.clients.length,
-      summary: `${formatCount(newClients.clients.length, "new client")} waiting`,
+      summary: `${formatQuantity(newClients.clients.length, "new client")} waiting`,
       List: NewClientApprovals,
     },
   ];

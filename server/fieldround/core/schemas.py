@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 
-from fieldround.core.fields import Instant
+from fieldround.core.fields import DecimalString, Instant
 
 ItemT = TypeVar("ItemT")
 
@@ -58,3 +58,10 @@ class ClientWorkCreate(Schema):
 class Page(Schema, Generic[ItemT]):
     items: list[ItemT]
     next_cursor: str | None
+
+
+class QueueSummary(Schema):
+    """The records that wait for the caller's decision."""
+
+    count: int
+    total: DecimalString

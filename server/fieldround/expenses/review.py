@@ -3,9 +3,10 @@ from sqlalchemy import ColumnElement, and_, false, func
 from fieldround.core.context import Context
 from fieldround.core.errors import ForbiddenError, require_field
 from fieldround.core.records import get_records, select_in_scope
+from fieldround.core.schemas import QueueSummary
 from fieldround.expenses.models import ExpenseRow, ExpenseStatus
 from fieldround.expenses.notifications import notify_expense_status
-from fieldround.expenses.schemas import ExpenseQueueSummary, ExpenseReview
+from fieldround.expenses.schemas import ExpenseReview
 from fieldround.members.admins import is_only_admin
 
 
@@ -19,12 +20,12 @@ def build_queue_condition(context: Context) -> ColumnElement[bool]:
     return and_(is_submitted, ExpenseRow.member_id != context.member.id)
 
 
-def summarize_queue(context: Context) -> ExpenseQueueSummary:
+def summarize_queue(context: Context) -> QueueSummary:
     statement = select_in_scope(context, ExpenseRow).where(build_queue_condition(context))
     count, total = context.session.execute(
         statement.with_only_columns(func.count(), func.coalesce(func.sum(ExpenseRow.amount), 0))
     ).one()
-    return ExpenseQueueSummary(count=count, total=total)
+    return QueueSummary(count=count, total=total)
 
 
 def review_expenses(context: Context, body: ExpenseReview) -> list[ExpenseRow]:

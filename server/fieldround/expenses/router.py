@@ -6,17 +6,11 @@ from fastapi import APIRouter, Depends
 from fieldround.core.pagination import PageQuery
 from fieldround.core.records import get_record
 from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
-from fieldround.core.schemas import Page
+from fieldround.core.schemas import Page, QueueSummary
 from fieldround.expenses import review, service
 from fieldround.expenses.filters import ExpenseFilter, select_expenses
 from fieldround.expenses.models import ExpenseRow
-from fieldround.expenses.schemas import (
-    Expense,
-    ExpenseCreate,
-    ExpenseQueueSummary,
-    ExpenseReview,
-    ExpenseUpdate,
-)
+from fieldround.expenses.schemas import Expense, ExpenseCreate, ExpenseReview, ExpenseUpdate
 from fieldround.expenses.sync import EXPENSES
 from fieldround.sync.record_set import RecordSet
 
@@ -43,7 +37,7 @@ def list_expenses(
 
 @router.get("/queue-summary")
 @run_in_transaction
-def get_expense_queue_summary(context: ReadContext) -> ExpenseQueueSummary:
+def get_expense_queue_summary(context: ReadContext) -> QueueSummary:
     """Count and sum the expenses that the caller may decide now."""
     return review.summarize_queue(context)
 

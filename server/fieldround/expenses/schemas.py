@@ -75,8 +75,3 @@ class ExpenseReview(Schema):
     expenses: list[ReviewedExpense] = Field(min_length=1, max_length=MAX_REVIEW_BATCH_SIZE)
     status: Literal[ExpenseStatus.APPROVED, ExpenseStatus.REJECTED]
     reason: RequiredNote | None = Field(None, description="Required for `rejected`.")
-
-
-class ExpenseQueueSummary(Schema):
-    count: int
-    total: DecimalString

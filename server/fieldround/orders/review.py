@@ -1,12 +1,24 @@
+from sqlalchemy import func
+
 from fieldround.balances.ledger import refresh_ledger
 from fieldround.core.context import Context
 from fieldround.core.errors import require_field
-from fieldround.core.records import get_records
+from fieldround.core.records import get_records, select_in_scope
+from fieldround.core.schemas import QueueSummary
 from fieldround.orders.client_summary import refresh_order_summary
 from fieldround.orders.delivery import revert_deliveries
 from fieldround.orders.models import OrderRow, OrderStatus
 from fieldround.orders.notifications import notify_order_status
 from fieldround.orders.schemas import OrderReview
+
+
+def summarize_queue(context: Context) -> QueueSummary:
+    context.require_manager()
+    statement = select_in_scope(context, OrderRow).filter_by(status=OrderStatus.SUBMITTED)
+    count, total = context.session.execute(
+        statement.with_only_columns(func.count(), func.coalesce(func.sum(OrderRow.total), 0))
+    ).one()
+    return QueueSummary(count=count, total=total)
 
 
 def review_orders(context: Context, body: OrderReview) -> list[OrderRow]:

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Depends
 from fieldround.core.pagination import PageQuery
 from fieldround.core.records import get_record
 from fieldround.core.routing import ReadContext, WriteContext, run_in_transaction
-from fieldround.core.schemas import Page
+from fieldround.core.schemas import Page, QueueSummary
 from fieldround.orders import delivery, review, service
 from fieldround.orders.filters import OrderFilter, select_orders
 from fieldround.orders.models import OrderRow
@@ -33,6 +33,13 @@ def list_orders(
     """Newest first. Both dates are inclusive. `q` matches the client's name or the number."""
     statement = select_orders(context, filters)
     return ORDERS.fetch_page(context, statement, page, SORT_KEY, descending=True)
+
+
+@router.get("/queue-summary")
+@run_in_transaction
+def get_order_queue_summary(context: ReadContext) -> QueueSummary:
+    """Count and sum the orders that the caller may decide now."""
+    return review.summarize_queue(context)
 
 
 @router.post("/review")

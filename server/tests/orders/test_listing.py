@@ -43,6 +43,18 @@ def test_an_order_out_of_scope_is_hidden(client, other_rep, foreign_admin, submi
         assert (response.status_code, list_order_ids(client, member)) == (404, [])
 
 
+def test_the_queue_summary_sums_only_submitted_orders(
+    client, manager, submitted_order, later_order
+):
+    response = client.get("/orders/queue-summary", headers=build_headers(manager))
+    assert response.json() == {"count": 1, "total": str(submitted_order.total)}
+
+
+def test_the_queue_summary_leaves_out_another_company(client, foreign_admin, submitted_order):
+    response = client.get("/orders/queue-summary", headers=build_headers(foreign_admin))
+    assert response.json()["count"] == 0
+
+
 def test_sync_holds_only_the_members_own_orders(client, manager, rep, outlet, lines):
     post_order(client, rep, outlet, lines)
     own_id = post_order(client, manager, outlet, lines).json()["id"]
