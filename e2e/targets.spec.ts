@@ -89,7 +89,7 @@ test("a rep's day shows travel, a gap in tracking and an order", async ({ compan
   const { page } = await openPhone(company.manager, { route: "/live-map" });
 
   await pressButton(page, /^Pin of Rita Okafor/);
-  await pressButton(page, "Day timeline");
+  await pressButton(page, "Timeline");
 
   await expect(page.getByRole("group", { name: "Timeline" })).toContainText(
     /Checked in.*Travelled 1\.1 km.*No tracking for 45 min.*Travelled 0\.6 km.*Order of \D*210\.00/,

@@ -1,6 +1,9 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
+import { buildClient } from "@/__tests__/support/client-records";
+import { DEFAULT_TIME } from "@/__tests__/support/records";
+import { buildVisit } from "@/__tests__/support/visit-records";
 import { unavailableMap } from "@/dev/fakes/map";
 
 import { AMARA, buildPosition, DEV, MINUTE_MS, renderLiveMap } from "../support/live-map";
@@ -96,6 +99,45 @@ describe("the rep card", () => {
     await renderLiveMap({ positions: [buildPosition(AMARA, { mocked: true })] });
 
     expect((await openCard("Amara Obi")).getByText("Mock location")).toBeOnTheScreen();
+  });
+
+  test("warns of a weak GPS signal", async () => {
+    await renderLiveMap({ positions: [buildPosition(AMARA, { accuracyM: 150 })] });
+
+    expect((await openCard("Amara Obi")).getByText(/^Weak GPS, within 150.m$/)).toBeOnTheScreen();
+  });
+
+  test("counts unplanned visits apart from the plan", async () => {
+    const visits = [{ status: "completed" }, {}, { status: "completed", isUnplanned: true }].map(
+      (fields) => buildVisit(AMARA, buildClient(), fields),
+    );
+    await renderLiveMap({ visits });
+    const card = await openCard("Amara Obi");
+
+    expect(card.getByText("1 of 2")).toBeOnTheScreen();
+    expect(card.getByText("+1 unplanned")).toBeOnTheScreen();
+  });
+
+  test("marks a started visit on the route", async () => {
+    const start = {
+      status: "in_progress",
+      startAt: DEFAULT_TIME,
+      startLat: 40.7,
+      startLng: -73.95,
+    };
+    await renderLiveMap({
+      visits: [buildVisit(AMARA, buildClient({ name: "Corner Basket" }), start)],
+    });
+    await openCard("Amara Obi");
+
+    expect(await screen.findByLabelText("Visit to Corner Basket")).toBeOnTheScreen();
+  });
+
+  test("opens the rep's plan for today", async () => {
+    await renderLiveMap();
+    await pressElement((await openCard("Dev Kapoor")).getByText("Plan"));
+
+    expect(screen).toHavePathnameWithParams(`/planner?memberId=${DEV.id}&date=2027-03-01`);
   });
 
   test("calls the rep", async () => {

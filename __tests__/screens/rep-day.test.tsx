@@ -78,7 +78,7 @@ test("the Live Map's rep card opens today's timeline", async () => {
   server.addRoute("GET /timelines", handleTimelineRequest);
   await pressElement(screen.getByText("Amara Obi"));
 
-  await pressButton("Day timeline");
+  await pressButton("Timeline");
 
   expect(screen).toHavePathnameWithParams(`/rep-day?memberId=${AMARA.id}&date=2027-03-01`);
 });

@@ -30,12 +30,13 @@ export async function renderLiveMap({
   members = [AMARA, DEV, LENA],
   positions = [buildPosition(AMARA), buildPosition(DEV, { ageMs: 10 * MINUTE_MS })],
   trail = { segments: [], distanceKm: 0 },
+  visits = [],
   prepare = undefined,
 } = {}) {
   const app = await renderApp({
     route: "/live-map",
     member: buildMember({ name: "Miguel Santos", role: "manager" }),
-    records: { members },
+    records: { members, visits },
     handlers: { "GET /live-positions": { items: positions }, "GET /trails": trail },
     prepare,
   });

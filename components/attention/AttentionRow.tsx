@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { openPlan } from "@/components/planner/open-plan";
 import { ListRow } from "@/components/ui";
 import { ATTENTION_KINDS } from "@/constants/attention";
 import { useOwnerName } from "@/hooks/team/use-owner-name";
@@ -22,11 +23,8 @@ export function AttentionRow({ kind, item }: AttentionRowProps): ReactElement {
 
   // A member who has not checked in has no attendance record, so their plan opens instead.
   function openRecord(): void {
-    if (entity === "members") {
-      router.dismissTo({ pathname: "/planner", params: { memberId: recordId, date: today } });
-    } else {
-      router.push(`/${entity}/${recordId}`);
-    }
+    if (entity === "members") openPlan(recordId, today);
+    else router.push(`/${entity}/${recordId}`);
   }
 
   return (

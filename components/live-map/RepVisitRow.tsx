@@ -1,41 +1,67 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { AppText, ListRow } from "@/components/ui";
+import { openPlan } from "@/components/planner/open-plan";
+import { CallButton } from "@/components/team/CallButton";
+import { ListRow } from "@/components/ui";
 import { VisitFlags } from "@/components/visits/VisitFlags";
 import { useFormatters, useToday } from "@/hooks/use-company-time";
-import { useDayVisits } from "@/hooks/visits/use-day-visits";
-import { describeSiteCheck, formatDayProgress } from "@/utils/visit-text";
-import { calculateDayProgress, findVisitInProgress, isRemaining } from "@/utils/visits";
+import type { Member, Visit } from "@/types/entities";
+import { joinCaption } from "@/utils/caption";
+import type { Formatters } from "@/utils/formatters";
+import { describeSiteCheck } from "@/utils/visit-text";
+import { findVisitInProgress, isRemaining } from "@/utils/visits";
 
-/** A member's current or next visit, and the day's progress. Renders nothing on a day without. */
-export function RepVisitRow({ memberId }: { memberId: string }): ReactElement | null {
+interface RepVisitRowProps {
+  member: Member;
+  /** Today's visits. Undefined while they are unknown. */
+  visits: readonly Visit[] | undefined;
+}
+
+function findCurrentVisit(visits: readonly Visit[]): Visit | undefined {
+  return (
+    findVisitInProgress(visits) ?? visits.find(isRemaining) ?? visits.findLast((it) => it.endAt)
+  );
+}
+
+function describeVisit(visit: Visit, formatters: Formatters): { title: string; subtitle: string } {
+  const { clientName, plannedTime, startAt, endAt } = visit;
+  const { formatTime, formatWallClockTime } = formatters;
+  if (endAt) return { title: clientName, subtitle: `Last visit, ended ${formatTime(endAt)}` };
+  if (startAt) {
+    const details = [`Since ${formatTime(startAt)}`, describeSiteCheck(visit, formatters)];
+    return { title: `At ${clientName}`, subtitle: joinCaption(details) };
+  }
+  const subtitle = joinCaption(["Next visit", plannedTime && formatWallClockTime(plannedTime)]);
+  return { title: clientName, subtitle };
+}
+
+/** The visit in progress, else the next one, else the last one. */
+export function RepVisitRow({ member, visits }: RepVisitRowProps): ReactElement {
   const formatters = useFormatters();
-  const { records } = useDayVisits(memberId, useToday());
-  const currentVisit = findVisitInProgress(records);
-  const visit = currentVisit ?? records.find(isRemaining) ?? records.findLast((it) => it.endAt);
-  if (!visit) return null;
+  const today = useToday();
+  const visit = visits && findCurrentVisit(visits);
+  const callButton = member.phone && <CallButton name={member.name} phone={member.phone} />;
 
-  const prefix = isRemaining(visit) ? "Next:" : "Last:";
-  const details = [
-    currentVisit?.startAt && `Since ${formatters.formatTime(currentVisit.startAt)}`,
-    currentVisit && describeSiteCheck(currentVisit, formatters),
-  ];
+  if (!visit) {
+    return (
+      <ListRow
+        icon="calendar-blank-outline"
+        tone="neutral"
+        title={visits ? "No visits today" : "Today's visits"}
+        subtitle="Open the planner"
+        onPress={() => openPlan(member.id, today)}
+        action={callButton}
+      />
+    );
+  }
   return (
     <ListRow
+      {...describeVisit(visit, formatters)}
       icon="storefront-outline"
-      tone={currentVisit ? "accent" : "neutral"}
-      title={`${currentVisit ? "At" : prefix} ${visit.clientName}`}
-      subtitle={details.filter(Boolean).join(" · ")}
-      trailing={
-        <>
-          <AppText variant="rowTitle" isNumeric>
-            {formatDayProgress(calculateDayProgress(records))}
-          </AppText>
-          <AppText variant="caption">Visits</AppText>
-        </>
-      }
+      tone={visit.status === "in_progress" ? "accent" : "neutral"}
       onPress={() => router.push(`/visits/${visit.id}`)}
+      action={callButton}
     >
       <VisitFlags visit={visit} />
     </ListRow>

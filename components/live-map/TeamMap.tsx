@@ -4,8 +4,6 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { AppMap } from "@/components/map/AppMap";
 import { ClusteredMarkers } from "@/components/map/ClusteredMarkers";
 import { FitButton } from "@/components/map/FitButton";
-import { RoundMarker } from "@/components/map/RoundMarker";
-import { RouteLines } from "@/components/map/RouteLines";
 import { Sheet } from "@/components/ui";
 import { radius } from "@/constants/theme";
 import type { LiveMapState } from "@/hooks/live-map/use-live-map";
@@ -14,6 +12,7 @@ import { formatCount } from "@/utils/formatters";
 import type { LiveRep } from "@/utils/live-team";
 
 import { RepMarker, type RepPin } from "./RepMarker";
+import { RepRoute } from "./RepRoute";
 import { RepRow } from "./RepRow";
 
 const FIT_MARGIN = 40;
@@ -40,10 +39,15 @@ export function TeamMap({ state, topInset, bottomInset }: TeamMapProps): ReactEl
   const pins = toPins(listedReps.filter((rep) => rep !== selectedRep));
   const selectedPins = toPins(selectedRep ? [selectedRep] : []);
   const trailPoints = trail?.segments.flatMap(({ points }) => points) ?? [];
-  const [trailStart] = trailPoints;
+
   const subject = selectedRep ? [selectedRep.member.id, trail !== undefined] : [filter, query];
   const subjectCoordinates = selectedRep ? [...selectedPins, ...trailPoints] : pins;
   const { focus, refit } = useMapFocus(subject.join(), subjectCoordinates);
+
+  function handleMapPress(): void {
+    Keyboard.dismiss();
+    selectRep(null);
+  }
 
   function selectFromSheet(memberId: string): void {
     setSameSpotIds([]);
@@ -57,19 +61,10 @@ export function TeamMap({ state, topInset, bottomInset }: TeamMapProps): ReactEl
         focus={focus}
         padding={{ top: topInset + FIT_MARGIN, right: 80, bottom: FIT_MARGIN }}
         bottomInset={radius.sheet}
-        onPress={Keyboard.dismiss}
+        onPress={handleMapPress}
         style={StyleSheet.absoluteFill}
       >
-        {trail && <RouteLines segments={trail.segments} />}
-        {trailStart && (
-          <RoundMarker
-            {...trailStart}
-            icon="flag-variant"
-            color="pinCluster"
-            diameter={26}
-            label="Start of today's route"
-          />
-        )}
+        {selectedRep && trail && <RepRoute memberId={selectedRep.member.id} trail={trail} />}
         <ClusteredMarkers
           pins={pins}
           pinNoun="reps"

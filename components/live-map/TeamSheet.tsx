@@ -1,12 +1,12 @@
 import { BottomSheetFlatList, BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useFocusEffect } from "expo-router";
-import { useCallback, type ReactElement } from "react";
-import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
+import { type ReactElement, useEffect } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { MapSheet } from "@/components/map/MapSheet";
 import { Divider } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
 import type { LiveMapState } from "@/hooks/live-map/use-live-map";
+import { useHardwareBack } from "@/hooks/navigation/use-hardware-back";
 import type { LiveRep } from "@/utils/live-team";
 
 import { RepCard } from "./RepCard";
@@ -34,17 +34,10 @@ export function TeamSheet({
   const hasSelection = selectedRep !== null;
   const hasPlaceholder = !hasSelection && !state.isLoading && listedReps.length === 0;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!hasSelection) return;
-      Keyboard.dismiss();
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        selectRep(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [hasSelection, selectRep]),
-  );
+  useHardwareBack(hasSelection ? () => selectRep(null) : undefined);
+  useEffect(() => {
+    if (hasSelection) Keyboard.dismiss();
+  }, [hasSelection]);
 
   return (
     <MapSheet

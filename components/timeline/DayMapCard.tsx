@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { MapCard } from "@/components/map/MapCard";
 import { RoundMarker } from "@/components/map/RoundMarker";
 import { RouteLines } from "@/components/map/RouteLines";
+import { VisitMarkers } from "@/components/map/VisitMarkers";
 import { AppText } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import type { RepDayData } from "@/hooks/timeline/use-rep-day";
@@ -23,10 +24,9 @@ export function DayMapCard({ day }: { day: RepDayData }): ReactElement {
   const checkInPoints = entries
     .filter((entry) => entry.kind === "check_in")
     .flatMap(({ lat, lng }) => toCoordinates(lat, lng) ?? []);
-  const visitPoints = visits.flatMap(({ startLat, startLng, clientName }, index) => {
-    const point = toCoordinates(startLat, startLng);
-    return point ? { ...point, text: `${index + 1}`, label: `Visit to ${clientName}` } : [];
-  });
+  const visitPoints = visits.flatMap(
+    ({ startLat, startLng }) => toCoordinates(startLat, startLng) ?? [],
+  );
   const trailPoints = trail.segments.flatMap(({ points }) => points);
   const totalsByLabel = {
     Worked: formatDuration(workedMs),
@@ -59,9 +59,7 @@ export function DayMapCard({ day }: { day: RepDayData }): ReactElement {
           label="Check-in location"
         />
       ))}
-      {visitPoints.map((point) => (
-        <RoundMarker key={point.text} {...point} color="pinCluster" diameter={MARKER_DIAMETER} />
-      ))}
+      <VisitMarkers visits={visits} />
     </MapCard>
   );
 }
