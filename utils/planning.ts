@@ -66,15 +66,3 @@ export function describeLastVisit(client: Client, today: string): string {
   if (dayCount <= 0) return "last visit today";
   return dayCount === 1 ? "last visit yesterday" : `last visit ${dayCount} days ago`;
 }
-
-/** Joins the parts that are present into one line that starts with a capital. */
-export function joinCaption(parts: readonly (string | null | undefined | false)[]): string {
-  const text = parts.filter(Boolean).join(" · ");
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-export function moveItem<Item>(items: readonly Item[], fromIndex: number, toIndex: number): Item[] {
-  const result = [...items];
-  result.splice(toIndex, 0, ...result.splice(fromIndex, 1));
-  return result;
-}

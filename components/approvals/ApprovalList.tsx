@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { DataList, TextButton } from "@/components/ui";
+import { SyncBanner } from "@/components/sync/SyncBanner";
+import { DataList, type EmptyStateProps, TextButton } from "@/components/ui";
 import type { DataListProps } from "@/components/ui/DataList";
 import { spacing } from "@/constants/theme";
 import { useSelection } from "@/hooks/approvals/use-selection";
+import { useSetupAction } from "@/hooks/setup/use-setup-action";
 
 import type { ApprovalControls } from "./ApprovalCard";
 import { DecisionButtons, type DecisionLabels } from "./DecisionButtons";
@@ -14,10 +16,11 @@ const DEFAULT_LABELS: DecisionLabels = { approve: "Approve", reject: "Reject" };
 
 interface ApprovalListProps<Item> extends Omit<
   DataListProps<Item>,
-  "getKey" | "renderItem" | "variant"
+  "getKey" | "renderItem" | "variant" | "empty"
 > {
   /** Returns an ApprovalCard that receives `controls`. */
   renderCard: (item: Item, controls: ApprovalControls) => ReactElement;
+  empty: Pick<EmptyStateProps, "title" | "message">;
   labels?: DecisionLabels;
   /** Text buttons on the line of "Select several". */
   links?: ReactNode;
@@ -28,6 +31,7 @@ interface ApprovalListProps<Item> extends Omit<
 /** A DataList of records that wait for a decision, on one record or on a selection of them. */
 export function ApprovalList<Item extends { id: string }>({
   renderCard,
+  empty,
   labels = DEFAULT_LABELS,
   onApprove,
   onReject,
@@ -36,6 +40,7 @@ export function ApprovalList<Item extends { id: string }>({
   ...listProps
 }: ApprovalListProps<Item>): ReactElement {
   const { items } = listProps;
+  const setupAction = useSetupAction();
   const selection = useSelection(items);
   const { isActive, selectedItems } = selection;
 
@@ -57,8 +62,10 @@ export function ApprovalList<Item extends { id: string }>({
         variant="cards"
         getKey={(item) => item.id}
         renderItem={renderItem}
+        empty={{ ...empty, icon: "check-decagram-outline", tone: "success", action: setupAction }}
         header={
           <>
+            <SyncBanner />
             {header}
             {(links !== undefined || items.length > 1) && (
               <View style={styles.links}>

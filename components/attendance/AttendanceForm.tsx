@@ -1,21 +1,14 @@
 import type { ReactElement } from "react";
 
-import {
-  Banner,
-  Button,
-  DateField,
-  SelectField,
-  StackScreen,
-  TextField,
-  TimeField,
-} from "@/components/ui";
+import { MemberField } from "@/components/team/MemberField";
+import { Banner, Button, DateField, StackScreen, TextField, TimeField } from "@/components/ui";
 import {
   useAttendanceForm,
   type AttendanceFormSubject,
 } from "@/hooks/attendance/use-attendance-form";
 import { useRecords } from "@/hooks/records/use-records";
-import { useMemberOptions } from "@/hooks/team/use-member-options";
 import { useFormatters, useToday } from "@/hooks/use-company-time";
+import { joinCaption } from "@/utils/caption";
 
 /** Corrects a session, or adds one that was never recorded. */
 export function AttendanceForm(subject: AttendanceFormSubject): ReactElement {
@@ -23,7 +16,7 @@ export function AttendanceForm(subject: AttendanceFormSubject): ReactElement {
   const { control, isSubmitting, submit } = useAttendanceForm(subject);
   const { formatDate } = useFormatters();
   const today = useToday();
-  const memberOptions = useMemberOptions();
+
   const member = useRecords("members").recordsById.get(session?.memberId ?? "");
 
   return (
@@ -31,7 +24,7 @@ export function AttendanceForm(subject: AttendanceFormSubject): ReactElement {
       title={session ? "Correct times" : "Add a day"}
       subtitle={
         session
-          ? [member?.name, formatDate(session.date, "medium")].filter(Boolean).join(" · ")
+          ? joinCaption([member?.name, formatDate(session.date, "medium")])
           : "For work that wasn't recorded"
       }
       footer={
@@ -47,14 +40,7 @@ export function AttendanceForm(subject: AttendanceFormSubject): ReactElement {
       )}
       {!session && (
         <>
-          <SelectField
-            control={control}
-            name="memberId"
-            label="Rep"
-            placeholder="Choose a rep"
-            searchPlaceholder="Search by name"
-            options={memberOptions}
-          />
+          <MemberField control={control} name="memberId" label="Rep" />
           <DateField control={control} name="date" label="Date" maxDate={today} />
         </>
       )}

@@ -10,13 +10,13 @@ import { useFormatters } from "@/hooks/use-company-time";
 import { describeError } from "@/services/api/error-messages";
 import { calculateHours } from "@/utils/attendance";
 import { getWeekStart } from "@/utils/company-time";
+import { getMonthStart } from "@/utils/periods";
 
 export function AttendanceHistory(): ReactElement {
   const { role } = useCurrentMember();
   const { formatDate, formatNumber } = useFormatters();
   const { sessions, current, isLoading, error, refresh } = useMyAttendance();
   const hasSessions = sessions.length > 0;
-  const monthStart = `${current.today.slice(0, "YYYY-MM".length)}-01`;
 
   function formatHoursSince(firstDate: string): string {
     const includedSessions = sessions.filter((session) => session.date >= firstDate);
@@ -39,7 +39,10 @@ export function AttendanceHistory(): ReactElement {
                 label="This week"
                 value={formatHoursSince(getWeekStart(current.today))}
               />
-              <MetricTile label="This month" value={formatHoursSince(monthStart)} />
+              <MetricTile
+                label="This month"
+                value={formatHoursSince(getMonthStart(current.today))}
+              />
             </TileRow>
           </>
         )

@@ -2,8 +2,8 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
 import { DataList, MenuSheet, type MenuAction } from "@/components/ui";
-import type { AttendanceBoard } from "@/hooks/attendance/use-attendance-board";
-import { useShareInviteCode } from "@/hooks/team/use-share-invite-code";
+import type { AttendanceBoardState } from "@/hooks/attendance/use-attendance-board";
+import { useNoRepsState } from "@/hooks/setup/use-no-reps-state";
 import { useFormatters, useToday } from "@/hooks/use-company-time";
 import { describeError } from "@/services/api/error-messages";
 import { formatSessionTimes } from "@/utils/attendance";
@@ -13,7 +13,7 @@ import { BoardSummary } from "./BoardSummary";
 import { MemberDayRow } from "./MemberDayRow";
 
 interface MemberDayListProps {
-  board: AttendanceBoard;
+  board: AttendanceBoardState;
   date: string;
   hasMemberFilter: boolean;
   onClearFilters: () => void;
@@ -26,7 +26,7 @@ export function MemberDayList({
   onClearFilters,
 }: MemberDayListProps): ReactElement {
   const { formatDate, formatTime } = useFormatters();
-  const shareInviteCode = useShareInviteCode();
+  const noRepsState = useNoRepsState("Check-in times and hours appear here.");
   const isToday = date === useToday();
   const absentTitle = isToday ? "Not checked in" : "Absent";
   const [menuDay, setMenuDay] = useState<MemberDay | null>(null);
@@ -66,12 +66,7 @@ export function MemberDayList({
           <MemberDayRow day={day} isToday={isToday} onPress={() => openDay(day)} />
         )}
         header={!hasMemberFilter && board.days.length > 0 && <BoardSummary days={board.days} />}
-        empty={{
-          icon: "calendar-clock-outline",
-          title: "No reps yet",
-          message: "Their check-in times and hours appear here once they join.",
-          action: { label: "Share invite code", onPress: shareInviteCode },
-        }}
+        empty={{ icon: "calendar-clock-outline", ...noRepsState }}
         noMatch={
           hasMemberFilter || !isToday
             ? { message: noMatchMessage, onClear: onClearFilters }

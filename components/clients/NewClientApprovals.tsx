@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from "react";
 
 import { ApprovalList } from "@/components/approvals/ApprovalList";
-import { SyncBanner } from "@/components/sync/SyncBanner";
 import { ConfirmSheet } from "@/components/ui";
 import { useClientReview } from "@/hooks/clients/use-client-review";
 import { useNewClients } from "@/hooks/clients/use-new-clients";
@@ -29,13 +28,11 @@ export function NewClientApprovals(): ReactElement {
         renderCard={(client, controls) => <NewClientCard client={client} controls={controls} />}
         onApprove={(selected) => reviewClients(selected, "approved")}
         onReject={setClientsToReject}
-        header={<SyncBanner />}
+
         isLoading={isLoading}
         errorMessage={error ? describeError(error) : null}
         onRefresh={refresh}
         empty={{
-          icon: "check-decagram-outline",
-          tone: "success",
           title: "No new clients to review",
           message: "Clients that your reps add in the field show up here.",
         }}

@@ -4,6 +4,7 @@ import {
   AppText,
   Banner,
   MetricTile,
+  OfflineBanner,
   RowGroup,
   SectionHeader,
   Skeleton,
@@ -46,13 +47,7 @@ function Figures({ detail }: { detail: DistributorDetail }): ReactElement {
   }
   return (
     <>
-      {offlineAge ? (
-        <Banner
-          tone="neutral"
-          icon="cloud-off-outline"
-          message={`Offline. Updated ${offlineAge}`}
-        />
-      ) : null}
+      {offlineAge ? <OfflineBanner age={offlineAge} /> : null}
       <TileRow>
         <MetricTile
           variant="hero"

@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
 import { ApprovalList } from "@/components/approvals/ApprovalList";
-import { SyncBanner } from "@/components/sync/SyncBanner";
 import { TextButton } from "@/components/ui";
 import { useExpenseReview } from "@/hooks/expenses/use-expense-review";
 import { useFilteredExpenses } from "@/hooks/expenses/use-filtered-expenses";
@@ -32,12 +31,7 @@ export function ExpenseApprovals(): ReactElement {
         )}
         onApprove={(expenses) => void reviewExpenses(expenses, { status: "approved" })}
         onReject={setExpensesToReject}
-        header={
-          <>
-            <SyncBanner />
-            {isFilterOpen && <ExpenseFilterChips state={choicesState} />}
-          </>
-        }
+        header={isFilterOpen && <ExpenseFilterChips state={choicesState} />}
         links={
           <>
             <TextButton label={isFilterOpen ? "Close filters" : "Filter"} onPress={toggleFilter} />
@@ -45,8 +39,6 @@ export function ExpenseApprovals(): ReactElement {
           </>
         }
         empty={{
-          icon: "check-decagram-outline",
-          tone: "success",
           title: "No expenses to approve",
           message: "Expenses that your team submits show up here.",
         }}

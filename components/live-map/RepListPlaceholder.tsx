@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { NoRepsState } from "@/components/setup/NoRepsState";
 import { EmptyState, FailureState, SkeletonRows } from "@/components/ui";
 import type { LiveMapState } from "@/hooks/live-map/use-live-map";
+import { useNoRepsState } from "@/hooks/setup/use-no-reps-state";
 import { describeError } from "@/services/api/error-messages";
 import type { DutyFilter } from "@/utils/live-team";
 
@@ -19,11 +19,13 @@ const EMPTY_FILTER_TEXTS: Record<DutyFilter, { title: string; message: string }>
 export function RepListPlaceholder({ state }: { state: LiveMapState }): ReactElement {
   const { reps, filter, query, changeQuery, changeFilter } = state;
 
+  const noRepsState = useNoRepsState("Reps appear on this map when they check in.");
+
   if (state.isLoading) return <SkeletonRows rowCount={3} />;
   if (state.error) {
     return <FailureState message={describeError(state.error)} onRetry={state.refresh} />;
   }
-  if (reps.length === 0) return <NoRepsState />;
+  if (reps.length === 0) return <EmptyState icon="account-group-outline" {...noRepsState} />;
   if (state.isSearching) {
     return (
       <EmptyState

@@ -10,6 +10,7 @@ import { spacing } from "@/constants/theme";
 import { useOwnerName } from "@/hooks/team/use-owner-name";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Order } from "@/types/entities";
+import { joinCaption } from "@/utils/caption";
 import { formatCount } from "@/utils/formatters";
 import { getOrderTitle } from "@/utils/orders";
 
@@ -42,7 +43,7 @@ export function OrderApprovalCard({ order, controls }: OrderApprovalCardProps): 
         <ListRow
           icon="cart-outline"
           title={order.clientName}
-          subtitle={details.filter(Boolean).join(" · ")}
+          subtitle={joinCaption(details)}
           onPress={() => router.push(`/orders/${order.id}`)}
         >
           <LateArrivalNote enteredAt={order.orderedAt} receivedAt={order.submitReceivedAt} />

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from "react";
 
 import { ApprovalList } from "@/components/approvals/ApprovalList";
-import { SyncBanner } from "@/components/sync/SyncBanner";
 import { useOrderReview } from "@/hooks/orders/use-order-review";
 import { useWaitingOrders } from "@/hooks/orders/use-orders";
 import { useListState } from "@/hooks/records/use-list-state";
@@ -22,10 +21,8 @@ export function OrderApprovals(): ReactElement {
         renderCard={(order, controls) => <OrderApprovalCard order={order} controls={controls} />}
         onApprove={(orders) => void reviewOrders(orders, { status: "confirmed" })}
         onReject={setOrdersToCancel}
-        header={<SyncBanner />}
+
         empty={{
-          icon: "check-decagram-outline",
-          tone: "success",
           title: "No orders to confirm",
           message: "Orders that your reps submit show up here.",
         }}

@@ -3,7 +3,8 @@ import type { ReactElement } from "react";
 import { MultiClientPickerSheet } from "@/components/clients/MultiClientPickerSheet";
 import { useToday } from "@/hooks/use-company-time";
 import type { Client } from "@/types/entities";
-import { describeLastVisit, isDueForVisit, joinCaption, RECENT_VISIT_DAYS } from "@/utils/planning";
+import { joinCaption } from "@/utils/caption";
+import { describeLastVisit, isDueForVisit, RECENT_VISIT_DAYS } from "@/utils/planning";
 
 interface AddClientsSheetProps {
   isOpen: boolean;

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from "react";
 
-import { EmptyState, FailureState, Skeleton, SkeletonRows } from "@/components/ui";
+import { FailureState, Skeleton, SkeletonRows } from "@/components/ui";
 import { radius } from "@/constants/theme";
 import { usePlanActions } from "@/hooks/planner/use-plan-actions";
 import type { WeekPlan } from "@/hooks/planner/use-week-plan";
-import { useFormatters } from "@/hooks/use-company-time";
 import { useRouteStops } from "@/hooks/visits/use-route-stops";
 import { describeError } from "@/services/api/error-messages";
 
+import { EmptyDay } from "./EmptyDay";
 import { RouteCard } from "./RouteCard";
 import { StopList } from "./StopList";
 import { VisitMenu } from "./VisitMenu";
@@ -20,7 +20,7 @@ interface DayPlanProps {
 
 export function DayPlan({ week, onAddClients }: DayPlanProps): ReactElement {
   const { day } = week;
-  const { formatDate } = useFormatters();
+
   const stops = useRouteStops(day.visits);
   const { reorderVisits } = usePlanActions(day);
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -35,20 +35,7 @@ export function DayPlan({ week, onAddClients }: DayPlanProps): ReactElement {
   }
   if (week.error)
     return <FailureState message={describeError(week.error)} onRetry={week.refresh} />;
-  if (stops.length === 0) {
-    return (
-      <EmptyState
-        icon="calendar-blank-outline"
-        title="No visits planned"
-        message={
-          onAddClients
-            ? `Add clients for ${formatDate(day.date, "full")}, or set up a schedule that repeats.`
-            : `Nothing was planned for ${formatDate(day.date, "full")}.`
-        }
-        action={onAddClients && { label: "Add clients", onPress: onAddClients }}
-      />
-    );
-  }
+  if (stops.length === 0) return <EmptyDay day={day} onAddClients={onAddClients} />;
   return (
     <>
       <RouteCard stops={stops} />

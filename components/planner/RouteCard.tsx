@@ -7,8 +7,8 @@ import { AppText, Card, IconButton, Sheet } from "@/components/ui";
 import { radius, spacing } from "@/constants/theme";
 import { useAdapters } from "@/hooks/use-app-services";
 import { useFormatters } from "@/hooks/use-company-time";
+import { joinCaption } from "@/utils/caption";
 import { formatCount } from "@/utils/formatters";
-import { joinCaption } from "@/utils/planning";
 import { getRouteDistanceM, listPins, type RouteStop } from "@/utils/route-plan";
 
 /** The day on a map, with its length. Renders nothing when every visit is cancelled. */

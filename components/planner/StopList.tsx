@@ -10,8 +10,9 @@ import { VisitStatusChip } from "@/components/visits/VisitStatusChip";
 import { spacing } from "@/constants/theme";
 import { useFormatters, useToday } from "@/hooks/use-company-time";
 import type { Visit } from "@/types/entities";
+import { joinCaption } from "@/utils/caption";
 import { getDistanceM } from "@/utils/distance";
-import { describeLastVisit, joinCaption } from "@/utils/planning";
+import { describeLastVisit } from "@/utils/planning";
 import { listPins, type RouteStop } from "@/utils/route-plan";
 import { isRemaining } from "@/utils/visits";
 

@@ -6,7 +6,8 @@ import { DateTimeSheet, type MenuAction, MenuSheet } from "@/components/ui";
 import { usePlanActions } from "@/hooks/planner/use-plan-actions";
 import { useFormatters, useToday } from "@/hooks/use-company-time";
 import type { Visit } from "@/types/entities";
-import { isMovable, moveItem, type PlanDay } from "@/utils/planning";
+import { moveItem } from "@/utils/move-item";
+import { isMovable, type PlanDay } from "@/utils/planning";
 import { isRemaining } from "@/utils/visits";
 
 import { TargetDaySheet } from "./TargetDaySheet";

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Card, EmptyState, FailureState, Skeleton, TileRow } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import type { ReportData } from "@/hooks/reports/use-report-data";
+import { useSetupAction } from "@/hooks/setup/use-setup-action";
 import { describeError } from "@/services/api/error-messages";
 import type { ReportFilters } from "@/utils/report-filters";
 
@@ -19,6 +20,8 @@ export function ReportPlaceholder({
   filters,
   onChange,
 }: ReportPlaceholderProps): ReactElement {
+  const setupAction = useSetupAction();
+
   if (report.error) {
     return <FailureState message={describeError(report.error)} onRetry={report.refresh} />;
   }
@@ -38,12 +41,14 @@ export function ReportPlaceholder({
     );
   }
   const showYear = { label: "Show this year", onPress: () => onChange({ period: "thisYear" }) };
+  const yearAction = filters.period === "thisYear" ? undefined : showYear;
   return (
     <EmptyState
       icon="chart-bar"
       title="No activity in this period"
       message="Your team's visits, orders, hours, expenses and tasks are charted here."
-      action={filters.period === "thisYear" ? undefined : showYear}
+      action={setupAction ?? yearAction}
+      secondaryAction={setupAction && yearAction}
     />
   );
 }

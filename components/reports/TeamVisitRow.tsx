@@ -7,6 +7,7 @@ import { VisitStatusChip } from "@/components/visits/VisitStatusChip";
 import { useOwnerName } from "@/hooks/team/use-owner-name";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Visit } from "@/types/entities";
+import { joinCaption } from "@/utils/caption";
 
 /** A visit in a list of several members' visits. */
 export function TeamVisitRow({ visit }: { visit: Visit }): ReactElement {
@@ -15,7 +16,7 @@ export function TeamVisitRow({ visit }: { visit: Visit }): ReactElement {
   return (
     <ListRow
       title={visit.clientName}
-      subtitle={details.filter(Boolean).join(" · ")}
+      subtitle={joinCaption(details)}
       trailing={<VisitStatusChip visit={visit} />}
       onPress={() => router.push(`/visits/${visit.id}`)}
     >

@@ -11,7 +11,8 @@ import { useToast } from "@/hooks/feedback/use-toast";
 import { useRecords } from "@/hooks/records/use-records";
 import { useFormatters } from "@/hooks/use-company-time";
 import { getPin } from "@/utils/client-search";
-import { MAX_VISITS_PER_DAY, moveItem } from "@/utils/planning";
+import { moveItem } from "@/utils/move-item";
+import { MAX_VISITS_PER_DAY } from "@/utils/planning";
 import { getRouteDistanceM, listPins, shortenRoute } from "@/utils/route-plan";
 
 import type { ScheduleControlProps } from "./RecurrenceFields";

@@ -9,8 +9,8 @@ import { useRecords } from "@/hooks/records/use-records";
 import { createThemedStyles } from "@/hooks/theme/use-theme";
 import { useFormatters, useToday } from "@/hooks/use-company-time";
 import type { Schedule } from "@/types/entities";
+import { joinCaption } from "@/utils/caption";
 import { formatCount } from "@/utils/formatters";
-import { joinCaption } from "@/utils/planning";
 import { formatInterval, formatWeekday, listOccurrences, WEEKDAYS } from "@/utils/schedules";
 
 export function ScheduleCard({ schedule }: { schedule: Schedule }): ReactElement {

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from "react";
 
 import { DragScrollView } from "@/components/sortable/DragScrollView";
-import { Banner, Button, SelectField, StackScreen, TextField } from "@/components/ui";
+import { MemberField } from "@/components/team/MemberField";
+import { Banner, Button, StackScreen, TextField } from "@/components/ui";
 import { useToast } from "@/hooks/feedback/use-toast";
 import { useDraftForm } from "@/hooks/forms/use-draft-form";
 import { goBack } from "@/hooks/navigation/go-back";
 import { useScheduleActions } from "@/hooks/schedules/use-schedule-actions";
-import { useMemberOptions } from "@/hooks/team/use-member-options";
 import { useToday } from "@/hooks/use-company-time";
 import type { Schedule } from "@/types/entities";
 import { addDays } from "@/utils/company-time";
@@ -25,7 +25,7 @@ interface ScheduleFormProps {
 
 export function ScheduleForm({ schedule, memberId = "" }: ScheduleFormProps): ReactElement {
   const { createSchedule, updateSchedule } = useScheduleActions();
-  const memberOptions = useMemberOptions();
+
   const showToast = useToast();
   const today = useToday();
   // Changes are relative to the schedule as the form opened it, so that a sync is not reverted.
@@ -79,14 +79,7 @@ export function ScheduleForm({ schedule, memberId = "" }: ScheduleFormProps): Re
           placeholder="Such as North loop"
           returnKeyType="done"
         />
-        <SelectField
-          control={control}
-          name="memberId"
-          label="Rep"
-          placeholder="Choose a rep"
-          searchPlaceholder="Search by name"
-          options={memberOptions}
-        />
+        <MemberField control={control} name="memberId" label="Rep" />
         <RecurrenceFields control={control} firstDate={schedule ? addDays(today, 1) : today} />
         <RouteField control={control} />
       </DragScrollView>

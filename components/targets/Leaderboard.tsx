@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { StaleReportBanner } from "@/components/reports/StaleReportBanner";
 import { DataList, SegmentedControl, StackScreen } from "@/components/ui";
 import { METRIC_LABELS } from "@/constants/targets";
+import { useNoRepsState } from "@/hooks/setup/use-no-reps-state";
 import { useEditableResults } from "@/hooks/targets/use-editable-results";
 import { useLeaderboard } from "@/hooks/targets/use-target-results";
 import { describeError } from "@/services/api/error-messages";
@@ -23,6 +24,7 @@ interface LeaderboardProps {
 
 export function Leaderboard({ month, onMonthChange }: LeaderboardProps): ReactElement {
   const [metric, setMetric] = useState<TargetMetric>("orderValue");
+  const noRepsState = useNoRepsState("Set monthly targets and follow them here.");
   const leaderboard = useLeaderboard(month);
   const results = leaderboard.data?.items ?? [];
   const sourceMonth = leaderboard.data?.previousTargetMonth;
@@ -55,11 +57,7 @@ export function Leaderboard({ month, onMonthChange }: LeaderboardProps): ReactEl
         getKey={({ result }) => result.memberId}
         renderItem={(item) => <LeaderboardRow {...item} metric={metric} />}
         header={header}
-        empty={{
-          icon: "podium",
-          title: "No reps to rank yet",
-          message: "Once reps join your team, set their monthly targets and follow them here.",
-        }}
+        empty={{ icon: "podium", ...noRepsState }}
         isLoading={leaderboard.isLoading}
         errorMessage={leaderboard.error ? describeError(leaderboard.error) : null}
         onRefresh={leaderboard.refresh}

@@ -11,6 +11,7 @@ import { FailureState } from "./FailureState";
 import { GroupedRow } from "./GroupedRow";
 import { InputScrollView } from "./InputScrollView";
 import { ListCell } from "./ListCell";
+import { OfflineBanner } from "./OfflineBanner";
 import { SectionHeader } from "./SectionHeader";
 import { SkeletonRows } from "./SkeletonRows";
 import { BottomPaddingContext } from "./screen-context";
@@ -90,15 +91,7 @@ export function DataList<Item>({
   }
 
   function renderBanner(): ReactElement | null {
-    if (offlineAge) {
-      return (
-        <Banner
-          tone="neutral"
-          icon="cloud-off-outline"
-          message={`Offline. Updated ${offlineAge}`}
-        />
-      );
-    }
+    if (offlineAge) return <OfflineBanner age={offlineAge} />;
     if (!errorMessage || items.length === 0) return null;
     return (
       <Banner

@@ -28,6 +28,7 @@ export { ListRow } from "./ListRow";
 export { MenuSheet, type MenuAction } from "./MenuSheet";
 export { MetricTile } from "./MetricTile";
 export { MultiOptionSheet } from "./MultiOptionSheet";
+export { OfflineBanner } from "./OfflineBanner";
 export { OptionRow } from "./OptionRow";
 export { OptionSheet } from "./OptionSheet";
 export { PasswordField } from "./PasswordField";

@@ -1,9 +1,10 @@
 import type { ReadState } from "@/hooks/records/use-records";
 import { useTeamRecords, type TeamRecordsResult } from "@/hooks/records/use-team-records";
-import { useWorkspace } from "@/hooks/session/use-workspace";
 import { useTeam } from "@/hooks/team/use-team";
+import { useApi } from "@/hooks/use-app-services";
 import { useCompanyTime, useNow } from "@/hooks/use-company-time";
 import { readData } from "@/services/api/api-client";
+import { fetchAllPages } from "@/services/api/fetch-all-pages";
 import type { Attendance, Page } from "@/types/entities";
 import { calculateHours } from "@/utils/attendance";
 import { listMemberDays, type MemberDay } from "@/utils/attendance-board";
@@ -18,7 +19,7 @@ interface AttendanceFilters {
   memberId?: string;
 }
 
-export interface AttendanceBoard extends ReadState {
+export interface AttendanceBoardState extends ReadState {
   days: MemberDay[];
   /** The seven days that the day selector offers. */
   dates: string[];
@@ -28,28 +29,25 @@ export interface AttendanceBoard extends ReadState {
 }
 
 function useTeamAttendance(filters: AttendanceFilters): TeamRecordsResult<Attendance> {
-  const { api } = useWorkspace();
+  const api = useApi();
   const { from, to, memberId } = filters;
 
-  // Absence follows from a missing record, so a partial list would give a wrong board.
-  async function fetchAllPages(cursor?: string): Promise<Page<Attendance>> {
-    const query = { ...filters, cursor };
-    const { items, nextCursor } = await readData(api.GET("/attendance", { params: { query } }));
-    const laterItems = nextCursor === null ? [] : (await fetchAllPages(nextCursor)).items;
-    return { items: [...items, ...laterItems], nextCursor: null };
+  function fetchSessionPage(cursor: string | undefined): Promise<Page<Attendance>> {
+    return readData(api.GET("/attendance", { params: { query: { ...filters, cursor } } }));
   }
 
   return useTeamRecords({
     entity: "attendance",
     filters,
-    fetchPage: fetchAllPages,
+    // Absence follows from a missing record, so a partial list would give a wrong board.
+    fetchPage: () => fetchAllPages(fetchSessionPage),
     matches: (session) =>
       session.date >= from && session.date <= to && (!memberId || session.memberId === memberId),
     compare: (first, second) => Date.parse(second.checkInAt) - Date.parse(first.checkInAt),
   });
 }
 
-export function useAttendanceBoard(date: string, memberId: string | null): AttendanceBoard {
+export function useAttendanceBoard(date: string, memberId: string | null): AttendanceBoardState {
   const { getDate } = useCompanyTime();
   const now = useNow();
   const current = { now, today: getDate(now) };

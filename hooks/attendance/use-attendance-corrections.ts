@@ -6,6 +6,7 @@ import type { ItemLabel } from "@/services/outbox/outbox-item";
 import type { Attendance } from "@/types/entities";
 import { calculateHours } from "@/utils/attendance";
 import type { ManagerEntry } from "@/utils/attendance-form";
+import { joinCaption } from "@/utils/caption";
 
 interface AttendanceCorrections {
   correctSession(session: Attendance, entry: ManagerEntry): Promise<void>;
@@ -35,7 +36,7 @@ export function useAttendanceCorrections(): AttendanceCorrections {
   function createLabel(title: string, id: string, { memberId, date }: ManagerEntry): ItemLabel {
     return {
       title,
-      detail: [members.get(memberId)?.name, formatDate(date)].filter(Boolean).join(" · "),
+      detail: joinCaption([members.get(memberId)?.name, formatDate(date)]),
       correctionRoute: `/attendance/correct?id=${id}`,
     };
   }

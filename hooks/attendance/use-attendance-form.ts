@@ -1,11 +1,10 @@
 import type { Control } from "react-hook-form";
 
-import { useToast } from "@/hooks/feedback/use-toast";
+import { useSaveFeedback } from "@/hooks/feedback/use-save-feedback";
 import { useDraftForm } from "@/hooks/forms/use-draft-form";
 import { goBack } from "@/hooks/navigation/go-back";
 import { useAppServices } from "@/hooks/use-app-services";
 import { useCompanyTime } from "@/hooks/use-company-time";
-import { describeError } from "@/services/api/error-messages";
 import type { Attendance } from "@/types/entities";
 import {
   createAttendanceFormSchema,
@@ -30,7 +29,7 @@ export function useAttendanceForm(subject: AttendanceFormSubject): AttendanceFor
   const { memberId, date } = subject.session ? subject.session : subject;
   const { clock } = useAppServices();
   const companyTime = useCompanyTime();
-  const showToast = useToast();
+  const reportSave = useSaveFeedback();
   const { correctSession, addSession } = useAttendanceCorrections();
   const { form, clearDraft } = useDraftForm({
     draftKey: `attendance/${session?.id ?? `new/${memberId}/${date}`}`,
@@ -49,14 +48,9 @@ export function useAttendanceForm(subject: AttendanceFormSubject): AttendanceFor
   });
 
   async function saveEntry(entry: ManagerEntry): Promise<void> {
-    try {
-      await (session ? correctSession(session, entry) : addSession(entry));
-    } catch (error) {
-      showToast(describeError(error), { tone: "error" });
-      return;
-    }
+    const write = session ? correctSession(session, entry) : addSession(entry);
+    if (!(await reportSave(write, session ? "Correction saved" : "Day added"))) return;
     clearDraft();
-    showToast(session ? "Correction saved" : "Day added");
     goBack();
   }
 

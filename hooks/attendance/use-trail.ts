@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 
 import type { ReadState } from "@/hooks/records/use-records";
-import { useWorkspace } from "@/hooks/session/use-workspace";
+import { useApi } from "@/hooks/use-app-services";
 import { readData } from "@/services/api/api-client";
 import type { Schemas } from "@/types/entities";
 
@@ -12,7 +12,7 @@ export function useTrail(
   memberId: string | null,
   date: string,
 ): ReadState & { trail: Trail | undefined; fetchedAt: number } {
-  const { api } = useWorkspace();
+  const api = useApi();
   const {
     data,
     dataUpdatedAt: fetchedAt,

@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 import type { ReadState } from "@/hooks/records/use-records";
 import { useWorkspace } from "@/hooks/session/use-workspace";
 import { useIsOnline } from "@/hooks/sync/use-sync-status";
-import { useAppServices } from "@/hooks/use-app-services";
+import { useApi, useAppServices } from "@/hooks/use-app-services";
 import { readData } from "@/services/api/api-client";
 import { pickNewerPosition, type LivePosition } from "@/utils/live-team";
 
@@ -51,7 +51,7 @@ function usePushedPositions(): PushedPositions {
  * WebSocket moves them. While the socket is down, the workspace polls the query.
  */
 export function useLivePositions(): LivePositions {
-  const { api } = useWorkspace();
+  const api = useApi();
   const { clock } = useAppServices();
   const isOnline = useIsOnline();
   const pushed = usePushedPositions();

@@ -1,6 +1,7 @@
 import { type TeamRecordsResult, useTeamRecords } from "@/hooks/records/use-team-records";
 import { useApi } from "@/hooks/use-app-services";
 import { readData } from "@/services/api/api-client";
+import { fetchAllPages } from "@/services/api/fetch-all-pages";
 import type { Page, Visit } from "@/types/entities";
 import { addDays, getWeekStart } from "@/utils/company-time";
 import type { PlanDay } from "@/utils/planning";
@@ -21,18 +22,15 @@ export function useWeekPlan(memberId: string, date: string): WeekPlan {
   const from = getWeekStart(date);
   const to = addDays(from, 6);
 
-  async function fetchWeek(cursor?: string): Promise<Page<Visit>> {
+  function fetchWeekPage(cursor: string | undefined): Promise<Page<Visit>> {
     const query = { memberId, from, to, limit: PAGE_SIZE, cursor };
-    const page = await readData(api.GET("/visits", { params: { query } }));
-    if (page.nextCursor === null) return page;
-    const { items } = await fetchWeek(page.nextCursor);
-    return { items: [...page.items, ...items], nextCursor: null };
+    return readData(api.GET("/visits", { params: { query } }));
   }
 
   const week = useTeamRecords({
     entity: "visits",
     filters: { memberId, week: from },
-    fetchPage: fetchWeek,
+    fetchPage: () => fetchAllPages(fetchWeekPage),
     matches: (visit) =>
       visit.memberId === memberId && visit.plannedDate >= from && visit.plannedDate <= to,
     compare: compareDayVisits,

@@ -1,5 +1,6 @@
 import { useRecords } from "@/hooks/records/use-records";
 import { useFormatters, useToday } from "@/hooks/use-company-time";
+import { joinCaption } from "@/utils/caption";
 import { type DateRange, getReportRange, type ReportFilters } from "@/utils/report-filters";
 import { formatDateRange } from "@/utils/report-text";
 
@@ -23,6 +24,6 @@ export function useReportScope(filters: ReportFilters): ReportScope {
   return {
     query: { ...range, memberId, territoryId },
     rangeText,
-    description: [rangeText, member?.name, territory?.name].filter(Boolean).join(" · "),
+    description: joinCaption([rangeText, member?.name, territory?.name]),
   };
 }

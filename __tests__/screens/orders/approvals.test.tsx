@@ -20,6 +20,30 @@ test("the header counts and totals the waiting orders", async () => {
   expect(screen.getByText("2 orders waiting · $945.00")).toBeOnTheScreen();
 });
 
+test("the badge takes the server's count when the list has more pages", async () => {
+  const handlers = {
+    "GET /orders/queue-summary": { count: 140, total: "66150.00" },
+    "GET /orders": { items: [FIRST], nextCursor: "next" },
+  };
+  await renderOrders({ member: MANAGER, route: "/more", handlers });
+
+  expect(await screen.findByLabelText("140 waiting")).toBeOnTheScreen();
+});
+
+test("Approvals opens on the first section that has something to decide", async () => {
+  await renderAsManager([FIRST], "/approvals");
+
+  expect(await screen.findByRole("tab", { name: "Orders 1" })).toBeSelected();
+});
+
+test("the section stays open after its last decision", async () => {
+  await renderAsManager([FIRST], "/approvals");
+  await screen.findByText(/^1 order waiting/);
+  await pressButton(/^Confirm Order #1/);
+
+  expect(screen.getByText("No orders to confirm")).toBeOnTheScreen();
+});
+
 test("a confirmed order leaves the list at once, also offline", async () => {
   const { adapters } = await renderAsManager();
   await act(async () => adapters.network.setAirplaneMode(true));

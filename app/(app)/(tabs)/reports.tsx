@@ -1,1 +1,7 @@
-export { ReportsScreen as default } from "@/components/reports/ReportsScreen";
+import type { ReactElement } from "react";
+
+import { Reports } from "@/components/reports/Reports";
+
+export default function ReportsScreen(): ReactElement {
+  return <Reports />;
+}

@@ -10,7 +10,7 @@ import { ExportButton } from "./ExportButton";
 import { ReportFilterChips } from "./ReportFilterChips";
 import { ReportSections } from "./ReportSections";
 
-export function ReportsScreen(): ReactElement {
+export function Reports(): ReactElement {
   const queryClient = useQueryClient();
   const [filters, setFilters] = useState(DEFAULT_REPORT_FILTERS);
   return (
