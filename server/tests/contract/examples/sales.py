@@ -26,6 +26,7 @@ EXAMPLES = {
     "list_orders": build_example(
         "rep", query=VISIT_FILTER | {"awaitingDistributorId": "$distributor"}
     ),
+    "get_order_queue_summary": build_example("manager"),
     "review_orders": build_example("manager", body={"orderIds": ["$order"], "status": "confirmed"}),
     "deliver_orders": build_example("rep", body={"orderIds": ["$confirmed_order"]}),
     "get_order": build_example("rep", "$order"),
