@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { ALL_ROLES } from "@/constants/roles";
+import { deletionRequestSchema } from "@/utils/data-deletion";
 import { createNameSchema } from "@/utils/text-schemas";
 
 import { createOptionalTextSchema } from "./text-schemas";
@@ -22,6 +23,8 @@ export const signInSchema = z.object({
 });
 
 export const deleteAccountSchema = signInSchema.pick({ password: true });
+
+export const signedOutDeletionSchema = signInSchema.extend(deletionRequestSchema.shape);
 
 export const createAccountSchema = z.object({
   name: createNameSchema("Enter your name."),

@@ -88,3 +88,16 @@ test("a password reset sends the code with the email from the sign-in form", asy
   const [{ body }] = server.listRequests("POST /auth/password-reset/confirm");
   expect(body).toEqual({ email: LOGIN.Email, code: "123456", password: LOGIN.Password });
 });
+
+test("a deactivated member asks for deletion from the sign-in screen", async () => {
+  const handlers = { "POST /auth/deletion-request": () => ({ status: 204 }) };
+  const { server } = await renderApp({ isSignedIn: false, handlers });
+  server.injectFault("POST /auth/session", buildRefusal(403, "member_deactivated"));
+  await fillFields(LOGIN);
+  await pressButton("Sign in");
+  await pressButton("Ask to delete my data");
+  await fillFields({ Password: LOGIN.Password, Reason: "I left" });
+  await pressButton("Request deletion");
+  const [{ body }] = server.listRequests("POST /auth/deletion-request");
+  expect(body).toEqual({ email: LOGIN.Email, password: LOGIN.Password, reason: "I left" });
+});

@@ -17,6 +17,7 @@ export default function AuthLayout(): ReactElement {
             <Stack.Screen name="create-account" />
             <Stack.Screen name="forgot-password" />
             <Stack.Screen name="reset-password" />
+            <Stack.Screen name="request-deletion" />
           </Stack.Protected>
           <Stack.Protected guard={status !== "signedOut"}>
             <Stack.Screen name="get-started" />

@@ -32,7 +32,6 @@ export default function CreateAccountScreen(): ReactElement {
         <EmailField
           control={form.control}
           name="email"
-          returnKeyType="next"
           onSubmitEditing={() => form.setFocus("password")}
         />
         <NewPasswordField

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { HeroScreen } from "@/components/auth/HeroScreen";
 import { EmailField } from "@/components/forms/EmailField";
 import { OnlineSubmit } from "@/components/forms/OnlineSubmit";
-import { Banner, PasswordField } from "@/components/ui";
+import { Banner, PasswordField, TextButton } from "@/components/ui";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { useAccountActions } from "@/hooks/session/use-account-actions";
 import { useSession } from "@/hooks/session/use-session";
@@ -19,9 +19,10 @@ export default function SignInScreen(): ReactElement {
     onSubmit: useAccountActions().signIn,
   });
   const signOutReason = state.status === "signedOut" ? state.reason : null;
+  const isDeactivated = (form.errorCode ?? signOutReason) === "member_deactivated";
 
-  function openForgotPassword(): void {
-    router.push({ pathname: "/forgot-password", params: { email: form.getValues("email") } });
+  function openWithEmail(pathname: "/forgot-password" | "/request-deletion"): void {
+    router.push({ pathname, params: { email: form.getValues("email") } });
   }
 
   return (
@@ -36,18 +37,26 @@ export default function SignInScreen(): ReactElement {
       <EmailField
         control={form.control}
         name="email"
-        returnKeyType="next"
         onSubmitEditing={() => form.setFocus("password")}
       />
       <PasswordField
         control={form.control}
         name="password"
         label="Password"
-        labelAction={{ label: "Forgot password?", onPress: openForgotPassword }}
+        labelAction={{
+          label: "Forgot password?",
+          onPress: () => openWithEmail("/forgot-password"),
+        }}
         returnKeyType="go"
         onSubmitEditing={form.submit}
       />
       <OnlineSubmit label="Sign in" form={form} />
+      {isDeactivated && (
+        <TextButton
+          label="Ask to delete my data"
+          onPress={() => openWithEmail("/request-deletion")}
+        />
+      )}
     </HeroScreen>
   );
 }

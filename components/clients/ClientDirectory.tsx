@@ -33,9 +33,10 @@ export function ClientDirectory({ isTab = false }: { isTab?: boolean }): ReactEl
   const search = useClientSearch({ query, filters, origin });
   const isArchivedShown = filters.status === "archived";
   const count = search.clients.length;
-  const countText = search.isLoading
-    ? "Loading"
-    : formatQuantity(count, isArchivedShown ? "archived client" : "client");
+  const countText =
+    search.totalCount > 0
+      ? formatQuantity(count, isArchivedShown ? "archived client" : "client")
+      : undefined;
 
   function clearFilters(): void {
     setQuery("");

@@ -1,44 +1,11 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
-import { ConnectionRequiredBanner } from "@/components/sync/ConnectionRequiredBanner";
-import { DirectReportsBanner } from "@/components/team/DirectReportsBanner";
-import { HandoverField } from "@/components/team/HandoverField";
-import { Banner, ConfirmSheet } from "@/components/ui";
 import { useDeletionDecisions } from "@/hooks/data-deletion/use-deletion-queue";
-import { useConfirmedAction } from "@/hooks/feedback/use-confirmed-action";
-import { useMemberActions } from "@/hooks/team/use-member-actions";
 
+import { EraseMemberSheet } from "./EraseMemberSheet";
 import type { DecisionSheetProps } from "./QueueCard";
 
 export function CompleteRequestSheet({ decision, onClose }: DecisionSheetProps): ReactElement {
-  const { member, requestId } = decision;
-  const { completeRequest } = useDeletionDecisions(requestId);
-  const { handOverWork } = useMemberActions(member.id);
-  const [successorId, setSuccessorId] = useState<string | null>(null);
-  const confirmation = useConfirmedAction({
-    async runAction() {
-      if (successorId) await handOverWork(successorId);
-      await completeRequest();
-    },
-    successMessage: "Request completed",
-    onClose,
-  });
-  return (
-    <ConfirmSheet
-      {...confirmation}
-      isOpen
-      isDestructive
-      title={`Delete the data of ${member.name}?`}
-      message="Their account, attendance, locations, visits, expenses, reports, audits and photos are deleted. Orders, payments and stock counts stay under “Former member”."
-      confirmLabel="Delete for good"
-    >
-      <Banner
-        tone="danger"
-        message="This can't be undone. Unpaid expenses and unsent work on their phone are deleted too."
-      />
-      <DirectReportsBanner manager={member} />
-      <HandoverField member={member} successorId={successorId} onChange={setSuccessorId} />
-      {!confirmation.errorMessage && <ConnectionRequiredBanner />}
-    </ConfirmSheet>
-  );
+  const { completeRequest } = useDeletionDecisions(decision.requestId);
+  return <EraseMemberSheet member={decision.member} onErase={completeRequest} onClose={onClose} />;
 }

@@ -2,12 +2,11 @@ import type { ReactElement, ReactNode } from "react";
 
 import { SyncBanner } from "@/components/sync/SyncBanner";
 import { Banner, StackScreen } from "@/components/ui";
-import { KEPT_MEMBER_DATA, REMOVED_MEMBER_DATA } from "@/constants/data-deletion";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useTeam } from "@/hooks/team/use-team";
 import { isLastAdmin } from "@/utils/data-deletion";
 
-import { DataCategoryList } from "./DataCategoryList";
+import { ErasureScope } from "./ErasureScope";
 
 interface DeletionScreenProps {
   footer: ReactNode;
@@ -28,8 +27,7 @@ export function DeletionScreen({ footer, children }: DeletionScreenProps): React
         />
       )}
       {children}
-      <DataCategoryList title="Deleted for good" categories={REMOVED_MEMBER_DATA} tone="danger" />
-      <DataCategoryList title="Kept without your name" categories={KEPT_MEMBER_DATA} tone="info" />
+      <ErasureScope />
     </StackScreen>
   );
 }

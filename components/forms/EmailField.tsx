@@ -15,6 +15,7 @@ export function EmailField<Values extends FieldValues, Output>(
       autoComplete="email"
       autoCapitalize="none"
       autoCorrect={false}
+      returnKeyType="next"
       {...fieldProps}
     />
   );

@@ -74,7 +74,7 @@ export function Catalog(): ReactElement {
   return (
     <StackScreen
       title="Catalog"
-      subtitle={isLoading ? "Loading" : formatQuantity(products.length, noun)}
+      subtitle={totalCount > 0 ? formatQuantity(products.length, noun) : undefined}
       actions={<SpreadsheetMenu kind="products" hasRecords={totalCount > 0} />}
       isScrollable={false}
       toolbar={(isLoading || totalCount > 0) && toolbar}

@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { ConnectionRequiredBanner } from "@/components/sync/ConnectionRequiredBanner";
-import { AppText, Banner, Button, DataList, StackScreen } from "@/components/ui";
+import { AppText, Banner, DataList, StackScreen } from "@/components/ui";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useTeam } from "@/hooks/team/use-team";
 import { useCompanyTime, useFormatters } from "@/hooks/use-company-time";
@@ -10,18 +10,15 @@ import { listDirectReports } from "@/utils/team";
 
 import { AssignmentRows } from "./AssignmentRows";
 import { CallButton } from "./CallButton";
-import { DeactivateSheet } from "./DeactivateSheet";
+import { MemberAccessButtons } from "./MemberAccessButtons";
 import { MemberHero } from "./MemberHero";
 import { MemberRow } from "./MemberRow";
-import { ReactivateSheet } from "./ReactivateSheet";
 
 export function MemberDetail({ member }: { member: Member }): ReactElement {
-  const [openSheet, setOpenSheet] = useState<"deactivate" | "reactivate" | null>(null);
   const { members, refresh } = useTeam();
   const { formatDate } = useFormatters();
   const { getDate } = useCompanyTime();
   const isCurrentMember = useCurrentMember().id === member.id;
-  const closeSheet = (): void => setOpenSheet(null);
 
   const header = (
     <>
@@ -41,21 +38,7 @@ export function MemberDetail({ member }: { member: Member }): ReactElement {
           admin.
         </AppText>
       )}
-      {member.active && !isCurrentMember && (
-        <Button
-          label="Deactivate member"
-          icon="account-off-outline"
-          variant="secondary"
-          onPress={() => setOpenSheet("deactivate")}
-        />
-      )}
-      {!member.active && member.email !== null && (
-        <Button
-          label="Reactivate member"
-          icon="account-check-outline"
-          onPress={() => setOpenSheet("reactivate")}
-        />
-      )}
+      {!isCurrentMember && member.email !== null && <MemberAccessButtons member={member} />}
     </>
   );
   return (
@@ -73,8 +56,6 @@ export function MemberDetail({ member }: { member: Member }): ReactElement {
         header={header}
         onRefresh={refresh}
       />
-      {openSheet === "deactivate" && <DeactivateSheet member={member} onClose={closeSheet} />}
-      {openSheet === "reactivate" && <ReactivateSheet member={member} onClose={closeSheet} />}
     </StackScreen>
   );
 }

@@ -64,7 +64,9 @@ export function TeamDirectory(): ReactElement {
   return (
     <StackScreen
       title="Team"
-      subtitle={isLoading ? "Loading" : formatCount(activeMembers.length, "member") + invitedText}
+      subtitle={
+        isLoading || error ? undefined : formatCount(activeMembers.length, "member") + invitedText
+      }
       isScrollable={false}
       actions={
         <IconButton

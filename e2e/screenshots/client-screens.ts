@@ -1,4 +1,5 @@
 import { pressButton } from "./actions";
+import { createScreen } from "./create-screen";
 import type { Screen } from "./screens";
 
 export const REP_CLIENT_SCREENS: Screen[] = [
@@ -36,10 +37,13 @@ export const MANAGER_CLIENT_SCREENS: Screen[] = [
     },
   },
   { route: "/all-clients" },
+  createScreen("/all-clients", "client-edit", /Ave, Brooklyn/, /Edit client/),
+  createScreen("/field-reports", "client-picker", /Any client/),
 ];
 
 export const CATALOG_SCREENS: Screen[] = [
   { route: "/products", name: "catalog" },
+  { route: "/products/new" },
   {
     route: "/products",
     name: "catalog-product",

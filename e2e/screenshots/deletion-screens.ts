@@ -1,5 +1,6 @@
 import { fillField } from "../support/forms";
 import { pressButton } from "./actions";
+import { createScreen } from "./create-screen";
 import type { Screen } from "./screens";
 
 export const REP_DELETION_SCREENS: Screen[] = [
@@ -17,6 +18,7 @@ export const REP_DELETION_SCREENS: Screen[] = [
 
 export const ADMIN_DELETION_SCREENS: Screen[] = [
   { route: "/deletion-requests" },
+  createScreen("/deletion-requests", "deletion-refusal", /^Refuse the request/),
   {
     route: "/deletion-requests",
     name: "deletion-confirm",

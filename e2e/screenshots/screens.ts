@@ -1,16 +1,18 @@
 import type { Phone } from "../support/phone";
+import { PROFILE_SCREENS, SIGNED_OUT_SCREENS } from "./account-screens";
 import { ADMIN_AUDIT_SCREENS, MANAGER_AUDIT_SCREENS, REP_AUDIT_SCREENS } from "./audit-screens";
 import { CATALOG_SCREENS, MANAGER_CLIENT_SCREENS, REP_CLIENT_SCREENS } from "./client-screens";
+import { SETTINGS_SCREENS, TEAM_SCREENS } from "./company-screens";
 import { ADMIN_DELETION_SCREENS, REP_DELETION_SCREENS } from "./deletion-screens";
 import { MANAGER_DISTRIBUTOR_SCREENS, REP_DISTRIBUTOR_SCREENS } from "./distributor-screens";
-import { IMPORT_SCREENS } from "./import-screens";
 import { MANAGER_EXPENSE_SCREENS, REP_EXPENSE_SCREENS } from "./expense-screens";
+import { IMPORT_SCREENS } from "./import-screens";
 import { MANAGER_ORDER_SCREENS, REP_ORDER_SCREENS } from "./order-screens";
-import { REPORT_SCREENS } from "./report-screens";
 import { MANAGER_PAYMENT_SCREENS, REP_PAYMENT_SCREENS } from "./payment-screens";
-import { MANAGER_VISIT_SCREENS, REP_VISIT_SCREENS } from "./visit-screens";
-import { HANDOVER_SCREEN, MANAGER_TASK_SCREENS, REP_TASK_SCREENS } from "./task-screens";
+import { REPORT_SCREENS } from "./report-screens";
 import { MANAGER_TARGET_SCREENS, REP_TARGET_SCREEN } from "./target-screens";
+import { MANAGER_TASK_SCREENS, REP_TASK_SCREENS } from "./task-screens";
+import { MANAGER_VISIT_SCREENS, REP_VISIT_SCREENS } from "./visit-screens";
 
 export interface Screen {
   route: string;
@@ -24,17 +26,9 @@ function openFirstRow({ page }: Phone, name: RegExp): Promise<void> {
   return page.getByRole("button", { name }).first().click();
 }
 
-function openManager(phone: Phone): Promise<void> {
-  return openFirstRow(phone, /Reports to/);
-}
-
 /** The screens that `npm run screenshots` captures, as the first demo account of each role. */
 export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
-  "signed-out": [
-    { route: "/sign-in" },
-    { route: "/create-account" },
-    { route: "/forgot-password" },
-  ],
+  "signed-out": SIGNED_OUT_SCREENS,
   rep: [
     { route: "/", name: "home" },
     ...REP_VISIT_SCREENS,
@@ -108,26 +102,9 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
   admin: [
     { route: "/more" },
     { route: "/sync" },
-    { route: "/team" },
-    { route: "/team", name: "member-detail", prepare: openManager },
-    {
-      route: "/team",
-      name: "member-role",
-      prepare: async (phone) => {
-        await openManager(phone);
-        await openFirstRow(phone, /^Role/);
-        await phone.page.getByRole("radio", { name: "Sales rep" }).click();
-      },
-    },
-    HANDOVER_SCREEN,
-    { route: "/team/invite" },
-    { route: "/territories" },
-    { route: "/settings" },
-    { route: "/settings/company" },
-    { route: "/settings/mileage" },
-    { route: "/profile" },
-    { route: "/profile/password" },
-    { route: "/profile/privacy" },
+    ...TEAM_SCREENS,
+    ...SETTINGS_SCREENS,
+    ...PROFILE_SCREENS,
     ...CATALOG_SCREENS,
     ...ADMIN_AUDIT_SCREENS,
     ...IMPORT_SCREENS,

@@ -1,4 +1,5 @@
 import { pressButton } from "./actions";
+import { createScreen } from "./create-screen";
 import type { Screen } from "./screens";
 
 const DETAIL_SCREEN: Screen = {
@@ -36,14 +37,6 @@ export const MANAGER_TASK_SCREENS: Screen[] = [
   { route: "/tasks" },
   { route: "/tasks/new" },
   DETAIL_SCREEN,
+  createScreen("/tasks", "task-menu", /Due /, /Task options/),
   { route: "/notifications" },
 ];
-
-export const HANDOVER_SCREEN: Screen = {
-  route: "/team",
-  name: "member-deactivate",
-  async prepare(phone) {
-    await pressButton(phone, /Amara/);
-    await pressButton(phone, /^Deactivate/);
-  },
-};

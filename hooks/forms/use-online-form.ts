@@ -27,6 +27,8 @@ export interface OnlineForm<Input extends FieldValues, Output> extends Pick<
   hasUnsavedEdits: boolean;
   /** Why the last request failed, unless that is shown under a field. */
   errorMessage: string | undefined;
+  /** The API's code for `errorMessage`. */
+  errorCode: string | number | undefined;
 }
 
 /** A form that calls the API directly, not through the outbox, and keeps its input on failure. */
@@ -46,10 +48,11 @@ export function useOnlineForm<Input extends FieldValues, Output extends FieldVal
     try {
       await onSubmit(values);
     } catch (error) {
-      const refusedField = Object.keys(toErrorDetails(error).fields).find((name) => name in values);
+      const { code, fields } = toErrorDetails(error);
+      const refusedField = Object.keys(fields).find((name) => name in values);
       setError(
         (refusedField as FieldPath<Input> | undefined) ?? "root",
-        { message: describeError(error) },
+        { type: code, message: describeError(error) },
         { shouldFocus: true },
       );
     }
@@ -67,5 +70,6 @@ export function useOnlineForm<Input extends FieldValues, Output extends FieldVal
     isSubmitting,
     hasUnsavedEdits: isDirty && !isSubmitting && !isSubmitSuccessful,
     errorMessage: errors.root?.message,
+    errorCode: errors.root?.type,
   };
 }

@@ -1,7 +1,7 @@
-import type { paths } from "@/types/api-schema";
 import { useAppServices } from "@/hooks/use-app-services";
-import type { JsonBody } from "@/types/entities";
 import { readData } from "@/services/api/api-client";
+import type { paths } from "@/types/api-schema";
+import type { JsonBody } from "@/types/entities";
 
 type Request<Path extends keyof paths> = (body: JsonBody<Path, "post">) => Promise<void>;
 
@@ -12,6 +12,7 @@ interface AccountActions {
   resetPassword: Request<"/auth/password-reset/confirm">;
   changePassword: Request<"/me/password">;
   deleteAccount: Request<"/me/erasure">;
+  requestDeletion: Request<"/auth/deletion-request">;
   createCompany: Request<"/companies">;
   joinCompany: Request<"/companies/join">;
 }
@@ -35,6 +36,9 @@ export function useAccountActions(): AccountActions {
     deleteAccount: async (body) => {
       await api.POST("/me/erasure", { body });
       await session.signOut("member_erased");
+    },
+    requestDeletion: async (body) => {
+      await api.POST("/auth/deletion-request", { body });
     },
     createCompany: async (body) => session.enter(await readData(api.POST("/companies", { body }))),
     joinCompany: async (body) =>

@@ -9,6 +9,8 @@ interface MemberActions {
   handOverWork(successorId: string): Promise<void>;
   deactivateMember(): Promise<void>;
   reactivateMember(): Promise<void>;
+  /** Only for a deactivated member. */
+  eraseMember(): Promise<void>;
 }
 
 /** An admin's changes to a member. All of them need a connection. */
@@ -25,5 +27,6 @@ export function useMemberActions(memberId: string): MemberActions {
       }),
     deactivateMember: () => writeOnline((api) => api.POST("/members/{id}/deactivate", { params })),
     reactivateMember: () => writeOnline((api) => api.POST("/members/{id}/reactivate", { params })),
+    eraseMember: () => writeOnline((api) => api.POST("/members/{id}/erase", { params })),
   };
 }

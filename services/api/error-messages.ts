@@ -74,6 +74,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   import_key_conflict: "Two codes differ only in symbols or accents. Nothing was imported.",
 
   refresh_token_invalid: "You were signed out. Sign in again to carry on.",
+  member_active: "This account is active. Sign in, and ask for deletion under More.",
   member_deactivated: "Your account has been deactivated. Ask your admin to restore it.",
   member_erased: "Your account and personal data have been deleted.",
 };

@@ -3,7 +3,12 @@ import { screen } from "expo-router/testing-library";
 import { buildMember } from "@/__tests__/support/records";
 import { renderApp } from "@/__tests__/support/render-app";
 import { buildInvitation, buildTeam } from "@/__tests__/support/team";
-import { fillFields, pressButton, pressElement } from "@/__tests__/support/user-actions";
+import {
+  chooseOption,
+  fillFields,
+  pressButton,
+  pressElement,
+} from "@/__tests__/support/user-actions";
 
 const { admin, manager, rep } = buildTeam();
 
@@ -128,4 +133,25 @@ test("an admin is not offered their own deactivation", async () => {
   await renderTeam(`/team/${admin.id}`);
   expect(screen.getByText(/Only another admin/)).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Deactivate member" })).toBeNull();
+});
+
+test("deleting a deactivated member's data returns to Team", async () => {
+  const member = buildMember({ name: "Tomas Silva", active: false });
+  const { server } = await renderTeam("/team", { members: [member] });
+  server.addRoute("POST /members/*/erase", () => {
+    server.records.remove("members", member.id);
+    return { status: 204 };
+  });
+  await chooseOption(/^Deactivated/);
+  await pressButton(/Tomas Silva/);
+  await pressButton("Delete their data");
+  await pressElement(screen.getByRole("button", { name: "Delete for good" }));
+  expect(screen.getByText("Nobody is deactivated")).toBeOnTheScreen();
+});
+
+test("a team that failed to load shows no member count", async () => {
+  const prepare = ({ server }) => server.injectFault("GET /sync", { type: "dropRequest" });
+  await renderApp({ route: "/team", role: "admin", prepare });
+  expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
+  expect(screen.queryByText("0 members")).toBeNull();
 });
