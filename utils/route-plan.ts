@@ -42,17 +42,36 @@ function toPoint({ lat, lng }: Coordinates): { latitude: number; longitude: numb
   return { latitude: lat, longitude: lng };
 }
 
-/** Never returns a longer route. A stop with no pin keeps its index. */
-export function shortenRoute<Stop extends Located>(
+/** Orders `stops` for the way from `start` to `end`. A stop with no pin keeps its index. */
+function optimizeSegment<Stop extends Located>(
   stops: readonly Stop[],
-  start?: Coordinates | null,
-): { stops: readonly Stop[]; savedM: number } {
+  start: Coordinates | null | undefined,
+  end: Coordinates | null | undefined,
+): Stop[] {
   const pinnedStops = stops.filter(({ pin }) => pin);
   const optimizedStops = optimizeRoute({
     stops: listPins(pinnedStops).map(toPoint),
     start: start ? toPoint(start) : undefined,
+    end: end ? toPoint(end) : undefined,
   }).map((index) => pinnedStops[index]);
-  const reordered = stops.map((stop) => (stop.pin && optimizedStops.shift()) ?? stop);
+  return stops.map((stop) => (stop.pin && optimizedStops.shift()) ?? stop);
+}
+
+/** Never returns a longer route. A stop that `isFixed` keeps its index, and no stop passes it. */
+export function shortenRoute<Stop extends Located>(
+  stops: readonly Stop[],
+  start?: Coordinates | null,
+  isFixed: (stop: Stop) => boolean = () => false,
+): { stops: readonly Stop[]; savedM: number } {
+  const reordered: Stop[] = [];
+  while (reordered.length < stops.length) {
+    const nextStops = stops.slice(reordered.length);
+    const fixedStop = nextStops.find(isFixed);
+    const segment = fixedStop ? nextStops.slice(0, nextStops.indexOf(fixedStop)) : nextStops;
+    const segmentStart = listPins(reordered).at(-1) ?? start;
+    reordered.push(...optimizeSegment(segment, segmentStart, fixedStop?.pin));
+    if (fixedStop) reordered.push(fixedStop);
+  }
   const savedM = getRouteDistanceM(stops, start) - getRouteDistanceM(reordered, start);
   return savedM > 0 ? { stops: reordered, savedM } : { stops, savedM: 0 };
 }

@@ -32,3 +32,25 @@ test("the shortest route is returned unchanged", () => {
 
   expect(shortenRoute(stops)).toEqual({ stops, savedM: 0 });
 });
+
+describe("a fixed stop", () => {
+  const FIXED_STOP = buildStop(5);
+  const shortenAround = (stops) =>
+    shortenRoute(stops, buildStop(0).pin, (stop) => stop === FIXED_STOP).stops;
+
+  test("is not passed by a nearer stop", () => {
+    expect(shortenAround([FIXED_STOP, buildStop(1)])).toEqual([FIXED_STOP, buildStop(1)]);
+  });
+
+  test("is the end of the stops before it", () => {
+    const stops = shortenAround([buildStop(1), buildStop(-2), FIXED_STOP]);
+
+    expect(stops).toEqual([-2, 1, 5].map(buildStop));
+  });
+
+  test("is the start of the stops after it", () => {
+    const stops = shortenAround([FIXED_STOP, buildStop(1), buildStop(4)]);
+
+    expect(stops).toEqual([5, 4, 1].map(buildStop));
+  });
+});

@@ -13,10 +13,14 @@ import { isRemaining } from "@/utils/visits";
 const MIN_SAVING_M = 10;
 
 interface ShortenRouteButtonProps extends Pick<ButtonProps, "size" | "style" | "variant"> {
-  /** The whole day. Only its remaining visits are reordered. */
+  /** The whole day. Only its remaining visits without a plan time are moved. */
   stops: readonly RouteStop[];
   /** Where the route begins. The default is the last started visit, if there is one. */
   start?: Coordinates | null;
+}
+
+function hasPlanTime({ visit }: RouteStop): boolean {
+  return visit.plannedTime !== null;
 }
 
 /** Renders nothing unless at least two remaining stops have a pin. */
@@ -39,9 +43,12 @@ export function ShortenRouteButton({
 
   async function applyShortestRoute(): Promise<void> {
     const lastVisitedPin = listPins(stops.filter(({ visit }) => visit.startAt)).at(-1);
-    const result = shortenRoute(remainingStops, start ?? lastVisitedPin);
+    const result = shortenRoute(remainingStops, start ?? lastVisitedPin, hasPlanTime);
     if (result.savedM < MIN_SAVING_M) {
-      return showToast("This is already the shortest route", { tone: "info" });
+      const message = remainingStops.some(hasPlanTime)
+        ? "No shorter route keeps the planned times"
+        : "This is already the shortest route";
+      return showToast(message, { tone: "info" });
     }
     const undo = (): void => void reportSave(saveOrder(remainingStops), "Previous order restored");
     const message = `Route shortened by ${formatDistance(result.savedM)}`;
