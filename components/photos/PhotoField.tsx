@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { type FieldValues, useController } from "react-hook-form";
+import { type FieldValues, type RefCallBack, useController } from "react-hook-form";
 
 import { FieldFrame, type FieldProps } from "@/components/ui";
 import { MAX_PHOTOS_PER_RECORD } from "@/constants/photos";
@@ -18,6 +18,7 @@ interface PhotoInputProps {
   hint?: string;
   addLabel?: string;
   errorMessage?: string;
+  registerField: RefCallBack;
   urls: readonly string[];
   maxCount: number;
   onChange: (urls: string[]) => void;
@@ -28,10 +29,14 @@ export function PhotoField<Values extends FieldValues, Output>({
   control,
   ...inputProps
 }: PhotoFieldProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name: inputProps.name });
+  const {
+    field: { ref: registerField, ...field },
+    fieldState,
+  } = useController({ control, name: inputProps.name });
   return (
     <PhotoInput
       {...inputProps}
+      registerField={registerField}
       errorMessage={fieldState.error?.message}
       urls={field.value ? [field.value] : []}
       maxCount={1}
@@ -46,10 +51,14 @@ export function PhotoListField<Values extends FieldValues, Output>({
   maxCount = MAX_PHOTOS_PER_RECORD,
   ...inputProps
 }: PhotoFieldProps<Values, Output> & { maxCount?: number }): ReactElement {
-  const { field, fieldState } = useController({ control, name: inputProps.name });
+  const {
+    field: { ref: registerField, ...field },
+    fieldState,
+  } = useController({ control, name: inputProps.name });
   return (
     <PhotoInput
       {...inputProps}
+      registerField={registerField}
       errorMessage={fieldState.error?.message}
       urls={field.value}
       maxCount={maxCount}

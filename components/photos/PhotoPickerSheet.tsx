@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { Banner, Button, Sheet } from "@/components/ui";
+import { MAX_PHOTOS_PER_RECORD } from "@/constants/photos";
 import { useToast } from "@/hooks/feedback/use-toast";
 import { type PhotoPickerOptions, usePhotoPicker } from "@/hooks/photos/use-photo-picker";
 import { useAdapters } from "@/hooks/use-app-services";
@@ -42,7 +43,7 @@ export function PhotoPickerSheet({
   if (maxCount <= 0) {
     return (
       <Sheet isOpen={isOpen} onClose={onClose} title={title}>
-        <Banner message="This record already has as many photos as it can hold." />
+        <Banner message={`No more photos fit here. The limit is ${MAX_PHOTOS_PER_RECORD}.`} />
       </Sheet>
     );
   }

@@ -1,5 +1,12 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+} from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { spacing } from "@/constants/theme";
@@ -17,6 +24,10 @@ import { SkeletonRows } from "./SkeletonRows";
 import { BottomPaddingContext } from "./screen-context";
 import { useRefreshControl } from "./use-refresh-control";
 
+export interface ScrollTarget {
+  key: string;
+}
+
 export interface DataListProps<Item> {
   items: readonly Item[];
   getKey: (item: Item) => string;
@@ -27,6 +38,8 @@ export interface DataListProps<Item> {
   getSectionTitle?: (item: Item) => string;
   /** The list scrolls to its top when this changes, as it should after a new search. */
   scrollResetKey?: string;
+  /** Each new object scrolls to the item with that key, such as an invalid row. */
+  scrollTarget?: ScrollTarget;
   /** Keeps a focused input in a row above the keyboard. */
   hasInputs?: boolean;
   header?: ReactNode;
@@ -54,6 +67,7 @@ export function DataList<Item>({
   variant = "rows",
   getSectionTitle,
   scrollResetKey,
+  scrollTarget,
   hasInputs = false,
   header,
   footer,
@@ -74,6 +88,15 @@ export function DataList<Item>({
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
+
+  const scrollToKey = useEffectEvent((key: string) => {
+    const index = items.findIndex((item) => getKey(item) === key);
+    if (index >= 0) void listRef.current?.scrollToIndex({ index });
+  });
+
+  useEffect(() => {
+    if (scrollTarget) scrollToKey(scrollTarget.key);
+  }, [scrollTarget]);
 
   function renderPlaceholder(): ReactElement | null {
     if (isLoading) return <SkeletonRows />;

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "@/constants/theme";
 
 import { AppText } from "./AppText";
+import { FieldError } from "./FieldError";
 import type { Action } from "./SectionHeader";
 import { TextButton } from "./TextButton";
 import { ScrollToViewContext } from "./screen-context";
@@ -53,11 +54,7 @@ export function FieldFrame({
         {labelAction && <TextButton {...labelAction} style={styles.labelAction} />}
       </View>
       {children}
-      {errorMessage ? (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
-          {errorMessage}
-        </AppText>
-      ) : null}
+      <FieldError message={errorMessage} />
       {hint && !errorMessage ? <AppText variant="caption">{hint}</AppText> : null}
     </View>
   );

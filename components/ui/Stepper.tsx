@@ -20,7 +20,7 @@ interface StepperProps {
   decrement: StepButtonProps;
   increment: StepButtonProps;
   isInvalid: boolean;
-  inputRef: Ref<TextInput>;
+  inputRef?: Ref<TextInput>;
 }
 
 /** A whole number that can be typed or stepped. */

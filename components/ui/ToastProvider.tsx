@@ -4,7 +4,7 @@ import { AccessibilityInfo, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { ANIMATION_DURATION_MS, radius, spacing } from "@/constants/theme";
+import { ANIMATION_DURATION_MS, radius, sizes, spacing } from "@/constants/theme";
 import { ToastContext, type ShowToast, type ToastOptions } from "@/hooks/feedback/use-toast";
 import { createThemedStyles } from "@/hooks/theme/use-theme";
 
@@ -93,15 +93,14 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   inert: { pointerEvents: "none" },
   toast: {
-    width: "100%",
-    maxWidth: 480,
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    borderRadius: radius.button,
+    borderRadius: radius.sheet,
     backgroundColor: colors.heroEnd,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1, paddingVertical: spacing.lg },
+  message: { flexShrink: 1, maxWidth: sizes.formMaxWidth, paddingVertical: spacing.md },
 }));

@@ -51,3 +51,11 @@ test("each section has one heading", async () => {
   await renderList({ items: ["Ash", "Aspen", "Elm"], getSectionTitle: (name) => name[0] });
   expect(screen.getAllByRole("heading").map(({ props }) => props.children)).toEqual(["A", "E"]);
 });
+
+test("a scroll target renders a row that is far down the list", async () => {
+  const items = Array.from({ length: 200 }, (_, index) => `Client ${index}`);
+
+  await renderList({ items, scrollTarget: { key: "Client 150" } });
+
+  expect(screen.getByText("Client 150")).toBeOnTheScreen();
+});

@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 
 import { renderInWorkspace } from "@/__tests__/support/render-in-workspace";
 import { pressButton } from "@/__tests__/support/user-actions";
+import { PhotoField } from "@/components/photos";
 import { Button, ChoiceField, DateField, SelectField, StackScreen } from "@/components/ui";
 
 const FIELD_TOP = 900;
@@ -15,6 +16,7 @@ async function refuseValue() {
 test.each([
   ["ChoiceField", ChoiceField],
   ["DateField", DateField],
+  ["PhotoField", PhotoField],
   ["SelectField", SelectField],
 ])("an invalid submit scrolls to a %s", async (_name, Field) => {
   View.prototype.measureLayout.mockImplementation((_parent, onMeasure) => onMeasure(0, FIELD_TOP));
