@@ -1,5 +1,6 @@
 import { act, screen } from "expo-router/testing-library";
 
+import { buildProduct } from "@/__tests__/support/client-records";
 import { advanceAppTime } from "@/__tests__/support/render-app";
 import {
   AUDIT_LINES,
@@ -86,6 +87,41 @@ test("an unchecked product is named, and nothing is sent", async () => {
   await pressButton("Finish audit");
   expect(screen.getByText("Oat bar: Choose In stock or Out.")).toBeOnTheScreen();
   expect(listBodies("POST /audits")).toEqual([]);
+});
+
+test("Rest in stock checks the products that are not marked as out", async () => {
+  await openForm();
+  await chooseToggleOption("Oat bar", "Out");
+
+  await pressButton("Rest in stock");
+
+  expect(getToggleOption("Cold brew", "In stock")).toBeChecked();
+  expect(getToggleOption("Oat bar", "Out")).toBeChecked();
+});
+
+describe("a template of 100 products", () => {
+  const products = Array.from({ length: 100 }, (_, index) =>
+    buildProduct({ name: `Product ${index + 1}` }),
+  );
+  const template = { ...TEMPLATE, productIds: products.map(({ id }) => id), questions: [] };
+  const openLongForm = () => openForm({ products, "audit-templates": [template] });
+
+  test("renders only the rows near the viewport", async () => {
+    await openLongForm();
+
+    expect(screen.getByText("Product 1")).toBeOnTheScreen();
+    expect(screen.queryByText("Product 100")).toBeNull();
+  });
+
+  test("is sent with the products whose rows never rendered", async () => {
+    const { listBodies } = await openLongForm();
+
+    await pressButton("All in stock");
+    await fillFields({ "Total facings": "200" });
+    await pressButton("Finish audit");
+
+    expect(listBodies("POST /audits")[0].lines).toHaveLength(100);
+  });
 });
 
 test("own facings above the category total are refused with the cause", async () => {

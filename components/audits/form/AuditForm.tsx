@@ -1,13 +1,17 @@
 import { type ReactElement, type ReactNode, useState } from "react";
+import type { FieldErrors } from "react-hook-form";
+import type { TextInput } from "react-native";
 
 import { PhotoListField } from "@/components/photos";
-import { RowGroup, SectionHeader, StackScreen, TextField } from "@/components/ui";
+import { DataList, type ScrollTarget, SectionHeader, StackScreen } from "@/components/ui";
 import { useDraftForm } from "@/hooks/forms/use-draft-form";
 import { type AuditFields, type AuditFormValues, auditSchema } from "@/utils/audit-form";
 
 import { AuditFormFooter } from "./AuditFormFooter";
 import { AuditLineFields } from "./AuditLineFields";
+import { AuditProductsHeader } from "./AuditProductsHeader";
 import { AuditQuestions } from "./AuditQuestions";
+import { CategoryFacingsField } from "./CategoryFacingsField";
 
 interface AuditFormProps {
   title: string;
@@ -26,10 +30,16 @@ export function AuditForm(props: AuditFormProps): ReactElement {
   const { title, clientName, draftKey, initialValues, notice, submitLabel, onSave, onSaved } =
     props;
   const [defaultValues] = useState(initialValues);
-  const { form, clearDraft } = useDraftForm({ draftKey, schema: auditSchema, defaultValues });
+  const { form, clearDraft } = useDraftForm({
+    draftKey,
+    schema: auditSchema,
+    defaultValues,
+  });
   const { control, getValues, handleSubmit } = form;
   // A restored draft can hold the products and questions of an older template.
   const [{ lines, answers }] = useState(() => getValues());
+  const [scrollTarget, setScrollTarget] = useState<ScrollTarget>();
+  const [totalInput, setTotalInput] = useState<TextInput | null>();
 
   async function saveAudit(fields: AuditFields): Promise<void> {
     const auditId = await onSave(fields);
@@ -38,36 +48,50 @@ export function AuditForm(props: AuditFormProps): ReactElement {
     onSaved(auditId);
   }
 
+  /** The form cannot focus an unmounted row or a toggle. Questions follow the last product. */
+  function showFirstError(errors: FieldErrors<AuditFormValues>): void {
+    if (!errors.lines && errors.categoryFacings) return totalInput?.focus();
+    const line = lines.find((_, index) => errors.lines?.[index]) ?? lines.at(-1);
+    setScrollTarget(line && { key: line.productId });
+  }
+
   return (
     <StackScreen
       title={title}
       subtitle={clientName}
+      isScrollable={false}
       footer={
         <AuditFormFooter
           control={control}
           submitLabel={submitLabel}
-          onSubmit={() => void handleSubmit(saveAudit)()}
+          onSubmit={() => void handleSubmit(saveAudit, showFirstError)()}
         />
       }
     >
-      {notice}
-      <SectionHeader title="Must-stock products" />
-      <RowGroup>
-        {lines.map(({ productId, name }, index) => (
+      <DataList
+        hasInputs
+        items={lines}
+        getKey={({ productId }) => productId}
+        renderItem={({ productId, name }, index) => (
+          // The list recycles rows, and `key` binds a recycled row to the fields of its new product.
           <AuditLineFields key={productId} control={control} index={index} name={name} />
-        ))}
-      </RowGroup>
-      <SectionHeader title="The whole category" />
-      <TextField
-        control={control}
-        name="categoryFacings"
-        label="Total facings"
-        hint="Count the front row of every brand on the shelf, ours included."
-        inputMode="numeric"
-        selectTextOnFocus
+        )}
+        scrollTarget={scrollTarget}
+        header={
+          <>
+            {notice}
+            <AuditProductsHeader form={form} />
+          </>
+        }
+        footer={
+          <>
+            <SectionHeader title="The whole category" />
+            <CategoryFacingsField control={control} inputRef={setTotalInput} />
+            <AuditQuestions control={control} questions={answers} />
+            <PhotoListField control={control} name="photoUrls" label="Shelf photos (optional)" />
+          </>
+        }
       />
-      <AuditQuestions control={control} questions={answers} />
-      <PhotoListField control={control} name="photoUrls" label="Shelf photos (optional)" />
     </StackScreen>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { AppText, Button } from "@/components/ui";
+import { AppText, Banner, Button, KeyboardAwareFooter } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { describeFirstError, previewScores } from "@/utils/audit-form";
 import { formatScore } from "@/utils/audits";
@@ -42,21 +42,20 @@ export function AuditFormFooter({
   const checkedCount = lines.filter(({ inStock }) => inStock !== null).length;
   const errorMessage =
     isSubmitted && describeFirstError({ lines, categoryFacings, answers, photoUrls: [] });
+  const progress = `${checkedCount} of ${lines.length}`;
   return (
-    <>
+    <KeyboardAwareFooter summary={<AppText variant="caption">{progress} checked</AppText>}>
       {errorMessage ? (
-        <AppText variant="caption" color="danger" numberOfLines={3}>
-          {errorMessage}
-        </AppText>
+        <Banner tone="danger" message={errorMessage} />
       ) : (
         <View style={styles.figures}>
-          <Figure label="Checked" value={`${checkedCount} of ${lines.length}`} />
+          <Figure label="Checked" value={progress} />
           <Figure label="Availability" value={formatScore(availabilityPct)} />
           <Figure label="Share of shelf" value={formatScore(shareOfShelfPct)} />
         </View>
       )}
       <Button label={submitLabel} isLoading={isSubmitting} onPress={onSubmit} />
-    </>
+    </KeyboardAwareFooter>
   );
 }
 

@@ -22,14 +22,15 @@ const rules = { deps: "categoryFacings" } as const;
 
 export function AuditLineFields({ control, index, name }: AuditLineFieldsProps): ReactElement {
   const stock = useController({ control, name: `lines.${index}.inStock`, rules });
-  const {
-    field: { ref: facingsRef, ...facings },
-    fieldState: facingsState,
-  } = useController({ control, name: `lines.${index}.facings`, rules });
-  const {
-    field: { ref: priceRef, ...price },
-    fieldState: priceState,
-  } = useController({ control, name: `lines.${index}.shelfPrice` });
+  const { field: facings, fieldState: facingsState } = useController({
+    control,
+    name: `lines.${index}.facings`,
+    rules,
+  });
+  const { field: price, fieldState: priceState } = useController({
+    control,
+    name: `lines.${index}.shelfPrice`,
+  });
   const isInStock = stock.field.value;
   const error = isInStock ? (priceState.error ?? facingsState.error) : stock.fieldState.error;
   const facingCount = parseFacings(facings.value);
@@ -56,7 +57,7 @@ export function AuditLineFields({ control, index, name }: AuditLineFieldsProps):
               placeholder="Optional"
               inputMode="decimal"
               selectTextOnFocus
-              inputRef={priceRef}
+
               value={price.value}
               onChangeText={price.onChange}
               onBlur={price.onBlur}
@@ -69,7 +70,7 @@ export function AuditLineFields({ control, index, name }: AuditLineFieldsProps):
             <AppText variant="caption">Facings</AppText>
             <Stepper
               label={`Facings of ${name}`}
-              inputRef={facingsRef}
+
               text={facings.value}
               onChangeText={facings.onChange}
               onBlur={facings.onBlur}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui";
+import { AppText, FieldError } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 
 interface CheckRowProps {
@@ -22,11 +22,7 @@ export function CheckRow({ title, toggle, errorMessage, children }: CheckRowProp
         {toggle}
       </View>
       {children}
-      {errorMessage ? (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger" align="right">
-          {errorMessage}
-        </AppText>
-      ) : null}
+      <FieldError message={errorMessage} align="right" />
     </View>
   );
 }
