@@ -1,6 +1,6 @@
 import { requireData } from "../support/api";
 import type { Phone } from "../support/phone";
-import { pressButton } from "./actions";
+import { pressButton, waitForToastEnd } from "./actions";
 import type { Screen } from "./screens";
 import { signInToApi } from "./visit-screens";
 
@@ -33,7 +33,7 @@ export const REP_AUDIT_SCREENS: Screen[] = [
       await phone.page.getByRole("radio", { name: "Out" }).first().click();
       await pressButton(phone, "Finish audit");
       await phone.page.getByText("Audit saved").waitFor();
-      await phone.page.getByText("Audit saved").waitFor({ state: "hidden" });
+      await waitForToastEnd(phone, "Audit saved");
     },
   },
 ];

@@ -33,10 +33,27 @@ export const REP_PAYMENT_SCREENS: Screen[] = [
   },
   { route: "/my-payments", name: "payment-statement", prepare: openStatement },
   { route: "/my-payments", name: "payment-form", prepare: fillPaymentForm },
+  {
+    route: "/my-payments",
+    name: "payment-confirm",
+    async prepare(phone) {
+      await fillPaymentForm(phone);
+      await pressButton(phone, "Record payment");
+    },
+  },
 ];
 
 export const MANAGER_PAYMENT_SCREENS: Screen[] = [
   { route: "/collections" },
+  {
+    route: "/collections",
+    name: "payment-void",
+    async prepare(phone) {
+      await pressButton(phone, /\d payments ·/);
+      await pressButton(phone, /· (Cash|Cheque|Transfer)/);
+      await pressButton(phone, "Void payment");
+    },
+  },
   {
     route: "/collections",
     name: "collections-day",

@@ -4,6 +4,7 @@ import type { Visit } from "@/types/entities";
 import { type Api, createApi, requireData } from "../support/api";
 import type { Phone } from "../support/phone";
 import { addVisitPhoto, endVisit } from "../support/visits";
+import { pressButton, waitForToastEnd } from "./actions";
 import type { Screen } from "./screens";
 
 const OFFSET_FROM_PIN_DEGREES = 0.0012;
@@ -35,11 +36,67 @@ async function startFirstVisit(phone: Phone): Promise<void> {
   await page.getByRole("button", { name: /^Start visit to/ }).click();
   await page.getByRole("button", { name: "Check in and start" }).click();
   await page.getByRole("textbox", { name: "Notes" }).fill("Move the cooler next to the till.");
-  await page.getByText("Visit started").waitFor({ state: "hidden" });
+  await waitForToastEnd(phone, "Visit started");
 }
 
 export const REP_VISIT_SCREENS: Screen[] = [
   { route: "/my-route" },
+  {
+    route: "/today",
+    name: "today-unplanned",
+    prepare: (phone) => pressButton(phone, "Unplanned visit"),
+  },
+  {
+    route: "/today",
+    name: "today-check-in-first",
+    prepare: (phone) => pressButton(phone, /^Start visit to/),
+  },
+  {
+    route: "/today",
+    name: "today-disclosure",
+    async prepare(phone) {
+      await phone.setLocationState({ permission: "undetermined" });
+      await pressButton(phone, "Check in");
+    },
+  },
+  {
+    route: "/today",
+    name: "today-location-denied",
+    async prepare(phone) {
+      await phone.setLocationState({ permission: "denied" });
+      await pressButton(phone, "Check in");
+      await pressButton(phone, "Try again");
+    },
+  },
+  {
+    route: "/today",
+    name: "today-check-out",
+    async prepare(phone) {
+      await phone.setAirplaneMode(true);
+      await pressButton(phone, "Check in");
+      await pressButton(phone, "Check out");
+      await waitForToastEnd(phone, "You're checked in");
+    },
+  },
+  { route: "/my-route", name: "visit-planned", prepare: (phone) => pressButton(phone, /^2.* · /) },
+  {
+    route: "/today",
+    name: "visit-add-photo",
+    async prepare(phone) {
+      await startFirstVisit(phone);
+      await pressButton(phone, "Add photo");
+    },
+  },
+  {
+    route: "/today",
+    name: "visit-photo",
+    async prepare(phone) {
+      await startFirstVisit(phone);
+      await addVisitPhoto(phone);
+      await pressButton(phone, "View Photo");
+      await waitForToastEnd(phone, "Photo added");
+    },
+  },
   { route: "/today", name: "visit", prepare: startFirstVisit },
   {
     route: "/today",
@@ -57,7 +114,7 @@ export const REP_VISIT_SCREENS: Screen[] = [
       await startFirstVisit(phone);
       await addVisitPhoto(phone);
       await endVisit(phone, "No order");
-      await phone.page.getByText("Visit ended").waitFor({ state: "hidden" });
+      await waitForToastEnd(phone, "Visit ended");
     },
   },
 ];
