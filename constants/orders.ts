@@ -25,3 +25,10 @@ export const CHANNEL_LABELS = {
   secondary: "Secondary order",
   direct: "Direct order",
 } as const satisfies Record<Order["channel"], string>;
+
+/** What the order form and the stock count show before the company has products. */
+export const EMPTY_CATALOG_STATE = {
+  icon: "package-variant-closed",
+  title: "The catalog is empty",
+  message: "Products show up here as soon as your admin adds them.",
+} as const;

@@ -36,13 +36,14 @@ export default function SyncScreen(): ReactElement {
       title="Sync"
       isScrollable={false}
       footer={
-        <Button
-          label={isOnline ? "Sync now" : "Waiting for a connection"}
-          icon="sync"
-          isDisabled={!isOnline}
-          isLoading={syncAll.isPending}
-          onPress={() => syncAll.mutate()}
-        />
+        isOnline && (
+          <Button
+            label="Sync now"
+            icon="sync"
+            isLoading={syncAll.isPending}
+            onPress={() => syncAll.mutate()}
+          />
+        )
       }
     >
       <DataList

@@ -1,14 +1,16 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 
-import { ConfirmSheet, MetricTile, TileRow } from "@/components/ui";
+import { Banner, ConfirmSheet, MetricTile, TileRow } from "@/components/ui";
 import { useMyAttendance } from "@/hooks/attendance/use-my-attendance";
 import { useToast } from "@/hooks/feedback/use-toast";
 import { useWorkspace } from "@/hooks/session/use-workspace";
 import { useFormatters } from "@/hooks/use-company-time";
+import { useMyVisits } from "@/hooks/visits/use-my-visits";
 import { describeError } from "@/services/api/error-messages";
 import { sumWorkedMs } from "@/utils/attendance";
-import { formatDuration } from "@/utils/formatters";
+import { formatCount, formatDuration } from "@/utils/formatters";
+import { isRemaining } from "@/utils/visits";
 
 /** Asks for confirmation and then checks out. It is open for as long as it is mounted. */
 export function CheckOutSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -16,6 +18,7 @@ export function CheckOutSheet({ onClose }: { onClose: () => void }): ReactElemen
   const { todaySessions, current } = useMyAttendance();
   const { formatTime } = useFormatters();
   const showToast = useToast();
+  const remainingCount = useMyVisits().dayVisits.filter(isRemaining).length;
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => attendance.checkOut(),
     onSuccess() {
@@ -50,6 +53,12 @@ export function CheckOutSheet({ onClose }: { onClose: () => void }): ReactElemen
           value={formatDuration(sumWorkedMs(todaySessions, current))}
         />
       </TileRow>
+      {remainingCount > 0 && (
+        <Banner
+          tone="warning"
+          message={`${formatCount(remainingCount, "planned visit")} left. Any that you skip today will count as missed.`}
+        />
+      )}
     </ConfirmSheet>
   );
 }

@@ -2,22 +2,13 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { openOrderForm } from "@/components/orders/open-order-form";
-import { LateArrivalNote } from "@/components/sync/LateArrivalNote";
+import { RecordAuthorRow } from "@/components/sync/RecordAuthorRow";
 import { UnsentChip } from "@/components/sync/UnsentChip";
-import {
-  Avatar,
-  Banner,
-  Button,
-  IconButton,
-  ListRow,
-  RowGroup,
-  StackScreen,
-} from "@/components/ui";
+import { Banner, Button, IconButton, ListRow, RowGroup, StackScreen } from "@/components/ui";
 import { goBack } from "@/hooks/navigation/go-back";
 import { useRecords } from "@/hooks/records/use-records";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useRefusal } from "@/hooks/sync/use-refusal";
-import { useOwnerName } from "@/hooks/team/use-owner-name";
 import { useFormatters, useToday } from "@/hooks/use-company-time";
 import type { Audit } from "@/types/entities";
 import { countInStock, listUnorderedProductIds, sumFacings } from "@/utils/audits";
@@ -41,23 +32,28 @@ function NextStepButton({ audit }: { audit: Audit }): ReactElement {
   );
 }
 
-export function AuditDetail({ audit }: { audit: Audit }): ReactElement {
+interface AuditDetailProps {
+  audit: Audit;
+  onRefresh: () => unknown;
+}
+
+export function AuditDetail({ audit, onRefresh }: AuditDetailProps): ReactElement {
   const { id, lines, clientName, categoryFacings } = audit;
-  const { formatDateTime } = useFormatters();
+  const { formatDate } = useFormatters();
   const isOwn = useCurrentMember().id === audit.memberId;
   const isEditable = useToday() === audit.date && isOwn;
-  const ownerName = useOwnerName(audit);
   const client = useRecords("clients").recordsById.get(audit.clientId);
   const refusal = useRefusal(id);
   const openEditForm = (): void => router.push(`/audits/${id}/edit`);
   return (
     <StackScreen
-      title={clientName}
-      subtitle={`Shelf audit · ${formatDateTime(audit.enteredAt)}`}
+      title="Shelf audit"
+      subtitle={`${clientName} · ${formatDate(audit.date, "short")}`}
       actions={
         isEditable && <IconButton icon="pencil-outline" label="Edit audit" onPress={openEditForm} />
       }
       footer={isEditable && <NextStepButton audit={audit} />}
+      onRefresh={onRefresh}
     >
       {refusal ? <Banner tone="danger" message={refusal} /> : null}
       <AuditScoreCard
@@ -68,15 +64,13 @@ export function AuditDetail({ audit }: { audit: Audit }): ReactElement {
       <UnsentChip id={id} />
       <AuditFindings audit={audit} />
       <RowGroup>
-        <ListRow leading={<Avatar name={ownerName} />} title={ownerName} subtitle="Audited by">
-          <LateArrivalNote enteredAt={audit.enteredAt} receivedAt={audit.receivedAt} />
-        </ListRow>
         <ListRow
           icon="storefront-outline"
-          title="Client details"
-          subtitle={client?.address ?? clientName}
+          title={clientName}
+          subtitle={client?.address}
           onPress={client && (() => router.push(`/clients/${client.id}`))}
         />
+        <RecordAuthorRow label="Audited by" record={audit} />
       </RowGroup>
     </StackScreen>
   );

@@ -1,17 +1,12 @@
 import type { ReactElement } from "react";
 
-import { VisitRecords } from "@/components/visits/detail/VisitRecords";
+import { VisitRecords, type VisitSectionProps } from "@/components/visits/detail/VisitRecords";
 import { useAudits } from "@/hooks/audits/use-audits";
 
 import { AuditRow } from "./AuditRow";
 
-interface VisitAuditsProps {
-  visitId: string;
-  isOwn: boolean;
-}
-
-export function VisitAudits({ visitId, isOwn }: VisitAuditsProps): ReactElement {
-  const audits = useAudits(isOwn ? "phone" : "server", { visitId });
+export function VisitAudits({ visitId, source }: VisitSectionProps): ReactElement {
+  const audits = useAudits(source, { visitId });
   return (
     <VisitRecords
       list={audits}

@@ -2,6 +2,7 @@ import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import { useState, type ReactElement } from "react";
 
 import {
+  type Action,
   ChipRow,
   Divider,
   EmptyState,
@@ -35,6 +36,8 @@ export interface ClientPickerOptions {
   extraFilter?: { label: string; matches: (client: Client) => boolean };
   /** Replaces each row's address. */
   getSubtitle?: (client: Client) => string;
+  /** Offered when the list is empty, such as "Add client". */
+  emptyAction?: Action;
 }
 
 interface ClientPickerListProps extends ClientPickerOptions {
@@ -50,6 +53,7 @@ export function ClientPickerList({
   isIncluded,
   extraFilter,
   getSubtitle,
+  emptyAction,
   role,
   selectedIds,
   onPress,
@@ -74,7 +78,13 @@ export function ClientPickerList({
       return <FailureState message={describeError(search.error)} onRetry={search.refresh} />;
     }
     if (query === "" && filters === DEFAULT_CLIENT_FILTERS && !isExtraFilterOn) {
-      return <EmptyState icon="storefront-outline" title="No clients to choose from" />;
+      return (
+        <EmptyState
+          icon="storefront-outline"
+          title="No clients to choose from"
+          action={emptyAction}
+        />
+      );
     }
     return (
       <EmptyState
@@ -82,6 +92,7 @@ export function ClientPickerList({
         tone="neutral"
         title="No matches"
         action={{ label: "Clear filters", onPress: clearFilters }}
+        secondaryAction={emptyAction}
       />
     );
   }

@@ -2,10 +2,10 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { LateArrivalNote } from "@/components/sync/LateArrivalNote";
+import { RecordAuthorRow } from "@/components/sync/RecordAuthorRow";
 import { ListRow, RowGroup } from "@/components/ui";
 import { CHANNEL_LABELS, DELIVERED_STATUS, ORDER_STATUSES } from "@/constants/orders";
 import { useRecords } from "@/hooks/records/use-records";
-import { useOwnerName } from "@/hooks/team/use-owner-name";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Order } from "@/types/entities";
 
@@ -20,11 +20,9 @@ export function OrderFacts({ order }: { order: Order }): ReactElement {
   const clients = useRecords("clients").recordsById;
   const client = clients.get(order.clientId);
   const distributor = clients.get(order.distributorId ?? "");
-  const memberName = useOwnerName(order);
   // A rep's phone holds no colleague, so it cannot name the manager.
   const decider = useRecords("members").recordsById.get(order.decisionBy ?? "");
   const { label, icon, tone } = ORDER_STATUSES[order.status];
-  const { visitId } = order;
   return (
     <RowGroup>
       <ListRow
@@ -40,15 +38,10 @@ export function OrderFacts({ order }: { order: Order }): ReactElement {
         subtitle={describeChannel(order)}
         onPress={distributor && (() => router.push(`/distributors/${distributor.id}`))}
       />
-      <ListRow
-        icon="account-outline"
-        tone="neutral"
-        title={`Taken by ${memberName}`}
-        subtitle={`${formatDateTime(order.orderedAt)}${visitId ? " · during a visit" : ""}`}
-        onPress={visitId ? () => router.push(`/visits/${visitId}`) : undefined}
-      >
-        <LateArrivalNote enteredAt={order.orderedAt} receivedAt={order.submitReceivedAt} />
-      </ListRow>
+      <RecordAuthorRow
+        label="Taken by"
+        record={{ ...order, enteredAt: order.orderedAt, receivedAt: order.submitReceivedAt }}
+      />
       {order.decidedAt && (
         <ListRow
           icon={icon}

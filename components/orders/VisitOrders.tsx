@@ -1,14 +1,12 @@
 import type { ReactElement } from "react";
 
-import { VisitRecords } from "@/components/visits/detail/VisitRecords";
-import { useVisitOrders } from "@/hooks/orders/use-visit-orders";
-import type { Visit } from "@/types/entities";
+import { VisitRecords, type VisitSectionProps } from "@/components/visits/detail/VisitRecords";
+import { useOrders } from "@/hooks/orders/use-orders";
 
 import { OrderRow } from "./OrderRow";
 
-/** The orders taken at a visit. Renders nothing while there are none. */
-export function VisitOrders({ visit, isOwn }: { visit: Visit; isOwn: boolean }): ReactElement {
-  const orders = useVisitOrders(visit, isOwn);
+export function VisitOrders({ visitId, source }: VisitSectionProps): ReactElement {
+  const orders = useOrders(source, { visitId });
   return (
     <VisitRecords
       list={orders}

@@ -4,6 +4,7 @@ import { ClientPickerSheet } from "@/components/clients/ClientPickerSheet";
 import { CollectionTotalsCard } from "@/components/collections/CollectionTotalsCard";
 import { SyncBanner } from "@/components/sync/SyncBanner";
 import { DataList, FloatingButton, StackScreen } from "@/components/ui";
+import { useKnownPosition } from "@/hooks/location/use-known-position";
 import { usePayments } from "@/hooks/payments/use-payments";
 import { useListState } from "@/hooks/records/use-list-state";
 import { useFormatters, useToday } from "@/hooks/use-company-time";
@@ -17,6 +18,7 @@ export function MyPayments(): ReactElement {
   const { formatDate } = useFormatters();
   const listState = useListState(usePayments("phone", {}));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const position = useKnownPosition(isPickerOpen);
   const recordAction = { label: "Record payment", onPress: () => setIsPickerOpen(true) };
   const hasPayments = listState.items.length > 0;
   const latestDate = listState.items[0]?.date ?? today;
@@ -52,6 +54,7 @@ export function MyPayments(): ReactElement {
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
         title="Who is paying?"
+        origin={position}
         onSelect={(client) => openPaymentForm({ clientId: client.id })}
       />
     </StackScreen>

@@ -1,9 +1,11 @@
 import Big from "big.js";
 import type { ReactElement } from "react";
 import { type UseFormReturn, useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
 
 import { BalanceRow } from "@/components/balances/BalanceRow";
 import { DecimalField, RowGroup } from "@/components/ui";
+import { fonts } from "@/constants/theme";
 import { useCompany } from "@/hooks/session/use-workspace";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Balance } from "@/utils/balance";
@@ -43,6 +45,9 @@ export function PaymentAmountFields({ form, balance }: PaymentAmountFieldsProps)
         name="amount"
         label="Amount"
         unit={currency}
+        placeholder="0"
+        autoFocus
+        style={styles.amount}
         hint={
           balance && amount ? describeRemainder(balance.amountDue, amount, formatters) : undefined
         }
@@ -58,3 +63,7 @@ export function PaymentAmountFields({ form, balance }: PaymentAmountFieldsProps)
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { fontFamily: fonts.bold, fontSize: 24 },
+});

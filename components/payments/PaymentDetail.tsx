@@ -5,17 +5,19 @@ import { PhotoGrid } from "@/components/photos";
 import {
   Banner,
   Button,
+  ButtonRow,
   ReasonSheet,
   SectionHeader,
   StackScreen,
   StatusChip,
 } from "@/components/ui";
 import { MANAGER_ROLES } from "@/constants/roles";
+import { goBack } from "@/hooks/navigation/go-back";
 import { usePaymentActions } from "@/hooks/payments/use-payment-actions";
 import { useShareReceipt } from "@/hooks/payments/use-share-receipt";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useRefusal } from "@/hooks/sync/use-refusal";
-import { useFormatters } from "@/hooks/use-company-time";
+import { useFormatters, useToday } from "@/hooks/use-company-time";
 import type { Payment } from "@/types/entities";
 import { getReceiptNumber, isSent } from "@/utils/payments";
 
@@ -29,7 +31,9 @@ interface PaymentDetailProps {
 
 export function PaymentDetail({ payment, onRefresh }: PaymentDetailProps): ReactElement {
   const { id, amount, clientName, photoUrl, voidReason } = payment;
-  const isManager = MANAGER_ROLES.includes(useCurrentMember().role);
+  const member = useCurrentMember();
+  const isManager = MANAGER_ROLES.includes(member.role);
+  const isOwnToday = useToday() === payment.date && member.id === payment.memberId;
   const { formatMoney } = useFormatters();
   const refusal = useRefusal(id);
   const { voidPayment } = usePaymentActions();
@@ -51,12 +55,15 @@ export function PaymentDetail({ payment, onRefresh }: PaymentDetailProps): React
         isCorrectable ? (
           <Button label="Correct payment" onPress={() => router.push(`/payments/${id}/correct`)} />
         ) : (
-          <Button
-            label="Share receipt"
-            icon="share-variant-outline"
-            isLoading={isSharing}
-            onPress={shareReceipt}
-          />
+          <ButtonRow>
+            <Button
+              label="Share receipt"
+              variant={isOwnToday ? "secondary" : "primary"}
+              isLoading={isSharing}
+              onPress={shareReceipt}
+            />
+            {isOwnToday && <Button label="Done" onPress={() => goBack()} />}
+          </ButtonRow>
         )
       }
       onRefresh={onRefresh}

@@ -1,18 +1,12 @@
 import type { ReactElement } from "react";
 
-import { VisitRecords } from "@/components/visits/detail/VisitRecords";
+import { VisitRecords, type VisitSectionProps } from "@/components/visits/detail/VisitRecords";
 import { usePayments } from "@/hooks/payments/use-payments";
 
 import { PaymentRow } from "./PaymentRow";
 
-interface VisitPaymentsProps {
-  visitId: string;
-  isOwn: boolean;
-}
-
-/** The payments received at a visit. Renders nothing while there are none. */
-export function VisitPayments({ visitId, isOwn }: VisitPaymentsProps): ReactElement {
-  const payments = usePayments(isOwn ? "phone" : "server", { visitId });
+export function VisitPayments({ visitId, source }: VisitSectionProps): ReactElement {
+  const payments = usePayments(source, { visitId });
   return (
     <VisitRecords
       list={payments}

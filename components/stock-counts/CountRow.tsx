@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
 
-import { AppText, Input } from "@/components/ui";
+import { AppText, FieldError, Input } from "@/components/ui";
 import { STOCK_STATES } from "@/constants/distributors";
 import { fonts, spacing } from "@/constants/theme";
 import { useLayout } from "@/hooks/theme/use-layout";
@@ -64,11 +64,7 @@ export function CountRow(props: CountRowProps): ReactElement {
           style={styles.input}
         />
       </View>
-      {errorMessage ? (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger" align="right">
-          {errorMessage}
-        </AppText>
-      ) : null}
+      <FieldError message={errorMessage} align="right" />
     </View>
   );
 }

@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 
 import { DistributorRow } from "@/components/distributors/DistributorRow";
-import { LateArrivalNote } from "@/components/sync/LateArrivalNote";
+import { RecordAuthorRow } from "@/components/sync/RecordAuthorRow";
 import { UnsentChip } from "@/components/sync/UnsentChip";
 import { AppText, DataList, ListRow, RowGroup, StackScreen } from "@/components/ui";
 import { useRecords } from "@/hooks/records/use-records";
-import { useOwnerName } from "@/hooks/team/use-owner-name";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { StockCount } from "@/types/entities";
 import { getVariance } from "@/utils/stock";
@@ -20,10 +19,9 @@ interface StockCountDetailProps {
 
 /** The products with a variance come first. */
 export function StockCountDetail({ count, onRefresh }: StockCountDetailProps): ReactElement {
-  const { formatDateTime, formatNumber } = useFormatters();
+  const { formatNumber } = useFormatters();
   const products = useRecords("products");
   const distributor = useRecords("clients").recordsById.get(count.clientId);
-  const memberName = useOwnerName(count);
   const lines = count.lines
     .map((line) => ({
       ...line,
@@ -59,14 +57,7 @@ export function StockCountDetail({ count, onRefresh }: StockCountDetailProps): R
             <UnsentChip id={count.id} />
             <RowGroup>
               {distributor && <DistributorRow distributor={distributor} />}
-              <ListRow
-                icon="account-outline"
-                tone="neutral"
-                title={`Counted by ${memberName}`}
-                subtitle={formatDateTime(count.enteredAt)}
-              >
-                <LateArrivalNote enteredAt={count.enteredAt} receivedAt={count.receivedAt} />
-              </ListRow>
+              <RecordAuthorRow label="Counted by" record={count} />
             </RowGroup>
           </>
         }

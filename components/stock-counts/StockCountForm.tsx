@@ -6,12 +6,15 @@ import {
   Button,
   DataList,
   FilterChips,
+  KeyboardAwareFooter,
+  type ScrollTarget,
   SearchField,
   StackScreen,
 } from "@/components/ui";
+import { EMPTY_CATALOG_STATE } from "@/constants/orders";
 import { goBack } from "@/hooks/navigation/go-back";
 import { useProductSearch } from "@/hooks/products/use-product-search";
-import { useRecords } from "@/hooks/records/use-records";
+import { useStockCountActions } from "@/hooks/stock-counts/use-stock-count-actions";
 import { useStockCountForm } from "@/hooks/stock-counts/use-stock-count-form";
 import { describeError } from "@/services/api/error-messages";
 import type { Visit } from "@/types/entities";
@@ -35,17 +38,19 @@ export function StockCountForm({
   visit: Visit;
   levels: StockLevels;
 }): ReactElement {
-  const { texts, isRestored, setText, resetForm, saveCount } = useStockCountForm(visit);
+  const { texts, isRestored, setText, resetForm, clearDraft } = useStockCountForm(visit);
+  const { createStockCount } = useStockCountActions();
   const [view, setView] = useState<CountView>(levels.size > 0 ? "stocked" : "all");
   const [query, setQuery] = useState("");
   const [hasAttemptedSave, setHasAttemptedSave] = useState(false);
   const [focusProductId, setFocusProductId] = useState<string>();
+  const [scrollTarget, setScrollTarget] = useState<ScrollTarget>();
   const [isSaving, setIsSaving] = useState(false);
   const search = useProductSearch(query);
   const archivedProducts = useProductSearch(query, { isArchived: true }).products;
-  const productsById = useRecords("products").recordsById;
   const lines = toCountLines(texts, levels);
   const error = findCountError(texts);
+  const summary = lines.length > 0 ? describeCount(lines) : "A product left blank keeps its stock.";
   const products = [
     ...search.products,
     ...archivedProducts.filter(({ id }) => id in texts || Number(levels.get(id)?.qty) > 0),
@@ -59,14 +64,18 @@ export function StockCountForm({
   async function submitCount(): Promise<void> {
     setHasAttemptedSave(true);
     if (error?.productId) {
-      // The search brings the row into view, wherever it is in a long list.
-      showView("entered", productsById.get(error.productId)?.sku);
+      showView("entered");
+      setScrollTarget({ key: error.productId });
       setFocusProductId(error.productId);
     }
     if (error) return;
     setIsSaving(true);
-    if (await saveCount(lines)) goBack();
-    else setIsSaving(false);
+    if (await createStockCount(visit, lines)) {
+      clearDraft();
+      goBack();
+    } else {
+      setIsSaving(false);
+    }
   }
 
   return (
@@ -85,16 +94,16 @@ export function StockCountForm({
         </>
       }
       footer={
-        <>
+        <KeyboardAwareFooter summary={<AppText variant="caption">{summary}</AppText>}>
           {hasAttemptedSave && error ? (
             <Banner tone="danger" message={error.message} />
           ) : (
             <AppText variant="caption" align="center">
-              {lines.length > 0 ? describeCount(lines) : "A product left blank keeps its stock."}
+              {summary}
             </AppText>
           )}
           <Button label="Save count" isLoading={isSaving} onPress={() => void submitCount()} />
-        </>
+        </KeyboardAwareFooter>
       }
     >
       <DataList
@@ -112,6 +121,7 @@ export function StockCountForm({
           />
         )}
         scrollResetKey={`${view}/${query}`}
+        scrollTarget={scrollTarget}
         header={
           isRestored && (
             <Banner
@@ -123,11 +133,7 @@ export function StockCountForm({
         }
         empty={
           view === "all"
-            ? {
-                icon: "package-variant-closed",
-                title: "The catalog is empty",
-                message: "An admin adds products under More, Catalog.",
-              }
+            ? EMPTY_CATALOG_STATE
             : {
                 icon: "clipboard-list-outline",
                 title: "Nothing counted yet",

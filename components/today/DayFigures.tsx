@@ -11,8 +11,16 @@ import { useIsOnline } from "@/hooks/sync/use-sync-status";
 import { useFormatters } from "@/hooks/use-company-time";
 import { useMyVisits } from "@/hooks/visits/use-my-visits";
 import { calculateHours } from "@/utils/attendance";
-import { formatDayProgress } from "@/utils/visit-text";
-import { calculateDayProgress } from "@/utils/visits";
+import { calculateDayProgress, type DayProgress } from "@/utils/visits";
+
+function describeProgress(progress: DayProgress): { label: string; value: string } {
+  const { completedCount, plannedCount, unplannedCount } = progress;
+  if (plannedCount === 0) return { label: "Visits", value: String(unplannedCount) };
+  return {
+    label: unplannedCount > 0 ? `Visits +${unplannedCount} unplanned` : "Visits",
+    value: `${completedCount} of ${plannedCount}`,
+  };
+}
 
 /** The hero card's row of today's totals. The distance is the server's, as on the Live Map. */
 export function DayFigures(): ReactElement {
@@ -25,7 +33,7 @@ export function DayFigures(): ReactElement {
   const hasCheckedOut = todaySessions.some((session) => session.checkOutAt !== null);
   return (
     <View style={styles.row}>
-      <HeroFigure label="Visits" value={formatDayProgress(progress)} />
+      <HeroFigure {...describeProgress(progress)} />
       <OrderValueFigure date={current.today} />
       {hasCheckedOut && (
         <HeroFigure

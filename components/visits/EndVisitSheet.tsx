@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
-import { useVisitOrderTotal } from "@/hooks/orders/use-visit-orders";
+import { useVisitOrderTotal } from "@/hooks/orders/use-visit-order-total";
 import { Banner, Button, DateField, Sheet } from "@/components/ui";
 import { useToast } from "@/hooks/feedback/use-toast";
 import { useWorkspace } from "@/hooks/session/use-workspace";

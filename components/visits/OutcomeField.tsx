@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { View } from "react-native";
 
-import { AppText, FieldFrame, type FieldProps, TintedIcon, Touchable } from "@/components/ui";
+import { AppText, FieldFrame, type FieldProps, Icon, TintedIcon, Touchable } from "@/components/ui";
 import { radius, spacing } from "@/constants/theme";
 import { VISIT_OUTCOMES } from "@/constants/visits";
 import { useLayout } from "@/hooks/theme/use-layout";
@@ -34,6 +34,11 @@ export function OutcomeField<Values extends FieldValues, Output>({
             >
               <TintedIcon name={option.icon} tone={option.tone} />
               <AppText variant="rowTitle">{option.label}</AppText>
+              {isSelected && (
+                <View style={styles.checkMark}>
+                  <Icon name="check-circle" size={20} color="accent" />
+                </View>
+              )}
             </Touchable>
           );
         })}
@@ -56,4 +61,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   stacked: { flexBasis: "100%" },
   selected: { borderColor: colors.accent },
+  checkMark: { position: "absolute", top: spacing.sm, right: spacing.sm },
 }));

@@ -10,7 +10,8 @@ import { StartVisitSheets } from "./StartVisitSheets";
 
 export function StartClientVisitButton({ client }: { client: Client }): ReactElement {
   const { visitInProgress } = useMyVisits();
-  const starter = useStartVisit();
+  // The visit replaces the client screen, so that its end does not lead to Start visit again.
+  const starter = useStartVisit((visitId) => router.replace(`/visits/${visitId}`));
   return (
     <>
       {visitInProgress?.clientId === client.id ? (

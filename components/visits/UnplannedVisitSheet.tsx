@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { ClientPickerSheet } from "@/components/clients/ClientPickerSheet";
@@ -16,11 +17,18 @@ export function UnplannedVisitSheet({
   ...sheetProps
 }: UnplannedVisitSheetProps): ReactElement {
   const position = useKnownPosition(sheetProps.isOpen);
+
+  function openClientForm(): void {
+    sheetProps.onClose();
+    router.push("/clients/new");
+  }
+
   return (
     <ClientPickerSheet
       {...sheetProps}
       title="Who are you visiting?"
       origin={position}
+      emptyAction={{ label: "Add client", onPress: openClientForm }}
       onSelect={({ id, name }) => void starter.start({ clientId: id, clientName: name })}
     />
   );

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 
-import { useVisitOrderTotal } from "@/hooks/orders/use-visit-orders";
+import { useVisitOrderTotal } from "@/hooks/orders/use-visit-order-total";
 import { StopBadge } from "@/components/route/StopBadge";
 import { ListRow } from "@/components/ui";
 import { useFormatters } from "@/hooks/use-company-time";

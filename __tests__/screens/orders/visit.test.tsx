@@ -61,6 +61,17 @@ test("an order from the client's screen joins the visit in progress", async () =
   expect(listBodies("POST /orders")).toMatchObject([{ visitId: VISIT.id }]);
 });
 
+test("the visit offers to finish an order that was left unsaved", async () => {
+  await renderVisit();
+  await pressButton("New order");
+  await pressButton("Add Cold brew");
+  await pressButton("Back");
+
+  await pressButton("Finish your order for Maple Street Market");
+
+  expect(screen.getByLabelText("Quantity of Cold brew")).toHaveDisplayValue("1");
+});
+
 test("a visit with an order ends as Ordered by default", async () => {
   await renderVisit({ orders: [VISIT_ORDER] });
   await pressButton("End visit");

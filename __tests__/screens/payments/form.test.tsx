@@ -79,6 +79,16 @@ test("the form is blank after a payment was saved", async () => {
   expect(screen.getByLabelText("Amount")).toHaveDisplayValue("");
 });
 
+test("Done leaves a saved payment for the screen that opened its form", async () => {
+  await openForm();
+  await fillFields({ Amount: "75" });
+  await savePayment();
+
+  await pressButton("Done");
+
+  expect(screen).toHavePathname(`/clients/${CLIENT.id}`);
+});
+
 test("a refused payment is corrected under its id", async () => {
   const { server, listBodies } = await openForm();
   server.injectFault(CREATE_ROUTE, { type: "refuse", status: 422, code: "validation_failed" }, 1);

@@ -91,6 +91,26 @@ test("Start visit on a client of today's plan starts the planned visit", async (
   expect(listServerVisits()).toMatchObject([{ id: visits[0].id, status: "in_progress" }]);
 });
 
+test("a rep with no clients can add one from Unplanned visit", async () => {
+  await renderVisits();
+
+  await pressButton("Unplanned visit");
+  await pressButton("Add client");
+
+  expect(screen).toHavePathname("/clients/new");
+});
+
+test("a visit started from a client ends on the screen before the client", async () => {
+  const { clients } = await renderVisits({ stops: STOPS });
+  await act(() => router.push(`/clients/${clients[0].id}`));
+  await pressButton("Start visit");
+
+  await pressButton("End visit");
+  await saveOutcome("No order");
+
+  expect(screen).toHavePathname("/today");
+});
+
 test("queued work on a visit that was reassigned lands on the substitute", async () => {
   const { adapters, server, visits } = await renderVisits({ stops: STOPS });
   await act(() => adapters.network.setAirplaneMode(true));

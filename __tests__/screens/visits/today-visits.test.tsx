@@ -51,7 +51,7 @@ test("progress leaves out cancelled visits and counts unplanned ones beside it",
     ],
   });
 
-  expect(screen.getByLabelText("Visits: 1 of 2 +1")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Visits +1 unplanned: 1 of 2")).toBeOnTheScreen();
 });
 
 test("a long day shows the visits around the next one, and links to all", async () => {
@@ -73,6 +73,15 @@ test("Shorten route works offline and names the distance saved", async () => {
 
   expect(listShownNames()).toEqual(["Shop Near", "Shop Middle", "Shop Far"]);
   expect(screen.getByText("Route shortened by 3.0 km")).toBeOnTheScreen();
+});
+
+test("Shorten route leaves a visit with a plan time at its position", async () => {
+  const [far, ...others] = ZIGZAG_STOPS;
+  await renderVisits({ stops: [{ ...far, visit: { plannedTime: "09:30" } }, ...others] });
+
+  await pressButton("Shorten route");
+
+  expect(listShownNames()).toEqual(["Shop Far", "Shop Middle", "Shop Near"]);
 });
 
 test("Undo restores the previous order", async () => {
@@ -112,6 +121,14 @@ test("check-out asks to end the visit in progress first", async () => {
 
   expect(listServerVisits()).toMatchObject([{ status: "completed", outcome: "no_order" }]);
   expect(screen.getByText("Check out now?")).toBeOnTheScreen();
+});
+
+test("check-out counts the planned visits that are left", async () => {
+  await renderVisits({ stops: [{ name: "Shop A", visit: COMPLETED }, ...ZIGZAG_STOPS] });
+
+  await pressButton("Check out");
+
+  expect(screen.getByText(/^3 planned visits left/)).toBeOnTheScreen();
 });
 
 test("a visit left overnight asks for its outcome, and the night is not counted", async () => {

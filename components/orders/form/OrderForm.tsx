@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 
-import { Banner, IconButton, SearchField, StackScreen } from "@/components/ui";
+import { Banner, IconButton, type ScrollTarget, SearchField, StackScreen } from "@/components/ui";
 import { goBack } from "@/hooks/navigation/go-back";
 import { useOrderForm } from "@/hooks/orders/use-order-form";
 import type { ProductView } from "@/hooks/orders/use-order-products";
@@ -43,6 +43,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
   const [query, setQuery] = useState("");
   const [isNoteOpen, setIsNoteOpen] = useState(false);
   const [attemptedStatus, setAttemptedStatus] = useState<OwnerStatus | null>(null);
+  const [scrollTarget, setScrollTarget] = useState<ScrollTarget>();
   const [isSaving, setIsSaving] = useState(false);
 
   function showView(nextView: ProductView, nextQuery = ""): void {
@@ -56,6 +57,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
     setAttemptedStatus(status);
     if (error?.productId) {
       showView("order");
+      setScrollTarget({ key: error.productId });
       store.setState({ focusProductId: error.productId });
     }
     if (error) return;
@@ -116,6 +118,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
         view={view}
         query={query}
         boughtProductIds={boughtProductIds}
+        scrollTarget={scrollTarget}
         header={query ? null : isRestored ? restoredNotice : notice}
         footer={view === "order" && <NoteRow store={store} onPress={() => setIsNoteOpen(true)} />}
         onShowAll={() => showView("all")}

@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { CreditLimitWarning } from "@/components/balances/CreditLimitWarning";
 import { OrderTotalRows } from "@/components/orders/OrderTotalRows";
-import { Banner, Button } from "@/components/ui";
+import { Banner, Button, KeyboardAwareFooter } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import type { OrderFormStore } from "@/hooks/orders/order-form-store";
 import { useLayout } from "@/hooks/theme/use-layout";
@@ -35,7 +34,6 @@ function LiveCreditWarning({
   return <CreditLimitWarning clientId={clientId} orderTotal={total} />;
 }
 
-/** Above the keyboard it shrinks to one line, which leaves room for the list on a small phone. */
 export function OrderFormFooter({
   clientId,
   store,
@@ -45,24 +43,14 @@ export function OrderFormFooter({
 }: OrderFormFooterProps): ReactElement {
   const formatters = useFormatters();
   const { isStacked } = useLayout();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
   const errorMessage = useStore(
     store,
     (values) => attemptedStatus && findOrderFormError(values, attemptedStatus, formatters)?.message,
   );
 
-  if (isKeyboardVisible) {
-    return (
-      <View style={[styles.row, styles.spaced]}>
-        <View style={styles.main}>
-          <LiveTotals store={store} isBrief />
-        </View>
-        <Button label="Done" variant="tinted" size="compact" onPress={Keyboard.dismiss} />
-      </View>
-    );
-  }
   return (
-    <>
+    <KeyboardAwareFooter summary={<LiveTotals store={store} isBrief />}>
       {errorMessage ? (
         <Banner tone="danger" message={errorMessage} />
       ) : (
@@ -83,13 +71,12 @@ export function OrderFormFooter({
           onPress={() => onSave("submitted")}
         />
       </View>
-    </>
+    </KeyboardAwareFooter>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   column: { gap: spacing.sm },
-  spaced: { gap: spacing.lg },
   main: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactElement } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
 import { useStore } from "zustand";
 
-import { AppText, StatusChip, Touchable } from "@/components/ui";
+import { AppText, FieldError, StatusChip, Touchable } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
 import { findLine, type OrderFormStore } from "@/hooks/orders/order-form-store";
 import { useFormatters } from "@/hooks/use-company-time";
@@ -83,11 +83,7 @@ export function OrderLineRow(props: OrderLineRowProps): ReactElement {
           />
         </View>
       </View>
-      {errorMessage ? (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger" align="right">
-          {errorMessage}
-        </AppText>
-      ) : null}
+      <FieldError message={errorMessage} align="right" />
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 
-import { DataList } from "@/components/ui";
+import { DataList, type ScrollTarget } from "@/components/ui";
 import type { EmptyStateProps } from "@/components/ui/EmptyState";
+import { EMPTY_CATALOG_STATE } from "@/constants/orders";
 import { useDistributorStock } from "@/hooks/distributors/use-distributor-stock";
 import type { OrderFormStore } from "@/hooks/orders/order-form-store";
 import { type ProductView, useOrderProducts } from "@/hooks/orders/use-order-products";
@@ -25,11 +26,7 @@ const EMPTY_STATES: Record<ProductView, EmptyStateProps> = {
     title: "Nothing bought before",
     message: "The products of this client's orders will show up here.",
   },
-  all: {
-    icon: "package-variant-closed",
-    title: "The catalog is empty",
-    message: "An admin adds products under More, Catalog.",
-  },
+  all: EMPTY_CATALOG_STATE,
 };
 
 interface OrderProductListProps {
@@ -38,6 +35,7 @@ interface OrderProductListProps {
   view: ProductView;
   query: string;
   boughtProductIds: readonly string[];
+  scrollTarget: ScrollTarget | undefined;
   header: ReactNode;
   footer: ReactNode;
   onShowAll: () => void;
@@ -45,6 +43,7 @@ interface OrderProductListProps {
 
 export function OrderProductList({
   clientId,
+  scrollTarget,
   header,
   footer,
   onShowAll,
@@ -72,6 +71,7 @@ export function OrderProductList({
           />
         )}
         scrollResetKey={`${view}/${query}`}
+        scrollTarget={scrollTarget}
         header={
           header ||
           (distributorName && levels.size > 0 && query === "" ? (

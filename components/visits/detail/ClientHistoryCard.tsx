@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { BalanceRow } from "@/components/balances/BalanceRow";
+import { DistributorRow } from "@/components/distributors/DistributorRow";
 import { openOrderForm } from "@/components/orders/open-order-form";
 import { LastOrderRow } from "@/components/orders/LastOrderRow";
 import { useOrderHistory } from "@/hooks/orders/use-order-history";
@@ -38,6 +39,9 @@ export function ClientHistoryCard({
         <LastOrderRow lastOrder={lastOrder} onRepeat={canOrder ? repeatLastOrder : undefined} />
       )}
       {balance && <BalanceRow balance={balance} clientId={client.id} />}
+      {client.type === "distributor" && (
+        <DistributorRow distributor={client} title="Stock and deliveries" />
+      )}
       {lastVisit && <LastVisitRow lastVisit={lastVisit} />}
       <ListRow
         icon="storefront-outline"

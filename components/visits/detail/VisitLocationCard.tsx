@@ -63,7 +63,7 @@ export function VisitLocationCard({ visit, client }: VisitLocationCardProps): Re
       height={164}
       footer={
         <ListRow
-          title={client?.address || visit.clientName}
+          title={client ? client.address || "No address" : visit.clientName}
           subtitle={describeTiming(visit, formatters)}
           action={client && <ContactButtons client={client} />}
         >

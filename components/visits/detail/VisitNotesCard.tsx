@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { TextInput, View } from "react-native";
 
-import { AppText, Card, Icon } from "@/components/ui";
+import { AppText, Card, FieldError, Icon } from "@/components/ui";
 import { fonts, spacing } from "@/constants/theme";
 import { MAX_NOTES_LENGTH } from "@/constants/visits";
 import { createThemedStyles, useTheme } from "@/hooks/theme/use-theme";
@@ -15,8 +15,9 @@ export function VisitNotesCard({ visit }: { visit: Visit }): ReactElement {
   const { formatNumber } = useFormatters();
   const { text, isSaved, errorMessage, changeText, submit } = useVisitNotes(visit);
   const limitMessage =
-    text.length >= MAX_NOTES_LENGTH &&
-    `Notes can hold up to ${formatNumber(MAX_NOTES_LENGTH)} characters.`;
+    text.length >= MAX_NOTES_LENGTH
+      ? `Notes can hold up to ${formatNumber(MAX_NOTES_LENGTH)} characters.`
+      : null;
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -43,11 +44,7 @@ export function VisitNotesCard({ visit }: { visit: Visit }): ReactElement {
         onBlur={submit}
         style={styles.input}
       />
-      {(errorMessage ?? limitMessage) ? (
-        <AppText role="alert" variant="caption" color="danger">
-          {errorMessage ?? limitMessage}
-        </AppText>
-      ) : null}
+      <FieldError message={errorMessage ?? limitMessage} />
     </Card>
   );
 }

@@ -1,8 +1,15 @@
 import { Fragment, type ReactElement } from "react";
 
 import { Banner, RowGroup } from "@/components/ui";
+import type { RecordSource } from "@/hooks/records/use-record-list";
 import type { TeamRecordsResult } from "@/hooks/records/use-team-records";
 import type { BaseRecord } from "@/types/entities";
+
+/** The props of each section that lists one kind of a visit's records. */
+export interface VisitSectionProps {
+  visitId: string;
+  source: RecordSource;
+}
 
 interface VisitRecordsProps<Item> {
   list: TeamRecordsResult<Item>;

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { VisitAudits } from "@/components/audits/VisitAudits";
+import { UnfinishedOrders } from "@/components/orders/UnfinishedOrders";
 import { VisitOrders } from "@/components/orders/VisitOrders";
 import { VisitPayments } from "@/components/payments/VisitPayments";
 import { PhotoGrid } from "@/components/photos";
@@ -26,17 +27,21 @@ interface VisitSectionsProps {
 /** The body of the visit detail screen, in display order. */
 export function VisitSections({ visit, client, isOwn }: VisitSectionsProps): ReactElement {
   const canRecordWork = isOwn && visit.startAt !== null;
+  const sectionProps = { visitId: visit.id, source: isOwn ? "phone" : "server" } as const;
   return (
     <>
       <VisitLocationCard visit={visit} client={client} />
       <VisitNotices visit={visit} client={client} isOwn={isOwn} />
       <VisitResultCard visit={visit} />
+      {canRecordWork && <UnfinishedOrders visit={visit} />}
       {canRecordWork && <VisitActions visit={visit} />}
-      {visit.startAt && <VisitOrders visit={visit} isOwn={isOwn} />}
-      {visit.startAt && <VisitPayments visitId={visit.id} isOwn={isOwn} />}
-      {visit.startAt && <VisitAudits visitId={visit.id} isOwn={isOwn} />}
-      {client?.type === "distributor" && (
-        <VisitStockCounts visitId={visit.id} distributor={client} isOwn={isOwn} />
+      {visit.startAt && (
+        <>
+          <VisitOrders {...sectionProps} />
+          <VisitPayments {...sectionProps} />
+          <VisitAudits {...sectionProps} />
+          {client?.type === "distributor" && <VisitStockCounts {...sectionProps} />}
+        </>
       )}
       {client && <ClientHistoryCard visit={visit} client={client} canOrder={canRecordWork} />}
       {canRecordWork && <VisitNotesCard key={getNotesDraftKey(visit)} visit={visit} />}
