@@ -7,13 +7,10 @@ import type { Client, Member } from "@/types/entities";
 
 import { getChangedFields } from "./changed-fields";
 import { getPin } from "./client-search";
-import { createDecimalSchema } from "./decimal-input";
-import { roundMoney } from "./money";
+import { allowBlank, createMoneySchema } from "./decimal-input";
 import { createOptionalTextSchema, createTextSchema } from "./text-schemas";
 
-const accountAmountSchema = createDecimalSchema({ min: 0, max: MAX_ACCOUNT_AMOUNT }).transform(
-  (amount) => roundMoney(amount),
-);
+const accountAmountSchema = createMoneySchema({ min: 0, max: MAX_ACCOUNT_AMOUNT });
 
 const CLIENT_FORM_SCHEMA = z
   .object({
@@ -27,10 +24,7 @@ const CLIENT_FORM_SCHEMA = z
       .string()
       .transform((text) => text.trim() || "0")
       .pipe(accountAmountSchema),
-    creditLimit: z
-      .string()
-      .transform((text) => text.trim() || null)
-      .pipe(accountAmountSchema.nullable()),
+    creditLimit: allowBlank(accountAmountSchema),
     code: createOptionalTextSchema(40),
     territoryId: z.string().nullable(),
     distributorId: z.string().nullable(),

@@ -5,16 +5,13 @@ import { TRAVEL_MODES, type TravelMode } from "@/constants/travel-modes";
 import type { Expense } from "@/types/entities";
 
 import { addDays } from "./company-time";
-import { createDecimalSchema } from "./decimal-input";
-import { roundMoney } from "./money";
+import { allowBlank, createDecimalSchema, createMoneySchema } from "./decimal-input";
 import { createTextSchema } from "./text-schemas";
 
 const MAX_AGE_DAYS = 60;
 const MAX_NOTE_LENGTH = 2000;
 
-const amountSchema = createDecimalSchema({ min: 0.01, max: 1_000_000 }).transform((amount) =>
-  roundMoney(amount),
-);
+const amountSchema = createMoneySchema({ min: 0.01, max: 1_000_000 });
 
 /** Has the API's two decimal places, so that an unchanged distance equals the stored one. */
 export const distanceSchema = createDecimalSchema({ min: 0.01, max: 10_000 }).transform(
@@ -58,10 +55,7 @@ export function createExpenseFormSchema(
       ...sharedShape,
       category: z.literal("travel"),
       mode: modeSchema.refine((mode): boolean => mode !== null, "Choose how you travelled."),
-      distanceKm: z
-        .string()
-        .transform((text) => text.trim() || null)
-        .pipe(distanceSchema.nullable()),
+      distanceKm: allowBlank(distanceSchema),
     }),
     z.object({
       ...sharedShape,

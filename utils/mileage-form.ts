@@ -4,15 +4,14 @@ import { z } from "zod";
 import { TRAVEL_MODES, type TravelMode } from "@/constants/travel-modes";
 import type { Company } from "@/types/entities";
 
-import { createDecimalSchema } from "./decimal-input";
+import { allowBlank, createDecimalSchema } from "./decimal-input";
 
 export type MileageFormValues = Record<TravelMode, string>;
 
 /** Converts blank input to null, which stands for no rate. */
-export const mileageRateSchema = z
-  .string()
-  .transform((text) => text.trim() || null)
-  .pipe(createDecimalSchema({ min: 0.0001, max: 100_000, maxDecimalPlaces: 4 }).nullable());
+export const mileageRateSchema = allowBlank(
+  createDecimalSchema({ min: 0.0001, max: 100_000, maxDecimalPlaces: 4 }),
+);
 
 export const mileageFormSchema = z.record(z.enum(TRAVEL_MODES), mileageRateSchema);
 

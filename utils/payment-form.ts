@@ -3,16 +3,12 @@ import { z } from "zod";
 import { MAX_ACCOUNT_AMOUNT, PAYMENT_METHODS } from "@/constants/payments";
 import type { Payment } from "@/types/entities";
 
-import { createDecimalSchema } from "./decimal-input";
-import { roundMoney } from "./money";
+import { createMoneySchema } from "./decimal-input";
 import { createTextSchema } from "./text-schemas";
 
 const MAX_REFERENCE_LENGTH = 60;
 
-export const paymentAmountSchema = createDecimalSchema({
-  min: 0.01,
-  max: MAX_ACCOUNT_AMOUNT,
-}).transform((amount) => roundMoney(amount));
+export const paymentAmountSchema = createMoneySchema({ min: 0.01, max: MAX_ACCOUNT_AMOUNT });
 
 export const paymentFormSchema = z
   .object({

@@ -1,5 +1,6 @@
 import type { Client, Order, Product } from "@/types/entities";
 
+import { compareText } from "./compare";
 import { formatCount, type Formatters } from "./formatters";
 import { type Html, html } from "./html";
 import { getOrderTitle } from "./orders";
@@ -22,7 +23,7 @@ function sumPickLines(orders: readonly Order[]): PickLine[] {
   for (const { productId, name, qty } of orders.flatMap(({ lines }) => lines)) {
     totals.set(productId, { productId, name, qty: qty + (totals.get(productId)?.qty ?? 0) });
   }
-  return [...totals.values()].sort((first, second) => first.name.localeCompare(second.name));
+  return [...totals.values()].sort((first, second) => compareText(first.name, second.name));
 }
 
 function renderLines(lines: readonly PickLine[], options: PickListOptions): Html {

@@ -3,8 +3,7 @@ import { z } from "zod";
 
 import type { Product } from "@/types/entities";
 
-import { createDecimalSchema } from "./decimal-input";
-import { roundMoney } from "./money";
+import { createDecimalSchema, createMoneySchema } from "./decimal-input";
 import { createOptionalTextSchema, createTextSchema } from "./text-schemas";
 
 export const MAX_UNIT_PRICE = 99_999_999.99;
@@ -32,9 +31,7 @@ export function createProductFormSchema(
     name: createTextSchema(120).min(1, "Enter the product's name."),
     sku: createTextSchema(40).min(1, "Enter a SKU.").superRefine(checkSku),
     category: createOptionalTextSchema(60),
-    unitPrice: createDecimalSchema({ min: 0, max: MAX_UNIT_PRICE }).transform((price) =>
-      roundMoney(price),
-    ),
+    unitPrice: createMoneySchema({ min: 0, max: MAX_UNIT_PRICE }),
     taxPct: createDecimalSchema({
       min: 0,
       max: 100,

@@ -6,6 +6,8 @@ import {
 } from "@/constants/distributors";
 import type { Order, Product, Schemas, StockCount, StockLevel, Supplier } from "@/types/entities";
 
+import { compareText } from "./compare";
+
 /** By product id. */
 export type StockLevels = ReadonlyMap<string, StockLevel>;
 
@@ -86,7 +88,7 @@ function compareUrgency(first: ProductStock, second: ProductStock): number {
   const states = Object.keys(STOCK_STATES);
   return (
     states.indexOf(first.state) - states.indexOf(second.state) ||
-    first.product.name.localeCompare(second.product.name)
+    compareText(first.product.name, second.product.name)
   );
 }
 

@@ -3,23 +3,16 @@ import { z } from "zod";
 
 import type { MonthResult } from "@/types/entities";
 
-import { createDecimalSchema } from "./decimal-input";
+import { allowBlank, createDecimalSchema } from "./decimal-input";
 import { getMeasurement, type TargetMetric } from "./targets";
 
 const MAX_ORDER_VALUE = 999_999_999_999;
 const MAX_VISIT_COUNT = 5000;
 
-function allowEmpty(schema: z.ZodType<string, string>): z.ZodType<string | null, string> {
-  return z
-    .string()
-    .transform((text) => text.trim() || null)
-    .pipe(schema.nullable());
-}
-
 export const targetFormSchema = z
   .object({
-    orderValue: allowEmpty(createDecimalSchema({ min: 1, max: MAX_ORDER_VALUE })),
-    visitCount: allowEmpty(
+    orderValue: allowBlank(createDecimalSchema({ min: 1, max: MAX_ORDER_VALUE })),
+    visitCount: allowBlank(
       createDecimalSchema({ min: 1, max: MAX_VISIT_COUNT, maxDecimalPlaces: 0 }),
     ).transform((text) => (text === null ? null : Number(text))),
   })

@@ -1,6 +1,7 @@
 import { ACTIVE_TASK_STATUSES, type TaskState } from "@/constants/tasks";
 import type { Member, Task } from "@/types/entities";
 import { type CompanyTime, countDaysBetween } from "@/utils/company-time";
+import { compareAscii } from "@/utils/compare";
 import type { Formatters } from "@/utils/formatters";
 
 export type TaskView = "active" | TaskState;
@@ -38,7 +39,7 @@ export function isClosedView(view: TaskView): boolean {
 }
 
 export function compareByDue(first: Task, second: Task): number {
-  return first.due.localeCompare(second.due) || first.id.localeCompare(second.id);
+  return compareAscii(first.due, second.due) || compareAscii(first.id, second.id);
 }
 
 /** Formats a due time to follow the word "Due": "yesterday, 17:00", "Fri 15 Jan, 17:00". */

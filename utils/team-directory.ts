@@ -1,6 +1,7 @@
 import type { Role } from "@/constants/roles";
 import type { Invitation, Member } from "@/types/entities";
 
+import { compareText } from "./compare";
 import { filterByQuery } from "./search-text";
 import { isUnassignedRep } from "./team";
 
@@ -27,7 +28,7 @@ export function groupTeamEntries(
   invitations: readonly Invitation[],
 ): Record<TeamFilter, TeamEntry[]> {
   const invited = [...invitations]
-    .sort((first, second) => first.email.localeCompare(second.email))
+    .sort((first, second) => compareText(first.email, second.email))
     .map((invitation) => ({ section: "Invited", id: invitation.id, invitation }));
   const activeEntries = ROLE_ORDER.flatMap((role) =>
     createMemberEntries(

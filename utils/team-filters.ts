@@ -1,4 +1,5 @@
 import { toMilliseconds } from "./company-time";
+import { compareAscii } from "./compare";
 
 /** The query parameters that the lists of a team's records share. Both dates are inclusive. */
 export interface TeamFilters {
@@ -16,7 +17,7 @@ export function matchesTeamFilters(record: DatedRecord, filters: TeamFilters): b
 
 export function compareNewestFirst(first: DatedRecord, second: DatedRecord): number {
   return (
-    second.date.localeCompare(first.date) ||
+    compareAscii(second.date, first.date) ||
     toMilliseconds(second.enteredAt) - toMilliseconds(first.enteredAt)
   );
 }

@@ -1,6 +1,7 @@
 import { MAX_VERIFIED_ACCURACY_M, SITE_RADIUS_M } from "@/constants/visits";
 import type { Schemas, Visit } from "@/types/entities";
 import { addDays } from "@/utils/company-time";
+import { compareAscii } from "@/utils/compare";
 import { type Coordinates, getDistanceM } from "@/utils/distance";
 
 const ROUTE_DAY_COUNT = 28;
@@ -54,7 +55,7 @@ export function compareDayVisits(first: Visit, second: Visit): number {
     visit.status === "cancelled" ? 2 : Number(visit.startAt === null);
   return (
     getRank(first) - getRank(second) ||
-    (first.startAt ?? "").localeCompare(second.startAt ?? "") ||
+    compareAscii(first.startAt ?? "", second.startAt ?? "") ||
     first.sequence - second.sequence
   );
 }
@@ -117,7 +118,7 @@ export function findPreviousVisit(
     visit.startAt ? (startAt ?? "") < visit.startAt : plannedDate <= visit.plannedDate;
   return candidates
     .filter(isEarlier)
-    .sort((first, second) => (second.startAt ?? "").localeCompare(first.startAt ?? ""))[0];
+    .sort((first, second) => compareAscii(second.startAt ?? "", first.startAt ?? ""))[0];
 }
 
 /** The dates that a member can browse: today and the days that schedules plan ahead. */

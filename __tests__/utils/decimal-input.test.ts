@@ -6,6 +6,9 @@ test.each([
   [",5", "0.5"],
   ["7.", "7"],
   ["007", "7"],
+  ["١٢٫٥", "12.5"],
+  ["۱۹", "19"],
+  ["१०.५", "10.5"],
 ])("parseDecimalInput reads %j as %s", (text, expected) => {
   expect(parseDecimalInput(text)).toBe(expected);
 });

@@ -7,6 +7,7 @@ import { AppText, DataList, ListRow, RowGroup, StackScreen } from "@/components/
 import { useRecords } from "@/hooks/records/use-records";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { StockCount } from "@/types/entities";
+import { compareText } from "@/utils/compare";
 import { getVariance } from "@/utils/stock";
 import { describeCount } from "@/utils/stock-count-form";
 
@@ -28,7 +29,7 @@ export function StockCountDetail({ count, onRefresh }: StockCountDetailProps): R
       name: products.recordsById.get(line.productId)?.name ?? "Product",
       variance: getVariance(line),
     }))
-    .sort((a, b) => Number(!a.variance) - Number(!b.variance) || a.name.localeCompare(b.name));
+    .sort((a, b) => Number(!a.variance) - Number(!b.variance) || compareText(a.name, b.name));
   return (
     <StackScreen title="Stock count" subtitle={describeCount(count.lines)} isScrollable={false}>
       <DataList

@@ -7,6 +7,7 @@ import { useApi } from "@/hooks/use-app-services";
 import { useToday } from "@/hooks/use-company-time";
 import { readData } from "@/services/api/api-client";
 import { buildTimeline, isPastVisit, type TimelineEntry } from "@/utils/client-timeline";
+import { compareAscii } from "@/utils/compare";
 
 interface ClientTimeline extends ReadState {
   entries: readonly TimelineEntry[];
@@ -26,7 +27,7 @@ export function useClientTimeline(clientId: string): ClientTimeline {
     fetchPage: (cursor) =>
       readData(api.GET("/visits", { params: { query: { ...filters, cursor } } })),
     matches: (visit) => visit.clientId === clientId && isPastVisit(visit),
-    compare: (first, second) => second.plannedDate.localeCompare(first.plannedDate),
+    compare: (first, second) => compareAscii(second.plannedDate, first.plannedDate),
   });
   return {
     entries: buildTimeline(visits.records, orders.records),

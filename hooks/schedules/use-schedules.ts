@@ -2,6 +2,7 @@ import { type TeamRecordsResult, useTeamRecords } from "@/hooks/records/use-team
 import { useApi } from "@/hooks/use-app-services";
 import { readData } from "@/services/api/api-client";
 import type { Schedule } from "@/types/entities";
+import { compareText } from "@/utils/compare";
 
 /** The schedules of one member, or with null of the whole team, by name. */
 export function useSchedules(memberId: string | null): TeamRecordsResult<Schedule> {
@@ -14,6 +15,6 @@ export function useSchedules(memberId: string | null): TeamRecordsResult<Schedul
         api.GET("/schedules", { params: { query: { memberId: memberId ?? undefined, cursor } } }),
       ),
     matches: (schedule) => memberId === null || schedule.memberId === memberId,
-    compare: (first, second) => first.name.localeCompare(second.name),
+    compare: (first, second) => compareText(first.name, second.name),
   });
 }

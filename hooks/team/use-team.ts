@@ -2,8 +2,7 @@ import { useMemo } from "react";
 
 import { useRecords, type ReadState } from "@/hooks/records/use-records";
 import type { Member } from "@/types/entities";
-
-const nameCollator = new Intl.Collator();
+import { compareText } from "@/utils/compare";
 
 interface Team extends ReadState {
   /** In order of name, with deactivated members, whose records stay. */
@@ -15,9 +14,7 @@ interface Team extends ReadState {
 export function useTeam(): Team {
   const { records, isLoading, error, refresh } = useRecords("members");
   const lists = useMemo(() => {
-    const members = [...records].sort((first, second) =>
-      nameCollator.compare(first.name, second.name),
-    );
+    const members = [...records].sort((first, second) => compareText(first.name, second.name));
     return { members, activeMembers: members.filter(({ active }) => active) };
   }, [records]);
   return { ...lists, isLoading, error, refresh };

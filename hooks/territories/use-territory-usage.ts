@@ -2,6 +2,7 @@ import { useMemo } from "react";
 
 import { useRecords, type ReadState } from "@/hooks/records/use-records";
 import type { Territory } from "@/types/entities";
+import { compareText } from "@/utils/compare";
 import { formatCount } from "@/utils/formatters";
 
 export interface TerritoryUsage {
@@ -33,7 +34,7 @@ export function useTerritoryUsage(): ReadState & { usages: TerritoryUsage[] } {
     if (areClientsLoading) return [];
     const recordsByNoun = { member: members, invitation: invitations, client: clients };
     return [...territories]
-      .sort((first, second) => first.name.localeCompare(second.name))
+      .sort((first, second) => compareText(first.name, second.name))
       .map((territory) => ({ territory, summary: summarizeUsage(territory.id, recordsByNoun) }));
   }, [territories, members, invitations, clients, areClientsLoading]);
   return { usages, isLoading: isLoading || areClientsLoading, error, refresh };
