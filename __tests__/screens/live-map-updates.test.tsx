@@ -72,13 +72,10 @@ test("an older fetched position does not replace a newer pushed one", async () =
 });
 
 test("positions are polled while the socket is down", async () => {
-  const { services, setServerPositions } = await renderRecordedMap();
-  // renderRouter replaces the fake timers, which drops the poll timer that sign-in started.
-  await act(() => services.session.workspace.open());
-  await advanceAppTime(1);
+  const { setServerPositions } = await renderRecordedMap();
   setServerPositions([MOVED_POSITION]);
 
-  await advanceAppTime(POLL_INTERVAL_MS);
+  await advanceAppTime(POLL_INTERVAL_MS + 1);
 
   expect(getPinLat(AMARA)).toBe(40.72);
 });

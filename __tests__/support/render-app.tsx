@@ -1,4 +1,5 @@
 import { act, renderRouter } from "expo-router/testing-library";
+import { createStore, useStore } from "zustand";
 
 import { createFakeAdapters } from "@/dev/fakes";
 import { fakeViews } from "@/dev/fakes/views";
@@ -35,7 +36,7 @@ function createServer({ member, company, hasCompany, records, handlers }) {
  * - `handlers` maps a route such as "GET /trails" to a handler or to the body of a 200 response.
  * - `prepare` receives `{ server, adapters }` before the app starts.
  */
-export async function startApp({
+async function startApp({
   role = "rep",
   member = buildMember({ role }),
   company = buildCompany(),
@@ -59,13 +60,25 @@ export async function startApp({
   return { server, adapters, services, member, company };
 }
 
-/** Renders the real routes and waits for the first sync. `options` are those of `startApp`. */
-export async function renderApp({ route = "/", ...options } = {}) {
+/**
+ * Renders `routes`, by default the real ones, and waits for the first sync. `remount` closes and
+ * reopens every screen. The other options are those of `startApp`.
+ */
+export async function renderApp({ routes = "./app", route = "/", ...options } = {}) {
+  const mountedServices = createStore(() => null);
+  function ServicesProvider({ children }) {
+    const services = useStore(mountedServices);
+    return services && <AppServicesContext value={services}>{children}</AppServicesContext>;
+  }
+  // `renderRouter` installs new fake timers, which would drop those of services that had started.
+  renderRouter(routes, { initialUrl: route, wrapper: ServicesProvider });
   const app = await startApp(options);
-  const wrapper = ({ children }) => (
-    <AppServicesContext value={app.services}>{children}</AppServicesContext>
-  );
-  renderRouter("./app", { initialUrl: route, wrapper });
-  await advanceAppTime();
-  return app;
+
+  async function remount() {
+    act(() => mountedServices.setState(null, true));
+    act(() => mountedServices.setState(app.services, true));
+    await advanceAppTime();
+  }
+  await remount();
+  return { ...app, remount };
 }

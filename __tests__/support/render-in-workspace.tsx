@@ -1,35 +1,24 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
-import { renderRouter } from "expo-router/testing-library";
 
 import { AppProviders } from "@/components/navigation/AppProviders";
 import { WorkspaceProvider } from "@/components/WorkspaceProvider";
-import { AppServicesContext } from "@/hooks/use-app-services";
+import { useAppServices } from "@/hooks/use-app-services";
 
-import { advanceAppTime, startApp } from "./render-app";
+import { renderApp } from "./render-app";
 
-/** Renders `Screen` as the only route of a signed-in app. `remount` closes and reopens it. */
+/** Renders `Screen` as the only route of a signed-in app. `options` are those of `renderApp`. */
 export async function renderInWorkspace(Screen, options = {}) {
-  const app = await startApp(options);
-  const { workspace } = app.services.session;
-  const wrapper = ({ children }) => (
-    <AppServicesContext value={app.services}>{children}</AppServicesContext>
-  );
-  const Route = () => (
-    <AppProviders>
-      <WorkspaceProvider workspace={workspace}>
-        <BottomSheetModalProvider>
-          <Screen />
-        </BottomSheetModalProvider>
-      </WorkspaceProvider>
-    </AppProviders>
-  );
-
-  let view;
-  async function remount() {
-    view?.unmount();
-    view = renderRouter({ index: Route }, { wrapper });
-    await advanceAppTime();
+  function Route() {
+    return (
+      <AppProviders>
+        <WorkspaceProvider workspace={useAppServices().session.workspace}>
+          <BottomSheetModalProvider>
+            <Screen />
+          </BottomSheetModalProvider>
+        </WorkspaceProvider>
+      </AppProviders>
+    );
   }
-  await remount();
-  return { ...app, workspace, remount };
+  const app = await renderApp({ ...options, routes: { index: Route } });
+  return { ...app, workspace: app.services.session.workspace };
 }
