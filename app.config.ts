@@ -18,6 +18,8 @@ const config: ExpoConfig = {
   scheme: "fieldround",
   version,
   platforms: ["ios", "android"],
+  // An iPad, and a tablet with Android 16 or later, still rotate.
+  orientation: "portrait",
   icon: "./assets/images/icon.png",
   userInterfaceStyle: "automatic",
   ios: {
@@ -43,9 +45,12 @@ const config: ExpoConfig = {
     ],
     // Libraries and the project template declare these, and the app uses none of them.
     blockedPermissions: [
+      "android.permission.ACCESS_NOTIFICATION_POLICY",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.SCHEDULE_EXACT_ALARM",
       "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.USE_BIOMETRIC",
+      "android.permission.USE_FINGERPRINT",
       "android.permission.WRITE_EXTERNAL_STORAGE",
     ],
   },
@@ -53,7 +58,8 @@ const config: ExpoConfig = {
     // The theme hook follows the colour scheme, so the router need not render every route again.
     ["expo-router", { adaptiveColors: false, sitemap: false }],
     "expo-font",
-    "expo-localization",
+    // The app is in English, and Android would mirror it on an Arabic or Hebrew phone.
+    ["expo-localization", { supportsRTL: false }],
     "@react-native-community/datetimepicker",
     [
       "expo-splash-screen",
@@ -75,7 +81,7 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
-        androidForegroundServiceIcon: "./assets/images/monochrome-icon.png",
+        androidForegroundServiceIcon: "./assets/images/notification-icon.png",
       },
     ],
     [
@@ -93,7 +99,8 @@ const config: ExpoConfig = {
       // notifee ships its core library as a Maven directory. The path is relative to android/app.
       { android: { extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"] } },
     ],
-    // 20,000 clients and 5,000 products take about 9 MB, and a full sync holds a second copy.
+    "./plugins/without-background-fetch",
+    // 20,000 clients and 5,000 products take about 9 MB, and their history adds to that.
     ["./plugins/with-async-storage-size", { sizeInMb: 100 }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },

@@ -14,6 +14,7 @@ const IMAGES = [
   { name: "icon", tileSize: 1024, logoSize: 600, tileStyle: GRADIENT },
   { name: "adaptive-icon", tileSize: 1024, logoSize: 420, tileStyle: GRADIENT },
   { name: "monochrome-icon", tileSize: 1024, logoSize: 440, tileStyle: "" },
+  { name: "notification-icon", tileSize: 1024, logoSize: 900, tileStyle: "" },
   {
     name: "splash-icon",
     tileSize: 640,

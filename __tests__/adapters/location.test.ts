@@ -56,6 +56,15 @@ describe("current position", () => {
     expect(await nativeLocation.getCurrentPosition()).toEqual({ ...POSITION, mocked: true });
   });
 
+  test("is requested without Android's dialog about network location", async () => {
+    Location.getCurrentPositionAsync.mockResolvedValue(FIX);
+
+    await nativeLocation.getCurrentPosition();
+
+    const [options] = Location.getCurrentPositionAsync.mock.lastCall;
+    expect(options.mayShowUserSettingsDialog).toBe(false);
+  });
+
   test("falls back to a recent last known fix when the request hangs", async () => {
     Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
     Location.getLastKnownPositionAsync.mockResolvedValue(FIX);

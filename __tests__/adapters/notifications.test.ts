@@ -36,6 +36,14 @@ test("an alert's text is escaped on Android only, where notifee renders HTML", a
   expect(body).toBe(Platform.OS === "android" ? "a &#60;b&#62; c" : ALERT.body);
 });
 
+test("an alert on Android has the tracking notice's icon", async () => {
+  await nativeNotifications.displayAlert(ALERT);
+
+  const [{ android }] = notifee.displayNotification.mock.lastCall;
+  const expected = Platform.OS === "android" ? "location_foreground_service_icon" : undefined;
+  expect(android?.smallIcon).toBe(expected);
+});
+
 test("a scheduled alert uses no exact alarm", async () => {
   await nativeNotifications.scheduleAlert(ALERT, 1_000);
 

@@ -38,7 +38,11 @@ function toPosition({ coords, timestamp, mocked }: Location.LocationObject): Pos
 
 /** `getCurrentPositionAsync` has no timeout of its own, and rejects when it finds no fix. */
 function requestFreshLocation(): Promise<Location.LocationObject | null> {
-  const request = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
+  const request = Location.getCurrentPositionAsync({
+    accuracy: Location.Accuracy.High,
+    // With network location off, Android would show a dialog and use no GPS after a refusal.
+    mayShowUserSettingsDialog: false,
+  });
   return resolveWithin(request, POSITION_TIMEOUT_MS).catch(() => null);
 }
 

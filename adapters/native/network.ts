@@ -4,7 +4,7 @@ import type { NetworkAdapter } from "@/adapters/types";
 
 export function createNetworkAdapter(apiUrl: string): NetworkAdapter {
   NetInfo.configure({
-    // The default is a Google host. A captive portal answers 200, so only 204 counts.
+    // For iOS, where the default is a Google host. A captive portal answers 200, so only 204 counts.
     reachabilityUrl: `${apiUrl}/health/ping`,
     reachabilityTest: async (response) => response.status === 204,
   });

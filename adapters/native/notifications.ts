@@ -13,6 +13,8 @@ import type { Alert, AlertTarget, NotificationsAdapter } from "@/adapters/notifi
 import { escapeHtml } from "@/utils/html";
 
 const TRACKING_NOTICE_ID = "tracking";
+/** The drawable that expo-location's plugin generates. The launcher icon shows as a blank disc. */
+const SMALL_ICON = "location_foreground_service_icon";
 
 async function buildNotification({ id, title, body, target }: Alert): Promise<Notification> {
   if (Platform.OS === "ios") return { id, title, body, data: target, ios: { sound: "default" } };
@@ -31,6 +33,7 @@ async function buildNotification({ id, title, body, target }: Alert): Promise<No
     data: target,
     android: {
       channelId,
+      smallIcon: SMALL_ICON,
       onlyAlertOnce: true,
       pressAction: { id: "default" },
       ...(text && { style: { type: AndroidStyle.BIGTEXT, text } }),
