@@ -17,8 +17,10 @@ function createExporter(chunks = [], { status = 200, headers = {} } = {}) {
       else controller.close();
     },
   });
-  const fetch = async () =>
-    new Response(body, { status, headers: { "X-Server-Time": "2027-03-01T09:00Z", ...headers } });
+  const fetch = jest.fn(
+    async () =>
+      new Response(body, { status, headers: { "X-Server-Time": "2027-03-01T09:00Z", ...headers } }),
+  );
   const { network, ...adapters } = createFakeAdapters({ fetch });
   const transport = createTransport({ apiUrl: "", network, onServerTime: () => {} });
   const transfer = new FileTransfer(adapters.files, transport);
@@ -26,9 +28,12 @@ function createExporter(chunks = [], { status = 200, headers = {} } = {}) {
   return {
     exporter,
     files: adapters.files,
+    isAborted: () => fetch.mock.calls[0][1].signal.aborted,
     listShared: () => adapters.sharing.state.getState().files,
   };
 }
+
+afterEach(() => jest.useRealTimers());
 
 test("a CSV is shared with its byte order mark", async () => {
   const { exporter, listShared } = createExporter(["\ufeffName\r\n", "Épicerie\r\n"]);
@@ -41,12 +46,37 @@ test("a CSV is shared with its byte order mark", async () => {
 });
 
 test("a download reports progress after each chunk", async () => {
-  const { exporter } = createExporter(["a", "bcd"], { headers: { "X-File-Size": "4" } });
+  const { exporter } = createExporter(["Name\r\n", "a\r\nb\r\nc\r\n"], {
+    headers: { "X-Row-Count": "3" },
+  });
   const onProgress = jest.fn();
 
   await exporter.shareCsv({ ...CSV_EXPORT, onProgress });
 
   expect(onProgress.mock.calls).toEqual([[0.25], [1]]);
+});
+
+test("line breaks inside a cell do not take the progress past 1", async () => {
+  const { exporter } = createExporter(['Note\r\n"a\nb"\r\n'], { headers: { "X-Row-Count": "1" } });
+  const onProgress = jest.fn();
+
+  await exporter.shareCsv({ ...CSV_EXPORT, onProgress });
+
+  expect(onProgress.mock.calls).toEqual([[1]]);
+});
+
+test("a download that keeps arriving outlasts the timeout", async () => {
+  jest.useFakeTimers();
+  const { exporter, isAborted } = createExporter(["a\n", "b\n", "c\n"], {
+    headers: { "X-Row-Count": "2" },
+  });
+
+  await exporter.shareCsv({
+    ...CSV_EXPORT,
+    onProgress: () => jest.advanceTimersByTime(4 * 60_000),
+  });
+
+  expect(isAborted()).toBe(false);
 });
 
 test("an interrupted download leaves no file", async () => {

@@ -18,7 +18,7 @@ type CsvRequest = {
 type CsvExporter = {
   exportCsv(request: CsvRequest): void;
   isExporting: boolean;
-  /** From 0 to 1. It stays 0 while the server writes the file. */
+  /** From 0 to 1. It stays 0 while the server counts the rows. */
   progress: number;
 };
 

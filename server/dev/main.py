@@ -23,7 +23,7 @@ app.add_middleware(
     allow_headers=["*"],
     expose_headers=[
         "X-Server-Time",
-        "X-File-Size",
+        "X-Row-Count",
         "X-Request-Id",
         "Retry-After",
         "Content-Disposition",

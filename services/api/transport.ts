@@ -13,8 +13,11 @@ export type ApiRequest = {
   timeoutMs?: number;
   /** Sends the request in place of the network adapter, as a file upload does. */
   fetch?: NetworkAdapter["fetch"];
-  /** Reads the body of a 2xx response. The transport then resolves with an empty string. */
-  consumeBody?(response: Response): Promise<void>;
+  /**
+   * Reads the body of a 2xx response. The transport then resolves with an empty string.
+   * Calling `restartTimeout` for each chunk makes `timeoutMs` an idle timeout.
+   */
+  consumeBody?(response: Response, restartTimeout: () => void): Promise<void>;
 };
 
 /** Resolves with the body of a 2xx response. Rejects with `ApiError` or `NetworkError`. */
@@ -33,7 +36,12 @@ export function createTransport(options: TransportOptions): Transport {
   async function fetchText(request: ApiRequest): Promise<{ status: number; text: string }> {
     const { method, path, headers, body, timeoutMs = DEFAULT_TIMEOUT_MS } = request;
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function restartTimeout(): void {
+      clearTimeout(timer);
+      timer = setTimeout(() => controller.abort(), timeoutMs);
+    }
+    restartTimeout();
     try {
       const response = await (request.fetch ?? network.fetch)(apiUrl + path, {
         method,
@@ -46,7 +54,7 @@ export function createTransport(options: TransportOptions): Transport {
       onServerTime(Date.parse(serverTime));
       const { ok, status } = response;
       if (!ok || !request.consumeBody) return { status, text: await response.text() };
-      await request.consumeBody(response);
+      await request.consumeBody(response, restartTimeout);
       return { status, text: "" };
     } catch (cause) {
       if (cause instanceof StorageError) throw cause;

@@ -6,15 +6,16 @@ def export_clients(context: ReadContext, decimal_comma: DecimalComma = False) ->
     return create_csv_response(context, "clients", HEADER, rows, decimal_comma=decimal_comma)
 """
 
+import codecs
 import csv
-import enum
 import re
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Callable, Iterable, Iterator, Sequence
+from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
-from io import TextIOWrapper
-from tempfile import TemporaryFile
-from typing import IO, Annotated
+from enum import StrEnum
+from io import StringIO
+from typing import Annotated, Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -23,19 +24,33 @@ from fastapi.responses import StreamingResponse
 
 from fieldround.core.context import Context
 
-Cell = str | bool | int | float | Decimal | datetime | date | UUID | enum.Enum | None
+Cell = str | bool | int | float | Decimal | datetime | date | UUID | StrEnum | None
+Rows = Sequence[Sequence[Cell]]
 
 DecimalComma = Annotated[
     bool, Query(alias="decimalComma", description="Use semicolons and decimal commas.")
 ]
 
-CHUNK_BYTES = 64 * 1024
+LOCAL_TIME_LENGTH = len("2026-03-02 05:00:00")
 # Leading apostrophes match too, so that `unescape_formula` restores every text.
 FORMULA_PATTERN = re.compile(r"'*(?:[\t\r\n]|\s*[=+\-@])")
 
 
 class CsvResponse(StreamingResponse):
     media_type = "text/csv"
+
+
+@dataclass(frozen=True)
+class CsvTable:
+    """`batches` is read after the request's transaction, one batch per thread call.
+
+    A generator that queries must close its own transaction before each `yield`. A slow phone
+    then holds no connection, and no connection waits for a thread.
+    """
+
+    header: Sequence[str]
+    row_count: int
+    batches: Iterable[Rows]
 
 
 def escape_formula(text: str) -> str:
@@ -47,27 +62,53 @@ def unescape_formula(text: str) -> str:
     return text[1:] if text.startswith("'") and FORMULA_PATTERN.match(text) else text
 
 
-def format_cell(cell: Cell, timezone: ZoneInfo, decimal_separator: str) -> str:
-    match cell:
-        case None:
-            return ""
-        case enum.Enum():
-            return str(cell.value)
-        case bool():
-            return "yes" if cell else "no"
-        case int() | float() | Decimal():
-            return f"{Decimal(str(cell)):f}".replace(".", decimal_separator)
-        case datetime():
-            return f"{cell.astimezone(timezone):%Y-%m-%d %H:%M:%S}"
-        case _:
-            return escape_formula(str(cell))
+def build_formatters(
+    timezone: ZoneInfo, decimal_separator: str
+) -> dict[type, Callable[[Any], str]]:
+    """Return the formatter of each exact cell type. The csv module writes the other types."""
+
+    def format_decimal(value: Decimal) -> str:
+        return f"{value:f}".replace(".", decimal_separator)
+
+    def format_instant(value: datetime) -> str:
+        return value.astimezone(timezone).isoformat(" ")[:LOCAL_TIME_LENGTH]
+
+    return {
+        str: escape_formula,
+        bool: lambda value: "yes" if value else "no",
+        Decimal: format_decimal,
+        float: lambda value: format_decimal(Decimal(str(value))),
+        datetime: format_instant,
+    }
 
 
-def read_chunks(file: IO[bytes]) -> Iterator[bytes]:
-    with file:
-        file.seek(0)
-        while chunk := file.read(CHUNK_BYTES):
-            yield chunk
+def generate_chunks(table: CsvTable, timezone: ZoneInfo, decimal_comma: bool) -> Iterator[bytes]:
+    delimiter, decimal_separator = (";", ",") if decimal_comma else (",", ".")
+    formatters = build_formatters(timezone, decimal_separator)
+
+    def encode_rows(rows: Rows) -> bytes:
+        text = StringIO()
+        csv.writer(text, delimiter=delimiter).writerows(
+            [formatters[type(cell)](cell) if type(cell) in formatters else cell for cell in row]
+            for row in rows
+        )
+        return text.getvalue().encode()
+
+    yield codecs.BOM_UTF8 + encode_rows([table.header])
+    yield from map(encode_rows, table.batches)
+
+
+def stream_csv_response(
+    context: Context, name: str, table: CsvTable, *, decimal_comma: bool
+) -> CsvResponse:
+    """Instants are written in the company's timezone."""
+    headers = {
+        "Content-Disposition": f'attachment; filename="{name}.csv"',
+        # For the phone's progress bar, because the size in bytes is not known in advance.
+        "X-Row-Count": str(table.row_count),
+    }
+    chunks = generate_chunks(table, ZoneInfo(context.company.timezone), decimal_comma)
+    return CsvResponse(chunks, headers=headers)
 
 
 def create_csv_response(
@@ -78,22 +119,7 @@ def create_csv_response(
     *,
     decimal_comma: bool,
 ) -> CsvResponse:
-    """Write `rows` to a temporary file now, and stream that file after the transaction.
-
-    Memory use is constant when `rows` is lazy (a query with `yield_per`), and a slow phone holds
-    no database connection. Instants are written in the company's timezone.
-    """
-    timezone = ZoneInfo(context.company.timezone)
-    delimiter, decimal_separator = (";", ",") if decimal_comma else (",", ".")
-    text_file = TextIOWrapper(TemporaryFile(), encoding="utf-8-sig", newline="")  # noqa: SIM115
-    writer = csv.writer(text_file, delimiter=delimiter)
-    writer.writerow(map(escape_formula, header))
-    for row in rows:
-        writer.writerow(format_cell(cell, timezone, decimal_separator) for cell in row)
-    file = text_file.detach()
-    headers = {
-        "Content-Disposition": f'attachment; filename="{name}.csv"',
-        # For the phone's progress bar. Compression removes Content-Length.
-        "X-File-Size": str(file.tell()),
-    }
-    return CsvResponse(read_chunks(file), headers=headers)
+    """For `rows` that fit in memory. They are read now, in the request's transaction."""
+    loaded_rows = list(rows)
+    table = CsvTable(header, len(loaded_rows), [loaded_rows])
+    return stream_csv_response(context, name, table, decimal_comma=decimal_comma)

@@ -8,7 +8,7 @@ from typing import Annotated, Any, TypeVar
 from fastapi import Depends, Query
 from pydantic import AfterValidator, AwareDatetime, ConfigDict, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Row, Select, and_, or_
+from sqlalchemy import ColumnElement, Row, Select, and_, func, or_, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 from sqlalchemy.sql.elements import KeyedColumnElement
 
@@ -111,3 +111,8 @@ def fetch_row_page(
     """As `fetch_page`, for a statement that selects columns, including those of `sort_key`."""
     statement = limit_to_page(statement, page, sort_key, descending=descending)
     return split_page(session.execute(statement).all(), page, sort_key)
+
+
+def count_rows(session: Session, statement: Select[*tuple[Any, ...]]) -> int:
+    rows = statement.order_by(None).subquery()
+    return session.scalars(select(func.count()).select_from(rows)).one()

@@ -1,4 +1,4 @@
-"""The columns of each record export, by header."""
+"""The columns of each export, by header."""
 
 from collections.abc import Mapping
 from typing import Any
@@ -8,11 +8,13 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from fieldround.attendance.models import AttendanceRow
 from fieldround.clients.models import ClientRow
+from fieldround.core.csv_export import Cell
 from fieldround.expenses.models import ExpenseRow
 from fieldround.members.models import MemberRow
 from fieldround.orders.models import OrderLineRow, OrderRow
 from fieldround.payments.models import PaymentRow
 from fieldround.products.models import ProductRow
+from fieldround.reports.schemas import ReportFigures
 from fieldround.rollups.sources import HAS_ORDER
 from fieldround.tasks.models import TaskRow
 from fieldround.visits.models import VisitRow
@@ -107,3 +109,33 @@ TASK_COLUMNS: Columns = {
     "Status": TaskRow.status,
     "Done at": TaskRow.closed_at,
 }
+
+
+def build_summary_cells(period: str, figures: ReportFigures) -> dict[str, Cell]:
+    return {
+        "Period": period,
+        "From": figures.from_date,
+        "To": figures.to_date,
+        "Visits planned": figures.visits_planned,
+        "Visits done": figures.visits_completed,
+        "Visits done %": figures.completion_pct,
+        "Unplanned visits done": figures.visits_unplanned,
+        "Visits with an order": figures.visits_with_order,
+        "Strike rate %": figures.strike_rate_pct,
+        "Orders": figures.order_count,
+        "Order value": figures.order_value,
+        "Average order": figures.average_order,
+        "Primary sales": figures.primary_value,
+        "Secondary sales": figures.secondary_value,
+        "Direct sales": figures.direct_value,
+        "Collections": figures.payment_total,
+        "Products audited": figures.products_audited,
+        "Products in stock": figures.products_in_stock,
+        "Shelf availability %": figures.availability_pct,
+        "Hours worked": figures.hours_worked,
+        **{f"{item.category.title()} expenses": item.amount for item in figures.expenses},
+        "Total expenses": figures.expense_total,
+        "Tasks due": figures.tasks_due,
+        "Tasks done": figures.tasks_done,
+        "Tasks done %": figures.task_completion_pct,
+    }

@@ -1,21 +1,23 @@
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterator
+from dataclasses import replace
 from enum import StrEnum
+from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import Select, literal, select
+from sqlalchemy.orm import Session
 
-from fieldround.core.context import Context
-from fieldround.core.csv_export import Cell
+from fieldround.core.csv_export import CsvTable, Rows
+from fieldround.core.database import open_transaction
+from fieldround.core.pagination import count_rows
 from fieldround.orders.models import OrderLineRow, OrderRow
 from fieldround.reports import export_columns
 from fieldround.reports.filters import ReportScope
+from fieldround.reports.periods import list_dates
 from fieldround.reports.records import RecordKind, select_records
-from fieldround.reports.schemas import ReportFigures
 from fieldround.reports.summary import build_summary
 
-FETCH_SIZE = 2000
-
-# The header and the rows.
-Table = tuple[Sequence[str], Iterable[Sequence[Cell]]]
+# A larger export is read one date at a time.
+MAX_SINGLE_BATCH_ROW_COUNT = 10_000
 
 
 class ExportKind(StrEnum):
@@ -38,52 +40,40 @@ RECORD_EXPORTS = {
 }
 
 
-def build_summary_cells(period: str, figures: ReportFigures) -> dict[str, Cell]:
-    return {
-        "Period": period,
-        "From": figures.from_date,
-        "To": figures.to_date,
-        "Visits planned": figures.visits_planned,
-        "Visits done": figures.visits_completed,
-        "Visits done %": figures.completion_pct,
-        "Unplanned visits done": figures.visits_unplanned,
-        "Visits with an order": figures.visits_with_order,
-        "Strike rate %": figures.strike_rate_pct,
-        "Orders": figures.order_count,
-        "Order value": figures.order_value,
-        "Average order": figures.average_order,
-        "Primary sales": figures.primary_value,
-        "Secondary sales": figures.secondary_value,
-        "Direct sales": figures.direct_value,
-        "Collections": figures.payment_total,
-        "Products audited": figures.products_audited,
-        "Products in stock": figures.products_in_stock,
-        "Shelf availability %": figures.availability_pct,
-        "Hours worked": figures.hours_worked,
-        **{f"{item.category.title()} expenses": item.amount for item in figures.expenses},
-        "Total expenses": figures.expense_total,
-        "Tasks due": figures.tasks_due,
-        "Tasks done": figures.tasks_done,
-        "Tasks done %": figures.task_completion_pct,
-    }
+def build_summary_table(session: Session, scope: ReportScope) -> CsvTable:
+    summary = build_summary(session, scope)
+    rows = [
+        export_columns.build_summary_cells(summary.grouping.title(), group)
+        for group in summary.groups
+    ]
+    rows.append(export_columns.build_summary_cells("Total", summary.totals))
+    return CsvTable(list(rows[0]), len(rows), [[list(row.values()) for row in rows]])
 
 
-def build_summary_table(context: Context, scope: ReportScope) -> Table:
-    summary = build_summary(context.session, scope)
-    rows = [build_summary_cells(summary.grouping.title(), group) for group in summary.groups]
-    rows.append(build_summary_cells("Total", summary.totals))
-    return list(rows[0]), [list(row.values()) for row in rows]
-
-
-def build_table(context: Context, scope: ReportScope, kind: ExportKind) -> Table:
-    """Records come from a server-side cursor, so memory use does not grow with their number."""
-    if kind is ExportKind.SUMMARY:
-        return build_summary_table(context, scope)
+def select_export_rows(scope: ReportScope, kind: ExportKind) -> Select[*tuple[Any, ...]]:
     record_kind, columns = RECORD_EXPORTS[kind]
-    selection = select_records(context, scope, record_kind)
+    selection = select_records(scope, record_kind)
     statement = select(*columns.values()).select_from(selection.entity.model)
     statement = statement.where(*selection.conditions).order_by(*selection.sort_key)
     if kind is ExportKind.ORDER_LINES:
-        statement = statement.join(OrderRow.lines).order_by(OrderLineRow.position)
-    connection = context.session.connection()
-    return list(columns), connection.execute(statement.execution_options(yield_per=FETCH_SIZE))
+        return statement.join(OrderRow.lines).order_by(OrderLineRow.position)
+    return statement
+
+
+def generate_batches(scopes: list[ReportScope], kind: ExportKind) -> Iterator[Rows]:
+    for scope in scopes:
+        with open_transaction() as session:
+            rows = session.connection().execute(select_export_rows(scope, kind)).all()
+        yield rows
+
+
+def build_table(session: Session, scope: ReportScope, kind: ExportKind) -> CsvTable:
+    if kind is ExportKind.SUMMARY:
+        return build_summary_table(session, scope)
+    row_count = count_rows(session, select_export_rows(scope, kind).with_only_columns(literal(1)))
+    scopes = [scope]
+    if row_count > MAX_SINGLE_BATCH_ROW_COUNT:
+        dates = list_dates(scope.from_date, scope.to_date)
+        scopes = [replace(scope, from_date=day, to_date=day) for day in dates]
+    _, columns = RECORD_EXPORTS[kind]
+    return CsvTable(list(columns), row_count, generate_batches(scopes, kind))

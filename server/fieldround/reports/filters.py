@@ -21,6 +21,7 @@ class ReportScope:
     members: Selection
     from_date: date
     to_date: date
+    timezone: str
 
     def build_conditions(
         self, model: Any, date_attribute: str = "date"
@@ -53,7 +54,8 @@ class ReportFilter:
             member_ids = (
                 territory_member_ids if member_ids is None else member_ids & territory_member_ids
             )
-        return ReportScope(Selection(context.company.id, member_ids), self.from_date, self.to_date)
+        members = Selection(context.company.id, member_ids)
+        return ReportScope(members, self.from_date, self.to_date, context.company.timezone)
 
 
 ReportQuery = Annotated[ReportFilter, Depends()]

@@ -52,7 +52,7 @@ class RecordSelection:
     sort_key: SortKey
 
 
-def select_records(context: Context, scope: ReportScope, kind: RecordKind) -> RecordSelection:
+def select_records(scope: ReportScope, kind: RecordKind) -> RecordSelection:
     match kind:
         case RecordKind.VISITS | RecordKind.COMPLETED_VISITS:
             is_counted = (
@@ -94,7 +94,7 @@ def select_records(context: Context, scope: ReportScope, kind: RecordKind) -> Re
                 (ExpenseRow.date, ExpenseRow.entered_at, ExpenseRow.id),
             )
         case RecordKind.TASKS:
-            timezone = context.company.timezone
+            timezone = scope.timezone
             conditions = [
                 TaskRow.status != TaskStatus.CANCELLED,
                 TaskRow.due >= get_day_start(scope.from_date, timezone),
@@ -130,7 +130,7 @@ def fetch_record_page(
     order_subset: OrderSubset,
     page: PageRequest,
 ) -> ReportRecordPage:
-    selection = select_records(context, scope, kind)
+    selection = select_records(scope, kind)
     model = selection.entity.model
     statement = select(model).where(*selection.conditions)
     if kind is RecordKind.ORDERS:

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query
 
-from fieldround.core.csv_export import CsvResponse, DecimalComma, create_csv_response
+from fieldround.core.csv_export import CsvResponse, DecimalComma, stream_csv_response
 from fieldround.core.fields import BusinessDate
 from fieldround.core.pagination import PageQuery
 from fieldround.core.routing import ReadContext, run_in_transaction
@@ -64,6 +64,6 @@ def export_report(
     filters: ReportQuery,
     decimal_comma: DecimalComma = False,
 ) -> CsvResponse:
-    header, rows = build_table(context, filters.resolve_scope(context), kind)
+    table = build_table(context.session, filters.resolve_scope(context), kind)
     name = f"{kind}-{filters.from_date}-to-{filters.to_date}"
-    return create_csv_response(context, name, header, rows, decimal_comma=decimal_comma)
+    return stream_csv_response(context, name, table, decimal_comma=decimal_comma)

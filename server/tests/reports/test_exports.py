@@ -1,3 +1,9 @@
+from datetime import date
+
+from fieldround.core.database import get_engine, open_transaction
+from fieldround.reports import exports
+from fieldround.reports.filters import ReportScope
+from fieldround.rollups.selection import Selection
 from tests.attendance.support import check_in, check_out
 from tests.clients.factories import create_client
 from tests.expenses.factories import create_expense
@@ -53,3 +59,29 @@ def test_a_decimal_comma_locale_gets_semicolons(client, rep):
     response = request_report(client, rep, "exports/expenses", {"decimalComma": True})
 
     assert "2026-03-02;Ravi Rep;food;1234,50;submitted" in response.text
+
+
+def test_an_export_by_date_equals_one_in_a_single_batch(client, rep, outlet, monkeypatch):
+    for day in (8, 2, 5, 2, 9):
+        create_visit(rep, outlet, date(2026, 3, day))
+    single_batch_rows = fetch_csv_rows(client, rep, "visits")
+    monkeypatch.setattr(exports, "MAX_SINGLE_BATCH_ROW_COUNT", 1)
+
+    assert fetch_csv_rows(client, rep, "visits") == single_batch_rows
+    assert len(single_batch_rows) == 4
+
+
+def test_the_row_count_of_order_lines_counts_each_line(client, company, rep, outlet, product):
+    create_order(rep, outlet, [build_line(product), build_line(create_product(company, "Water"))])
+
+    assert request_report(client, rep, "exports/order-lines").headers["X-Row-Count"] == "2"
+
+
+def test_no_connection_is_held_while_a_batch_is_sent(company, rep, outlet):
+    day = create_visit(rep, outlet).planned_date
+    scope = ReportScope(Selection(company.id), day, day, company.timezone)
+    with open_transaction() as session:
+        batches = exports.build_table(session, scope, exports.ExportKind.VISITS).batches
+
+    assert len(next(batches)) == 1
+    assert get_engine().pool.checkedout() == 0
