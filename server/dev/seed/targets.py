@@ -5,9 +5,9 @@ from sqlalchemy import func, select
 
 from dev.roster import REPS
 from dev.seed.company import HISTORY_DAYS, DemoCompany
+from fieldround.core.company_time import add_months
 from fieldround.orders.models import PLACED_STATUSES, OrderRow
 from fieldround.targets.models import TargetRow
-from fieldround.targets.months import add_months
 
 MONTH_COUNT = 3
 ORDER_VALUE_STEP = 500

@@ -11,8 +11,8 @@ from dev.roster import REPS, DemoRep
 from dev.seed.company import DemoCompany
 from fieldround.attendance.models import AttendanceRow
 from fieldround.clients.models import ClientRow
-from fieldround.clients.summary import LastVisit, update_summary
 from fieldround.members.models import MemberRow
+from fieldround.visits.last_visit import refresh_last_visit
 from fieldround.visits.models import VisitOutcome, VisitRow, VisitStatus
 from fieldround.visits.schemas import VisitStart
 from fieldround.visits.site_check import record_geo_stamp
@@ -48,8 +48,8 @@ def seed_visits(demo: DemoCompany) -> None:
     demo.session.add_all(rows)
     completed_rows = [row for row in rows if row.status is VisitStatus.COMPLETED]
     completed_rows.sort(key=lambda row: row.start_at or demo.now)
-    for row in {row.client_id: row for row in completed_rows}.values():
-        update_summary(row.client, last_visit=LastVisit.model_validate(row, by_name=True))
+    for client in {row.client for row in completed_rows}:
+        refresh_last_visit(demo.session, client)
     for index, row in enumerate({row.member_id: row for row in completed_rows}.values()):
         member = demo.session.get_one(MemberRow, row.member_id)
         row.photo_urls = [create_photo(demo.session, member, draw_shelf(index), attach_to=row)]

@@ -3,7 +3,18 @@
 from datetime import date, timedelta
 from typing import Any, TypeAlias
 
-from sqlalchemy import Select, and_, exists, func, literal, null, or_, select, true, union_all
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    exists,
+    func,
+    literal,
+    null,
+    or_,
+    select,
+    true,
+    union_all,
+)
 
 from fieldround.attendance.models import AttendanceRow, AttendanceStatus
 from fieldround.clients.models import ClientRow, ClientStatus
@@ -79,7 +90,7 @@ def select_off_site_visits(context: Context) -> ItemSelect:
     return (
         select_recent_visits(context)
         .add_columns(VisitRow.start_distance_m.label("distance_m"))
-        .where(VisitRow.is_off_site.is_(True))
+        .where(VisitRow.is_off_site == true())
         .order_by(VisitRow.start_at.desc())
     )
 
@@ -117,40 +128,36 @@ def select_overdue_tasks(context: Context) -> ItemSelect:
     )
 
 
+def build_served_condition(context: Context) -> ColumnElement[bool]:
+    """Select the clients that the caller's team serves. A rep with no territory serves them all."""
+    if context.member.role is Role.ADMIN:
+        return true()
+    team = select_in_scope(context, MemberRow)
+    unassigned_reps = team.filter_by(territory_id=None, role=Role.REP, active=True)
+    return or_(
+        ClientRow.territory_id.is_(None),
+        ClientRow.territory_id.in_(team.with_only_columns(MemberRow.territory_id)),
+        unassigned_reps.exists(),
+    )
+
+
 def select_unvisited_clients(context: Context) -> ItemSelect:
     """A client that was never visited counts from its creation. Any member's visit counts."""
-    last_visit_at = (
-        select(VisitRow.start_at)
-        .where(VisitRow.client_id == ClientRow.id, VisitRow.status == VisitStatus.COMPLETED)
-        .order_by(VisitRow.start_at.desc())
-        .limit(1)
-        .scalar_subquery()
-    )
-    is_served_by_team = exists().where(
-        MemberRow.company_id == context.company.id,
-        context.scope.build_condition(MemberRow.id),
-        or_(
-            MemberRow.territory_id == ClientRow.territory_id,
-            and_(MemberRow.territory_id.is_(None), MemberRow.role == Role.REP, MemberRow.active),
-        ),
-    )
-    is_admin = context.member.role is Role.ADMIN
-    unvisited_since = func.coalesce(last_visit_at, ClientRow.entered_at)
     return (
         select_in_scope(context, ClientRow)
         .with_only_columns(
             literal("clients").label("entity"),
             ClientRow.id.label("record_id"),
             ClientRow.name.label("subject"),
-            last_visit_at.label("at"),
+            ClientRow.last_visit_at.label("at"),
         )
         .where(
             ~ClientRow.archived,
             ClientRow.status == ClientStatus.APPROVED,
-            true() if is_admin else ClientRow.territory_id.is_(None) | is_served_by_team,
-            unvisited_since <= context.received_at - MAX_VISIT_AGE,
+            build_served_condition(context),
+            ClientRow.unvisited_since <= context.received_at - MAX_VISIT_AGE,
         )
-        .order_by(unvisited_since, ClientRow.name)
+        .order_by(ClientRow.unvisited_since, ClientRow.name)
     )
 
 

@@ -1,10 +1,9 @@
 from collections.abc import Callable
 
-from sqlalchemy import func
-
 from fieldround.attention import queries
 from fieldround.attention.schemas import AttentionGroup, AttentionItem, AttentionKind, AttentionList
 from fieldround.core.context import Context
+from fieldround.core.pagination import count_rows
 
 MAX_ITEMS_PER_KIND = 100
 
@@ -28,11 +27,11 @@ def build_attention_list(context: Context) -> AttentionList:
 
 
 def load_group(context: Context, kind: AttentionKind) -> AttentionGroup:
-    """Runs one query: the window function counts the rows before the limit applies."""
-    statement = QUERIES_BY_KIND[kind](context).add_columns(func.count().over().label("total"))
+    statement = QUERIES_BY_KIND[kind](context)
     rows = context.session.execute(statement.limit(MAX_ITEMS_PER_KIND)).mappings().all()
+    is_complete = len(rows) < MAX_ITEMS_PER_KIND
     return AttentionGroup(
         kind=kind,
-        count=rows[0]["total"] if rows else 0,
+        count=len(rows) if is_complete else count_rows(context.session, statement),
         items=[AttentionItem(**row) for row in rows],
     )

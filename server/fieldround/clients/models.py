@@ -1,3 +1,4 @@
+from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
 from typing import TYPE_CHECKING, Any
@@ -50,7 +51,18 @@ class ClientRow(Record):
     __table_args__ = (
         UniqueConstraint("company_id", "code"),
         Index(None, "company_id", "name"),
-        Index(None, "company_id", "balance_due"),
+        # Orders the debtors, and covers their totals.
+        Index("ix_clients_debtors", "company_id", "balance_due", "id", "credit_limit"),
+        # Orders the unvisited clients, and covers their count.
+        Index(
+            "ix_clients_unvisited",
+            "company_id",
+            "status",
+            "archived",
+            "unvisited_since",
+            "name",
+            "territory_id",
+        ),
     )
 
     scope_attributes = ("territory_id",)
@@ -71,6 +83,11 @@ class ClientRow(Record):
     created_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
     # A `ClientSummary` as JSON. Only clients.summary writes it.
     summary: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))
+    # The start of the latest completed visit. Only visits.last_visit writes it.
+    last_visit_at: Mapped[datetime | None]
+    unvisited_since: Mapped[datetime] = mapped_column(
+        Computed("COALESCE(last_visit_at, entered_at)", persisted=True), nullable=True
+    )
 
     opening_balance: Mapped[Decimal] = mapped_column(default=ZERO_MONEY)
     credit_limit: Mapped[Decimal | None]

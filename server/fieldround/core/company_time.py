@@ -24,10 +24,15 @@ def get_day_end(business_date: date, timezone: str) -> datetime:
     return next_day_start - timedelta(minutes=1)
 
 
+def add_months(day: date, month_count: int) -> date:
+    """Return the first day of the month that is `month_count` months after the month of `day`."""
+    year, month_index = divmod(day.year * 12 + day.month - 1 + month_count, 12)
+    return date(year, month_index + 1, 1)
+
+
 def get_recent_start_date(today: date) -> date:
     """Return the first date that phones keep: the first of the month three months back."""
-    year, month_index = divmod(today.year * 12 + today.month - 1 - RECENT_MONTH_COUNT, 12)
-    return date(year, month_index + 1, 1)
+    return add_months(today, -RECENT_MONTH_COUNT)
 
 
 def get_offset_minutes(instant: datetime, timezone: str) -> int:

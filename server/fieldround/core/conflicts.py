@@ -50,11 +50,8 @@ def select_winning_changes(
     return {name: value for name, value in changes.items() if wins_conflict(context, row, name)}
 
 
-def apply_changes(context: Context, row: Record, changes: Mapping[str, Any]) -> dict[str, Any]:
-    """Apply and flush the user's `changes` that win their conflicts, and return those.
-
-    Jobs and derived values assign attributes directly, so that any user's change replaces them.
-    """
+def assign_changes(context: Context, row: Record, changes: Mapping[str, Any]) -> dict[str, Any]:
+    """As `apply_changes`, without the flush. A caller that changes many rows flushes once."""
     winning_changes = select_winning_changes(context, row, changes)
     if not winning_changes:
         return {}
@@ -66,5 +63,14 @@ def apply_changes(context: Context, row: Record, changes: Mapping[str, Any]) -> 
     row.field_changes = (row.field_changes or {}) | dict.fromkeys(winning_changes, field_change)
     for name, value in winning_changes.items():
         setattr(row, name, value)
+    return winning_changes
+
+
+def apply_changes(context: Context, row: Record, changes: Mapping[str, Any]) -> dict[str, Any]:
+    """Apply and flush the user's `changes` that win their conflicts, and return those.
+
+    Jobs and derived values assign attributes directly, so that any user's change replaces them.
+    """
+    winning_changes = assign_changes(context, row, changes)
     context.session.flush()
     return winning_changes

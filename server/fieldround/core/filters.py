@@ -12,6 +12,12 @@ from fieldround.core.records import OwnedRecordT, build_date_conditions, get_rec
 from fieldround.members.models import MemberRow, get_former_member_id
 
 
+def check_filter_member(context: Context, member_id: UUID) -> None:
+    """The Former member cannot be read as a member, but a total by member leads to its records."""
+    if member_id != get_former_member_id(context.company.id):
+        get_record(context, MemberRow, member_id)
+
+
 @dataclass(frozen=True)
 class TeamFilter:
     """The query parameters that the lists of a team's records share. Both dates are inclusive."""
@@ -28,10 +34,15 @@ class TeamFilter:
         )
         if self.member_id is None:
             return statement
-        # The Former member cannot be read as a member, but a total by member leads to its records.
-        if self.member_id != get_former_member_id(context.company.id):
-            get_record(context, MemberRow, self.member_id)
+        check_filter_member(context, self.member_id)
         return statement.filter_by(member_id=self.member_id)
+
+    def resolve_member_ids(self, context: Context) -> frozenset[UUID] | None:
+        """Return the caller's scope, narrowed to `member_id`. None stands for the whole company."""
+        if self.member_id is None:
+            return context.scope.member_ids
+        check_filter_member(context, self.member_id)
+        return frozenset({self.member_id} if context.scope.has_member(self.member_id) else ())
 
 
 @dataclass(frozen=True)

@@ -6,8 +6,10 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from fieldround.clients.models import ClientRow, ClientType
+from fieldround.core.company_time import add_months
 from fieldround.core.context import Context
 from fieldround.core.errors import NotFoundError
+from fieldround.core.fields import ZERO_MONEY
 from fieldround.core.records import get_record, select_in_scope
 from fieldround.distributors.schemas import DistributorDetail, MonthlySales, ProductCover
 from fieldround.distributors.stock import get_stock
@@ -54,10 +56,7 @@ def list_product_cover(context: Context, distributor: ClientRow) -> list[Product
 
 
 def list_recent_months(today: date) -> list[date]:
-    months = [today.replace(day=1)]
-    while len(months) < SALES_MONTH_COUNT:
-        months.insert(0, (months[0] - timedelta(days=1)).replace(day=1))
-    return months
+    return [add_months(today, -age) for age in reversed(range(SALES_MONTH_COUNT))]
 
 
 def list_monthly_sales(context: Context, distributor_id: UUID) -> list[MonthlySales]:
@@ -75,7 +74,7 @@ def list_monthly_sales(context: Context, distributor_id: UUID) -> list[MonthlySa
         # MySQL otherwise picks the delivery index and reads every order of the distributor.
         .with_hint(OrderRow, "FORCE INDEX (ix_orders_sales)")
     )
-    totals: dict[tuple[date, OrderChannel], Decimal] = defaultdict(lambda: Decimal("0.00"))
+    totals: dict[tuple[date, OrderChannel], Decimal] = defaultdict(lambda: ZERO_MONEY)
     for day, channel, total in context.session.execute(statement):
         totals[day.replace(day=1), channel] += total
     return [
@@ -103,5 +102,5 @@ def build_detail(context: Context, distributor: ClientRow) -> DistributorDetail:
         stock=list_product_cover(context, distributor),
         sales=list_monthly_sales(context, distributor.id),
         awaiting_order_count=awaiting_order_count,
-        awaiting_total=awaiting_total or Decimal("0.00"),
+        awaiting_total=awaiting_total or ZERO_MONEY,
     )

@@ -1,45 +1,52 @@
-"""What the members in the caller's scope collected. Voided payments do not count."""
+"""What the members in the caller's scope collected, from the rollups. Voided payments are out."""
 
-from typing import Any
-
-from sqlalchemy import Select, case, func
+from sqlalchemy import select
 
 from fieldround.core.context import Context
 from fieldround.core.fields import ZERO_MONEY
 from fieldround.core.filters import TeamFilter
 from fieldround.core.pagination import PageRequest, fetch_row_page
+from fieldround.core.records import build_date_conditions
 from fieldround.core.schemas import Page
-from fieldround.payments.models import PaymentMethod, PaymentRow, PaymentStatus
+from fieldround.payments.models import PaymentMethod
 from fieldround.payments.schemas import CollectionTotals, DailyCollection
+from fieldround.rollups.models import DailyTotalRow
+from fieldround.rollups.selection import Selection
+from fieldround.rollups.totals import load_daily_sums
 
-GROUP_KEY = (PaymentRow.date, PaymentRow.member_id)
-
-
-def select_totals(context: Context, filters: TeamFilter) -> Select[*tuple[Any, ...]]:
-    amounts = {"total": PaymentRow.amount} | {
-        method.value: case((PaymentRow.method == method, PaymentRow.amount))
-        for method in PaymentMethod
-    }
-    sums = [
-        func.coalesce(func.sum(amount), ZERO_MONEY).label(name) for name, amount in amounts.items()
-    ]
-    return (
-        filters.select_rows(context, PaymentRow, PaymentRow.date)
-        .filter_by(status=PaymentStatus.RECORDED)
-        .with_only_columns(func.count().label("payment_count"), *sums)
-    )
+SORT_KEY = (DailyTotalRow.date, DailyTotalRow.member_id)
+# The rollup column of each field of `CollectionTotals`.
+COLUMN_NAMES_BY_FIELD = {"payment_count": "payment_count", "total": "payment_total"} | {
+    method.value: f"payment_total_{method}" for method in PaymentMethod
+}
 
 
 def sum_collections(context: Context, filters: TeamFilter) -> CollectionTotals:
-    row = context.session.execute(select_totals(context, filters)).one()
-    return CollectionTotals.model_validate(row)
+    members = Selection(context.company.id, filters.resolve_member_ids(context))
+    column_names = list(COLUMN_NAMES_BY_FIELD.values())
+    daily_sums = load_daily_sums(
+        context.session, members, filters.from_date, filters.to_date, column_names
+    )
+    totals = {
+        field: sum((sums[name] for sums in daily_sums.values()), ZERO_MONEY)
+        for field, name in COLUMN_NAMES_BY_FIELD.items()
+    }
+    return CollectionTotals.model_validate(totals)
 
 
 def list_daily_collections(
     context: Context, filters: TeamFilter, page: PageRequest
 ) -> Page[DailyCollection]:
-    statement = select_totals(context, filters).add_columns(*GROUP_KEY).group_by(*GROUP_KEY)
-    rows, next_cursor = fetch_row_page(context.session, statement, page, GROUP_KEY, descending=True)
+    members = Selection(context.company.id, filters.resolve_member_ids(context))
+    columns = [
+        getattr(DailyTotalRow, name).label(field) for field, name in COLUMN_NAMES_BY_FIELD.items()
+    ]
+    statement = select(*SORT_KEY, *columns).where(
+        DailyTotalRow.payment_count > 0,
+        *members.build_conditions(DailyTotalRow),
+        *build_date_conditions(DailyTotalRow.date, filters.from_date, filters.to_date),
+    )
+    rows, next_cursor = fetch_row_page(context.session, statement, page, SORT_KEY, descending=True)
     return Page(
         items=[DailyCollection.model_validate(row) for row in rows], next_cursor=next_cursor
     )

@@ -30,7 +30,6 @@ class PaymentRow(OwnedRecord):
     __table_args__ = (
         Index(None, "member_id", "date", "entered_at"),
         Index(None, "company_id", "date", "entered_at"),
-        Index(None, "company_id", "date", "member_id"),
         Index(None, "client_id", "date", "entered_at"),
     )
 

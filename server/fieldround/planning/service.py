@@ -9,7 +9,7 @@ from sqlalchemy.orm import joinedload, undefer
 from fieldround.clients.models import ClientRow
 from fieldround.core.context import Context
 from fieldround.core.errors import ConflictError, NotFoundError
-from fieldround.core.records import select_in_scope
+from fieldround.core.records import get_records, select_in_scope
 from fieldround.planning.schemas import PlanEntry, VisitMove, VisitPlan
 from fieldround.visits import plan
 from fieldround.visits.client_access import refresh_client_access
@@ -17,14 +17,6 @@ from fieldround.visits.models import VisitRow, VisitStatus
 
 # What a change of a visit reads, so that a batch needs no query per row.
 PLANNING_LOADS = (undefer(VisitRow.field_changes), joinedload(VisitRow.client))
-
-
-def load_clients(context: Context, client_ids: set[UUID]) -> Sequence[ClientRow]:
-    statement = select_in_scope(context, ClientRow).where(ClientRow.id.in_(client_ids))
-    clients = context.session.scalars(statement).all()
-    if missing_ids := client_ids - {client.id for client in clients}:
-        raise NotFoundError(f"No record with id {min(missing_ids)} in clients.")
-    return clients
 
 
 def check_unused_ids(context: Context, entries: Sequence[PlanEntry]) -> None:
@@ -42,7 +34,7 @@ def plan_visits(context: Context, body: VisitPlan) -> list[VisitRow]:
     """
     context.require_manager()
     session, member_id, planned_date = context.session, body.member_id, body.planned_date
-    clients = load_clients(context, {entry.client_id for entry in body.visits})
+    clients = get_records(context, ClientRow, {entry.client_id for entry in body.visits})
     day_rows = plan.list_day_visits(session, member_id, planned_date)
     excluded_ids = {client.id for client in clients if client.archived}
     excluded_ids |= {row.client_id for row in day_rows if row.status is VisitStatus.PLANNED}

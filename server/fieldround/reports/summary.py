@@ -1,9 +1,8 @@
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from dataclasses import replace
 from datetime import date
 from decimal import Decimal
 
-from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from fieldround.reports.figures import build_figures
@@ -15,20 +14,12 @@ from fieldround.reports.periods import (
     resolve_previous_range,
 )
 from fieldround.reports.schemas import ReportFigures, ReportSummary
-from fieldround.rollups.models import CompanyDailyTotalRow, DailyTotalRow
 from fieldround.rollups.service import COLUMN_NAMES
+from fieldround.rollups.totals import DailySums, load_daily_sums
 
-DailySums = Mapping[date, Mapping[str, Decimal]]
 
-
-def load_daily_sums(session: Session, scope: ReportScope) -> DailySums:
-    model = CompanyDailyTotalRow if scope.members.member_ids is None else DailyTotalRow
-    sums = [func.sum(getattr(model, name)) for name in COLUMN_NAMES]
-    statement = select(model.date, *sums).where(*scope.build_conditions(model))
-    return {
-        day: dict(zip(COLUMN_NAMES, values, strict=True))
-        for day, *values in session.execute(statement.group_by(model.date))
-    }
+def load_report_sums(session: Session, scope: ReportScope) -> DailySums:
+    return load_daily_sums(session, scope.members, scope.from_date, scope.to_date, COLUMN_NAMES)
 
 
 def sum_figures(daily_sums: DailySums, dates: Sequence[date]) -> ReportFigures:
@@ -47,8 +38,8 @@ def build_summary(
         scope.from_date, scope.to_date, previous_from, previous_to
     )
     previous_scope = replace(scope, from_date=previous_from, to_date=previous_to)
-    previous_sums = load_daily_sums(session, previous_scope)
-    daily_sums = load_daily_sums(session, scope)
+    previous_sums = load_report_sums(session, previous_scope)
+    daily_sums = load_report_sums(session, scope)
     dates = list_dates(scope.from_date, scope.to_date)
     grouping = choose_grouping(len(dates))
     return ReportSummary(

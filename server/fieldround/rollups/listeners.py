@@ -13,9 +13,9 @@ from fieldround.companies.models import CompanyRow
 from fieldround.core.company_time import get_business_date
 from fieldround.core.models import Record
 from fieldround.orders.models import OrderRow
+from fieldround.rollups.base import Source
 from fieldround.rollups.selection import Selection
 from fieldround.rollups.service import recompute_rollups
-from fieldround.rollups.source import Source
 from fieldround.rollups.sources import SOURCES, TASKS, VISITS
 from fieldround.visits.models import VisitRow
 

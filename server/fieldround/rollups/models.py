@@ -43,6 +43,9 @@ class FigureColumns:
 
     payment_count: Mapped[int]
     payment_total: Mapped[Decimal]
+    payment_total_cash: Mapped[Decimal]
+    payment_total_cheque: Mapped[Decimal]
+    payment_total_transfer: Mapped[Decimal]
 
     products_audited: Mapped[int]
     products_in_stock: Mapped[int]

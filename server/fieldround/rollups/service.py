@@ -11,9 +11,9 @@ from sqlalchemy.orm import Session
 
 from fieldround.core.revisions import lock_company
 from fieldround.orders.models import OrderLineRow, OrderRow
+from fieldround.rollups.base import Figures, MemberDay, Source
 from fieldround.rollups.models import CompanyDailyTotalRow, DailyProductSaleRow, DailyTotalRow
 from fieldround.rollups.selection import Selection
-from fieldround.rollups.source import Figures, MemberDay, Source
 from fieldround.rollups.sources import IS_PLACED, ORDERS, SOURCES
 
 COLUMN_NAMES = [name for source in SOURCES for name in source.column_names]

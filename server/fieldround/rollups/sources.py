@@ -13,9 +13,8 @@ from fieldround.companies.models import CompanyRow
 from fieldround.core.company_time import get_business_date, get_day_start
 from fieldround.expenses.models import CLAIMED_STATUSES, ExpenseCategory, ExpenseRow
 from fieldround.orders.models import PLACED_STATUSES, OrderChannel, OrderRow
-from fieldround.payments.models import PaymentRow, PaymentStatus
-from fieldround.rollups.selection import Selection
-from fieldround.rollups.source import (
+from fieldround.payments.models import PaymentMethod, PaymentRow, PaymentStatus
+from fieldround.rollups.base import (
     AggregateSource,
     Figures,
     MemberDay,
@@ -23,6 +22,7 @@ from fieldround.rollups.source import (
     count_where,
     sum_where,
 )
+from fieldround.rollups.selection import Selection
 from fieldround.tasks.models import TaskRow, TaskStatus
 from fieldround.visits.models import VisitRow, VisitStatus
 
@@ -114,7 +114,14 @@ ORDERS = AggregateSource(
 PAYMENTS = AggregateSource(
     PaymentRow,
     PaymentRow.status == PaymentStatus.RECORDED,
-    {"payment_count": func.count(), "payment_total": func.sum(PaymentRow.amount)},
+    {
+        "payment_count": func.count(),
+        "payment_total": func.sum(PaymentRow.amount),
+        **{
+            f"payment_total_{method}": sum_where(PaymentRow.method == method, PaymentRow.amount)
+            for method in PaymentMethod
+        },
+    },
 )
 AUDITS = AggregateSource(
     AuditRow,

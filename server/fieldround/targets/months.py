@@ -15,8 +15,3 @@ def check_month(value: date) -> date:
 
 
 Month = Annotated[BusinessDate, AfterValidator(check_month)]
-
-
-def add_months(month: date, month_count: int) -> date:
-    year, month_index = divmod(month.year * 12 + month.month - 1 + month_count, 12)
-    return date(year, month_index + 1, 1)

@@ -7,17 +7,17 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, func, select
 
+from fieldround.core.company_time import add_months
 from fieldround.core.context import Context
+from fieldround.core.fields import ZERO_MONEY
 from fieldround.core.records import get_record, select_in_scope
 from fieldround.members.models import MemberRow, Role
 from fieldround.rollups.models import DailyTotalRow
 from fieldround.targets.models import TargetRow
-from fieldround.targets.months import add_months
 from fieldround.targets.schemas import DayResult, Leaderboard, MonthResult, Scorecard
 from fieldround.targets.service import find_previous_target_month, load_targets
 
 EARLIER_MONTH_COUNT = 5
-NO_ORDER_VALUE = Decimal("0.00")
 
 VISIT_COUNT = DailyTotalRow.visits_completed + DailyTotalRow.visits_unplanned
 
@@ -43,7 +43,7 @@ def build_leaderboard(context: Context, month: date) -> Leaderboard:
         select_in_scope(context, MemberRow).where(MemberRow.active).order_by(MemberRow.name)
     )
     results = [
-        build_result(m.id, month, *totals.get(m.id, (NO_ORDER_VALUE, 0)), targets.get(m.id))
+        build_result(m.id, month, *totals.get(m.id, (ZERO_MONEY, 0)), targets.get(m.id))
         for m in members
         if m.role is Role.REP or m.id in totals
     ]
@@ -64,7 +64,7 @@ def build_scorecard(context: Context, member_id: UUID, month: date) -> Scorecard
 
     def summarize_month(result_month: date) -> MonthResult:
         month_days = filter_days(days, result_month)
-        order_value = sum((day.order_value for day in month_days), NO_ORDER_VALUE)
+        order_value = sum((day.order_value for day in month_days), ZERO_MONEY)
         visit_count = sum(day.visit_count for day in month_days)
         target = targets.get(result_month)
         return build_result(member.id, result_month, order_value, visit_count, target)

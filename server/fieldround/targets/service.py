@@ -3,12 +3,12 @@ from uuid import UUID
 
 from sqlalchemy import Select, and_, func
 
+from fieldround.core.company_time import add_months
 from fieldround.core.context import Context
 from fieldround.core.errors import InvalidInputError
 from fieldround.core.records import get_records, select_in_scope
 from fieldround.members.models import MemberRow, Role
 from fieldround.targets.models import TargetRow
-from fieldround.targets.months import add_months
 from fieldround.targets.schemas import TargetAssignment
 
 MAX_MONTHS_AHEAD = 12

@@ -17,4 +17,5 @@ def refresh_last_visit(session: Session, client: ClientRow) -> None:
         .order_by(VisitRow.start_at.desc())
         .limit(1)
     )
+    client.last_visit_at = row.start_at if row else None
     update_summary(client, last_visit=row and LastVisit.model_validate(row, by_name=True))

@@ -33,6 +33,8 @@ class VisitRow(OwnedRecord):
         Index(None, "member_id", "planned_date", "sequence"),
         Index(None, "company_id", "planned_date", "sequence"),
         Index(None, "company_id", "status", "planned_date"),
+        Index(None, "company_id", "is_off_site", "planned_date"),
+        Index(None, "company_id", "start_mocked", "planned_date"),
         Index(None, "client_id", "status", "start_at"),
         UniqueConstraint("schedule_id", "scheduled_date", "client_id"),
     )

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from fieldround.core.conflicts import apply_changes, get_field_change
+from fieldround.core.conflicts import apply_changes, assign_changes, get_field_change
 from fieldround.core.context import Context
 from fieldround.core.errors import ConflictError, InvalidInputError
 from fieldround.core.records import add_record, get_record
@@ -101,13 +101,14 @@ def move_visits(
         previous_member_id = row.member_id
         refresh_client_access(context.session, row)
         changes = {"member_id": member_id, "planned_date": planned_date, "sequence": sequence}
-        if not apply_changes(context, row, changes):
+        if not assign_changes(context, row, changes):
             continue
         if row.status is VisitStatus.MISSED:
             row.status = VisitStatus.PLANNED
         if row.member_id != previous_member_id:
             record_reassignment(row, previous_member_id)
         refresh_client_access(context.session, row)
+    context.session.flush()
 
 
 def change_status(context: Context, row: VisitRow, status: VisitStatus) -> None:
@@ -159,6 +160,6 @@ def reorder_visits(context: Context, body: VisitReorder) -> list[VisitRow]:
         return day_rows
     sequences = sorted(row.sequence for row in listed_rows)
     for row, sequence in zip(listed_rows, sequences, strict=True):
-        apply_changes(context, row, {"sequence": sequence})
+        assign_changes(context, row, {"sequence": sequence})
     notify_plan_change(context, member.id, body.planned_date)
     return sorted(day_rows, key=lambda row: row.sequence)

@@ -6,8 +6,10 @@ import pytest
 from sqlalchemy import Engine, event
 
 from fieldround.attention import service
-from fieldround.clients.models import ClientStatus
+from fieldround.clients.models import ClientRow, ClientStatus
+from fieldround.core.database import open_transaction
 from fieldround.tasks.models import TaskStatus
+from fieldround.visits.last_visit import refresh_last_visit
 from fieldround.visits.models import VisitStatus
 from tests.attendance.support import (
     build_instant,
@@ -57,6 +59,20 @@ def create_problems(client, member, outlet, assigner):
     create_visit(member, outlet, YESTERDAY, status=VisitStatus.MISSED)
     create_visit(member, outlet, status=VisitStatus.COMPLETED, start_at=NOW, is_off_site=True)
     create_task(member, assigner, due=LAST_YEAR)
+
+
+def complete_visit(member, outlet, start_at):
+    visit = create_visit(
+        member,
+        outlet,
+        start_at.date(),
+        status=VisitStatus.COMPLETED,
+        start_at=start_at,
+        end_at=start_at,
+    )
+    with open_transaction() as session:
+        refresh_last_visit(session, session.get_one(ClientRow, outlet.id))
+    return visit
 
 
 def count_queries(client, caller):
@@ -151,9 +167,33 @@ def test_task_of_a_member_in_another_team_is_not_listed(client, manager, other_r
 def test_client_is_listed_30_days_after_a_visit(client, company, admin, rep, age_days, is_listed):
     outlet = create_client(company, entered_at=LAST_YEAR)
     start_at = NOW - timedelta(days=age_days)
-    create_visit(rep, outlet, start_at.date(), status=VisitStatus.COMPLETED, start_at=start_at)
+    complete_visit(rep, outlet, start_at)
 
     assert (str(outlet.id) in list_ids(client, admin, "unvisited_client")) is is_listed
+
+
+def test_client_is_listed_again_when_its_only_visit_is_cancelled(client, company, admin, rep):
+    outlet = create_client(company, entered_at=LAST_YEAR)
+    visit = complete_visit(rep, outlet, NOW)
+
+    headers = build_headers(admin, base_revision=0)
+    client.patch(f"/visits/{visit.id}", json={"status": "cancelled"}, headers=headers)
+
+    assert list_ids(client, admin, "unvisited_client") == [str(outlet.id)]
+
+
+def test_longest_unvisited_client_comes_first(client, company, admin, rep):
+    visited = create_client(company, "A", entered_at=LAST_YEAR - timedelta(days=1))
+    never_visited = create_client(company, "B", entered_at=LAST_YEAR)
+    complete_visit(rep, visited, NOW - timedelta(days=40))
+
+    assert list_ids(client, admin, "unvisited_client") == [str(never_visited.id), str(visited.id)]
+
+
+def test_rep_with_no_territory_brings_every_client_to_the_manager(client, company, manager, rep):
+    outlet = create_client(company, entered_at=LAST_YEAR, territory_id=create_territory(company).id)
+
+    assert list_ids(client, manager, "unvisited_client") == [str(outlet.id)]
 
 
 def test_new_archived_and_unapproved_clients_are_not_listed(client, company, admin):

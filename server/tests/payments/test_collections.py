@@ -1,6 +1,7 @@
 from fieldround.payments.models import PaymentMethod, PaymentStatus
 from tests.payments.factories import create_payment
 from tests.payments.support import fetch_all_items, fetch_json
+from tests.visits.factories import create_visit
 
 NEXT_DAY = "2026-03-03T11:00:00+05:30"
 COLLECTIONS_PATH = "/payments/collections"
@@ -48,3 +49,19 @@ def test_totals_cover_the_given_dates(client, manager, rep, outlet, payment):
 
 def test_totals_without_payments_are_zero(client, foreign_admin, payment):
     assert fetch_json(client, foreign_admin, TOTALS_PATH)["total"] == "0.00"
+
+
+def test_totals_are_split_by_method(client, admin, rep, outlet, payment):
+    create_payment(rep, outlet, "40.00", NEXT_DAY, method=PaymentMethod.TRANSFER)
+    assert fetch_json(client, admin, TOTALS_PATH) == {
+        "paymentCount": 2,
+        "total": "140.00",
+        "cash": "100.00",
+        "cheque": "0.00",
+        "transfer": "40.00",
+    }
+
+
+def test_a_day_with_work_but_no_payment_is_not_listed(client, manager, rep, outlet):
+    create_visit(rep, outlet)
+    assert fetch_json(client, manager, COLLECTIONS_PATH)["items"] == []

@@ -1,5 +1,6 @@
 import pytest
 
+from fieldround.rollups import totals
 from tests.expenses.factories import create_expense
 from tests.factories import create_territory, update_row
 from tests.helpers import get_error
@@ -18,9 +19,15 @@ def expenses(rep, manager, other_rep, foreign_admin):
 
 
 def test_each_role_sees_the_total_of_its_scope(client, expenses, rep, manager, admin):
-    totals = [fetch_totals(client, member)["expenseTotal"] for member in (rep, manager, admin)]
+    amounts = [fetch_totals(client, member)["expenseTotal"] for member in (rep, manager, admin)]
 
-    assert totals == ["1.00", "21.00", "321.00"]
+    assert amounts == ["1.00", "21.00", "321.00"]
+
+
+def test_a_team_of_most_of_the_company_leaves_out_the_rest(client, expenses, manager, monkeypatch):
+    monkeypatch.setattr(totals, "MIN_LARGE_TEAM_SIZE", 2)
+
+    assert fetch_totals(client, manager)["expenseTotal"] == "21.00"
 
 
 def test_the_member_filter_excludes_that_members_team(client, expenses, admin, manager):

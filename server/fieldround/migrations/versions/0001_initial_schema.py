@@ -54,6 +54,9 @@ def upgrade() -> None:
         sa.Column("order_value_direct", sa.Numeric(precision=20, scale=2), nullable=False),
         sa.Column("payment_count", sa.Integer(), nullable=False),
         sa.Column("payment_total", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("payment_total_cash", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("payment_total_cheque", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("payment_total_transfer", sa.Numeric(precision=20, scale=2), nullable=False),
         sa.Column("products_audited", sa.Integer(), nullable=False),
         sa.Column("products_in_stock", sa.Integer(), nullable=False),
         sa.Column("worked_ms", sa.BigInteger(), nullable=False),
@@ -352,6 +355,13 @@ def upgrade() -> None:
         ),
         sa.Column("created_by", sa.BINARY(16), nullable=True),
         sa.Column("summary", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("last_visit_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column(
+            "unvisited_since",
+            mysql.DATETIME(fsp=6),
+            sa.Computed("COALESCE(last_visit_at, entered_at)", persisted=True),
+            nullable=True,
+        ),
         sa.Column("opening_balance", sa.Numeric(precision=20, scale=2), nullable=False),
         sa.Column("credit_limit", sa.Numeric(precision=20, scale=2), nullable=True),
         sa.Column("ledger_total", sa.Numeric(precision=20, scale=2), nullable=False),
@@ -379,9 +389,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("company_id", "code", name=op.f("uq_clients_company_id_code")),
     )
     op.create_index(
-        op.f("ix_clients_company_id_balance_due"),
+        "ix_clients_debtors",
         "clients",
-        ["company_id", "balance_due"],
+        ["company_id", "balance_due", "id", "credit_limit"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_clients_unvisited",
+        "clients",
+        ["company_id", "status", "archived", "unvisited_since", "name", "territory_id"],
         unique=False,
     )
     op.create_index(
@@ -428,6 +444,9 @@ def upgrade() -> None:
         sa.Column("order_value_direct", sa.Numeric(precision=20, scale=2), nullable=False),
         sa.Column("payment_count", sa.Integer(), nullable=False),
         sa.Column("payment_total", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("payment_total_cash", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("payment_total_cheque", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("payment_total_transfer", sa.Numeric(precision=20, scale=2), nullable=False),
         sa.Column("products_audited", sa.Integer(), nullable=False),
         sa.Column("products_in_stock", sa.Integer(), nullable=False),
         sa.Column("worked_ms", sa.BigInteger(), nullable=False),
@@ -1111,6 +1130,18 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_visits_company_id_is_off_site_planned_date"),
+        "visits",
+        ["company_id", "is_off_site", "planned_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_visits_company_id_start_mocked_planned_date"),
+        "visits",
+        ["company_id", "start_mocked", "planned_date"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_visits_company_id_planned_date_sequence"),
         "visits",
         ["company_id", "planned_date", "sequence"],
@@ -1344,12 +1375,6 @@ def upgrade() -> None:
         op.f("ix_payments_company_id_date_entered_at"),
         "payments",
         ["company_id", "date", "entered_at"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_payments_company_id_date_member_id"),
-        "payments",
-        ["company_id", "date", "member_id"],
         unique=False,
     )
     op.create_index(

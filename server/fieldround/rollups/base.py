@@ -1,3 +1,5 @@
+"""The base classes of `rollups.sources`."""
+
 from abc import ABC, abstractmethod
 from collections.abc import Mapping
 from dataclasses import dataclass
