@@ -2,8 +2,8 @@ from tests.contract.example import EARLIER_TODAY, NOW, TEAM_FILTER, TODAY, TOMOR
 
 POSITION = {"at": EARLIER_TODAY, "lat": 18.52, "lng": 73.85, "accuracyM": 10}
 FORGOTTEN_SESSION = {
-    "checkInAt": "2026-03-09T09:00:00+05:30",
-    "checkOutAt": "2026-03-09T17:00:00+05:30",
+    "checkInAt": "${last_sunday}T09:00:00+05:30",
+    "checkOutAt": "${last_sunday}T17:00:00+05:30",
     "correctionNote": "$team_text",
 }
 PLAN_DAY = {"memberId": "$rep", "plannedDate": TOMORROW}

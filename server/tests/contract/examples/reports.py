@@ -16,7 +16,7 @@ EXAMPLES = {
         "manager",
         body={"month": MONTH, "memberIds": ["$teammate"], "orderValue": "900", "visitCount": 9},
     ),
-    "copy_targets": build_example("manager", body={"month": "2026-04-01"}),
+    "copy_targets": build_example("manager", body={"month": "$next_month"}),
     "get_leaderboard": build_example("manager", query={"month": MONTH}),
     "get_scorecard": build_example("rep", query={"memberId": "$rep", "month": MONTH}),
     "get_attention_list": build_example("manager"),
