@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 
-import { TotalCard } from "@/components/today/TotalCard";
-import { AppText, ProgressBar } from "@/components/ui";
+import { AppText, ProgressBar, TotalCard } from "@/components/ui";
 import { useFormatters } from "@/hooks/use-company-time";
 import { type Balance, calculateLimitExcess, describeBalance } from "@/utils/balance";
 

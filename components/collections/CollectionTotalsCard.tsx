@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { TotalCard } from "@/components/today/TotalCard";
+import { TotalCard } from "@/components/ui";
 import { listOptions } from "@/components/ui/list-options";
 import { PAYMENT_METHODS } from "@/constants/payments";
 import { useFormatters } from "@/hooks/use-company-time";

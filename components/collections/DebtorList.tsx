@@ -2,8 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { OverLimitChip } from "@/components/balances/OverLimitChip";
-import { TotalCard } from "@/components/today/TotalCard";
-import { AppText, DataList, ListRow } from "@/components/ui";
+import { AppText, DataList, ListRow, TotalCard } from "@/components/ui";
 import {
   type Debtor,
   type DebtorTotals,

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { TotalCard } from "@/components/today/TotalCard";
+import { TotalCard } from "@/components/ui";
 import { useFormatters, useToday } from "@/hooks/use-company-time";
 import type { Expense } from "@/types/entities";
 import { calculateMonthTotals } from "@/utils/expenses";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { HeroFigure } from "@/components/today/HeroFigure";
+import { HeroFigure } from "@/components/ui";
 import { useOrders } from "@/hooks/orders/use-orders";
 import { useFormatters } from "@/hooks/use-company-time";
 import { sumPlacedOrders } from "@/utils/orders";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { OrderValueFigure } from "@/components/orders/OrderValueFigure";
-import { HeroFigure } from "@/components/today/HeroFigure";
+import { HeroFigure } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useMyAttendance } from "@/hooks/attendance/use-my-attendance";
 import { useTrail } from "@/hooks/attendance/use-trail";

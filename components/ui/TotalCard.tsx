@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText, HeroCard } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 
+import { AppText } from "./AppText";
+import { HeroCard } from "./HeroCard";
 import { HeroFigure } from "./HeroFigure";
 
 interface Figure {

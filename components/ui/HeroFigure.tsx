@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui";
+import { AppText } from "./AppText";
 
 export function HeroFigure({ label, value }: { label: string; value: string }): ReactElement {
   return (
