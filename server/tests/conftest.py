@@ -1,9 +1,12 @@
 """Tests run on real MySQL and Redis, at TEST_DATABASE_URL and TEST_REDIS_URL."""
 
 import os
+import shutil
 import socket
+from datetime import datetime
 
 import pytest
+import time_machine
 from fastapi.testclient import TestClient
 from sqlalchemy import make_url
 
@@ -14,9 +17,13 @@ from fieldround.core.settings import get_settings
 from fieldround.members.models import Role
 from fieldround.migrate import upgrade_database
 from tests.cleanup import delete_all_rows, delete_redis_keys
+from tests.clients.factories import create_client
+from tests.demo import SEEDED_AT, create_demo_snapshot, restore_demo_snapshot
 from tests.factories import create_company, create_member
 
 DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/fieldround_test"
+# Noon in the test company, in the middle of a month, and after the dates in the tests' records.
+SESSION_START = datetime.fromisoformat("2027-01-13T12:00:00+05:30")
 
 
 def pytest_configure():
@@ -30,6 +37,13 @@ def pytest_configure():
         # Tests that move the clock keep their tokens.
         ACCESS_TOKEN_LIFETIME_SECONDS=str(20 * 365 * 24 * 60 * 60),
     )
+
+
+@pytest.fixture(scope="session", autouse=True)
+def running_clock():
+    """Every run starts at the same instant, so that no test meets a midnight or a new month."""
+    with time_machine.travel(SESSION_START, tick=True):
+        yield
 
 
 @pytest.fixture(scope="session")
@@ -106,6 +120,27 @@ def other_rep(company):
 def foreign_admin(app, database):
     """The admin of another company."""
     return create_member(create_company(name="Other Company"), role=Role.ADMIN)
+
+
+@pytest.fixture
+def outlet(company):
+    """A `ClientRow`. In tests, `client` is the HTTP client."""
+    return create_client(company)
+
+
+@pytest.fixture(scope="session")
+def demo_media_snapshot(migrated_database, tmp_path_factory):
+    directory = tmp_path_factory.mktemp("demo-media")
+    create_demo_snapshot(directory)
+    return directory
+
+
+@pytest.fixture
+def demo_company(demo_media_snapshot, database, media_directory, time_machine):
+    """The demo company's rows and photos, with the clock at the moment of their seeding."""
+    restore_demo_snapshot()
+    shutil.copytree(demo_media_snapshot, media_directory)
+    time_machine.move_to(SEEDED_AT, tick=False)
 
 
 @pytest.fixture

@@ -60,7 +60,7 @@ def test_a_code_expires(client, rep, code):
         assert get_error(confirm_reset(client, rep.email, code)) == INVALID_CODE_ERROR
 
 
-def test_wrong_guesses_invalidate_the_code(client, rep, code):
+def test_incorrect_guesses_invalidate_the_code(client, rep, code):
     for _ in range(MAX_CODE_ATTEMPTS):
         confirm_reset(client, rep.email, "wrong")
 

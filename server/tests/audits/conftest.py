@@ -1,13 +1,7 @@
 import pytest
 
 from tests.audits.factories import build_audit_line
-from tests.clients.factories import create_client
 from tests.products.factories import create_product
-
-
-@pytest.fixture
-def outlet(company):
-    return create_client(company, "Maple Street Market")
 
 
 @pytest.fixture

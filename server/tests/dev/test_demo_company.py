@@ -15,10 +15,7 @@ EXPECTED_FRESHNESS = {"fresh": 6, "stale": 2, "old": 1}
 
 
 @pytest.fixture
-def demo_admin(client, time_machine):
-    """Seeded at 01:00 in New York, long before working hours."""
-    time_machine.move_to(datetime.fromisoformat("2026-03-10T01:00:00-04:00"), tick=False)
-    seed_database()
+def demo_admin(demo_company):
     with open_transaction() as session:
         return session.scalars(select(MemberRow).where(MemberRow.role == Role.ADMIN)).one()
 
@@ -34,7 +31,7 @@ def count_freshness(client, member):
     return Counter(map(classify_position, positions))
 
 
-def test_seed_runs_once(demo_admin):
+def test_seed_runs_once(demo_company):
     assert seed_database() is False
 
 

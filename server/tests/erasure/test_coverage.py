@@ -5,7 +5,6 @@ from types import SimpleNamespace
 import pytest
 from sqlalchemy import func, select
 
-from dev.seed.__main__ import seed_database
 from fieldround.core.database import open_transaction
 from fieldround.core.models import Base
 from fieldround.erasure.rules import RULES
@@ -28,8 +27,7 @@ ACCOUNT_TABLE_NAMES = {"accounts", "refresh_tokens", "revoked_sign_ins", "passwo
 
 
 @pytest.fixture
-def demo_members(client):
-    seed_database()
+def demo_members(demo_company):
     with open_transaction() as session:
         return session.scalars(select(MemberRow).order_by(MemberRow.name)).all()
 

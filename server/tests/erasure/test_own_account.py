@@ -23,6 +23,12 @@ def test_only_member_deletes_the_company_with_their_account(client, company, adm
     finish_jobs()
 
     assert list_columns_containing(company.id, admin.name, admin.email) == set()
+
+
+def test_phone_of_a_deleted_company_gets_member_erased(client, admin):
+    post_own_erasure(client, admin)
+    finish_jobs()
+
     assert get_error(client.get("/me", headers=build_headers(admin))) == (403, "member_erased")
 
 
@@ -54,7 +60,7 @@ def test_rep_cannot_delete_the_company(client, other_rep):
     assert get_error(post_own_erasure(client, other_rep)) == (403, "forbidden")
 
 
-def test_wrong_password_is_refused(client, admin):
+def test_incorrect_password_is_refused(client, admin):
     assert get_error(post_own_erasure(client, admin, "wrong")) == (422, "password_incorrect")
 
 

@@ -31,11 +31,6 @@ from tests.visits.factories import create_visit
 
 
 @pytest.fixture
-def outlet(company):
-    return create_client(company)
-
-
-@pytest.fixture
 def lines(company):
     return [build_line(create_product(company, "Tea", "50.00", "5.00"), 2)]
 

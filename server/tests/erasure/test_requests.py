@@ -21,10 +21,14 @@ def withdraw_request(client, member, request):
     return client.delete(f"/deletion-requests/{request['id']}", headers=build_headers(member))
 
 
-def test_request_is_pending_and_reaches_its_members_phone(client, rep):
+def test_new_request_is_pending(client, rep):
     request = create_request(client, rep)
 
     assert (request["status"], request["reason"]) == ("pending", "I am leaving")
+
+
+def test_request_reaches_its_members_phone(client, rep):
+    request = create_request(client, rep)
     assert list_synced_ids(fetch_sync_page(client, rep), "deletion-requests") == {request["id"]}
 
 

@@ -27,11 +27,6 @@ def list_texts(client, member, **params):
 
 
 @pytest.fixture
-def outlet(company):
-    return create_client(company, "Corner Basket")
-
-
-@pytest.fixture
 def reports(manager, rep, other_rep, outlet):
     create_field_report(rep, "Oldest", date=date(2026, 3, 1), client_id=outlet.id)
     create_field_report(manager, "Newest", date=date(2026, 3, 3), type=FieldReportType.STOCK)

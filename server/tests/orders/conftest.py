@@ -1,13 +1,7 @@
 import pytest
 
-from tests.clients.factories import create_client
 from tests.orders.factories import build_line, create_order
 from tests.products.factories import create_product
-
-
-@pytest.fixture
-def outlet(company):
-    return create_client(company, "Maple Street Market")
 
 
 @pytest.fixture

@@ -56,10 +56,15 @@ def test_an_old_draft_stays_on_the_phone(client, rep, draft, submitted_order, ti
     assert list_synced_ids(fetch_sync_page(client, rep), "orders") == {str(draft.id)}
 
 
-def test_a_draft_is_invisible_to_managers(client, admin, manager, draft):
-    for member in (manager, admin):
-        assert list_order_ids(client, member) == []
-        assert client.get(f"/orders/{draft.id}", headers=build_headers(member)).status_code == 404
+@pytest.mark.parametrize("reader", ["manager", "admin"])
+def test_a_draft_is_listed_only_for_its_owner(client, draft, request, reader):
+    assert list_order_ids(client, request.getfixturevalue(reader)) == []
+
+
+@pytest.mark.parametrize("reader", ["manager", "admin"])
+def test_a_draft_is_found_only_by_its_owner(client, draft, request, reader):
+    headers = build_headers(request.getfixturevalue(reader))
+    assert client.get(f"/orders/{draft.id}", headers=headers).status_code == 404
 
 
 def test_a_submitted_order_cannot_be_edited(client, rep, submitted_order):

@@ -37,10 +37,11 @@ def test_an_id_filter_narrows_the_list(client, manager, later_order, name):
     assert list_order_ids(client, manager, **params) == [str(later_order.id)]
 
 
-def test_an_order_out_of_scope_is_hidden(client, other_rep, foreign_admin, submitted_order):
-    for member in (other_rep, foreign_admin):
-        response = client.get(f"/orders/{submitted_order.id}", headers=build_headers(member))
-        assert (response.status_code, list_order_ids(client, member)) == (404, [])
+@pytest.mark.parametrize("reader", ["other_rep", "foreign_admin"])
+def test_an_order_out_of_scope_is_hidden(client, submitted_order, request, reader):
+    member = request.getfixturevalue(reader)
+    response = client.get(f"/orders/{submitted_order.id}", headers=build_headers(member))
+    assert (response.status_code, list_order_ids(client, member)) == (404, [])
 
 
 def test_the_queue_summary_sums_only_submitted_orders(

@@ -1,18 +1,12 @@
 import pytest
 
 from tests.attendance.support import check_in, set_clock
-from tests.clients.factories import create_client
 from tests.visits.factories import create_visit
 
 
 @pytest.fixture(autouse=True)
 def afternoon(time_machine):
     set_clock(time_machine, "15:00")
-
-
-@pytest.fixture
-def outlet(company):
-    return create_client(company)
 
 
 @pytest.fixture

@@ -30,7 +30,7 @@ class TestReading:
         assert fetch_visit(client, foreign_admin, visit.id)["code"] == "not_found"
 
     @pytest.mark.parametrize("name", ["from", "clientId", "status", "memberId"])
-    def test_list_filter(self, client, company, admin, other_rep, visit, name):
+    def test_a_filter_narrows_the_list(self, client, company, admin, other_rep, visit, name):
         match = create_visit(other_rep, create_client(company), NEXT_DAY, status=VisitStatus.MISSED)
         values = {
             "from": NEXT_DAY,

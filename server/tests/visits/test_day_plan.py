@@ -55,7 +55,7 @@ class TestReordering:
     def visits(self, rep, outlet):
         return [create_visit(rep, outlet, sequence=sequence) for sequence in (1, 2, 3)]
 
-    def reorder(self, client, caller, member, visit_ids, time="10:00"):
+    def post_reorder(self, client, caller, member, visit_ids, time="10:00"):
         body = {"memberId": str(member.id), "plannedDate": DAY, "visitIds": [*map(str, visit_ids)]}
         headers = build_headers(caller, changed_at=build_instant(time))
         return client.post("/visits/reorder", json=body, headers=headers)
@@ -64,35 +64,35 @@ class TestReordering:
         return [reload_row(visit).sequence for visit in visits]
 
     def test_rep_reorders_their_own_visits(self, client, rep, visits):
-        self.reorder(client, rep, rep, [visit.id for visit in reversed(visits)])
+        self.post_reorder(client, rep, rep, [visit.id for visit in reversed(visits)])
 
         assert self.list_sequences(visits) == [3, 2, 1]
 
     def test_reorder_is_one_revision(self, client, manager, rep, visits):
-        response = self.reorder(client, manager, rep, [visit.id for visit in reversed(visits)])
+        response = self.post_reorder(client, manager, rep, [visit.id for visit in reversed(visits)])
 
         assert len({record["revision"] for record in response.json()["visits"]}) == 1
 
     def test_unlisted_visit_keeps_its_position(self, client, rep, visits):
-        self.reorder(client, rep, rep, [visits[2].id, visits[0].id])
+        self.post_reorder(client, rep, rep, [visits[2].id, visits[0].id])
 
         assert self.list_sequences(visits) == [3, 2, 1]
 
     def test_visit_that_left_the_day_is_ignored(self, client, rep, outlet, visits):
         moved_visit = create_visit(rep, outlet, NEXT_DAY, sequence=9)
 
-        self.reorder(client, rep, rep, [moved_visit.id, uuid4(), visits[1].id, visits[0].id])
+        self.post_reorder(client, rep, rep, [moved_visit.id, uuid4(), visits[1].id, visits[0].id])
 
         assert self.list_sequences([*visits, moved_visit]) == [2, 1, 3, 9]
 
     def test_later_reorder_wins_as_a_whole(self, client, manager, rep, visits):
-        self.reorder(client, manager, rep, [visits[1].id, visits[0].id], "11:00")
+        self.post_reorder(client, manager, rep, [visits[1].id, visits[0].id], "11:00")
 
-        self.reorder(client, rep, rep, [visit.id for visit in reversed(visits)], "10:00")
+        self.post_reorder(client, rep, rep, [visit.id for visit in reversed(visits)], "10:00")
 
         assert self.list_sequences(visits) == [2, 1, 3]
 
     def test_colleagues_day_is_not_found(self, client, rep, other_rep, visits):
-        response = self.reorder(client, other_rep, rep, [visits[1].id, visits[0].id])
+        response = self.post_reorder(client, other_rep, rep, [visits[1].id, visits[0].id])
 
         assert get_error(response) == (404, "not_found")
