@@ -25,11 +25,21 @@ function toTimezoneOption(name: string, description: string): RegionOption {
 
 export function toRegionOptions({ currencies, timezones }: Schemas["Regions"]): RegionOptions {
   return {
-    currencies: currencies.map(({ code, name }) => ({ value: code, label: `${name} (${code})` })),
+    currencies: currencies
+      .map(({ code, name }) => ({ value: code, label: `${name} (${code})` }))
+      .sort((first, second) => first.label.localeCompare(second.label)),
     timezones: timezones.map(({ name, offsetMinutes }) =>
       toTimezoneOption(name, formatUtcOffset(offsetMinutes)),
     ),
   };
+}
+
+/** Puts the currency with `code` first, if it is listed. */
+export function promoteCurrency(currencies: RegionOption[], code: string | null): RegionOption[] {
+  return [
+    ...currencies.filter(({ value }) => value === code),
+    ...currencies.filter(({ value }) => value !== code),
+  ];
 }
 
 /**

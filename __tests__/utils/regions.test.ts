@@ -1,4 +1,4 @@
-import { promoteTimezone, toRegionOptions } from "@/utils/regions";
+import { promoteCurrency, promoteTimezone, toRegionOptions } from "@/utils/regions";
 
 const { timezones } = toRegionOptions({
   currencies: [],
@@ -24,4 +24,17 @@ test("the phone's timezone moves to the top and is listed once", () => {
 
 test("an alias that the server does not list is still offered", () => {
   expect(promoteTimezone(timezones, "Asia/Calcutta")[0].value).toBe("Asia/Calcutta");
+});
+
+test("currencies are in order of name, after the promoted one", () => {
+  const { currencies } = toRegionOptions({
+    currencies: [
+      { code: "AED", name: "United Arab Emirates Dirham" },
+      { code: "EUR", name: "Euro" },
+      { code: "USD", name: "US Dollar" },
+    ],
+    timezones: [],
+  });
+  const values = promoteCurrency(currencies, "USD").map(({ value }) => value);
+  expect(values).toEqual(["USD", "EUR", "AED"]);
 });

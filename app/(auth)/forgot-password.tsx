@@ -1,10 +1,8 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
+import { AuthFormScreen } from "@/components/auth/AuthFormScreen";
 import { EmailField } from "@/components/forms/EmailField";
-import { FormIntro } from "@/components/forms/FormIntro";
-import { OnlineFormScreen } from "@/components/forms/OnlineFormScreen";
-import { Card } from "@/components/ui";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { useAccountActions } from "@/hooks/session/use-account-actions";
 import { forgotPasswordSchema } from "@/utils/account-schemas";
@@ -21,25 +19,18 @@ export default function ForgotPasswordScreen(): ReactElement {
     },
   });
   return (
-    <OnlineFormScreen
+    <AuthFormScreen
       title="Forgot password"
+      message="We'll email you a code to set a new one."
       form={form}
       submitLabel="Send code"
-      hasDiscardPrompt={false}
     >
-      <Card>
-        <FormIntro
-          icon="lock-reset"
-          title="Get back in"
-          message="We'll email you a code to set a new password."
-        />
-        <EmailField
-          control={form.control}
-          name="email"
-          returnKeyType="send"
-          onSubmitEditing={form.submit}
-        />
-      </Card>
-    </OnlineFormScreen>
+      <EmailField
+        control={form.control}
+        name="email"
+        returnKeyType="send"
+        onSubmitEditing={form.submit}
+      />
+    </AuthFormScreen>
   );
 }

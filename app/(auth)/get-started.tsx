@@ -2,9 +2,12 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
+import { BrandHeading } from "@/components/auth/BrandHeading";
 import { HeroScreen } from "@/components/auth/HeroScreen";
+import { LinkPrompt } from "@/components/auth/LinkPrompt";
 import { DeleteAccountSheet } from "@/components/data-deletion/DeleteAccountSheet";
-import { Divider, ListRow, TextButton } from "@/components/ui";
+import { AppText, Divider, ListRow, TextButton } from "@/components/ui";
+import { spacing } from "@/constants/theme";
 import { useSession } from "@/hooks/session/use-session";
 import { useSignOut } from "@/hooks/session/use-sign-out";
 
@@ -12,34 +15,43 @@ export default function GetStartedScreen(): ReactElement {
   const state = useSession();
   const signOut = useSignOut();
   const [isDeleting, setIsDeleting] = useState(false);
-  const email = state.status === "withoutCompany" ? state.account.email : "";
+  const account = state.status === "withoutCompany" ? state.account : null;
   return (
     <HeroScreen
-      title="Set up your team"
-      prompt={`Not ${email}?`}
-      promptAction={{ label: "Sign out", onPress: signOut }}
+      heading={<BrandHeading />}
+      footer={
+        <View>
+          <LinkPrompt
+            question={`Not ${account?.email ?? "you"}?`}
+            action={{ label: "Sign out", onPress: signOut }}
+          />
+          <TextButton
+            label="Delete my account"
+            color="textSecondary"
+            onPress={() => setIsDeleting(true)}
+          />
+        </View>
+      }
     >
-      <View>
+      <AppText role="heading" variant="heading">
+        Get started
+      </AppText>
+      <View style={{ marginVertical: -spacing.sm }}>
         <ListRow
           title="Create a company"
-          subtitle="You become its admin"
+          subtitle="For owners. Bring your clients, products and team."
           icon="domain"
           onPress={() => router.push("/create-company")}
         />
         <Divider />
         <ListRow
           title="Join a company"
-          subtitle="With an invite code"
+          subtitle="For reps and managers who have an invite code."
           icon="account-group-outline"
           tone="info"
           onPress={() => router.push("/join-company")}
         />
       </View>
-      <TextButton
-        label="Delete my account"
-        color="textSecondary"
-        onPress={() => setIsDeleting(true)}
-      />
       <DeleteAccountSheet
         isOpen={isDeleting}
         onClose={() => setIsDeleting(false)}

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 
-import { FormIntro } from "@/components/forms/FormIntro";
-import { OnlineFormScreen } from "@/components/forms/OnlineFormScreen";
-import { Card, TextField } from "@/components/ui";
+import { AuthFormScreen } from "@/components/auth/AuthFormScreen";
+import { TextField } from "@/components/ui";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { useAccountActions } from "@/hooks/session/use-account-actions";
 import { joinCompanySchema } from "@/utils/account-schemas";
@@ -14,30 +13,24 @@ export default function JoinCompanyScreen(): ReactElement {
     onSubmit: useAccountActions().joinCompany,
   });
   return (
-    <OnlineFormScreen
+    <AuthFormScreen
       title="Join a company"
+      message="Your code is in your invitation email, or your manager can share one."
       form={form}
       submitLabel="Join"
-      hasDiscardPrompt={false}
     >
-      <Card>
-        <FormIntro
-          icon="account-group-outline"
-          title="Enter your code"
-          message="It's in your invitation email, or your manager can share one."
-        />
-        <TextField
-          control={form.control}
-          name="inviteCode"
-          label="Invite code"
-          icon="key-outline"
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="go"
-          onSubmitEditing={form.submit}
-        />
-      </Card>
-    </OnlineFormScreen>
+      <TextField
+        control={form.control}
+        name="inviteCode"
+        label="Invite code"
+        icon="key-outline"
+        placeholder="ABCD2345"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="go"
+        onSubmitEditing={form.submit}
+      />
+    </AuthFormScreen>
   );
 }

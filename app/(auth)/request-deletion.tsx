@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
+import { DeletionIntro } from "@/components/data-deletion/DeletionIntro";
 import { ErasureScope } from "@/components/data-deletion/ErasureScope";
 import { EmailField } from "@/components/forms/EmailField";
-import { FormIntro } from "@/components/forms/FormIntro";
 import { OnlineFormScreen } from "@/components/forms/OnlineFormScreen";
 import { Card, PasswordField, TextField } from "@/components/ui";
 import { useToast } from "@/hooks/feedback/use-toast";
@@ -30,7 +30,7 @@ export default function RequestDeletionScreen(): ReactElement {
   return (
     <OnlineFormScreen title="Data Deletion Request" form={form} submitLabel="Request deletion">
       <Card>
-        <FormIntro
+        <DeletionIntro
           icon="account-remove-outline"
           title="Ask to delete your data"
           message="An admin of your former company decides. If they refuse, we email you the reason."

@@ -1,10 +1,9 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { FormIntro } from "@/components/forms/FormIntro";
+import { AuthFormScreen } from "@/components/auth/AuthFormScreen";
 import { NewPasswordField } from "@/components/forms/NewPasswordField";
-import { OnlineFormScreen } from "@/components/forms/OnlineFormScreen";
-import { Card, TextField } from "@/components/ui";
+import { TextField } from "@/components/ui";
 import { useToast } from "@/hooks/feedback/use-toast";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { useAccountActions } from "@/hooks/session/use-account-actions";
@@ -36,36 +35,29 @@ function ResetPasswordForm({ email }: { email: string }): ReactElement {
   }
 
   return (
-    <OnlineFormScreen
-      title="Reset password"
+    <AuthFormScreen
+      title="Check your email"
+      message={`If ${email} has an account, a code with 6 digits is on its way.`}
       form={form}
       submitLabel="Save and sign in"
-      hasDiscardPrompt={false}
     >
-      <Card>
-        <FormIntro
-          icon="email-check-outline"
-          title="Check your email"
-          message={`If ${email} has an account, a 6-digit code is on its way.`}
-        />
-        <TextField
-          control={form.control}
-          name="code"
-          label="Code"
-          labelAction={{ label: "Send again", onPress: resendCode }}
-          icon="key-outline"
-          autoComplete="one-time-code"
-          inputMode="numeric"
-          returnKeyType="next"
-          onSubmitEditing={() => form.setFocus("password")}
-        />
-        <NewPasswordField
-          control={form.control}
-          name="password"
-          label="New password"
-          onSubmitEditing={form.submit}
-        />
-      </Card>
-    </OnlineFormScreen>
+      <TextField
+        control={form.control}
+        name="code"
+        label="Code"
+        labelAction={{ label: "Send again", onPress: resendCode }}
+        icon="key-outline"
+        autoComplete="one-time-code"
+        inputMode="numeric"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus("password")}
+      />
+      <NewPasswordField
+        control={form.control}
+        name="password"
+        label="New password"
+        onSubmitEditing={form.submit}
+      />
+    </AuthFormScreen>
   );
 }

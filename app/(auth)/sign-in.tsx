@@ -1,10 +1,12 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { BrandHeading } from "@/components/auth/BrandHeading";
 import { HeroScreen } from "@/components/auth/HeroScreen";
+import { LinkPrompt } from "@/components/auth/LinkPrompt";
 import { EmailField } from "@/components/forms/EmailField";
 import { OnlineSubmit } from "@/components/forms/OnlineSubmit";
-import { Banner, PasswordField, TextButton } from "@/components/ui";
+import { AppText, Banner, PasswordField, TextButton } from "@/components/ui";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { useAccountActions } from "@/hooks/session/use-account-actions";
 import { useSession } from "@/hooks/session/use-session";
@@ -27,10 +29,17 @@ export default function SignInScreen(): ReactElement {
 
   return (
     <HeroScreen
-      title="Sign in"
-      prompt="New here?"
-      promptAction={{ label: "Create an account", onPress: () => router.push("/create-account") }}
+      heading={<BrandHeading />}
+      footer={
+        <LinkPrompt
+          question="New here?"
+          action={{ label: "Create an account", onPress: () => router.push("/create-account") }}
+        />
+      }
     >
+      <AppText role="heading" variant="heading">
+        Sign in
+      </AppText>
       {signOutReason && !form.errorMessage && (
         <Banner tone="warning" message={describeErrorCode({ code: signOutReason })} />
       )}

@@ -1,16 +1,16 @@
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Circle, Path } from "react-native-svg";
 
-import { AppText, BrandMark } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
 import { useTheme } from "@/hooks/theme/use-theme";
 
 export const HERO_CARD_OVERLAP = 36;
 
-export function AuthHero(): ReactElement {
+/** The navy header of the screens before the first tab, with a drawn route behind `children`. */
+export function AuthHero({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -36,13 +36,7 @@ export function AuthHero(): ReactElement {
           <Circle cx={139} cy={96} r={6} fill={colors.brand} />
         </Svg>
       </View>
-      <View style={styles.content}>
-        <BrandMark size={64} style={styles.mark} />
-        <AppText variant="display" color="onHero" maxFontSizeMultiplier={1.3}>
-          Fieldround
-        </AppText>
-        <AppText color="onHeroSecondary">Your team’s day in the field, in one place.</AppText>
-      </View>
+      <View style={styles.content}>{children}</View>
     </LinearGradient>
   );
 }
@@ -53,10 +47,7 @@ const styles = StyleSheet.create({
     width: "100%",
     maxWidth: sizes.formMaxWidth,
     alignSelf: "center",
-    gap: 2,
     paddingHorizontal: spacing.xxl,
-    paddingTop: 60,
-    paddingBottom: 48 + HERO_CARD_OVERLAP,
+    paddingBottom: HERO_CARD_OVERLAP,
   },
-  mark: { marginBottom: spacing.md },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AppText, Card, TextButton, type Action } from "@/components/ui";
+import { Card } from "@/components/ui";
 import { radius, sizes, spacing } from "@/constants/theme";
 import { useTheme } from "@/hooks/theme/use-theme";
 
@@ -15,20 +15,14 @@ import { AuthHero, HERO_CARD_OVERLAP } from "./AuthHero";
 const KEYBOARD_OFFSET = 104;
 
 interface HeroScreenProps {
-  title: string;
+  heading: ReactNode;
   children: ReactNode;
-  /** The question and link under the card. */
-  prompt: string;
-  promptAction: Action;
+  /** Shown under the card. */
+  footer?: ReactNode;
 }
 
 /** The brand header with a card over its lower edge. */
-export function HeroScreen({
-  title,
-  children,
-  prompt,
-  promptAction,
-}: HeroScreenProps): ReactElement {
+export function HeroScreen({ heading, children, footer }: HeroScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -41,20 +35,10 @@ export function HeroScreen({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
       >
-        <AuthHero />
+        <AuthHero>{heading}</AuthHero>
         <View style={styles.column}>
-          <Card style={styles.card}>
-            <AppText role="heading" variant="heading">
-              {title}
-            </AppText>
-            {children}
-          </Card>
-          <View style={styles.prompt}>
-            <AppText color="textSecondary" align="center" style={styles.promptText}>
-              {prompt}
-            </AppText>
-            <TextButton {...promptAction} />
-          </View>
+          <Card style={styles.card}>{children}</Card>
+          {footer}
         </View>
       </KeyboardAwareScrollView>
       <View style={[styles.statusBarCover, { height: insets.top, backgroundColor: colors.hero }]} />
@@ -72,13 +56,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   card: { padding: spacing.xl, gap: spacing.lg, borderRadius: radius.sheet },
-  prompt: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "center",
-    columnGap: spacing.xs,
-  },
-  promptText: { flexShrink: 1, fontSize: 14 },
   statusBarCover: { position: "absolute", top: 0, left: 0, right: 0 },
 });

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from "react";
 
-import { FormIntro } from "@/components/forms/FormIntro";
 import { Button, Card, StackScreen } from "@/components/ui";
 import { REMOVED_COMPANY_DATA } from "@/constants/data-deletion";
 import { useCompany } from "@/hooks/session/use-workspace";
 
 import { DataCategoryList } from "./DataCategoryList";
 import { DeleteAccountSheet } from "./DeleteAccountSheet";
+import { DeletionIntro } from "./DeletionIntro";
 
 /** Replaces the request for a company's only member, who has nobody to ask. */
 export function CompanyDeletion(): ReactElement {
@@ -20,7 +20,7 @@ export function CompanyDeletion(): ReactElement {
       }
     >
       <Card>
-        <FormIntro
+        <DeletionIntro
           icon="domain-remove"
           title="Delete your company and account"
           message={`You're the only member of ${company.name}, so it is deleted with your account. Nothing is kept: export what you need first.`}

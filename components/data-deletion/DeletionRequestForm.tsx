@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
-import { FormIntro } from "@/components/forms/FormIntro";
 import { Button, Card, TextField } from "@/components/ui";
 import { useDeletionRequestActions } from "@/hooks/data-deletion/use-own-deletion-request";
 import { useDraftForm } from "@/hooks/forms/use-draft-form";
 import type { DeletionRequest } from "@/types/entities";
 import { deletionRequestSchema } from "@/utils/data-deletion";
 
+import { DeletionIntro } from "./DeletionIntro";
 import { DeletionScreen } from "./DeletionScreen";
 import { RequestCard } from "./RequestCard";
 
@@ -39,7 +39,7 @@ export function DeletionRequestForm({ previousRequest }: DeletionRequestFormProp
       {previousRequest && <RequestCard request={previousRequest} title="Your last request" />}
       <Card>
         {!previousRequest && (
-          <FormIntro
+          <DeletionIntro
             icon="account-remove-outline"
             title="Ask to delete your data"
             message="An admin of your company decides. Nothing changes until then."

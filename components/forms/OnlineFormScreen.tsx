@@ -11,7 +11,7 @@ interface OnlineFormScreenProps<Input extends FieldValues, Output> {
   title: string;
   form: OnlineForm<Input, Output>;
   submitLabel: string;
-  /** Set to false when the form holds only a code, an email or passwords. */
+  /** Set to false when the form holds only passwords. */
   hasDiscardPrompt?: boolean;
   children: ReactNode;
 }

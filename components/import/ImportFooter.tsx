@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { ConnectionRequiredBanner } from "@/components/sync/ConnectionRequiredBanner";
@@ -9,11 +8,13 @@ import { useIsOnline } from "@/hooks/sync/use-sync-status";
 import { useFormatters } from "@/hooks/use-company-time";
 import { countWrittenRows } from "@/utils/import-mapping";
 
+import { ImportResultButtons } from "./ImportResultButtons";
+
 export function ImportFooter({ kind, flow }: { kind: ImportKind; flow: ImportFlow }): ReactElement {
   const isOnline = useIsOnline();
   const { formatQuantity } = useFormatters();
   const { draft, errorMessage } = flow;
-  const { noun, listRoute } = IMPORT_KINDS[kind];
+  const { noun } = IMPORT_KINDS[kind];
 
   function getMainAction(): ButtonProps {
     if (!draft) return { label: "Choose a file", onPress: flow.chooseFile };
@@ -23,9 +24,7 @@ export function ImportFooter({ kind, flow }: { kind: ImportKind; flow: ImportFlo
     return { label: `Import ${formatQuantity(writtenCount, noun)}`, onPress: flow.commitImport };
   }
 
-  if (draft?.step === "result") {
-    return <Button label={`View ${kind}`} onPress={() => router.dismissTo(listRoute)} />;
-  }
+  if (draft?.step === "result") return <ImportResultButtons kind={kind} />;
   return (
     <>
       {errorMessage && <Banner tone="danger" message={errorMessage} />}

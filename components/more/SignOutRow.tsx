@@ -16,6 +16,7 @@ export function SignOutRow(): ReactElement {
         title="Sign out"
         icon="logout"
         tone="neutral"
+        hasChevron={false}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet

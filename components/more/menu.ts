@@ -2,8 +2,9 @@ import type { Href } from "expo-router";
 
 import type { IconName } from "@/components/ui";
 import { ALL_ROLES, MANAGER_ROLES, type Role } from "@/constants/roles";
+import type { Tone } from "@/constants/theme";
 
-interface MenuItem {
+export interface MenuItem {
   title: string;
   subtitle: string;
   icon: IconName;
@@ -11,57 +12,17 @@ interface MenuItem {
   roles: readonly Role[];
 }
 
-/** The rows of More, in display order. A section with no row for the member's role is hidden. */
-export const MENU_SECTIONS: readonly { title: string; items: readonly MenuItem[] }[] = [
+interface MenuSection {
+  title: string;
+  tone: Tone;
+  items: readonly MenuItem[];
+}
+
+/** The items of More, in display order. A section with no item for the member's role is hidden. */
+export const MENU_SECTIONS: readonly MenuSection[] = [
   {
-    title: "My work",
-    items: [
-      {
-        title: "My day",
-        subtitle: "Check in and out",
-        icon: "calendar-today",
-        href: "/my-day",
-        roles: MANAGER_ROLES,
-      },
-      {
-        title: "Tasks",
-        subtitle: "What your manager asked for",
-        icon: "clipboard-check-outline",
-        href: "/tasks",
-        roles: ["rep"],
-      },
-      {
-        title: "My expenses",
-        subtitle: "Your own claims",
-        icon: "receipt-text-outline",
-        href: "/my-expenses",
-        roles: MANAGER_ROLES,
-      },
-      {
-        title: "My payments",
-        subtitle: "What you collected from clients",
-        icon: "cash-multiple",
-        href: "/my-payments",
-        roles: ALL_ROLES,
-      },
-      {
-        title: "My Reports",
-        subtitle: "What you see in the field",
-        icon: "note-edit-outline",
-        href: "/my-reports",
-        roles: ALL_ROLES,
-      },
-      {
-        title: "My attendance",
-        subtitle: "Your days and hours",
-        icon: "calendar-clock-outline",
-        href: "/my-attendance",
-        roles: ALL_ROLES,
-      },
-    ],
-  },
-  {
-    title: "Team",
+    title: "In the field",
+    tone: "accent",
     items: [
       {
         title: "Needs attention",
@@ -123,6 +84,7 @@ export const MENU_SECTIONS: readonly { title: string; items: readonly MenuItem[]
   },
   {
     title: "Company",
+    tone: "info",
     items: [
       {
         title: "Team",
@@ -172,6 +134,54 @@ export const MENU_SECTIONS: readonly { title: string; items: readonly MenuItem[]
         icon: "cog-outline",
         href: "/settings",
         roles: ["admin"],
+      },
+    ],
+  },
+  {
+    title: "My work",
+    tone: "success",
+    items: [
+      {
+        title: "My day",
+        subtitle: "Check in and out",
+        icon: "calendar-today",
+        href: "/my-day",
+        roles: MANAGER_ROLES,
+      },
+      {
+        title: "Tasks",
+        subtitle: "What your manager asked for",
+        icon: "clipboard-check-outline",
+        href: "/tasks",
+        roles: ["rep"],
+      },
+      {
+        title: "My expenses",
+        subtitle: "Your own claims",
+        icon: "receipt-text-outline",
+        href: "/my-expenses",
+        roles: MANAGER_ROLES,
+      },
+      {
+        title: "My payments",
+        subtitle: "What you collected from clients",
+        icon: "cash-multiple",
+        href: "/my-payments",
+        roles: ALL_ROLES,
+      },
+      {
+        title: "My Reports",
+        subtitle: "What you see in the field",
+        icon: "note-edit-outline",
+        href: "/my-reports",
+        roles: ALL_ROLES,
+      },
+      {
+        title: "My attendance",
+        subtitle: "Your days and hours",
+        icon: "calendar-clock-outline",
+        href: "/my-attendance",
+        roles: ALL_ROLES,
       },
     ],
   },

@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 
-import { FormIntro } from "@/components/forms/FormIntro";
 import { NewPasswordField } from "@/components/forms/NewPasswordField";
 import { OnlineFormScreen } from "@/components/forms/OnlineFormScreen";
-import { Card, PasswordField } from "@/components/ui";
+import { AppText, PasswordField } from "@/components/ui";
 import { useToast } from "@/hooks/feedback/use-toast";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { goBack } from "@/hooks/navigation/go-back";
@@ -29,26 +28,22 @@ export function PasswordForm(): ReactElement {
       submitLabel="Save password"
       hasDiscardPrompt={false}
     >
-      <Card>
-        <FormIntro
-          icon="lock-reset"
-          title="Choose a new password"
-          message="You stay signed in here. Every other phone is signed out at once."
-        />
-        <PasswordField
-          control={form.control}
-          name="currentPassword"
-          label="Current password"
-          returnKeyType="next"
-          onSubmitEditing={() => form.setFocus("newPassword")}
-        />
-        <NewPasswordField
-          control={form.control}
-          name="newPassword"
-          label="New password"
-          onSubmitEditing={form.submit}
-        />
-      </Card>
+      <AppText color="textSecondary">
+        You stay signed in here. Every other phone is signed out at once.
+      </AppText>
+      <PasswordField
+        control={form.control}
+        name="currentPassword"
+        label="Current password"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus("newPassword")}
+      />
+      <NewPasswordField
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        onSubmitEditing={form.submit}
+      />
     </OnlineFormScreen>
   );
 }

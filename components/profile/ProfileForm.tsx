@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 
 import { DraftFormScreen } from "@/components/forms/DraftFormScreen";
 import { FullNameField } from "@/components/forms/FullNameField";
-import { Card, TextField } from "@/components/ui";
+import { TextField } from "@/components/ui";
 import { useDraftForm } from "@/hooks/forms/use-draft-form";
 import { useUpdateProfile } from "@/hooks/profile/use-update-profile";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
@@ -26,19 +26,17 @@ export function ProfileForm(): ReactElement {
       submitLabel="Save"
       onSave={(fields) => updateProfile(member, fields)}
     >
-      <Card>
-        <FullNameField control={control} name="name" onSubmitEditing={() => setFocus("phone")} />
-        <TextField
-          control={control}
-          name="phone"
-          label="Phone"
-          icon="phone-outline"
-          placeholder="Optional"
-          hint="Your managers can call you on it from Fieldround."
-          autoComplete="tel"
-          inputMode="tel"
-        />
-      </Card>
+      <FullNameField control={control} name="name" onSubmitEditing={() => setFocus("phone")} />
+      <TextField
+        control={control}
+        name="phone"
+        label="Phone"
+        icon="phone-outline"
+        placeholder="Optional"
+        hint="Your managers can call you on it from Fieldround."
+        autoComplete="tel"
+        inputMode="tel"
+      />
     </DraftFormScreen>
   );
 }

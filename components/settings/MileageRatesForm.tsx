@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { DraftFormScreen } from "@/components/forms/DraftFormScreen";
-import { AppText, Card } from "@/components/ui";
+import { AppText } from "@/components/ui";
 import { TRAVEL_MODES } from "@/constants/travel-modes";
 import { useUpdateMileageRates } from "@/hooks/company/use-update-mileage-rates";
 import { useDraftForm } from "@/hooks/forms/use-draft-form";
@@ -29,11 +29,10 @@ export function MileageRatesForm(): ReactElement {
       <AppText color="textSecondary">
         A rate suggests the amount of a travel expense. Leave it empty where you repay the fare.
       </AppText>
-      <Card>
-        {TRAVEL_MODES.map((mode) => (
-          <MileageRateField key={mode} form={draftForm.form} mode={mode} />
-        ))}
-      </Card>
+
+      {TRAVEL_MODES.map((mode) => (
+        <MileageRateField key={mode} form={draftForm.form} mode={mode} />
+      ))}
     </DraftFormScreen>
   );
 }

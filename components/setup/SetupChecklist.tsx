@@ -6,6 +6,7 @@ import { goBack } from "@/hooks/navigation/go-back";
 import { useCompany } from "@/hooks/session/use-workspace";
 import { useSetupProgress } from "@/hooks/setup/use-setup-progress";
 
+import { OptionalSteps } from "./OptionalSteps";
 import { SETUP_STEPS } from "./setup-steps";
 import { SetupStepCard } from "./SetupStepCard";
 
@@ -35,6 +36,7 @@ export function SetupChecklist(): ReactElement {
       {SETUP_STEPS.map((content) => (
         <SetupStepCard key={content.step} content={content} count={counts[content.step]} />
       ))}
+      <OptionalSteps />
     </StackScreen>
   );
 }

@@ -3,7 +3,7 @@ import { useWatch } from "react-hook-form";
 
 import { EmailField } from "@/components/forms/EmailField";
 import { OnlineFormScreen } from "@/components/forms/OnlineFormScreen";
-import { Card, ChoiceField, SectionHeader, SelectField } from "@/components/ui";
+import { ChoiceField, SectionHeader, SelectField } from "@/components/ui";
 import { useToast } from "@/hooks/feedback/use-toast";
 import { useOnlineForm } from "@/hooks/forms/use-online-form";
 import { goBack } from "@/hooks/navigation/go-back";
@@ -36,41 +36,40 @@ export function InvitationForm(): ReactElement {
   const role = useWatch({ control, name: "role" });
   return (
     <OnlineFormScreen title="Invite someone" form={form} submitLabel="Send invitation">
-      <Card>
-        <EmailField
-          control={control}
-          name="email"
-          placeholder="name@example.com"
-          autoComplete="off"
-          hint="They get a code that works once, for 7 days."
-          returnKeyType="done"
-        />
-        <ChoiceField
-          control={control}
-          name="role"
-          label="Role"
-          options={ROLE_OPTIONS}
-          hint={ROLE_DESCRIPTIONS[role]}
-        />
-        {territoryOptions.length > 0 && (
-          <SelectField
-            control={control}
-            name="territoryId"
-            label="Territory"
-            placeholder="No territory"
-            options={territoryOptions}
-            isClearable
-          />
-        )}
+      <EmailField
+        control={control}
+        name="email"
+        placeholder="name@example.com"
+        autoComplete="off"
+        hint="They get a code that works once, for 7 days."
+        returnKeyType="done"
+      />
+      <ChoiceField
+        control={control}
+        name="role"
+        label="Role"
+        options={ROLE_OPTIONS}
+        hint={ROLE_DESCRIPTIONS[role]}
+      />
+      {territoryOptions.length > 0 && (
         <SelectField
           control={control}
-          name="managerId"
-          label="Reports to"
-          placeholder="Nobody"
-          options={managerOptions}
+          name="territoryId"
+          label="Territory"
+          placeholder="No territory"
+          options={territoryOptions}
           isClearable
         />
-      </Card>
+      )}
+      <SelectField
+        control={control}
+        name="managerId"
+        label="Reports to"
+        placeholder="Nobody"
+        options={managerOptions}
+        isClearable
+      />
+
       {inviteCode !== null && (
         <>
           <SectionHeader title="Or invite many reps at once" />

@@ -6,15 +6,17 @@ import { AppText, Button, TextField } from "@/components/ui";
 import { useRecords } from "@/hooks/records/use-records";
 import { useTerritoryActions } from "@/hooks/territories/use-territory-actions";
 import type { TerritoryUsage } from "@/hooks/territories/use-territory-usage";
+import type { Territory } from "@/types/entities";
 import { createTerritorySchema } from "@/utils/territory-form";
 
 interface TerritoryFormProps {
   /** Null creates a territory. */
   usage: TerritoryUsage | null;
   onDone: () => void;
+  onAddClients: (territory: Territory) => void;
 }
 
-export function TerritoryForm({ usage, onDone }: TerritoryFormProps): ReactElement {
+export function TerritoryForm({ usage, onDone, onAddClients }: TerritoryFormProps): ReactElement {
   const territory = usage?.territory;
   const { records: territories } = useRecords("territories");
   const { createTerritory, renameTerritory, deleteTerritory } = useTerritoryActions();
@@ -46,6 +48,14 @@ export function TerritoryForm({ usage, onDone }: TerritoryFormProps): ReactEleme
         isLoading={formState.isSubmitting}
         onPress={() => void submitForm()}
       />
+      {territory && (
+        <Button
+          label="Add clients"
+          icon="storefront-plus-outline"
+          variant="secondary"
+          onPress={() => onAddClients(territory)}
+        />
+      )}
       {usage?.summary === null && (
         <Button
           label="Delete territory"
@@ -56,7 +66,7 @@ export function TerritoryForm({ usage, onDone }: TerritoryFormProps): ReactEleme
       )}
       {usage?.summary && (
         <AppText variant="caption" align="center">
-          To delete it, first move its members and clients, also deactivated and archived ones.
+          To delete it, first move its members and clients, including deactivated and archived ones.
         </AppText>
       )}
     </>

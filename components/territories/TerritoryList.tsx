@@ -5,15 +5,24 @@ import { UnsentChip } from "@/components/sync/UnsentChip";
 import { DataList, FloatingButton, ListRow, Sheet, StackScreen } from "@/components/ui";
 import { useTerritoryUsage, type TerritoryUsage } from "@/hooks/territories/use-territory-usage";
 import { describeError } from "@/services/api/error-messages";
+import type { Territory } from "@/types/entities";
 
+import { TerritoryClientsSheet } from "./TerritoryClientsSheet";
 import { TerritoryForm } from "./TerritoryForm";
 
 export function TerritoryList(): ReactElement {
   const { usages, isLoading, error, refresh } = useTerritoryUsage();
   const [selection, setSelection] = useState<TerritoryUsage | "new" | null>(null);
+  const [pickerTerritory, setPickerTerritory] = useState<Territory | null>(null);
   const selectedUsage = selection === "new" ? null : selection;
   const closeSheet = (): void => setSelection(null);
   const openNewTerritory = (): void => setSelection("new");
+
+  function openClientPicker(territory: Territory): void {
+    closeSheet();
+    setPickerTerritory(territory);
+  }
+
   return (
     <StackScreen
       title="Territories"
@@ -29,7 +38,7 @@ export function TerritoryList(): ReactElement {
         renderItem={(usage) => (
           <ListRow
             title={usage.territory.name}
-            subtitle={usage.summary ?? "Not used yet"}
+            subtitle={usage.summary ?? "Empty. Tap to add clients"}
             icon="map-outline"
             tone={usage.summary ? "accent" : "neutral"}
             onPress={() => setSelection(usage)}
@@ -55,8 +64,14 @@ export function TerritoryList(): ReactElement {
         subtitle={selectedUsage?.summary ?? undefined}
         hasForm
       >
-        <TerritoryForm usage={selectedUsage} onDone={closeSheet} />
+        <TerritoryForm usage={selectedUsage} onDone={closeSheet} onAddClients={openClientPicker} />
       </Sheet>
+      {pickerTerritory && (
+        <TerritoryClientsSheet
+          territory={pickerTerritory}
+          onClose={() => setPickerTerritory(null)}
+        />
+      )}
     </StackScreen>
   );
 }

@@ -28,4 +28,5 @@ export const SETTINGS_SCREENS: Screen[] = [
   { route: "/settings/mileage" },
   { route: "/territories" },
   createScreen("/territories", "territory-form", /clients/),
+  createScreen("/territories", "territory-clients", /clients/, /^Add clients/),
 ];

@@ -1,13 +1,15 @@
 import { useSaveFeedback } from "@/hooks/feedback/use-save-feedback";
 import { useCompany, useOutbox } from "@/hooks/session/use-workspace";
 import { useAdapters } from "@/hooks/use-app-services";
-import type { Territory } from "@/types/entities";
+import type { Client, Territory } from "@/types/entities";
+import { formatCount } from "@/utils/formatters";
 
 /** Each action confirms itself or shows its failure, and resolves to whether it was saved. */
 interface TerritoryActions {
   createTerritory(name: string): Promise<boolean>;
   renameTerritory(territory: Territory, name: string): Promise<boolean>;
   deleteTerritory(territory: Territory): Promise<boolean>;
+  moveClients(territory: Territory, clients: readonly Client[]): Promise<boolean>;
 }
 
 const entity = "territories";
@@ -37,5 +39,21 @@ export function useTerritoryActions(): TerritoryActions {
     return reportSave(write, label.title, () => void createTerritory(record.name));
   }
 
-  return { createTerritory, renameTerritory, deleteTerritory };
+  function moveClients(territory: Territory, clients: readonly Client[]): Promise<boolean> {
+    const writes = clients.map((record) => {
+      const label = { title: "Client territory", detail: record.name };
+      return outbox.update({
+        entity: "clients",
+        label,
+        record,
+        payload: { territoryId: territory.id },
+      });
+    });
+    return reportSave(
+      Promise.all(writes),
+      `${formatCount(clients.length, "client")} moved to ${territory.name}`,
+    );
+  }
+
+  return { createTerritory, renameTerritory, deleteTerritory, moveClients };
 }

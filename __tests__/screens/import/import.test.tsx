@@ -98,6 +98,16 @@ test("imported clients are in the list after the result", async () => {
   expect(await screen.findByText("Elm Deli")).toBeOnTheScreen();
 });
 
+test("the result leads a new company back to its checklist", async () => {
+  await renderImport();
+  await openReview();
+  await pressButton("Import 1,234 clients");
+
+  await pressButton("Continue setup");
+
+  expect(screen).toHavePathname("/setup");
+});
+
 test("an adjusted mapping is previewed and then imported", async () => {
   const { server } = await renderImport();
   await pressButton("Choose a file");

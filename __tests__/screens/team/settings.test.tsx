@@ -1,7 +1,6 @@
 import { screen } from "expo-router/testing-library";
 
-import { buildClient } from "@/__tests__/support/client-records";
-import { buildCompany, buildTerritory } from "@/__tests__/support/records";
+import { buildCompany } from "@/__tests__/support/records";
 import { advanceAppTime, renderApp } from "@/__tests__/support/render-app";
 import { fillFields, pressButton } from "@/__tests__/support/user-actions";
 
@@ -9,18 +8,12 @@ const REGIONS = {
   currencies: [{ code: "USD", name: "US Dollar" }],
   timezones: [{ name: "UTC", offsetMinutes: 0 }],
 };
-const territory = buildTerritory({ name: "Évry" });
 
 async function renderCompanyDetails(isFixed) {
   const handlers = { "GET /regions": REGIONS, "GET /companies/*/currency-status": { isFixed } };
   const app = await renderApp({ route: "/settings/company", role: "admin", handlers });
   await advanceAppTime(100);
   return app;
-}
-
-function renderTerritories(clients = []) {
-  const records = { territories: [territory], clients };
-  return renderApp({ route: "/territories", role: "admin", records });
 }
 
 test("only the changed company details are sent", async () => {
@@ -61,34 +54,4 @@ test("the replaced invite code is shown", async () => {
   await pressButton(/Replace invite code/);
   await pressButton("Replace code");
   expect(await screen.findByText("NEWC2345")).toBeOnTheScreen();
-});
-
-test("a new territory appears in the list", async () => {
-  await renderTerritories();
-  await pressButton("Add territory");
-  await fillFields({ Name: "Harbour" });
-  await pressButton("Save territory");
-  expect(screen.getByRole("button", { name: /Harbour/ })).toBeOnTheScreen();
-});
-
-test("a territory name that differs only in case and accents is refused", async () => {
-  await renderTerritories();
-  await pressButton("Add territory");
-  await fillFields({ Name: "EVRY" });
-  await pressButton("Save territory");
-  expect(screen.getByText("Another territory has this name.")).toBeOnTheScreen();
-});
-
-test("an unused territory is deleted", async () => {
-  const { server } = await renderTerritories();
-  await pressButton(/Évry/);
-  await pressButton("Delete territory");
-  expect(server.records.list("territories")).toEqual([]);
-});
-
-test("a territory with a client offers no deletion", async () => {
-  await renderTerritories([buildClient({ territoryId: territory.id })]);
-  await pressButton(/Évry/);
-  expect(screen.getByText(/To delete it, first move/)).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: "Delete territory" })).toBeNull();
 });

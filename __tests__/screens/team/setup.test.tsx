@@ -40,3 +40,9 @@ test("More hides the checklist when every step is done", async () => {
   await renderApp({ route: "/more", role: "admin", records });
   expect(screen.queryByText("Set up your company")).toBeNull();
 });
+
+test("the checklist leads to the territories", async () => {
+  await renderApp({ route: "/setup", role: "admin" });
+  await pressButton(/Territories/);
+  expect(screen).toHavePathname("/territories");
+});

@@ -4,13 +4,13 @@ import { View } from "react-native";
 import { AppText, TintedIcon, type IconName } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 
-interface FormIntroProps {
+interface DeletionIntroProps {
   icon: IconName;
   title: string;
   message: string;
 }
 
-export function FormIntro({ icon, title, message }: FormIntroProps): ReactElement {
+export function DeletionIntro({ icon, title, message }: DeletionIntroProps): ReactElement {
   return (
     <View style={{ gap: spacing.xs, marginBottom: spacing.xs }}>
       <TintedIcon name={icon} size={48} />
