@@ -1,4 +1,4 @@
-import type { Adapters } from "@/adapters/types";
+import type { Adapters, Unsubscribe } from "@/adapters/types";
 import { type ApiClient, createApiClient } from "@/services/api/api-client";
 import { NetworkError } from "@/services/api/errors";
 import type { Transport } from "@/services/api/transport";
@@ -68,8 +68,7 @@ export class Workspace {
   readonly inbox: Inbox;
 
   private isClosed = false;
-  private stopSync: (() => void) | undefined;
-  private stopFileCleanup: (() => void) | undefined;
+  private unsubscribes: Unsubscribe[] = [];
 
   constructor(
     private readonly environment: WorkspaceEnvironment,
@@ -103,7 +102,7 @@ export class Workspace {
       ...senderOptions,
       findNextItem,
       sendItem: (item) => sendItem(transport, item),
-      storeResponse: (item, records) => storeResponse({ ...this, store }, item, records),
+      storeResponse: (item, records) => storeResponse(this, store, item, records),
     });
     this.uploadSender = new OutboxSender({
       ...senderOptions,
@@ -158,8 +157,8 @@ export class Workspace {
       this.records.load("companies"),
       this.records.load("members"),
     ]);
-    this.stopFileCleanup = startFileCleanup(this, this.environment.adapters);
-    this.stopSync = scheduleSync(this, this.environment.deviceStatus);
+    const { adapters, deviceStatus } = this.environment;
+    this.unsubscribes = [startFileCleanup(this, adapters), scheduleSync(this, deviceStatus)];
     this.tracker.open();
     this.inbox.open();
   }
@@ -172,8 +171,7 @@ export class Workspace {
 
   async close(): Promise<void> {
     this.isClosed = true;
-    this.stopSync?.();
-    this.stopFileCleanup?.();
+    this.unsubscribes.forEach((unsubscribe) => unsubscribe());
     this.teamCache.queryClient.clear();
     await Promise.all([this.tracker.close(), this.inbox.close()]);
   }

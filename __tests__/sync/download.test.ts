@@ -90,15 +90,43 @@ test("a record that a manager creates for a colleague stays out of the store", a
   expect(await phone.read("visits")).toEqual([]);
 });
 
-test("records in a corrupt chunk are downloaded again", async () => {
-  const phone = await startPhone();
-  putClient(phone);
-  await phone.synchronize();
-  await phone.adapters.storage.setItem(`${phone.workspace.storagePrefix}records/clients/0`, "[{");
-  await phone.launch();
-  await phone.read("clients");
+describe("a corrupt chunk", () => {
+  async function startWithCorruptChunk() {
+    const phone = await startPhone();
+    putClient(phone);
+    await phone.synchronize();
+    await phone.adapters.storage.setItem(`${phone.workspace.storagePrefix}records/clients/0`, "[{");
+    await phone.launch({ isOffline: true });
+    await phone.read("clients");
+    return phone;
+  }
 
-  await phone.synchronize();
+  test("has its records downloaded again", async () => {
+    const phone = await startWithCorruptChunk();
 
-  expect(await phone.read("clients")).toHaveLength(1);
+    await phone.setOffline(false);
+
+    expect(await phone.read("clients")).toHaveLength(1);
+  });
+
+  test("has its records downloaded again after a restart", async () => {
+    const phone = await startWithCorruptChunk();
+    await phone.launch({ isOffline: true });
+    await phone.read("clients");
+
+    await phone.setOffline(false);
+
+    expect(await phone.read("clients")).toHaveLength(1);
+  });
+
+  test("causes one full download only", async () => {
+    const phone = await startWithCorruptChunk();
+    await phone.setOffline(false);
+    await phone.launch();
+    await phone.read("clients");
+
+    await phone.synchronize();
+
+    expect(phone.server.listRequests("GET /sync").at(-1).query.has("cursor")).toBe(true);
+  });
 });

@@ -14,7 +14,6 @@ export function useSharePdf(): { sharePdf(pdf: PdfExport): void; isSharing: bool
       showToast("Couldn't create the PDF. Check the phone's free space and try again.", {
         tone: "error",
       }),
-    networkMode: "always",
   });
   return { sharePdf: mutate, isSharing: isPending };
 }

@@ -155,7 +155,7 @@ export class Outbox {
       .filter((item) => item.op === "update")
       .map((item) => {
         const sharedEntries = Object.entries(payload).filter(
-          ([f]) => f in (item.payload as Fields),
+          ([field]) => field in (item.payload as Fields),
         );
         return mergeFields(item, Object.fromEntries(sharedEntries), fields);
       });

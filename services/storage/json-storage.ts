@@ -3,6 +3,13 @@ import { StorageError } from "@/services/api/errors";
 
 export type StorageAdapters = Pick<Adapters, "storage" | "crashReporter">;
 
+/** Ends the key under which a value that is not valid JSON is kept. */
+const CORRUPT_KEY_SUFFIX = ".corrupt";
+
+export function isCorruptKey(key: string): boolean {
+  return key.endsWith(CORRUPT_KEY_SUFFIX);
+}
+
 export async function writeText(
   { storage }: StorageAdapters,
   key: string,
@@ -38,7 +45,7 @@ export async function parseStoredJson<T>(
   } catch {
     // The SyntaxError is not reported, because its message quotes the stored text.
     adapters.crashReporter.reportError(new Error("Stored value is not valid JSON"));
-    await writeText(adapters, `${key}.${Date.now()}.corrupt`, text);
+    await writeText(adapters, `${key}.${Date.now()}${CORRUPT_KEY_SUFFIX}`, text);
     await removeKeys(adapters, [key]);
     return null;
   }

@@ -2,6 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import { ChunkTable, type CollectionChange } from "@/services/storage/chunk-table";
 import {
+  isCorruptKey,
   parseStoredJson,
   removeKeys,
   type StorageAdapters,
@@ -18,7 +19,7 @@ type CollectionState<T> = { values: ReadonlyMap<string, T>; isLoaded: boolean };
  */
 export class StoredCollection<T> {
   readonly state = createStore<CollectionState<T>>(() => ({ values: new Map(), isLoaded: false }));
-  /** True when `load` found a chunk that it could not parse. */
+  /** True after loading when a chunk could not be parsed, now or in an earlier run. */
   hasLostValues = false;
 
   private table: ChunkTable<T>;
@@ -48,8 +49,17 @@ export class StoredCollection<T> {
     });
   }
 
+  /** Call it once the lost values have been stored again. */
+  async deleteCorruptChunks(): Promise<void> {
+    if (!this.hasLostValues) return;
+    const keys = await listKeys(this.adapters.storage, this.prefix);
+    await removeKeys(this.adapters, keys.filter(isCorruptKey));
+    this.hasLostValues = false;
+  }
+
   private async readChunks(): Promise<void> {
     const keys = await listKeys(this.adapters.storage, this.prefix);
+    this.hasLostValues = keys.some(isCorruptKey);
     const indexes = keys
       .map((key) => Number(key.slice(this.prefix.length)))
       .filter(Number.isInteger);

@@ -54,6 +54,7 @@ export class RecordStore {
     }
   }
 
+  /** Ends a full download, which has also replaced the records of any corrupt chunk. */
   async removeAllExcept(keptIds: ReadonlySet<string>): Promise<void> {
     const keys = await listKeys(this.adapters.storage, this.prefix);
     for (const entity of new Set(keys.map((key) => key.slice(this.prefix.length).split("/")[0]))) {
@@ -61,7 +62,7 @@ export class RecordStore {
       await collection.change((values) => ({
         remove: [...values.keys()].filter((id) => !keptIds.has(id)),
       }));
-      collection.hasLostValues = false;
+      await collection.deleteCorruptChunks();
     }
   }
 }

@@ -1,22 +1,12 @@
-import { type ConflictNotice, findConflictNotices } from "@/services/outbox/conflict-notices";
+import { findConflictNotices } from "@/services/outbox/conflict-notices";
 import type { OutboxItem } from "@/services/outbox/outbox-item";
-import type { StoredCollection } from "@/services/storage/stored-collection";
-import type { Downloader } from "@/services/sync/downloader";
 import {
   isCurrentVersion,
   listRecordsByEntity,
   type RecordStore,
 } from "@/services/sync/record-store";
-import type { TeamCache } from "@/services/sync/team-cache";
+import type { Workspace } from "@/services/workspace";
 import type { BaseRecord, RecordSet } from "@/types/entities";
-
-type ResponseTargets = {
-  memberId: string;
-  store: RecordStore;
-  teamCache: TeamCache;
-  downloader: Downloader;
-  notices: StoredCollection<ConflictNotice>;
-};
 
 function isOwnedByColleague(record: BaseRecord, memberId: string): boolean {
   const owners = record as { memberId?: string; assigneeId?: string };
@@ -25,7 +15,8 @@ function isOwnedByColleague(record: BaseRecord, memberId: string): boolean {
 
 /** Stores the `records` that the server returned for `item`, wherever screens read them. */
 export async function storeResponse(
-  { memberId, store, teamCache, downloader, notices }: ResponseTargets,
+  { memberId, teamCache, downloader, notices }: Workspace,
+  store: RecordStore,
   item: OutboxItem,
   records: RecordSet,
 ): Promise<void> {
