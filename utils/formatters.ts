@@ -32,6 +32,8 @@ export interface Formatters {
   /** A price per unit, with up to four decimal places. */
   formatRate(rate: string): string;
   formatDistance(meters: number): string;
+  /** Decimal hours: "8.50 h". */
+  formatHours(hours: number | string): string;
   /** Trailing zeros are dropped: "39 km", "38.2 km". */
   formatKilometers(distanceKm: number | string): string;
 }
@@ -89,10 +91,15 @@ export function createFormatters(options: FormatterOptions): Formatters {
       }),
   );
 
+  /** A no-break space keeps "AM" on the line of its time. */
+  function formatClock(wallClockMs: number): string {
+    return timeFormat.format(wallClockMs).replace(/\s/g, "\u00A0");
+  }
+
   const formatters: Formatters = {
     formatDate: (date, style = "dayMonth") => getDateFormat(style).format(Date.parse(date)),
-    formatTime: (instant) => timeFormat.format(companyTime.toWallClock(instant).valueOf()),
-    formatWallClockTime: (time) => timeFormat.format(Date.parse(`1970-01-01T${time}Z`)),
+    formatTime: (instant) => formatClock(companyTime.toWallClock(instant).valueOf()),
+    formatWallClockTime: (time) => formatClock(Date.parse(`1970-01-01T${time}Z`)),
     formatDateTime: (instant) =>
       `${formatters.formatDate(companyTime.getDate(instant), "short")}, ${formatters.formatTime(instant)}`,
     formatNumber: (value, digits = 0) => getNumberFormat(digits).format(Number(value)),
@@ -102,6 +109,7 @@ export function createFormatters(options: FormatterOptions): Formatters {
     formatMoney: (amount, digits = 2) => getMoneyFormat(digits).format(Number(amount)),
     formatRate: (rate) => rateFormat.format(Number(rate)),
     formatKilometers: (distanceKm) => `${trimmedFormat.format(Number(distanceKm))} km`,
+    formatHours: (hours) => `${formatters.formatNumber(hours, 2)} h`,
     formatDistance: (meters) =>
       meters < 995
         ? `${formatters.formatNumber(Math.round(meters / 10) * 10)} m`

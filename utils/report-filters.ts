@@ -9,11 +9,11 @@ export const MAX_RANGE_DAYS = 366;
 
 export const REPORT_PERIODS = {
   today: { label: "Today", comparison: "yesterday" },
-  last7Days: { label: "Last 7 days", comparison: "week before" },
-  lastWeek: { label: "Last week", comparison: "week before" },
+  last7Days: { label: "Last 7 days", comparison: "prior week" },
+  lastWeek: { label: "Last week", comparison: "prior week" },
   last30Days: { label: "Last 30 days", comparison: "prior 30 days" },
   thisMonth: { label: "This month", comparison: "last month" },
-  lastMonth: { label: "Last month", comparison: "month before" },
+  lastMonth: { label: "Last month", comparison: "prior month" },
   thisYear: { label: "This year", comparison: "last year" },
   custom: { label: "Custom dates", comparison: "prior period" },
 } as const;

@@ -114,7 +114,7 @@ describe("the detail", () => {
   test("shows a rep their own day without the correction button", async () => {
     await renderDetail({}, { member: AMARA });
 
-    expect(screen.getByText("8.50")).toBeOnTheScreen();
+    expect(screen.getByText("8.50 h")).toBeOnTheScreen();
     expect(screen.queryByText("Correct times")).toBeNull();
   });
 

@@ -83,7 +83,7 @@ test("offline, the last list stays with its age", async () => {
 test("Reports names the most urgent group and opens the list", async () => {
   await renderReports({ handlers: { "GET /attention": { groups: [CLIENT_GROUP] } } });
 
-  await pressElement(screen.getByText("Not visited: 250"));
+  await pressElement(screen.getByText("250 clients are due a visit"));
 
   expect(screen).toHavePathname("/attention");
 });

@@ -13,6 +13,16 @@ test("a time is shown in the company's timezone", () => {
   expect(german.formatTime("2027-03-01T03:30:00Z")).toBe("09:00");
 });
 
+test("a 12-hour time has no space at which a line can break", () => {
+  const american = createFormatters({
+    locale: "en-US",
+    uses24HourClock: false,
+    currency: "USD",
+    companyTime,
+  });
+  expect(american.formatWallClockTime("10:34")).toBe("10:34\u00a0AM");
+});
+
 test("money uses the phone's separators and the company's currency", () => {
   expect(german.formatMoney("1234.50")).toBe("1.234,50\u00a0€");
 });

@@ -87,7 +87,7 @@ export function ApprovalList<Item extends { id: string }>({
           <DecisionButtons
             labels={labels}
             subject="selected"
-            isDisabled={selectedItems.length === 0}
+            count={selectedItems.length}
             onApprove={() => onApprove(selectedItems)}
             onReject={() => onReject(selectedItems)}
           />

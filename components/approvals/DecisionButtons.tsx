@@ -11,7 +11,8 @@ interface DecisionButtonsProps {
   labels: DecisionLabels;
   /** What is decided. It completes each button's accessible name. */
   subject: string;
-  isDisabled?: boolean;
+  /** The size of a selection. It follows each label, so that "Cancel" cannot mean "stop selecting". */
+  count?: number;
   onApprove: () => void;
   onReject: () => void;
 }
@@ -19,25 +20,26 @@ interface DecisionButtonsProps {
 export function DecisionButtons({
   labels,
   subject,
-  isDisabled,
+  count,
   onApprove,
   onReject,
 }: DecisionButtonsProps): ReactElement {
+  const countSuffix = count ? ` ${count}` : "";
   return (
     <ButtonRow>
       <Button
-        label={labels.reject}
+        label={labels.reject + countSuffix}
         aria-label={`${labels.reject} ${subject}`}
         variant="secondary"
         size="compact"
-        isDisabled={isDisabled}
+        isDisabled={count === 0}
         onPress={onReject}
       />
       <Button
-        label={labels.approve}
+        label={labels.approve + countSuffix}
         aria-label={`${labels.approve} ${subject}`}
         size="compact"
-        isDisabled={isDisabled}
+        isDisabled={count === 0}
         onPress={onApprove}
       />
     </ButtonRow>

@@ -1,39 +1,60 @@
 import type { ReactElement } from "react";
 
+import { DraftFormScreen } from "@/components/forms/DraftFormScreen";
 import { MemberField } from "@/components/team/MemberField";
-import { Banner, Button, DateField, StackScreen, TextField, TimeField } from "@/components/ui";
-import {
-  useAttendanceForm,
-  type AttendanceFormSubject,
-} from "@/hooks/attendance/use-attendance-form";
+import { Banner, DateField, TextField, TimeField } from "@/components/ui";
+import { useAttendanceCorrections } from "@/hooks/attendance/use-attendance-corrections";
+import { useDraftForm } from "@/hooks/forms/use-draft-form";
 import { useRecords } from "@/hooks/records/use-records";
-import { useFormatters, useToday } from "@/hooks/use-company-time";
+import { useAppServices } from "@/hooks/use-app-services";
+import { useCompanyTime, useFormatters, useToday } from "@/hooks/use-company-time";
+import type { Attendance } from "@/types/entities";
+import { createAttendanceFormSchema } from "@/utils/attendance-form";
 import { joinCaption } from "@/utils/caption";
 
-/** Corrects a session, or adds one that was never recorded. */
-export function AttendanceForm(subject: AttendanceFormSubject): ReactElement {
-  const { session } = subject;
-  const { control, isSubmitting, submit } = useAttendanceForm(subject);
+interface AttendanceFormProps {
+  /** The session to correct. Without it, the form adds one that was never recorded. */
+  session?: Attendance;
+  memberId: string;
+  date: string;
+}
+
+export function AttendanceForm({ session, memberId, date }: AttendanceFormProps): ReactElement {
+  const { clock } = useAppServices();
+  const companyTime = useCompanyTime();
   const { formatDate } = useFormatters();
   const today = useToday();
-
-  const member = useRecords("members").recordsById.get(session?.memberId ?? "");
+  const member = useRecords("members").recordsById.get(memberId);
+  const { correctSession, addSession } = useAttendanceCorrections();
+  const draftForm = useDraftForm({
+    draftKey: `attendance/${session?.id ?? `new/${memberId}/${date}`}`,
+    schema: createAttendanceFormSchema({
+      companyTime,
+      getNow: () => clock.now(),
+      previousCheckOutAt: session?.checkOutAt ?? null,
+    }),
+    defaultValues: {
+      memberId,
+      date,
+      checkInTime: session ? companyTime.getTime(session.checkInAt) : "",
+      checkOutTime: session?.checkOutAt ? companyTime.getTime(session.checkOutAt) : "",
+      note: "",
+    },
+  });
+  const { control } = draftForm.form;
 
   return (
-    <StackScreen
+    <DraftFormScreen
       title={session ? "Correct times" : "Add a day"}
       subtitle={
         session
-          ? joinCaption([member?.name, formatDate(session.date, "medium")])
+          ? joinCaption([member?.name, formatDate(date, "medium")])
           : "For work that wasn't recorded"
       }
-      footer={
-        <Button
-          label={session ? "Save correction" : "Add day"}
-          isLoading={isSubmitting}
-          onPress={submit}
-        />
-      }
+      draftForm={draftForm}
+      recordId={session?.id}
+      submitLabel={session ? "Save correction" : "Add day"}
+      onSave={(entry) => (session ? correctSession(session, entry) : addSession(entry))}
     >
       {session?.status === "open" && (
         <Banner tone="warning" message="This rep is still checked in. Saving checks them out." />
@@ -54,6 +75,6 @@ export function AttendanceForm(subject: AttendanceFormSubject): ReactElement {
         hint="The rep sees your reason in the record's history."
         multiline
       />
-    </StackScreen>
+    </DraftFormScreen>
   );
 }

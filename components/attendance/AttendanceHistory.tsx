@@ -14,13 +14,13 @@ import { getMonthStart } from "@/utils/periods";
 
 export function AttendanceHistory(): ReactElement {
   const { role } = useCurrentMember();
-  const { formatDate, formatNumber } = useFormatters();
+  const { formatDate, formatHours } = useFormatters();
   const { sessions, current, isLoading, error, refresh } = useMyAttendance();
   const hasSessions = sessions.length > 0;
 
   function formatHoursSince(firstDate: string): string {
     const includedSessions = sessions.filter((session) => session.date >= firstDate);
-    return `${formatNumber(calculateHours(includedSessions, current), 2)} h`;
+    return formatHours(calculateHours(includedSessions, current));
   }
 
   return (

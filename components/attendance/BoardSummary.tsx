@@ -5,7 +5,7 @@ import { useFormatters } from "@/hooks/use-company-time";
 import type { MemberDay } from "@/utils/attendance-board";
 
 export function BoardSummary({ days }: { days: readonly MemberDay[] }): ReactElement {
-  const { formatNumber } = useFormatters();
+  const { formatHours } = useFormatters();
   const presentCount = days.filter(({ status }) => status !== null).length;
   const totalHours = days.reduce((sum, { hours }) => sum + hours, 0);
   return (
@@ -16,7 +16,7 @@ export function BoardSummary({ days }: { days: readonly MemberDay[] }): ReactEle
         label="Present"
         value={`${presentCount} of ${days.length}`}
       />
-      <MetricTile icon="clock-outline" label="Hours worked" value={formatNumber(totalHours, 2)} />
+      <MetricTile icon="clock-outline" label="Hours worked" value={formatHours(totalHours)} />
     </TileRow>
   );
 }

@@ -17,7 +17,7 @@ interface MemberDayRowProps {
 
 export function MemberDayRow({ day, isToday, onPress }: MemberDayRowProps): ReactElement {
   const { member, sessions, hours, status } = day;
-  const { formatNumber, formatTime } = useFormatters();
+  const { formatHours, formatTime } = useFormatters();
 
   if (status === null) {
     return (
@@ -40,7 +40,7 @@ export function MemberDayRow({ day, isToday, onPress }: MemberDayRowProps): Reac
       trailing={
         <>
           <AppText variant="rowTitle" isNumeric>
-            {formatNumber(hours, 2)} h
+            {formatHours(hours)}
           </AppText>
           <AttendanceStatusChip status={status} />
         </>

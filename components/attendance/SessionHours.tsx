@@ -8,7 +8,7 @@ import { calculateHours, sumWorkedMs } from "@/utils/attendance";
 import { formatDuration } from "@/utils/formatters";
 
 export function SessionHours({ session }: { session: Attendance }): ReactElement {
-  const { formatNumber } = useFormatters();
+  const { formatHours } = useFormatters();
   const now = useNow();
   const current = { now, today: useCompanyTime().getDate(now) };
   return (
@@ -17,7 +17,7 @@ export function SessionHours({ session }: { session: Attendance }): ReactElement
         variant="hero"
         icon="clock-outline"
         label={session.checkOutAt ? "Hours worked" : "Hours so far"}
-        value={formatNumber(calculateHours([session], current), 2)}
+        value={formatHours(calculateHours([session], current))}
       >
         <AppText variant="caption" color="onHeroSecondary">
           {formatDuration(sumWorkedMs([session], current))}

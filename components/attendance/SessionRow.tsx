@@ -19,7 +19,7 @@ interface SessionRowProps {
 
 /** One of the member's own sessions, which opens its detail screen. */
 export function SessionRow({ session, current, hasDate = false }: SessionRowProps): ReactElement {
-  const { formatDate, formatTime, formatNumber } = useFormatters();
+  const { formatDate, formatTime, formatHours } = useFormatters();
   const { id, date, status, checkOutAt } = session;
   const isAwaitingAutoClose = !checkOutAt && date !== current.today;
   const times = formatSessionTimes(session, formatTime);
@@ -36,7 +36,7 @@ export function SessionRow({ session, current, hasDate = false }: SessionRowProp
         ) : (
           <View style={styles.trailing}>
             <AppText variant="rowTitle" isNumeric>
-              {formatNumber(calculateHours([session], current), 2)} h
+              {formatHours(calculateHours([session], current))}
             </AppText>
             {hasDate && status !== "closed" && <AttendanceStatusChip status={status} />}
           </View>

@@ -7,10 +7,11 @@ import { useAttention } from "@/hooks/attention/use-attention";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { AttentionGroup } from "@/types/entities";
 import { countAttentionItems } from "@/utils/attention";
+import { formatCount } from "@/utils/formatters";
 
 function describeGroups([mostUrgentGroup]: readonly AttentionGroup[]): string {
   if (!mostUrgentGroup) return "Nothing right now";
-  return `${ATTENTION_KINDS[mostUrgentGroup.kind].label}: ${mostUrgentGroup.count}`;
+  return formatCount(mostUrgentGroup.count, ...ATTENTION_KINDS[mostUrgentGroup.kind].countNouns);
 }
 
 /** The link to Needs attention on Reports. It has one height in every state. */

@@ -70,7 +70,7 @@ export function DaySelector({
               {formatNumber(date.slice(-2))}
             </AppText>
             {caption ? (
-              <AppText variant="chip" color={secondaryColor}>
+              <AppText variant="caption" color={secondaryColor} style={styles.caption}>
                 {caption}
               </AppText>
             ) : null}
@@ -83,17 +83,18 @@ export function DaySelector({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  content: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.lg },
   day: {
     flexGrow: 1,
     alignItems: "center",
     minWidth: sizes.touchTarget,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     paddingVertical: spacing.sm,
     borderRadius: radius.input,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  caption: { fontSize: 11, lineHeight: 16 },
   selected: { borderColor: colors.selected, backgroundColor: colors.selected },
 }));

@@ -42,7 +42,7 @@ export function SalesCard({ title, sales }: SalesCardProps): ReactElement {
     <Card>
       <View style={styles.header}>
         <AppText role="heading" variant="rowTitle">
-          {`${title}, ${formatDate(selected.month, "shortMonth")}`}
+          {`${title} in ${formatDate(selected.month, "shortMonth")}`}
         </AppText>
         <ChartLegend names={["Primary", "Secondary"]} />
       </View>

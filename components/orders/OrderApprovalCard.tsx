@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { ApprovalCard, type ApprovalControls } from "@/components/approvals/ApprovalCard";
 import { CreditLimitWarning } from "@/components/balances/CreditLimitWarning";
 import { LateArrivalNote } from "@/components/sync/LateArrivalNote";
-import { ListRow, StatusChip } from "@/components/ui";
-import { spacing } from "@/constants/theme";
+import { ListRow, StatusChip, TintedIcon } from "@/components/ui";
+import { sizes, spacing } from "@/constants/theme";
 import { useOwnerName } from "@/hooks/team/use-owner-name";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Order } from "@/types/entities";
@@ -41,7 +41,7 @@ export function OrderApprovalCard({ order, controls }: OrderApprovalCardProps): 
     >
       <View style={styles.row}>
         <ListRow
-          icon="cart-outline"
+          leading={<TintedIcon name="cart-outline" size={sizes.touchTarget} />}
           title={order.clientName}
           subtitle={joinCaption(details)}
           onPress={() => router.push(`/orders/${order.id}`)}

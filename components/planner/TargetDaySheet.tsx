@@ -38,7 +38,7 @@ export function TargetDaySheet({
   }
 
   return (
-    <Sheet isOpen onClose={onClose} title={title}>
+    <Sheet isOpen onClose={onClose} title={title} subtitle="To this rep and day">
       <TargetDayPicker {...pickerProps} onConfirm={confirmTarget} />
     </Sheet>
   );

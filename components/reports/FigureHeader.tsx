@@ -43,9 +43,11 @@ export function FigureHeader({ figureKey, summary, filters }: FigureHeaderProps)
           </View>
           <View>
             <ChangeText figureKey={figureKey} summary={summary} filters={filters} isHero />
-            <AppText variant="caption" color="onHeroSecondary">
-              {`${formatDateRange(summary.previousTotals, today, formatters)}: ${formatValue(summary.previousTotals)}`}
-            </AppText>
+            {getValue(summary.previousTotals) !== null && (
+              <AppText variant="caption" color="onHeroSecondary">
+                {`Was ${formatValue(summary.previousTotals)} for ${formatDateRange(summary.previousTotals, today, formatters)}`}
+              </AppText>
+            )}
           </View>
         </HeroCard>
       )}

@@ -10,7 +10,7 @@ import { formatSessionTimes } from "@/utils/attendance";
 
 /** A session in a list of several members' attendance. An open one has no hours yet. */
 export function TeamSessionRow({ session }: { session: Attendance }): ReactElement {
-  const { formatNumber, formatTime } = useFormatters();
+  const { formatHours, formatTime } = useFormatters();
   const name = useOwnerName(session);
   return (
     <ListRow
@@ -21,7 +21,7 @@ export function TeamSessionRow({ session }: { session: Attendance }): ReactEleme
         <>
           {session.hoursWorked !== null && (
             <AppText variant="rowTitle" isNumeric>
-              {formatNumber(session.hoursWorked, 2)} h
+              {formatHours(session.hoursWorked)}
             </AppText>
           )}
           {session.status !== "closed" && <AttendanceStatusChip status={session.status} />}

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 
+import { RestoredDraftBanner } from "@/components/forms/RestoredDraftBanner";
 import { DragScrollView } from "@/components/sortable/DragScrollView";
 import { MemberField } from "@/components/team/MemberField";
 import { Banner, Button, StackScreen, TextField } from "@/components/ui";
@@ -7,6 +8,7 @@ import { useToast } from "@/hooks/feedback/use-toast";
 import { useDraftForm } from "@/hooks/forms/use-draft-form";
 import { goBack } from "@/hooks/navigation/go-back";
 import { useScheduleActions } from "@/hooks/schedules/use-schedule-actions";
+import { useRefusal } from "@/hooks/sync/use-refusal";
 import { useToday } from "@/hooks/use-company-time";
 import type { Schedule } from "@/types/entities";
 import { addDays } from "@/utils/company-time";
@@ -30,11 +32,13 @@ export function ScheduleForm({ schedule, memberId = "" }: ScheduleFormProps): Re
   const today = useToday();
   // Changes are relative to the schedule as the form opened it, so that a sync is not reverted.
   const [originalSchedule] = useState(schedule);
-  const { form, clearDraft } = useDraftForm({
+  const refusal = useRefusal(schedule?.id ?? "");
+  const draftForm = useDraftForm({
     draftKey: `schedule/${schedule?.id ?? `new/${memberId}`}`,
     schema: scheduleFormSchema,
     defaultValues: getScheduleFormValues(originalSchedule, { memberId, startDate: today }),
   });
+  const { form, clearDraft } = draftForm;
   const { control, handleSubmit, formState } = form;
 
   function closeForm(): void {
@@ -69,6 +73,8 @@ export function ScheduleForm({ schedule, memberId = "" }: ScheduleFormProps): Re
       }
     >
       <DragScrollView>
+        {refusal ? <Banner tone="danger" message={refusal} /> : null}
+        <RestoredDraftBanner draftForm={draftForm} />
         {schedule?.active === false && (
           <Banner tone="warning" icon="pause" message="Paused. It plans no visits." />
         )}

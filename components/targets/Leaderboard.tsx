@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from "react";
 
 import { StaleReportBanner } from "@/components/reports/StaleReportBanner";
-import { DataList, SegmentedControl, StackScreen } from "@/components/ui";
+import { AppText, DataList, SegmentedControl, StackScreen } from "@/components/ui";
 import { METRIC_LABELS } from "@/constants/targets";
 import { useNoRepsState } from "@/hooks/setup/use-no-reps-state";
 import { useEditableResults } from "@/hooks/targets/use-editable-results";
 import { useLeaderboard } from "@/hooks/targets/use-target-results";
+import { useToday } from "@/hooks/use-company-time";
 import { describeError } from "@/services/api/error-messages";
+import { getMonthStart } from "@/utils/periods";
 import { hasTarget, rankResults, TARGET_METRICS, type TargetMetric } from "@/utils/targets";
 
 import { CopyTargetsCard } from "./CopyTargetsCard";
@@ -25,6 +27,7 @@ interface LeaderboardProps {
 export function Leaderboard({ month, onMonthChange }: LeaderboardProps): ReactElement {
   const [metric, setMetric] = useState<TargetMetric>("orderValue");
   const noRepsState = useNoRepsState("Set monthly targets and follow them here.");
+  const currentMonth = getMonthStart(useToday());
   const leaderboard = useLeaderboard(month);
   const results = leaderboard.data?.items ?? [];
   const sourceMonth = leaderboard.data?.previousTargetMonth;
@@ -57,6 +60,14 @@ export function Leaderboard({ month, onMonthChange }: LeaderboardProps): ReactEl
         getKey={({ result }) => result.memberId}
         renderItem={(item) => <LeaderboardRow {...item} metric={metric} />}
         header={header}
+        footer={
+          month === currentMonth &&
+          results.some(hasTarget) && (
+            <AppText variant="caption" align="center">
+              The tick on a bar marks where the rep should be today.
+            </AppText>
+          )
+        }
         empty={{ icon: "podium", ...noRepsState }}
         isLoading={leaderboard.isLoading}
         errorMessage={leaderboard.error ? describeError(leaderboard.error) : null}

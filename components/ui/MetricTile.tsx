@@ -66,9 +66,9 @@ export function MetricTile({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  tile: { flexGrow: 1, flexShrink: 1, minWidth: "40%", gap: 2 },
+  tile: { flexGrow: 1, flexShrink: 1, minWidth: "48.5%", gap: 2 },
   inset: {
-    minWidth: "28%",
+    minWidth: "31%",
     padding: spacing.md,
     borderRadius: radius.input,
     backgroundColor: colors.inset,

@@ -48,6 +48,14 @@ export const MANAGER_DISTRIBUTOR_SCREENS: Screen[] = [
   ...["Overview", "Stock", "Deliveries", "Outlets"].map(createTabScreen),
   {
     route: "/distributors",
+    name: "distributor-pick-list",
+    async prepare(phone) {
+      await createTabScreen("Deliveries").prepare?.(phone);
+      await pressButton(phone, "Share pick list");
+    },
+  },
+  {
+    route: "/distributors",
     name: "distributor-order",
     async prepare(phone) {
       await createTabScreen("Deliveries").prepare?.(phone);

@@ -36,4 +36,19 @@ export const REPORT_SCREENS: Screen[] = [
   { route: "/reports", name: "reports-export", prepare: (phone) => pressButton(phone, "Export") },
   { route: "/reports/visits" },
   { route: "/reports/expenses" },
+  {
+    route: "/reports/order-value",
+    name: "reports-by-day",
+    prepare: (phone) => phone.page.getByRole("tab", { name: "By day" }).click(),
+  },
+  {
+    route: "/reports",
+    name: "reports-period",
+    prepare: (phone) => pressButton(phone, "Last 7 days"),
+  },
+  {
+    route: "/reports",
+    name: "reports-ranked-orders",
+    prepare: (phone) => pressButton(phone, /\d+ units/),
+  },
 ];

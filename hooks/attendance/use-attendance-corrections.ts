@@ -1,3 +1,4 @@
+import { useSaveFeedback } from "@/hooks/feedback/use-save-feedback";
 import { useRecords } from "@/hooks/records/use-records";
 import { useCurrentMember, useOutbox } from "@/hooks/session/use-workspace";
 import { useAdapters } from "@/hooks/use-app-services";
@@ -9,8 +10,8 @@ import type { ManagerEntry } from "@/utils/attendance-form";
 import { joinCaption } from "@/utils/caption";
 
 interface AttendanceCorrections {
-  correctSession(session: Attendance, entry: ManagerEntry): Promise<void>;
-  addSession(entry: ManagerEntry): Promise<void>;
+  correctSession(session: Attendance, entry: ManagerEntry): Promise<boolean>;
+  addSession(entry: ManagerEntry): Promise<boolean>;
 }
 
 /** The fields that only a rep's phone fills. */
@@ -25,10 +26,11 @@ const NO_PHONE_DATA = {
   reportedCheckOutAt: null,
 };
 
-/** A manager's writes to attendance. Each resolves when it is stored in the outbox. */
+/** A manager's writes to attendance. Each confirms itself, and resolves to whether it was saved. */
 export function useAttendanceCorrections(): AttendanceCorrections {
   const outbox = useOutbox();
   const { createUuid } = useAdapters();
+  const reportSave = useSaveFeedback();
   const manager = useCurrentMember();
   const members = useRecords("members").recordsById;
   const { formatDate } = useFormatters();
@@ -57,11 +59,11 @@ export function useAttendanceCorrections(): AttendanceCorrections {
     return { status: "corrected", hoursWorked: calculateHours([entry]), history };
   }
 
-  function correctSession(session: Attendance, entry: ManagerEntry): Promise<void> {
+  function correctSession(session: Attendance, entry: ManagerEntry): Promise<boolean> {
     const { checkInAt, checkOutAt, correctionNote } = entry;
     // A correction of a refused day is merged into its POST, which takes no status.
     const status = session.revision === 0 ? undefined : "corrected";
-    return outbox.update({
+    const write = outbox.update({
       entity: "attendance",
       record: session,
       label: createLabel("Attendance correction", session.id, entry),
@@ -69,19 +71,21 @@ export function useAttendanceCorrections(): AttendanceCorrections {
       derivedFields: deriveFields(entry, session),
       isCorrection: true,
     });
+    return reportSave(write, "Correction saved");
   }
 
-  function addSession(entry: ManagerEntry): Promise<void> {
+  function addSession(entry: ManagerEntry): Promise<boolean> {
     const { memberId, checkInAt, checkOutAt, correctionNote } = entry;
     const id = createUuid();
     const enteredAt = outbox.getEntryTime();
     const times = { enteredAt, receivedAt: enteredAt };
-    return outbox.create({
+    const write = outbox.create({
       entity: "attendance",
       label: createLabel("Added attendance day", id, entry),
       payload: { id, memberId, checkInAt, checkOutAt, correctionNote },
       record: { id, ...entry, ...times, ...NO_PHONE_DATA, ...deriveFields(entry) },
     });
+    return reportSave(write, "Day added");
   }
 
   return { correctSession, addSession };

@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
-import { z } from "zod";
 
+import { useDateParam } from "@/hooks/navigation/use-date-param";
 import type { ReadState } from "@/hooks/records/use-records";
 import { useTeam } from "@/hooks/team/use-team";
-import { useToday } from "@/hooks/use-company-time";
 import type { Member } from "@/types/entities";
 
 interface PlannerSelection extends ReadState {
@@ -14,12 +13,12 @@ interface PlannerSelection extends ReadState {
 
 /** Reads the route's `memberId` and `date`. The defaults are the first rep by name, and today. */
 export function usePlannerSelection(): PlannerSelection {
-  const params = useLocalSearchParams<{ memberId?: string; date?: string }>();
+  const params = useLocalSearchParams<{ memberId?: string }>();
   const { members, activeMembers, ...readState } = useTeam();
-  const today = useToday();
+  const [date] = useDateParam("date");
   const member =
     members.find(({ id }) => id === params.memberId) ??
     activeMembers.find(({ role }) => role === "rep") ??
     activeMembers[0];
-  return { ...readState, member, date: z.iso.date().catch(today).parse(params.date) };
+  return { ...readState, member, date };
 }

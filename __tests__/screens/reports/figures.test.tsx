@@ -13,10 +13,8 @@ describe("the Reports tab", () => {
   test("shows each main figure with its change", async () => {
     await renderReports();
 
-    expect(screen.getByRole("button", { name: "$1,120" })).toHaveTextContent(
-      /\+12% vs week before/,
-    );
-    expect(screen.getByRole("button", { name: "75%" })).toHaveTextContent(/\+4 pts vs week before/);
+    expect(screen.getByRole("button", { name: "$1,120" })).toHaveTextContent(/\+12% vs prior week/);
+    expect(screen.getByRole("button", { name: "75%" })).toHaveTextContent(/\+4 pts vs prior week/);
   });
 
   test("gives a chart a text alternative with every value", async () => {

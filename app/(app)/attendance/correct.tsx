@@ -9,5 +9,5 @@ export default function CorrectAttendanceScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record: session, error, refresh } = useRecord("attendance", id);
   if (!session) return <RecordPlaceholder title="Correct times" error={error} refresh={refresh} />;
-  return <AttendanceForm session={session} />;
+  return <AttendanceForm session={session} memberId={session.memberId} date={session.date} />;
 }
