@@ -35,18 +35,42 @@ export const scheduleFormSchema = z
 export type ScheduleFormValues = z.input<typeof scheduleFormSchema>;
 export type ScheduleFields = z.output<typeof scheduleFormSchema>;
 
-export function getScheduleFormValues(
-  schedule: Schedule | undefined,
-  defaults: Pick<Schedule, "memberId" | "startDate">,
-): ScheduleFormValues {
+/** What a new schedule takes from the planner. */
+export interface SchedulePrefill {
+  memberId?: string;
+  /** Its weekday is chosen. */
+  date?: string;
+  /** The clients that are already planned on `date`. */
+  clientIds?: string[];
+}
+
+export function getScheduleFormValues(schedule: Schedule): ScheduleFormValues {
+  const { name, memberId, weekdays, intervalWeeks, startDate, endDate, clientIds } = schedule;
   return {
-    name: schedule?.name ?? "",
-    memberId: schedule?.memberId ?? defaults.memberId,
-    weekdays: schedule?.weekdays ?? [],
-    intervalWeeks: String(schedule?.intervalWeeks ?? 1),
-    startDate: schedule?.startDate ?? defaults.startDate,
-    endDate: schedule?.endDate ?? null,
-    clientIds: schedule?.clientIds ?? [],
+    name,
+    memberId,
+    weekdays,
+    intervalWeeks: String(intervalWeeks),
+    startDate,
+    endDate,
+    clientIds,
+  };
+}
+
+/** A schedule that repeats a planned day starts after that day. */
+export function getNewScheduleValues(
+  { memberId = "", date, clientIds = [] }: SchedulePrefill,
+  today: string,
+): ScheduleFormValues {
+  const earliestDate = date && clientIds.length > 0 ? addDays(date, 1) : today;
+  return {
+    name: "",
+    memberId,
+    weekdays: date ? [countDaysBetween(getWeekStart(date), date) + 1] : [],
+    intervalWeeks: "1",
+    startDate: earliestDate > today ? earliestDate : today,
+    endDate: null,
+    clientIds,
   };
 }
 

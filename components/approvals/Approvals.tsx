@@ -1,9 +1,10 @@
+import { useIsFocused } from "expo-router";
 import { type ReactElement, useState } from "react";
 
 import { NotificationBell } from "@/components/notifications/NotificationBell";
 import { SegmentedControl, TabScreen } from "@/components/ui";
 
-import { useApprovalSections } from "./sections";
+import { type ApprovalSection, useApprovalSections } from "./sections";
 
 interface ApprovalsProps {
   /** Without it, the screen opens on the first section that has something to decide. */
@@ -11,13 +12,22 @@ interface ApprovalsProps {
   onSectionChange: (key: string) => void;
 }
 
+/** It never changes on screen, where a last decision would put another card under the thumb. */
+function useDefaultSection(sections: [ApprovalSection, ...ApprovalSection[]]): ApprovalSection {
+  const isFocused = useIsFocused();
+  const [defaultKey, setDefaultKey] = useState<string | null>(null);
+  const current = sections.find(({ key }) => key === defaultKey);
+  if (current && (isFocused || current.count !== 0)) return current;
+
+  const next = sections.find(({ count }) => count !== 0) ?? sections[0];
+  if (next.count !== null && next !== current) setDefaultKey(next.key);
+  return next;
+}
+
 export function Approvals({ sectionKey, onSectionChange }: ApprovalsProps): ReactElement {
   const sections = useApprovalSections();
-  // It is set once, so that a section's last decision does not put another section under the thumb.
-  const [initialKey, setInitialKey] = useState<string | null>(null);
-  const firstCandidate = sections.find(({ count }) => count !== 0) ?? sections[0];
-  if (initialKey === null && firstCandidate.count !== null) setInitialKey(firstCandidate.key);
-  const section = sections.find(({ key }) => key === (sectionKey ?? initialKey)) ?? firstCandidate;
+  const defaultSection = useDefaultSection(sections);
+  const section = sections.find(({ key }) => key === sectionKey) ?? defaultSection;
 
   return (
     <TabScreen

@@ -34,7 +34,12 @@ export function ExpenseApprovals(): ReactElement {
         header={isFilterOpen && <ExpenseFilterChips state={choicesState} />}
         links={
           <>
-            <TextButton label={isFilterOpen ? "Close filters" : "Filter"} onPress={toggleFilter} />
+            {(isFilterOpen || listProps.items.length > 0) && (
+              <TextButton
+                label={isFilterOpen ? "Close filters" : "Filter"}
+                onPress={toggleFilter}
+              />
+            )}
             <TextButton label="History" onPress={() => router.push("/expense-history")} />
           </>
         }

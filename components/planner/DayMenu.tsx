@@ -8,6 +8,7 @@ import { countVisits, isMovable, type PlanDay } from "@/utils/planning";
 import { isRemaining } from "@/utils/visits";
 
 import { TargetDaySheet } from "./TargetDaySheet";
+import { openNewSchedule } from "./open-new-schedule";
 
 /** The header button for changes to a whole day. It is disabled on a day without a plan. */
 export function DayMenu({ day }: { day: PlanDay }): ReactElement {
@@ -27,15 +28,21 @@ export function DayMenu({ day }: { day: PlanDay }): ReactElement {
       icon: "content-copy",
       onPress: () => setOpenSheet("copy"),
     },
+    {
+      label: "Repeat this day",
+      description: "As a schedule, every 1 to 4 weeks",
+      icon: "repeat",
+      onPress: () => openNewSchedule(day),
+    },
     movableVisits.length > 0 && {
       label: moveLabel,
-      description: "All that have not started, to another day or rep",
+      description: "To another day or rep",
       icon: "calendar-arrow-right",
       onPress: () => setOpenSheet("move"),
     },
     remainingVisits.length > 0 && {
       label: `Cancel ${formatCount(remainingVisits.length, "visit")}`,
-      description: "All that have not started",
+      description: "Those that haven't started",
       icon: "calendar-remove-outline",
       isDestructive: true,
       onPress: () => actions.cancelVisits(remainingVisits),

@@ -7,6 +7,8 @@ import { useSetupAction } from "@/hooks/setup/use-setup-action";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { PlanDay } from "@/utils/planning";
 
+import { openNewSchedule } from "./open-new-schedule";
+
 interface EmptyDayProps {
   day: PlanDay;
   /** Absent when nothing can be added to the day. */
@@ -36,14 +38,11 @@ export function EmptyDay({ day, onAddClients }: EmptyDayProps): ReactElement {
       title="No visits planned"
       message={
         onAddClients
-          ? `Choose who to visit on ${dateText}.`
+          ? `Choose who to visit on ${dateText}, or set up a schedule that repeats.`
           : `Nothing was planned for ${dateText}.`
       }
       action={onAddClients && { label: "Add clients", onPress: onAddClients }}
-      secondaryAction={{
-        label: "Set up a repeating route",
-        onPress: () => router.push(`/schedules/new?memberId=${day.memberId}`),
-      }}
+      secondaryAction={{ label: "Set up a schedule", onPress: () => openNewSchedule(day) }}
     />
   );
 }

@@ -4,7 +4,6 @@ import { RestoredDraftBanner } from "@/components/forms/RestoredDraftBanner";
 import { DragScrollView } from "@/components/sortable/DragScrollView";
 import { MemberField } from "@/components/team/MemberField";
 import { Banner, Button, StackScreen, TextField } from "@/components/ui";
-import { useToast } from "@/hooks/feedback/use-toast";
 import { useDraftForm } from "@/hooks/forms/use-draft-form";
 import { goBack } from "@/hooks/navigation/go-back";
 import { useScheduleActions } from "@/hooks/schedules/use-schedule-actions";
@@ -12,7 +11,13 @@ import { useRefusal } from "@/hooks/sync/use-refusal";
 import { useToday } from "@/hooks/use-company-time";
 import type { Schedule } from "@/types/entities";
 import { addDays } from "@/utils/company-time";
-import { getScheduleFormValues, type ScheduleFields, scheduleFormSchema } from "@/utils/schedules";
+import {
+  getNewScheduleValues,
+  getScheduleFormValues,
+  type ScheduleFields,
+  scheduleFormSchema,
+  type SchedulePrefill,
+} from "@/utils/schedules";
 
 import { RecurrenceFields } from "./RecurrenceFields";
 import { RouteField } from "./RouteField";
@@ -21,22 +26,22 @@ import { ScheduleMenu } from "./ScheduleMenu";
 interface ScheduleFormProps {
   /** Absent for a new schedule. */
   schedule?: Schedule;
-  /** The rep that a new schedule starts with. */
-  memberId?: string;
+  prefill?: SchedulePrefill;
 }
 
-export function ScheduleForm({ schedule, memberId = "" }: ScheduleFormProps): ReactElement {
+export function ScheduleForm({ schedule, prefill = {} }: ScheduleFormProps): ReactElement {
   const { createSchedule, updateSchedule } = useScheduleActions();
 
-  const showToast = useToast();
   const today = useToday();
   // Changes are relative to the schedule as the form opened it, so that a sync is not reverted.
   const [originalSchedule] = useState(schedule);
   const refusal = useRefusal(schedule?.id ?? "");
   const draftForm = useDraftForm({
-    draftKey: `schedule/${schedule?.id ?? `new/${memberId}`}`,
+    draftKey: `schedule/${schedule?.id ?? `new/${prefill.memberId ?? ""}/${prefill.date ?? ""}`}`,
     schema: scheduleFormSchema,
-    defaultValues: getScheduleFormValues(originalSchedule, { memberId, startDate: today }),
+    defaultValues: originalSchedule
+      ? getScheduleFormValues(originalSchedule)
+      : getNewScheduleValues(prefill, today),
   });
   const { form, clearDraft } = draftForm;
   const { control, handleSubmit, formState } = form;
@@ -53,11 +58,6 @@ export function ScheduleForm({ schedule, memberId = "" }: ScheduleFormProps): Re
     if (await write) closeForm();
   }
 
-  // The form is longer than the screen, so the invalid field can be out of view.
-  const submitForm = handleSubmit(saveSchedule, (errors) =>
-    showToast(Object.values(errors)[0]?.message ?? "Check the form.", { tone: "error" }),
-  );
-
   return (
     <StackScreen
       title={schedule ? "Edit schedule" : "New schedule"}
@@ -68,7 +68,7 @@ export function ScheduleForm({ schedule, memberId = "" }: ScheduleFormProps): Re
         <Button
           label="Save schedule"
           isLoading={formState.isSubmitting}
-          onPress={() => void submitForm()}
+          onPress={() => void handleSubmit(saveSchedule)()}
         />
       }
     >

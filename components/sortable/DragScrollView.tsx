@@ -1,8 +1,8 @@
-import { createContext, type ReactElement, type ReactNode, useContext } from "react";
-import { StyleSheet } from "react-native";
+import { createContext, type ReactElement, type ReactNode, useContext, useRef } from "react";
+import { StyleSheet, View } from "react-native";
 import Animated, { type AnimatedRef, useAnimatedRef } from "react-native-reanimated";
 
-import { BottomPaddingContext } from "@/components/ui/screen-context";
+import { BottomPaddingContext, ScrollToViewContext } from "@/components/ui/screen-context";
 import { useRefreshControl } from "@/components/ui/use-refresh-control";
 import { spacing } from "@/constants/theme";
 
@@ -20,15 +20,25 @@ export function DragScrollView({ children, onRefresh }: DragScrollViewProps): Re
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const paddingBottom = useContext(BottomPaddingContext);
   const refreshControl = useRefreshControl(onRefresh);
+  const contentRef = useRef<View>(null);
+
+  function scrollToView(view: View): void {
+    if (!contentRef.current) return;
+    view.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({ y }));
+  }
+
   return (
     <Animated.ScrollView
       ref={scrollRef}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={[styles.content, { paddingBottom }]}
     >
-      <ScrollRefContext value={scrollRef}>{children}</ScrollRefContext>
+      <View ref={contentRef} style={[styles.content, { paddingBottom }]}>
+        <ScrollRefContext value={scrollRef}>
+          <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+        </ScrollRefContext>
+      </View>
     </Animated.ScrollView>
   );
 }

@@ -1,5 +1,6 @@
 import type { Phone } from "../support/phone";
 import { PROFILE_SCREENS, SIGNED_OUT_SCREENS } from "./account-screens";
+import { ATTENDANCE_BOARD_SCREENS } from "./attendance-screens";
 import { ADMIN_AUDIT_SCREENS, MANAGER_AUDIT_SCREENS, REP_AUDIT_SCREENS } from "./audit-screens";
 import { CATALOG_SCREENS, MANAGER_CLIENT_SCREENS, REP_CLIENT_SCREENS } from "./client-screens";
 import { SETTINGS_SCREENS, TEAM_SCREENS } from "./company-screens";
@@ -7,8 +8,10 @@ import { ADMIN_DELETION_SCREENS, REP_DELETION_SCREENS } from "./deletion-screens
 import { MANAGER_DISTRIBUTOR_SCREENS, REP_DISTRIBUTOR_SCREENS } from "./distributor-screens";
 import { MANAGER_EXPENSE_SCREENS, REP_EXPENSE_SCREENS } from "./expense-screens";
 import { IMPORT_SCREENS } from "./import-screens";
+import { LIVE_MAP_SCREENS } from "./live-map-screens";
 import { MANAGER_ORDER_SCREENS, REP_ORDER_SCREENS } from "./order-screens";
 import { MANAGER_PAYMENT_SCREENS, REP_PAYMENT_SCREENS } from "./payment-screens";
+import { PLANNER_SCREENS } from "./planner-screens";
 import { REPORT_SCREENS } from "./report-screens";
 import { MANAGER_TARGET_SCREENS, REP_TARGET_SCREEN } from "./target-screens";
 import { MANAGER_TASK_SCREENS, REP_TASK_SCREENS } from "./task-screens";
@@ -20,10 +23,6 @@ export interface Screen {
   name?: string;
   /** Runs after `route` opens, to reach a sheet, a detail screen or another state. */
   prepare?(phone: Phone): Promise<void>;
-}
-
-function openFirstRow({ page }: Phone, name: RegExp): Promise<void> {
-  return page.getByRole("button", { name }).first().click();
 }
 
 /** The screens that `npm run screenshots` captures, as the first demo account of each role. */
@@ -45,50 +44,10 @@ export const SCREENS_BY_ROLE: Record<string, Screen[]> = {
     ...REP_DELETION_SCREENS,
   ],
   manager: [
-    { route: "/", name: "home" },
-    {
-      route: "/live-map",
-      name: "rep-card",
-      prepare: (phone) => openFirstRow(phone, /just now/),
-    },
+    ...LIVE_MAP_SCREENS,
     ...MANAGER_VISIT_SCREENS,
-    { route: "/planner" },
-    {
-      route: "/planner",
-      name: "planner-visit",
-      prepare: (phone) => openFirstRow(phone, /last visit|never visited/i),
-    },
-    {
-      route: "/planner",
-      name: "planner-add-clients",
-      prepare: (phone) => openFirstRow(phone, /Add clients/),
-    },
-    {
-      route: "/planner",
-      name: "planner-copy-day",
-      prepare: async (phone) => {
-        await openFirstRow(phone, /Day actions/);
-        await openFirstRow(phone, /Copy day/);
-      },
-    },
-    {
-      route: "/planner",
-      name: "planner-map",
-      prepare: (phone) => openFirstRow(phone, /Enlarge map/),
-    },
-    { route: "/schedules" },
-    {
-      route: "/schedules",
-      name: "schedule-form",
-      prepare: (phone) => openFirstRow(phone, /north loop/),
-    },
-    { route: "/attendance" },
-    {
-      route: "/attendance",
-      name: "attendance-detail",
-      prepare: (phone) => openFirstRow(phone, /Checked in/),
-    },
-    { route: "/attendance/new" },
+    ...PLANNER_SCREENS,
+    ...ATTENDANCE_BOARD_SCREENS,
     ...MANAGER_CLIENT_SCREENS,
     ...MANAGER_AUDIT_SCREENS,
     ...MANAGER_ORDER_SCREENS,

@@ -4,7 +4,7 @@ import { act, screen } from "expo-router/testing-library";
 import { buildOrder, buildOrderLine } from "@/__tests__/support/order-records";
 import { buildMember } from "@/__tests__/support/records";
 import { CLIENT, COLD_BREW, LINES, renderOrders, REP } from "@/__tests__/support/render-orders";
-import { fillFields, pressButton } from "@/__tests__/support/user-actions";
+import { fillFields, pressButton, pressElement } from "@/__tests__/support/user-actions";
 
 const MANAGER = buildMember({ role: "manager", name: "Manu Rao" });
 const FIRST = buildOrder(REP, CLIENT, LINES, { number: 1 });
@@ -34,6 +34,17 @@ test("Approvals opens on the first section that has something to decide", async 
   await renderAsManager([FIRST], "/approvals");
 
   expect(await screen.findByRole("tab", { name: "Orders 1" })).toBeSelected();
+});
+
+test("an order that arrives while another tab is open is shown on return", async () => {
+  const { server, services } = await renderAsManager([], "/approvals");
+  await pressElement(screen.getByRole("tab", { name: "More" }));
+  server.records.put("orders", FIRST);
+  act(() => void services.session.workspace.teamCache.invalidate(["orders"]));
+  await screen.findByLabelText("1 waiting");
+  await pressElement(screen.getByRole("tab", { name: /Approvals/ }));
+
+  expect(screen.getByRole("tab", { name: "Orders 1" })).toBeSelected();
 });
 
 test("the section stays open after its last decision", async () => {

@@ -1,6 +1,6 @@
 import { screen } from "expo-router/testing-library";
 
-import { alder, amara, birch, renderManagerApp } from "@/__tests__/support/planner";
+import { alder, amara, birch, cedar, renderManagerApp } from "@/__tests__/support/planner";
 import { advanceAppTime } from "@/__tests__/support/render-app";
 import { fillFields, pressButton, pressElement } from "@/__tests__/support/user-actions";
 
@@ -44,6 +44,25 @@ test("a new schedule is sent with its days and ordered clients", async () => {
 
   expect(server.records.list("schedules")).toMatchObject([
     { memberId: amara.id, weekdays: [1, 4], intervalWeeks: 3, clientIds: [birch.id, alder.id] },
+  ]);
+});
+
+test("a planned day repeats from the next day on, with its weekday and clients", async () => {
+  const { server } = await renderManagerApp("/planner");
+  await advanceAppTime(200);
+  await pressButton("Day actions");
+  await pressButton(/Repeat this day/);
+  await fillFields({ Name: "Monday loop" });
+  await pressButton("Save schedule");
+  await advanceAppTime(200);
+
+  expect(server.records.list("schedules")).toMatchObject([
+    {
+      memberId: amara.id,
+      weekdays: [1],
+      startDate: "2027-03-02",
+      clientIds: [alder.id, birch.id, cedar.id],
+    },
   ]);
 });
 
