@@ -8,7 +8,7 @@ from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass, field
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import event, func, inspect, select, update
 from sqlalchemy.orm import Session
@@ -76,6 +76,8 @@ def add_tombstone(session: Session, row: Record, member_id: UUID | None = None) 
     """Remove `row` from the phone of `member_id` (None: of all), unless it is still in scope."""
     session.add(
         TombstoneRow(
+            # SQLAlchemy inserts rows one by one unless their primary key is set before the flush.
+            id=uuid4(),
             company_id=row.company_id,
             member_id=member_id,
             entity=row.get_entity_name(),

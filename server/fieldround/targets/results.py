@@ -39,8 +39,11 @@ def build_leaderboard(context: Context, month: date) -> Leaderboard:
         if order_value or visit_count
     }
     targets = load_targets(context, month)
-    members = context.session.scalars(
-        select_in_scope(context, MemberRow).where(MemberRow.active).order_by(MemberRow.name)
+    members = context.session.execute(
+        select_in_scope(context, MemberRow)
+        .with_only_columns(MemberRow.id, MemberRow.role)
+        .where(MemberRow.active)
+        .order_by(MemberRow.name)
     )
     results = [
         build_result(m.id, month, *totals.get(m.id, (ZERO_MONEY, 0)), targets.get(m.id))

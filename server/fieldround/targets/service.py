@@ -1,5 +1,5 @@
 from datetime import date
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import Select, and_, func
 
@@ -76,7 +76,9 @@ def select_active_rep_targets(context: Context) -> Select[TargetRow]:
 
 
 def build_target(context: Context, member_id: UUID, month: date) -> TargetRow:
+    """A set `id` lets SQLAlchemy insert all the rows in one statement."""
     return TargetRow(
+        id=uuid4(),
         company_id=context.company.id,
         member_id=member_id,
         month=month,

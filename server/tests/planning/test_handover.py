@@ -1,6 +1,7 @@
 from datetime import date
 
-from tests.factories import update_row
+from tests.factories import create_territory, update_row
+from tests.helpers import fetch_sync_page, list_synced_ids
 from tests.planning.support import (
     NEXT_MONDAY,
     get_route,
@@ -51,3 +52,16 @@ def test_a_member_outside_the_scope_is_not_found(client, manager, rep, other_rep
 
 def test_a_rep_cannot_hand_over(client, rep, colleague):
     assert hand_over(client, rep, rep, colleague).status_code == 403
+
+
+def test_the_colleagues_phone_gets_the_clients_of_another_territory(
+    client, company, manager, rep, colleague, outlets
+):
+    north, south = create_territory(company), create_territory(company, "South")
+    update_row(colleague, territory_id=south.id)
+    for outlet in outlets:
+        create_visit(rep, update_row(outlet, territory_id=north.id))
+    cursor = fetch_sync_page(client, colleague)["cursor"]
+    hand_over(client, manager, rep, colleague)
+    page = fetch_sync_page(client, colleague, cursor)
+    assert list_synced_ids(page, "clients") == set(list_ids(outlets))
