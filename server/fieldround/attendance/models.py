@@ -24,6 +24,7 @@ class AttendanceRow(OwnedRecord):
         UniqueConstraint("member_id", "date", "open_flag"),
         Index(None, "company_id", "date", "check_in_at"),
         Index(None, "company_id", "status", "date"),
+        Index(None, "company_id", "check_in_mocked", "date"),
     )
 
     scope_attributes = ("date",)

@@ -10,7 +10,6 @@ from sqlalchemy import (
     func,
     literal,
     null,
-    or_,
     select,
     true,
     union_all,
@@ -79,9 +78,12 @@ def select_mocked_locations(context: Context) -> ItemSelect:
         LatestPositionRow.attendance_id == AttendanceRow.id,
         LatestPositionRow.mocked,
     )
+    sessions = select_recent_sessions(context)
+    # One select per condition, because an OR could use no index.
     items = union_all(
         select_recent_visits(context).where(VisitRow.start_mocked),
-        select_recent_sessions(context).where(AttendanceRow.check_in_mocked | has_mocked_position),
+        sessions.where(AttendanceRow.check_in_mocked),
+        sessions.where(~AttendanceRow.check_in_mocked, has_mocked_position),
     ).subquery()
     return select(items).order_by(items.c.at.desc())
 
@@ -132,13 +134,15 @@ def build_served_condition(context: Context) -> ColumnElement[bool]:
     """Select the clients that the caller's team serves. A rep with no territory serves them all."""
     if context.member.role is Role.ADMIN:
         return true()
-    team = select_in_scope(context, MemberRow)
-    unassigned_reps = team.filter_by(territory_id=None, role=Role.REP, active=True)
-    return or_(
-        ClientRow.territory_id.is_(None),
-        ClientRow.territory_id.in_(team.with_only_columns(MemberRow.territory_id)),
-        unassigned_reps.exists(),
-    )
+    team = context.session.execute(
+        select_in_scope(context, MemberRow).with_only_columns(
+            MemberRow.territory_id, MemberRow.role, MemberRow.active
+        )
+    ).all()
+    if (None, Role.REP, True) in team:
+        return true()
+    territory_ids = {member.territory_id for member in team if member.territory_id}
+    return ClientRow.territory_id.is_(None) | ClientRow.territory_id.in_(territory_ids)
 
 
 def select_unvisited_clients(context: Context) -> ItemSelect:
@@ -158,21 +162,24 @@ def select_unvisited_clients(context: Context) -> ItemSelect:
             ClientRow.unvisited_since <= context.received_at - MAX_VISIT_AGE,
         )
         .order_by(ClientRow.unvisited_since, ClientRow.name)
+        # To count many of them, MySQL would read every client's row instead.
+        .with_hint(ClientRow, "FORCE INDEX (ix_clients_unvisited)")
     )
 
 
 def select_recent_visits(context: Context) -> ItemSelect:
+    # Unlike a join, it runs only for the rows within the limit.
+    client_name = select(ClientRow.name).where(ClientRow.id == VisitRow.client_id).scalar_subquery()
     return (
         select_in_scope(context, VisitRow)
         .with_only_columns(
             literal("visits").label("entity"),
             VisitRow.id.label("record_id"),
             VisitRow.member_id,
-            ClientRow.name.label("subject"),
+            client_name.label("subject"),
             VisitRow.planned_date.label("date"),
             VisitRow.start_at.label("at"),
         )
-        .join_from(VisitRow, ClientRow, ClientRow.id == VisitRow.client_id)
         .where(VisitRow.planned_date.between(get_lookback_date(context), context.today))
     )
 

@@ -16,7 +16,12 @@ SORT_KEY = (ClientRow.balance_due, ClientRow.id)
 
 def select_debtors(context: Context) -> Select[ClientRow]:
     context.require_manager()
-    return select_in_scope(context, ClientRow).where(ClientRow.balance_due > 0)
+    return (
+        select_in_scope(context, ClientRow)
+        .where(ClientRow.balance_due > 0)
+        # When most clients owe something, MySQL would read every row instead.
+        .with_hint(ClientRow, "FORCE INDEX (ix_clients_debtors)")
+    )
 
 
 def serialize_debtor(client: ClientRow) -> Debtor:

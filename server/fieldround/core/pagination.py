@@ -8,7 +8,7 @@ from typing import Annotated, Any, TypeVar
 from fastapi import Depends, Query
 from pydantic import AfterValidator, AwareDatetime, ConfigDict, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Row, Select, and_, func, or_, select
+from sqlalchemy import ColumnElement, Row, Select, and_, func, literal, or_, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 from sqlalchemy.sql.elements import KeyedColumnElement
 
@@ -114,5 +114,6 @@ def fetch_row_page(
 
 
 def count_rows(session: Session, statement: Select[*tuple[Any, ...]]) -> int:
-    rows = statement.order_by(None).subquery()
-    return session.scalars(select(func.count()).select_from(rows)).one()
+    """Drop the columns of `statement`, so that MySQL evaluates none and can count in an index."""
+    rows = statement.with_only_columns(literal(1), maintain_column_froms=True).order_by(None)
+    return session.scalars(select(func.count()).select_from(rows.subquery())).one()

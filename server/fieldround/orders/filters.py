@@ -3,15 +3,14 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Query
-from sqlalchemy import ColumnElement, Select, cast, or_
-from sqlalchemy.types import String
+from sqlalchemy import Select
 
 from fieldround.core.context import Context
 from fieldround.core.fields import SearchText
 from fieldround.core.filters import ClientWorkFilter
-from fieldround.core.records import contains_text
 from fieldround.orders.delivery import build_awaiting_condition
 from fieldround.orders.models import OrderRow, OrderStatus
+from fieldround.orders.search import build_candidate_condition, build_word_condition
 
 
 @dataclass(frozen=True)
@@ -29,17 +28,14 @@ class OrderFilter(ClientWorkFilter):
     search_text: Annotated[SearchText, Query(alias="q")] = ""
 
 
-def build_word_condition(word: str) -> ColumnElement[bool]:
-    return or_(
-        contains_text(OrderRow.client_name, word),
-        cast(OrderRow.number, String) == word.removeprefix("#"),
-    )
-
-
 def select_orders(context: Context, filters: OrderFilter) -> Select[OrderRow]:
     statement = filters.select_rows(context, OrderRow, OrderRow.date)
     if filters.awaiting_distributor_id:
         statement = statement.where(build_awaiting_condition(filters.awaiting_distributor_id))
     if filters.status:
         statement = statement.filter_by(status=filters.status)
-    return statement.where(*map(build_word_condition, filters.search_text.split()))
+    words = filters.search_text.split()
+    # One member's or one client's orders are few enough to scan.
+    if words and context.is_manager and not (filters.member_id or filters.client_id):
+        statement = statement.where(build_candidate_condition(context, words))
+    return statement.where(*map(build_word_condition, words))

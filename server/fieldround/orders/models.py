@@ -56,6 +56,8 @@ class OrderRow(DecidableRecord):
         Index(None, "member_id", "date", "ordered_at"),
         Index(None, "company_id", "date", "ordered_at"),
         Index(None, "company_id", "status", "date", "ordered_at"),
+        Index(None, "company_id", "channel", "date", "ordered_at"),
+        Index(None, "company_id", "client_name"),
         Index(None, "client_id", "date", "ordered_at"),
         Index(None, "distributor_id", "delivered_at", "status", "channel"),
         # Covers a distributor's sales by month.

@@ -3,7 +3,7 @@ from dataclasses import replace
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import Select, literal, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
 from fieldround.core.csv_export import CsvTable, Rows
@@ -70,7 +70,7 @@ def generate_batches(scopes: list[ReportScope], kind: ExportKind) -> Iterator[Ro
 def build_table(session: Session, scope: ReportScope, kind: ExportKind) -> CsvTable:
     if kind is ExportKind.SUMMARY:
         return build_summary_table(session, scope)
-    row_count = count_rows(session, select_export_rows(scope, kind).with_only_columns(literal(1)))
+    row_count = count_rows(session, select_export_rows(scope, kind))
     scopes = [scope]
     if row_count > MAX_SINGLE_BATCH_ROW_COUNT:
         dates = list_dates(scope.from_date, scope.to_date)

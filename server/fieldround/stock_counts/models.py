@@ -23,7 +23,11 @@ class StockCountRow(OwnedRecord):
     """A count of some products at a distributor, at `entered_at`. A recount is a new record."""
 
     __tablename__ = "stock_counts"
-    __table_args__ = (Index(None, "client_id", "entered_at"), Index(None, "member_id", "date"))
+    __table_args__ = (
+        Index(None, "company_id", "entered_at"),
+        Index(None, "client_id", "entered_at"),
+        Index(None, "member_id", "date"),
+    )
 
     client_id: Mapped[UUID] = mapped_column(ForeignKey("clients.id"))
     visit_id: Mapped[UUID | None] = mapped_column(ForeignKey("visits.id", ondelete="SET NULL"))

@@ -26,6 +26,9 @@ class TaskFilter:
 
 def select_tasks(context: Context, filters: TaskFilter) -> Select[TaskRow]:
     statement = select_in_scope(context, TaskRow)
+    if not filters.includes_closed_tasks:
+        # MySQL would choose it for its order, and read every closed task first.
+        statement = statement.with_hint(TaskRow, "IGNORE INDEX (ix_tasks_company_id_due)")
     if filters.statuses:
         statement = statement.where(TaskRow.status.in_(filters.statuses))
     if filters.assignee_id:

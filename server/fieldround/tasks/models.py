@@ -42,7 +42,7 @@ class TaskCommentRow(Base):
 class TaskRow(Record):
     __tablename__ = "tasks"
     __table_args__ = (
-        # With an index on the due time alone, MySQL reads every closed task to list overdue ones.
+        Index(None, "company_id", "due"),
         Index(None, "company_id", "status", "due"),
         Index(None, "assignee_id", "status", "due"),
     )

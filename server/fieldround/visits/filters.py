@@ -9,6 +9,8 @@ from fieldround.core.context import Context
 from fieldround.core.filters import TeamFilter
 from fieldround.visits.models import VisitRow, VisitStatus
 
+STATUS_INDEX_NAME = "ix_visits_company_id_status_planned_date_sequence"
+
 
 @dataclass(frozen=True)
 class VisitFilter(TeamFilter):
@@ -22,4 +24,7 @@ def select_visits(context: Context, filters: VisitFilter) -> Select[VisitRow]:
         statement = statement.filter_by(client_id=filters.client_id)
     if filters.status:
         statement = statement.filter_by(status=filters.status)
+        if context.is_manager and not (filters.member_id or filters.client_id):
+            # MySQL would read the company's visits by date, starting with all the planned ones.
+            statement = statement.with_hint(VisitRow, f"FORCE INDEX ({STATUS_INDEX_NAME})")
     return statement

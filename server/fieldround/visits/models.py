@@ -32,7 +32,7 @@ class VisitRow(OwnedRecord):
     __table_args__ = (
         Index(None, "member_id", "planned_date", "sequence"),
         Index(None, "company_id", "planned_date", "sequence"),
-        Index(None, "company_id", "status", "planned_date"),
+        Index(None, "company_id", "status", "planned_date", "sequence"),
         Index(None, "company_id", "is_off_site", "planned_date"),
         Index(None, "company_id", "start_mocked", "planned_date"),
         Index(None, "client_id", "status", "start_at"),

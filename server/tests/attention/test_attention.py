@@ -125,6 +125,13 @@ def test_mocked_latest_ping_lists_its_session(client, manager, rep):
     assert list_ids(client, manager, "mocked_location") == [session["id"]]
 
 
+def test_session_with_a_mocked_check_in_and_ping_is_listed_once(client, manager, rep):
+    session = check_in(client, rep, checkInMocked=True)
+    post_pings(client, rep, build_ping(session, "11:55", mocked=True))
+
+    assert list_ids(client, manager, "mocked_location") == [session["id"]]
+
+
 def test_unverified_visit_is_not_off_site(client, manager, rep, outlet):
     visit = create_visit(rep, outlet, start_at=NOW, is_off_site=True, start_distance_m=420)
     create_visit(rep, outlet, start_at=NOW, is_off_site=None)

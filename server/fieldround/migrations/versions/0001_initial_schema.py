@@ -302,6 +302,12 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_attendance_company_id_check_in_mocked_date"),
+        "attendance",
+        ["company_id", "check_in_mocked", "date"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_attendance_company_id_date_check_in_at"),
         "attendance",
         ["company_id", "date", "check_in_at"],
@@ -915,6 +921,7 @@ def upgrade() -> None:
         ["assignee_id", "status", "due"],
         unique=False,
     )
+    op.create_index(op.f("ix_tasks_company_id_due"), "tasks", ["company_id", "due"], unique=False)
     op.create_index(
         op.f("ix_tasks_company_id_revision"), "tasks", ["company_id", "revision"], unique=False
     )
@@ -1151,9 +1158,9 @@ def upgrade() -> None:
         op.f("ix_visits_company_id_revision"), "visits", ["company_id", "revision"], unique=False
     )
     op.create_index(
-        op.f("ix_visits_company_id_status_planned_date"),
+        op.f("ix_visits_company_id_status_planned_date_sequence"),
         "visits",
-        ["company_id", "status", "planned_date"],
+        ["company_id", "status", "planned_date", "sequence"],
         unique=False,
     )
     op.create_index(
@@ -1281,6 +1288,18 @@ def upgrade() -> None:
         op.f("ix_orders_client_id_date_ordered_at"),
         "orders",
         ["client_id", "date", "ordered_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_company_id_channel_date_ordered_at"),
+        "orders",
+        ["company_id", "channel", "date", "ordered_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_company_id_client_name"),
+        "orders",
+        ["company_id", "client_name"],
         unique=False,
     )
     op.create_index(
@@ -1419,6 +1438,12 @@ def upgrade() -> None:
         op.f("ix_stock_counts_client_id_entered_at"),
         "stock_counts",
         ["client_id", "entered_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stock_counts_company_id_entered_at"),
+        "stock_counts",
+        ["company_id", "entered_at"],
         unique=False,
     )
     op.create_index(
