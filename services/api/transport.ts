@@ -2,6 +2,8 @@ import type { NetworkAdapter } from "@/adapters/types";
 import { ApiError, type ErrorDetails, NetworkError, StorageError } from "@/services/api/errors";
 
 const DEFAULT_TIMEOUT_MS = 30_000;
+/** Counts from the response's headers. A full page of `GET /sync` can take this long at 2G speed. */
+const BODY_TIMEOUT_MS = 120_000;
 
 export type ApiRequest = {
   method: string;
@@ -37,9 +39,9 @@ export function createTransport(options: TransportOptions): Transport {
     const { method, path, headers, body, timeoutMs = DEFAULT_TIMEOUT_MS } = request;
     const controller = new AbortController();
     let timer: ReturnType<typeof setTimeout> | undefined;
-    function restartTimeout(): void {
+    function restartTimeout(durationMs = timeoutMs): void {
       clearTimeout(timer);
-      timer = setTimeout(() => controller.abort(), timeoutMs);
+      timer = setTimeout(() => controller.abort(), durationMs);
     }
     restartTimeout();
     try {
@@ -53,9 +55,12 @@ export function createTransport(options: TransportOptions): Transport {
       if (!serverTime) throw new Error(`Response ${response.status} has no X-Server-Time header`);
       onServerTime(Date.parse(serverTime));
       const { ok, status } = response;
-      if (!ok || !request.consumeBody) return { status, text: await response.text() };
-      await request.consumeBody(response, restartTimeout);
-      return { status, text: "" };
+      if (ok && request.consumeBody) {
+        await request.consumeBody(response, () => restartTimeout());
+        return { status, text: "" };
+      }
+      restartTimeout(BODY_TIMEOUT_MS);
+      return { status, text: await response.text() };
     } catch (cause) {
       if (cause instanceof StorageError) throw cause;
       onNoResponse?.();
