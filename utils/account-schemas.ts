@@ -2,9 +2,7 @@ import { z } from "zod";
 
 import { ALL_ROLES } from "@/constants/roles";
 import { deletionRequestSchema } from "@/utils/data-deletion";
-import { createNameSchema } from "@/utils/text-schemas";
-
-import { createOptionalTextSchema } from "./text-schemas";
+import { createNameSchema, createOptionalTextSchema } from "@/utils/text-schemas";
 
 const MAX_PHONE_LENGTH = 32;
 export const MIN_PASSWORD_LENGTH = 8;

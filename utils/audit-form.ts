@@ -4,8 +4,7 @@ import { MAX_CATEGORY_FACINGS, MAX_PRODUCT_FACINGS } from "@/constants/audits";
 import type { AuditLine, AuditTemplate, Product, Schemas } from "@/types/entities";
 
 import { type AuditScores, calculateScores, type LastAudit, sumFacings } from "./audits";
-import { createDecimalSchema } from "./decimal-input";
-import { roundMoney } from "./money";
+import { createDecimalSchema, createMoneySchema } from "./decimal-input";
 import { MAX_UNIT_PRICE } from "./product-form";
 
 export type AuditFields = Schemas["AuditUpdate"];
@@ -22,9 +21,7 @@ const categoryFacingsSchema = createCountSchema(MAX_CATEGORY_FACINGS);
 const shelfSchema = z.object({
   inStock: z.boolean("Choose In stock or Out."),
   facings: facingsSchema,
-  shelfPrice: createDecimalSchema({ min: 0, max: MAX_UNIT_PRICE })
-    .transform((price) => roundMoney(price))
-    .nullable(),
+  shelfPrice: createMoneySchema({ min: 0, max: MAX_UNIT_PRICE }).nullable(),
 });
 
 const formLineSchema = z.object({

@@ -1,7 +1,7 @@
 import type { Client } from "@/types/entities";
 
 import type { Pin } from "./clustering";
-import type { Coordinates } from "./distance";
+import { type Coordinates, toCoordinates } from "./distance";
 import type { SearchIndex } from "./search-index";
 
 export type PinnedClient = Client & Pin;
@@ -31,7 +31,7 @@ export function hasPin(client: Client): client is PinnedClient {
 }
 
 export function getPin(client: Client): Coordinates | null {
-  return hasPin(client) ? { lat: client.lat, lng: client.lng } : null;
+  return toCoordinates(client.lat, client.lng);
 }
 
 export function filterClients(

@@ -37,7 +37,6 @@ export function useCsvExport(): CsvExporter {
     },
     onMutate: () => setProgress(0),
     onError: (error) => showToast(describeError(error), { tone: "error" }),
-    networkMode: "always",
   });
   return { exportCsv: mutate, isExporting: isPending, progress };
 }
