@@ -1,8 +1,11 @@
 import logging
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
+from datetime import datetime
 from functools import cache
 
+from pymysql.constants import FIELD_TYPE
+from pymysql.converters import conversions
 from sqlalchemy import Engine, create_engine
 from sqlalchemy.orm import Session
 
@@ -23,11 +26,15 @@ def get_engine() -> Engine:
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_pre_ping=True,
+        # Closing a session already rolls back, so the pool need not send a second ROLLBACK.
+        pool_reset_on_return=None,
         hide_parameters=True,
         connect_args={
             "charset": "utf8mb4",
             "collation": "utf8mb4_unicode_ci",
             "sql_mode": SQL_MODE,
+            # PyMySQL's own parser uses a regular expression, and is many times slower.
+            "conv": conversions | {FIELD_TYPE.DATETIME: datetime.fromisoformat},
         },
     )
 
