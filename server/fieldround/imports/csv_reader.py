@@ -1,27 +1,36 @@
 import csv
 from collections import Counter
 from collections.abc import Iterator
+from contextlib import suppress
 from io import StringIO
 from itertools import islice
 
-from charset_normalizer import from_bytes
+import chardet
 
 from fieldround.imports.columns import ImportKind
 from fieldround.imports.errors import InvalidFileError
 from fieldround.imports.headers import count_known_headers
-from fieldround.imports.limits import HEADER_SEARCH_ROW_COUNT
+from fieldround.imports.limits import HEADER_SEARCH_ROW_COUNT, MAX_FILE_BYTES
 
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# What spreadsheet programs write. Each further candidate makes a wrong guess more likely.
+ENCODINGS = [
+    *("utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be"),
+    *("cp1250", "cp1251", "cp1252", "cp1253", "cp1254", "cp1255", "cp1256", "cp1257", "cp874"),
+    *("cp932", "cp949", "gb18030", "big5"),
+]
 DELIMITERS = ",;\t|"
 # Below `csv.field_size_limit()`, so that a sample with an unclosed quote can be parsed.
 SAMPLE_LENGTH = 64 * 1024
 
 
 def decode_text(content: bytes) -> str:
-    match = from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
-    if match is None or "\0" in str(match):
-        raise InvalidFileError("import_file_unreadable", "`file` is neither CSV text nor XLSX.")
-    return str(match)
+    detection = chardet.detect(content, include_encodings=ENCODINGS, max_bytes=MAX_FILE_BYTES)
+    if detection["encoding"]:
+        with suppress(UnicodeDecodeError):
+            text = content.decode(detection["encoding"])
+            if "\0" not in text:
+                return text
+    raise InvalidFileError("import_file_unreadable", "`file` is neither CSV text nor XLSX.")
 
 
 def score_delimiter(kind: ImportKind, sample: str, delimiter: str) -> tuple[int, int, int]:

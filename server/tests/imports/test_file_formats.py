@@ -5,6 +5,7 @@ from zipfile import ZIP_DEFLATED, ZipFile
 import pytest
 
 from fieldround.imports import limits
+from fieldround.imports.csv_reader import decode_text
 from tests.helpers import get_error
 from tests.imports.support import build_workbook, list_causes, list_counts, read_sample
 
@@ -45,6 +46,34 @@ def test_utf_8_names_in_any_script_are_kept(clients, name):
     clients.commit_file(f"Name\n{name}")
 
     assert clients.list_values("name") == [(name,)]
+
+
+@pytest.mark.parametrize(
+    ("encoding", "name"),
+    [
+        ("cp1250", "Sklep Żabka, Łódź"),
+        ("cp1251", "Продукты на Ленина"),
+        ("cp1252", "Padaria São João"),
+        ("cp1252", "Købmand Sørensen"),
+        ("cp1252", "Bodega La Peña"),
+        ("cp1252", "Tea at £4"),
+        ("cp1253", "Φαρμακείο Υγεία"),
+        ("cp1254", "Doğan Gıda"),  # noqa: RUF001
+        ("cp1256", "مخبز النور"),
+        ("shift_jis", "さくら薬局"),
+        ("gbk", "华联超市"),
+    ],
+)
+def test_a_small_file_in_a_legacy_encoding_keeps_its_names(clients, encoding, name):
+    clients.commit_file(f"Name;Code;Phone\r\n{name};C-1;555 0142\r\n".encode(encoding))
+
+    assert clients.list_values("name") == [(name,)]
+
+
+def test_the_encoding_is_detected_from_the_end_of_a_large_file():
+    text = "Name\n" + "Elm Market\n" * 50_000 + "Продукты на Ленина"
+
+    assert decode_text(text.encode("cp1251")) == text
 
 
 def test_unknown_headers_below_a_title_are_offered_for_mapping(products):
