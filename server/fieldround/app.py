@@ -1,6 +1,6 @@
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, suppress
+from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
@@ -13,6 +13,7 @@ from fieldround.core.middleware import BodyLimitMiddleware, RequestMiddleware
 from fieldround.core.settings import get_settings
 from fieldround.events.hub import EventHub
 from fieldround.mail.tasks import enqueue_mail
+from fieldround.tracking.ingest import PingQueue, commit_group
 
 
 @asynccontextmanager
@@ -21,11 +22,15 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     get_settings()
     configure_logging()
     app.state.event_hub = EventHub()
-    hub_task = asyncio.create_task(app.state.event_hub.run_forever())
+    app.state.ping_queue = PingQueue(commit_group)
+    tasks = [
+        asyncio.create_task(app.state.event_hub.run_forever()),
+        asyncio.create_task(app.state.ping_queue.run_forever()),
+    ]
     yield
-    hub_task.cancel()
-    with suppress(asyncio.CancelledError):
-        await hub_task
+    for task in tasks:
+        task.cancel()
+    await asyncio.wait(tasks)
 
 
 def create_app(mail_sender: MailSender = enqueue_mail) -> FastAPI:

@@ -18,24 +18,6 @@ IDENTITY_QUERY = (
     .where(AccountRow.id == bindparam("account_id"))
     .execution_options(populate_existing=True)
 )
-MEMBERSHIP_SUMMARY_QUERY = (
-    select(MemberRow.id, MemberRow.company_id, CompanyRow.timezone)
-    .join(AccountRow, AccountRow.id == MemberRow.account_id)
-    .join(CompanyRow, CompanyRow.id == MemberRow.company_id)
-    .where(
-        AccountRow.id == bindparam("account_id"),
-        AccountRow.erased_at.is_(None),
-        MemberRow.active,
-        ~IS_SIGN_IN_REVOKED,
-    )
-)
-
-
-@dataclass(frozen=True)
-class MembershipSummary:
-    member_id: UUID
-    company_id: UUID
-    timezone: str
 
 
 @dataclass(frozen=True)
@@ -70,15 +52,3 @@ def load_membership(
     if identity.member is None or identity.company is None:
         raise ForbiddenError("company_required", "The account belongs to no company.")
     return identity.member, identity.company
-
-
-def load_membership_summary(
-    session: Session, account_id: UUID, sign_in_id: UUID
-) -> MembershipSummary:
-    """Authorize like `load_membership`, whose three full rows cost as much as storing a ping."""
-    parameters = {"account_id": account_id, "sign_in_id": sign_in_id}
-    if row := session.connection().execute(MEMBERSHIP_SUMMARY_QUERY, parameters).one_or_none():
-        return MembershipSummary(*row)
-    # Raises the error that names the cause, unless the membership changed meanwhile.
-    member, company = load_membership(session, account_id, sign_in_id)
-    return MembershipSummary(member.id, company.id, company.timezone)

@@ -1,28 +1,23 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query, Request
 
-from fieldround.core.clock import get_now
-from fieldround.core.database import open_transaction
 from fieldround.core.fields import BusinessDate
-from fieldround.core.identity import load_membership_summary
-from fieldround.core.routing import ReadContext, render_result, run_in_transaction
+from fieldround.core.routing import ReadContext, run_in_transaction
 from fieldround.core.tokens import Claims
 from fieldround.tracking import ingest, live_positions, trails
 from fieldround.tracking.schemas import LivePositionList, PingBatch, PingBatchResult, Trail
+from fieldround.tracking.sessions import ReceivedBatch
 
 router = APIRouter(tags=["tracking"])
 
 
-@router.post("/pings", response_model=PingBatchResult)
-def create_pings(claims: Claims, body: PingBatch) -> Response:
+@router.post("/pings")
+async def create_pings(request: Request, claims: Claims, body: PingBatch) -> PingBatchResult:
     """Safe to repeat without an idempotency key, because duplicates are discarded."""
-    with open_transaction() as session:
-        sender = load_membership_summary(session, claims.account_id, claims.sign_in_id)
-        result = ingest.ingest_pings(ingest.PingContext(session, sender, get_now()), body.pings)
-    # FastAPI would validate a returned model in a second thread call.
-    return render_result(result, 200)
+    batch = ReceivedBatch(claims, body.pings)
+    return await ingest.ingest_batch(request.app.state.ping_queue, batch)
 
 
 @router.get("/live-positions")
