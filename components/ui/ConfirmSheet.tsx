@@ -9,6 +9,7 @@ import { Button } from "./Button";
 import { Sheet, type SheetControlProps } from "./Sheet";
 
 interface ConfirmSheetProps extends SheetControlProps {
+  subtitle?: string;
   message: string;
   confirmLabel: string;
   /** The caller closes the sheet, so that it can stay open while the action runs. */

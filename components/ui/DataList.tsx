@@ -25,7 +25,8 @@ import { BottomPaddingContext } from "./screen-context";
 import { useRefreshControl } from "./use-refresh-control";
 
 export interface ScrollTarget {
-  key: string;
+  /** The key of an item, or null for the footer. */
+  key: string | null;
 }
 
 export interface DataListProps<Item> {
@@ -38,7 +39,7 @@ export interface DataListProps<Item> {
   getSectionTitle?: (item: Item) => string;
   /** The list scrolls to its top when this changes, as it should after a new search. */
   scrollResetKey?: string;
-  /** Each new object scrolls to the item with that key, such as an invalid row. */
+  /** Each new object scrolls the list, for example to an invalid row. */
   scrollTarget?: ScrollTarget;
   /** Keeps a focused input in a row above the keyboard. */
   hasInputs?: boolean;
@@ -89,7 +90,8 @@ export function DataList<Item>({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
-  const scrollToKey = useEffectEvent((key: string) => {
+  const scrollToKey = useEffectEvent((key: string | null) => {
+    if (key === null) return void listRef.current?.scrollToEnd({ animated: false });
     const index = items.findIndex((item) => getKey(item) === key);
     if (index >= 0) void listRef.current?.scrollToIndex({ index });
   });

@@ -12,7 +12,7 @@ import { Touchable } from "./Touchable";
 interface ListRowProps {
   title: string;
   subtitle?: string;
-  /** Shorthand for a `leading` TintedIcon. */
+  /** Shorthand for a `leading` TintedIcon, which is left out at large font scales. */
   icon?: IconName;
   tone?: Tone;
   leading?: ReactNode;
@@ -20,6 +20,8 @@ interface ListRowProps {
   trailing?: ReactNode;
   /** A button beside the row, outside the row's own touch target. */
   action?: ReactNode;
+  /** Moves `action` under the text on a narrow phone. */
+  hasWideAction?: boolean;
   /** Extra lines under the subtitle. */
   children?: ReactNode;
   onPress?: () => void;
@@ -36,15 +38,17 @@ export function ListRow({
   leading,
   trailing,
   action,
+  hasWideAction = false,
   children,
   onPress,
   hasChevron = true,
   "aria-label": ariaLabel,
 }: ListRowProps): ReactElement {
-  const { isStacked } = useLayout();
+  const { isNarrow, isStacked } = useLayout();
+  const isActionBelow = isStacked || (hasWideAction && isNarrow);
   const content = (
     <>
-      {icon ? <TintedIcon name={icon} tone={tone} /> : leading}
+      {icon && !isStacked ? <TintedIcon name={icon} tone={tone} /> : leading}
       <View style={styles.text}>
         <AppText variant="rowTitle">{title}</AppText>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
@@ -58,7 +62,7 @@ export function ListRow({
     </>
   );
   return (
-    <View style={[styles.row, !isStacked && styles.sideBySide]}>
+    <View style={[styles.row, !isActionBelow && styles.sideBySide]}>
       {onPress ? (
         <Touchable aria-label={ariaLabel} onPress={onPress} style={styles.content}>
           {content}
@@ -66,7 +70,7 @@ export function ListRow({
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-      {action ? <View style={isStacked && styles.stackedAction}>{action}</View> : null}
+      {action ? <View style={isActionBelow && styles.stackedAction}>{action}</View> : null}
     </View>
   );
 }

@@ -32,6 +32,7 @@ export function SearchField({
       returnKeyType="search"
       autoCapitalize="none"
       autoCorrect={false}
+      maxFontSizeMultiplier={1.4}
       containerStyle={[
         { paddingRight: spacing.xs },
         isFloating && { borderColor: colors.card, boxShadow: shadows.floating },

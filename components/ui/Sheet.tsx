@@ -50,7 +50,7 @@ export function Sheet({
       aria-label={title}
       style={[styles.content, isTall && styles.tall, { paddingBottom: insets.bottom + spacing.lg }]}
     >
-      <View style={styles.header}>
+      <View style={[styles.header, !subtitle && styles.titleOnly]}>
         <View style={styles.text}>
           <AppText role="heading" variant="section">
             {title}
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     marginRight: -spacing.sm,
-    marginBottom: -spacing.xs,
   },
+  titleOnly: { marginBottom: -spacing.xs },
   text: { flex: 1 },
 });

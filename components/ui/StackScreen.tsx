@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing } from "@/constants/theme";
 import { goBack } from "@/hooks/navigation/go-back";
+import { useLayout } from "@/hooks/theme/use-layout";
 
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
@@ -12,7 +13,9 @@ import { ScreenFrame, type ScreenContentProps } from "./ScreenFrame";
 interface StackScreenProps extends ScreenContentProps {
   title: string;
   subtitle?: string;
-  /** Icon buttons or a status chip at the end of the header. */
+  /** A status chip. It moves under the title when the header is short of width. */
+  status?: ReactNode;
+  /** Icon buttons at the end of the header. */
   actions?: ReactNode;
   /** Pinned under the title: a search field, chips or a segmented control. */
   toolbar?: ReactNode;
@@ -22,12 +25,15 @@ interface StackScreenProps extends ScreenContentProps {
 export function StackScreen({
   title,
   subtitle,
+  status,
   actions,
   toolbar,
   onBack = goBack,
   ...contentProps
 }: StackScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { isNarrow, isStacked } = useLayout();
+  const isStatusBelow = isStacked || (isNarrow && Boolean(actions));
   const header = (
     <>
       <View style={styles.row}>
@@ -41,7 +47,9 @@ export function StackScreen({
               {subtitle}
             </AppText>
           ) : null}
+          {isStatusBelow && status}
         </View>
+        {!isStatusBelow && status}
         {actions ? <View style={[styles.row, styles.actions]}>{actions}</View> : null}
       </View>
       {toolbar}
