@@ -32,6 +32,7 @@ async function startFirstVisit(phone: Phone): Promise<void> {
     lat: lat! - OFFSET_FROM_PIN_DEGREES,
     lng: lng! + OFFSET_FROM_PIN_DEGREES,
   });
+  await phone.waitUntilIdle();
   await phone.setAirplaneMode(true);
   await page.getByRole("button", { name: /^Start visit to/ }).click();
   await page.getByRole("button", { name: "Check in and start" }).click();
@@ -65,6 +66,7 @@ export const REP_VISIT_SCREENS: Screen[] = [
     async prepare(phone) {
       await phone.setLocationState({ permission: "denied" });
       await pressButton(phone, "Check in");
+      await phone.waitUntilIdle();
       await pressButton(phone, "Try again");
     },
   },
@@ -104,6 +106,7 @@ export const REP_VISIT_SCREENS: Screen[] = [
     async prepare(phone) {
       await startFirstVisit(phone);
       await phone.page.getByRole("button", { name: "End visit" }).click();
+      await phone.waitUntilIdle();
       await phone.page.getByRole("radio", { name: "Rescheduled" }).click();
     },
   },

@@ -43,6 +43,8 @@ export class Phone {
       (value) => window.previewPhone.adapters.network.setAirplaneMode(value),
       isEnabled,
     );
+    // The app leaves the body of an interrupted request unread, so it may never finish.
+    if (isEnabled) this.pendingRequests.clear();
   }
 
   async setFontScale(scale: number): Promise<void> {
