@@ -13,7 +13,7 @@ import { describeError } from "@/services/api/error-messages";
 import type { OutboxItem } from "@/services/outbox/outbox-item";
 
 export default function SyncScreen(): ReactElement {
-  const { items, notices, isOnline } = useSyncStatus();
+  const { items, notices, isOnline, failedCount } = useSyncStatus();
   const actions = useSyncActions();
   const showToast = useToast();
   const [itemIdToDiscard, setItemIdToDiscard] = useState<string | null>(null);
@@ -40,6 +40,7 @@ export default function SyncScreen(): ReactElement {
           <Button
             label="Sync now"
             icon="sync"
+            variant={failedCount > 0 ? "secondary" : "primary"}
             isLoading={syncAll.isPending}
             onPress={() => syncAll.mutate()}
           />

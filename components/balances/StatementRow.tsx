@@ -8,6 +8,7 @@ import { PAYMENT_METHODS } from "@/constants/payments";
 import { useRecords } from "@/hooks/records/use-records";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useFormatters } from "@/hooks/use-company-time";
+import { joinCaption } from "@/utils/caption";
 import { describeMethod } from "@/utils/payments";
 import type { StatementEntry } from "@/utils/statement";
 
@@ -34,7 +35,7 @@ export function StatementRow({ entry }: { entry: StatementEntry }): ReactElement
       icon={method ? PAYMENT_METHODS[method].icon : "cart-outline"}
       tone={tone}
       title={orderNumber === null ? title : `${title} #${orderNumber}`}
-      subtitle={details.filter(Boolean).join(" · ")}
+      subtitle={joinCaption(details)}
       trailing={
         <>
           {kind === "payment" ? (

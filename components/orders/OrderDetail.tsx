@@ -94,18 +94,16 @@ export function OrderDetail({ order, onRefresh }: OrderDetailProps): ReactElemen
     <StackScreen
       title={getOrderTitle(order)}
       subtitle={formatMoney(order.total)}
+      status={<StatusChip label={label} tone={tone} />}
       actions={
-        <>
-          <StatusChip label={label} tone={tone} />
-          {(isDecidable || isDeliverable(order)) && (
-            <IconButton
-              icon="share-variant-outline"
-              label="Share as PDF"
-              isDisabled={isSharing}
-              onPress={shareOrder}
-            />
-          )}
-        </>
+        (isDecidable || isDeliverable(order)) && (
+          <IconButton
+            icon="share-variant-outline"
+            label="Share as PDF"
+            isDisabled={isSharing}
+            onPress={shareOrder}
+          />
+        )
       }
       footer={renderFooter()}
       onRefresh={onRefresh}

@@ -5,6 +5,7 @@ import { AppText, ListRow, RowGroup, StatusChip } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Order, OrderLine } from "@/types/entities";
+import { joinCaption } from "@/utils/caption";
 import { describeCatalogDifferences, describeTax } from "@/utils/orders";
 
 import { OrderTotalRows } from "./OrderTotalRows";
@@ -20,7 +21,7 @@ function LineRow({ line }: { line: OrderLine }): ReactElement {
   return (
     <ListRow
       title={line.name}
-      subtitle={details.filter(Boolean).join(" · ")}
+      subtitle={joinCaption(details)}
       trailing={
         <AppText variant="rowTitle" isNumeric>
           {formatMoney(line.lineTotal)}

@@ -7,6 +7,7 @@ import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useOwnerName } from "@/hooks/team/use-owner-name";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Order } from "@/types/entities";
+import { joinCaption } from "@/utils/caption";
 import { formatCount } from "@/utils/formatters";
 import { getDisplayStatus, getOrderTitle } from "@/utils/orders";
 
@@ -33,7 +34,7 @@ export function OrderRow({ order, context }: OrderRowProps): ReactElement {
       icon={isInList ? undefined : icon}
       tone={tone}
       title={isInList ? order.clientName : getOrderTitle(order)}
-      subtitle={details.filter(Boolean).join(" · ")}
+      subtitle={joinCaption(details)}
       trailing={
         <>
           <AppText variant="rowTitle" isNumeric>

@@ -47,6 +47,7 @@ export function PaymentAmountFields({ form, balance }: PaymentAmountFieldsProps)
         unit={currency}
         placeholder="0"
         autoFocus
+        maxFontSizeMultiplier={1.4}
         style={styles.amount}
         hint={
           balance && amount ? describeRemainder(balance.amountDue, amount, formatters) : undefined

@@ -46,26 +46,28 @@ export function PaymentDetail({ payment, onRefresh }: PaymentDetailProps): React
     if (await voidPayment(payment, reason)) setIsVoiding(false);
   }
 
+  function renderFooter(): ReactElement {
+    if (isCorrectable) {
+      return (
+        <Button label="Correct payment" onPress={() => router.push(`/payments/${id}/correct`)} />
+      );
+    }
+    const shareProps = { label: "Share receipt", isLoading: isSharing, onPress: shareReceipt };
+    if (!isOwnToday) return <Button {...shareProps} icon="share-variant-outline" />;
+    return (
+      <ButtonRow>
+        <Button {...shareProps} variant="secondary" />
+        <Button label="Done" onPress={goBack} />
+      </ButtonRow>
+    );
+  }
+
   return (
     <StackScreen
       title="Payment"
       subtitle={`Receipt ${getReceiptNumber(payment)}`}
-      actions={isVoided && <StatusChip label="Voided" tone="danger" />}
-      footer={
-        isCorrectable ? (
-          <Button label="Correct payment" onPress={() => router.push(`/payments/${id}/correct`)} />
-        ) : (
-          <ButtonRow>
-            <Button
-              label="Share receipt"
-              variant={isOwnToday ? "secondary" : "primary"}
-              isLoading={isSharing}
-              onPress={shareReceipt}
-            />
-            {isOwnToday && <Button label="Done" onPress={() => goBack()} />}
-          </ButtonRow>
-        )
-      }
+      status={isVoided && <StatusChip label="Voided" tone="danger" />}
+      footer={renderFooter()}
       onRefresh={onRefresh}
     >
       {refusal ? <Banner tone="danger" message={refusal} /> : null}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
 
+import { RestoredDraftBanner } from "@/components/forms/RestoredDraftBanner";
 import { PhotoField } from "@/components/photos";
 import { Banner, Button, ChoiceField, ConfirmSheet, StackScreen, TextField } from "@/components/ui";
 import { listOptions } from "@/components/ui/list-options";
@@ -33,11 +34,12 @@ export function PaymentForm(props: PaymentFormProps): ReactElement {
   const balance = useBalance(clientId, refusedPayment?.id);
   const refusal = useRefusal(refusedPayment?.id ?? "");
   const [defaultValues] = useState(() => getPaymentFormValues(refusedPayment));
-  const { form, clearDraft } = useDraftForm({
+  const draftForm = useDraftForm({
     draftKey: refusedPayment ? `payment/${refusedPayment.id}` : `payment/new/${clientId}`,
     schema: paymentFormSchema,
     defaultValues,
   });
+  const { form, clearDraft } = draftForm;
   const { control, handleSubmit } = form;
   const method = useWatch({ control, name: "method" });
   const [fieldsToConfirm, setFieldsToConfirm] = useState<PaymentFields | null>(null);
@@ -68,6 +70,7 @@ export function PaymentForm(props: PaymentFormProps): ReactElement {
       }
     >
       {refusal ? <Banner tone="danger" message={refusal} /> : null}
+      <RestoredDraftBanner draftForm={draftForm} />
       <PaymentAmountFields form={form} balance={balance} />
       <ChoiceField control={control} name="method" label="Method" options={METHOD_OPTIONS} />
       <TextField

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 
+import { RestoredDraftBanner } from "@/components/forms/RestoredDraftBanner";
 import {
   AppText,
   Banner,
@@ -38,7 +39,8 @@ export function StockCountForm({
   visit: Visit;
   levels: StockLevels;
 }): ReactElement {
-  const { texts, isRestored, setText, resetForm, clearDraft } = useStockCountForm(visit);
+  const draftForm = useStockCountForm(visit);
+  const { texts, isDraftRestored, setText, clearDraft } = draftForm;
   const { createStockCount } = useStockCountActions();
   const [view, setView] = useState<CountView>(levels.size > 0 ? "stocked" : "all");
   const [query, setQuery] = useState("");
@@ -122,15 +124,7 @@ export function StockCountForm({
         )}
         scrollResetKey={`${view}/${query}`}
         scrollTarget={scrollTarget}
-        header={
-          isRestored && (
-            <Banner
-              icon="history"
-              message="Your unsaved count is back."
-              action={{ label: "Start over", onPress: resetForm }}
-            />
-          )
-        }
+        header={isDraftRestored && <RestoredDraftBanner draftForm={draftForm} />}
         empty={
           view === "all"
             ? EMPTY_CATALOG_STATE

@@ -23,6 +23,7 @@ export function DiscardSheet({
       isOpen
       onClose={onClose}
       title={`Discard “${item.label.title}”?`}
+      subtitle={item.label.detail}
       message="It will be removed from this phone and never sent. You can't undo this."
       confirmLabel={dependents.length > 0 ? `Discard all ${dependents.length + 1}` : "Discard"}
       cancelLabel="Keep it"

@@ -50,5 +50,5 @@ export function DayFigures(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.lg, rowGap: spacing.md },
 });

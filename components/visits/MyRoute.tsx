@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, useMemo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { RouteMap } from "@/components/route/RouteMap";
@@ -18,6 +18,8 @@ import { StartVisitSheets } from "./StartVisitSheets";
 import { VisitRow } from "./VisitRow";
 
 const MAP_HEIGHT_RATIO = 0.3;
+/** The rows that fit under the map without scrolling. */
+const VISIBLE_ROW_COUNT = 4;
 
 /** One of the member's own days, as a map above the list of its visits. */
 export function MyRoute({ date }: { date: string }): ReactElement {
@@ -27,6 +29,10 @@ export function MyRoute({ date }: { date: string }): ReactElement {
   const starter = useStartVisit();
   const routeStops = stops.filter(({ number }) => number !== null);
   const distanceM = getRouteDistanceM(routeStops);
+
+  const isCurrentStopHidden = currentStop && stops.indexOf(currentStop) >= VISIBLE_ROW_COUNT;
+  const targetKey = isCurrentStopHidden ? currentStop.visit.id : undefined;
+  const scrollTarget = useMemo(() => (targetKey ? { key: targetKey } : undefined), [targetKey]);
 
   const summary = stops.length > 0 && (
     <View style={styles.summary}>
@@ -57,6 +63,7 @@ export function MyRoute({ date }: { date: string }): ReactElement {
         }
         header={summary}
         scrollResetKey={date}
+        scrollTarget={scrollTarget}
         empty={{
           icon: "map-marker-path",
           title: "No visits on this day",

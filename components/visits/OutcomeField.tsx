@@ -59,7 +59,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.border,
   },
-  stacked: { flexBasis: "100%" },
+  stacked: { flexBasis: "100%", flexDirection: "row" },
   selected: { borderColor: colors.accent },
   checkMark: { position: "absolute", top: spacing.sm, right: spacing.sm },
 }));

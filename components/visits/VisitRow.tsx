@@ -3,8 +3,9 @@ import type { ReactElement, ReactNode } from "react";
 
 import { useVisitOrderTotal } from "@/hooks/orders/use-visit-order-total";
 import { StopBadge } from "@/components/route/StopBadge";
-import { ListRow } from "@/components/ui";
+import { AppText, ListRow } from "@/components/ui";
 import { useFormatters } from "@/hooks/use-company-time";
+import { joinCaption } from "@/utils/caption";
 import { type Coordinates, getDistanceM } from "@/utils/distance";
 import type { Formatters } from "@/utils/formatters";
 import type { RouteStop } from "@/utils/route-plan";
@@ -12,8 +13,6 @@ import { isRemaining } from "@/utils/visits";
 
 import { VisitFlags } from "./VisitFlags";
 import { VisitStatusChip } from "./VisitStatusChip";
-
-const NO_BREAK_SPACE = "\u00A0";
 
 interface VisitRowProps {
   stop: RouteStop;
@@ -24,41 +23,40 @@ interface VisitRowProps {
   action?: ReactNode;
 }
 
-function describeStop(
-  { visit, client, pin }: RouteStop,
+/** The times of a started visit, or else its plan time and its distance from `position`. */
+function describeTiming(
+  { visit, pin }: RouteStop,
   position: Coordinates | null | undefined,
   { formatTime, formatWallClockTime, formatDistance }: Formatters,
 ): string {
   const { startAt, endAt, plannedTime } = visit;
   if (startAt && endAt) return `${formatTime(startAt)} to ${formatTime(endAt)}`;
   if (startAt) return `Started ${formatTime(startAt)}`;
-  return [
+  return joinCaption([
     plannedTime && formatWallClockTime(plannedTime),
-    client?.address.split(",")[0],
-    isRemaining(visit) &&
-      position &&
-      pin &&
-      formatDistance(getDistanceM(position, pin)).replace(" ", NO_BREAK_SPACE),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+    isRemaining(visit) && position && pin && formatDistance(getDistanceM(position, pin)),
+  ]);
 }
 
-/** Opens the visit. */
+/** Opens the visit. A highlighted row has its street on a second line, beside `action`. */
 export function VisitRow({ stop, position, isHighlighted, action }: VisitRowProps): ReactElement {
   const formatters = useFormatters();
   const { visit } = stop;
   const orderTotal = useVisitOrderTotal(visit.id);
-  const amountSuffix = orderTotal === null ? "" : ` · ${formatters.formatMoney(orderTotal)}`;
+  const timing = describeTiming(stop, position, formatters);
+  const amount = orderTotal !== null && formatters.formatMoney(orderTotal);
+  const street = !visit.startAt && stop.client?.address.split(",")[0];
   return (
     <ListRow
       title={visit.clientName}
-      subtitle={describeStop(stop, position, formatters) + amountSuffix}
+      subtitle={joinCaption([timing, amount, !isHighlighted && street])}
       leading={<StopBadge stop={stop} isHighlighted={isHighlighted} />}
       trailing={!action && !isRemaining(visit) && <VisitStatusChip visit={visit} />}
       action={action}
+      hasWideAction
       onPress={() => router.push(`/visits/${visit.id}`)}
     >
+      {isHighlighted && street ? <AppText variant="caption">{street}</AppText> : null}
       <VisitFlags visit={visit} />
     </ListRow>
   );

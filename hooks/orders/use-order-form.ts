@@ -7,9 +7,9 @@ import { addMissingLines, type OrderFormValues } from "@/utils/order-form";
 interface OrderForm {
   store: OrderFormStore;
   /** True when the form opened with unsaved input in place of `initialValues`. */
-  isRestored: boolean;
+  isDraftRestored: boolean;
   /** Discards the unsaved input and returns to `initialValues`. */
-  resetForm(): void;
+  discardDraft(): void;
   /** Call it after the order is saved. A later change, such as from a blur, is not stored. */
   closeForm(): void;
 }
@@ -24,7 +24,7 @@ export function useOrderForm(
   const [store] = useState(() =>
     createOrderFormStore(storedValue ? addMissingLines(storedValue, addedLines) : initialValues),
   );
-  const [isRestored, setIsRestored] = useState(storedValue !== undefined);
+  const [isDraftRestored, setIsDraftRestored] = useState(storedValue !== undefined);
   const isClosedRef = useRef(false);
 
   useEffect(
@@ -37,10 +37,10 @@ export function useOrderForm(
     [store, saveDraft, clearDraft],
   );
 
-  function resetForm(): void {
+  function discardDraft(): void {
     store.setState(initialValues);
     clearDraft();
-    setIsRestored(false);
+    setIsDraftRestored(false);
   }
 
   function closeForm(): void {
@@ -48,5 +48,5 @@ export function useOrderForm(
     clearDraft();
   }
 
-  return { store, isRestored, resetForm, closeForm };
+  return { store, isDraftRestored, discardDraft, closeForm };
 }

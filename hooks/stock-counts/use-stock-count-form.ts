@@ -8,9 +8,9 @@ import type { CountTexts } from "@/utils/stock-count-form";
 interface StockCountForm {
   texts: CountTexts;
   /** True when the form opened with unsaved input. */
-  isRestored: boolean;
+  isDraftRestored: boolean;
   setText(productId: string, text: string): void;
-  resetForm(): void;
+  discardDraft(): void;
   /** Call it after the count is saved. */
   clearDraft(): void;
 }
@@ -22,7 +22,7 @@ export function useStockCountForm(visit: Visit): StockCountForm {
   const draftKey = `stock-count/${visit.clientId}/${getDate(visit.startAt ?? visit.enteredAt)}`;
   const { storedValue, saveDraft, clearDraft } = useDraft<CountTexts>(draftKey);
   const [texts, setTexts] = useState(storedValue ?? {});
-  const [isRestored, setIsRestored] = useState(storedValue !== undefined);
+  const [isDraftRestored, setIsDraftRestored] = useState(storedValue !== undefined);
 
   function setText(productId: string, text: string): void {
     const nextTexts = { ...texts, [productId]: text };
@@ -31,11 +31,11 @@ export function useStockCountForm(visit: Visit): StockCountForm {
     else clearDraft();
   }
 
-  function resetForm(): void {
+  function discardDraft(): void {
     setTexts({});
-    setIsRestored(false);
+    setIsDraftRestored(false);
     clearDraft();
   }
 
-  return { texts, isRestored, setText, resetForm, clearDraft };
+  return { texts, isDraftRestored, setText, discardDraft, clearDraft };
 }

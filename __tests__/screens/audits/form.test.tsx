@@ -151,6 +151,19 @@ test("unfinished input returns with its own products after a template change", a
   expect(screen.queryByText(QUESTION.text)).toBeNull();
 });
 
+test("Discard replaces unfinished input with the current template", async () => {
+  const app = await openForm();
+  await chooseToggleOption("Oat bar", "Out");
+  await pressButton("Back");
+  await replaceTemplate(app, { productIds: TEMPLATE.productIds.slice(0, 1) });
+  await pressButton("Shelf audit");
+
+  await pressButton("Discard");
+
+  expect(screen.getByLabelText("Checked: 0 of 1")).toBeOnTheScreen();
+  expect(screen.queryByText("Oat bar")).toBeNull();
+});
+
 test("a client type without a template has no Shelf audit tile", async () => {
   await renderAudits({ records: { clients: [{ ...CLIENT, type: "clinic" }] } });
   expect(screen.getByRole("button", { name: "New order" })).toBeOnTheScreen();

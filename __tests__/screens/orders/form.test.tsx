@@ -128,9 +128,9 @@ describe("an order that was left unsaved", () => {
     expect(screen.queryByText(/^Finish your order/)).toBeNull();
   });
 
-  test("is no longer offered after Start over", async () => {
+  test("is no longer offered after Discard", async () => {
     await reopenOrder();
-    await pressButton("Start over");
+    await pressButton("Discard");
     await pressButton("Back");
     expect(screen.queryByText(/^Finish your order/)).toBeNull();
   });

@@ -1,5 +1,6 @@
 import { act, screen } from "expo-router/testing-library";
 
+import { advanceAppTime } from "@/__tests__/support/render-app";
 import { pressButton } from "@/__tests__/support/user-actions";
 import {
   COMPLETED,
@@ -35,10 +36,13 @@ test("only the next visit has a Start button", async () => {
 
 test("a remaining visit shows its plan time, address and distance", async () => {
   await renderVisits({
-    stops: [{ name: "Shop A", distanceM: 140, visit: { plannedTime: "11:45" } }],
+    stops: [
+      { name: "Shop B" },
+      { name: "Shop A", distanceM: 140, visit: { plannedTime: "11:45" } },
+    ],
   });
 
-  expect(screen.getByText(/^11:45.* · 18 Maple Street · 140 m$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^11:45.* · 140 m · 18 Maple Street$/)).toBeOnTheScreen();
 });
 
 test("progress leaves out cancelled visits and counts unplanned ones beside it", async () => {
@@ -63,6 +67,18 @@ test("a long day shows the visits around the next one, and links to all", async 
 
   expect(listShownNames()).toEqual(["Shop 20", "Shop 21", "Shop 22", "Shop 23", "Shop 24"]);
   expect(screen.getByRole("button", { name: "See all 35 visits" })).toBeOnTheScreen();
+});
+
+test("My route opens at the next visit of a long day", async () => {
+  const stops = Array.from({ length: 60 }, (_, index) => ({
+    name: `Shop ${index + 1}`,
+    visit: index < 45 ? COMPLETED : {},
+  }));
+
+  await renderVisits({ stops, route: "/my-route" });
+  await advanceAppTime(500);
+
+  expect(screen.getByRole("button", { name: "Start visit to Shop 46" })).toBeOnTheScreen();
 });
 
 test("Shorten route works offline and names the distance saved", async () => {

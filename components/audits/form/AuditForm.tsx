@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import type { FieldErrors } from "react-hook-form";
 import type { TextInput } from "react-native";
 
+import { RestoredDraftBanner } from "@/components/forms/RestoredDraftBanner";
 import { PhotoListField } from "@/components/photos";
 import { DataList, type ScrollTarget, SectionHeader, StackScreen } from "@/components/ui";
 import { useDraftForm } from "@/hooks/forms/use-draft-form";
@@ -19,6 +20,7 @@ interface AuditFormProps {
   draftKey: string;
   /** Read once, so that a sync does not change the products or questions of an open form. */
   initialValues: AuditFormValues;
+  /** A banner about `initialValues`. It is hidden while restored input replaces them. */
   notice: ReactNode;
   submitLabel: string;
   /** Resolves to the audit's id, or to null if it was not saved. */
@@ -30,14 +32,12 @@ export function AuditForm(props: AuditFormProps): ReactElement {
   const { title, clientName, draftKey, initialValues, notice, submitLabel, onSave, onSaved } =
     props;
   const [defaultValues] = useState(initialValues);
-  const { form, clearDraft } = useDraftForm({
-    draftKey,
-    schema: auditSchema,
-    defaultValues,
-  });
+  const draftForm = useDraftForm({ draftKey, schema: auditSchema, defaultValues });
+  const { form, isDraftRestored, clearDraft } = draftForm;
   const { control, getValues, handleSubmit } = form;
   // A restored draft can hold the products and questions of an older template.
-  const [{ lines, answers }] = useState(() => getValues());
+  const [restoredValues] = useState(() => getValues());
+  const { lines, answers } = isDraftRestored ? restoredValues : defaultValues;
   const [scrollTarget, setScrollTarget] = useState<ScrollTarget>();
   const [totalInput, setTotalInput] = useState<TextInput | null>();
 
@@ -48,11 +48,11 @@ export function AuditForm(props: AuditFormProps): ReactElement {
     onSaved(auditId);
   }
 
-  /** The form cannot focus an unmounted row or a toggle. Questions follow the last product. */
+  /** The form cannot focus an unmounted row or a toggle. The questions are in the footer. */
   function showFirstError(errors: FieldErrors<AuditFormValues>): void {
     if (!errors.lines && errors.categoryFacings) return totalInput?.focus();
-    const line = lines.find((_, index) => errors.lines?.[index]) ?? lines.at(-1);
-    setScrollTarget(line && { key: line.productId });
+    const line = lines.find((_, index) => errors.lines?.[index]);
+    setScrollTarget({ key: line?.productId ?? null });
   }
 
   return (
@@ -79,7 +79,7 @@ export function AuditForm(props: AuditFormProps): ReactElement {
         scrollTarget={scrollTarget}
         header={
           <>
-            {notice}
+            {isDraftRestored ? <RestoredDraftBanner draftForm={draftForm} /> : notice}
             <AuditProductsHeader form={form} />
           </>
         }

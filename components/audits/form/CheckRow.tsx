@@ -30,5 +30,5 @@ export function CheckRow({ title, toggle, errorMessage, children }: CheckRowProp
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingVertical: spacing.md },
   header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
-  title: { flex: 1, minWidth: "40%" },
+  title: { flex: 1, minWidth: "48%" },
 });

@@ -44,7 +44,7 @@ function DiscountForm({ line, onApply }: DiscountFormProps): ReactElement {
           <Button
             key={discountPct}
             label={formatPercent(discountPct)}
-            variant="tinted"
+            variant={Number(discountPct) === currentPct ? "primary" : "tinted"}
             size="compact"
             style={{ paddingHorizontal: 0 }}
             onPress={() => onApply(discountPct)}

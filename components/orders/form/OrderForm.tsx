@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 
-import { Banner, IconButton, type ScrollTarget, SearchField, StackScreen } from "@/components/ui";
+import { RestoredDraftBanner } from "@/components/forms/RestoredDraftBanner";
+import { IconButton, type ScrollTarget, SearchField, StackScreen } from "@/components/ui";
 import { goBack } from "@/hooks/navigation/go-back";
 import { useOrderForm } from "@/hooks/orders/use-order-form";
 import type { ProductView } from "@/hooks/orders/use-order-products";
@@ -31,11 +32,8 @@ interface OrderFormProps {
 export function OrderForm(props: OrderFormProps): ReactElement {
   const { title, clientName, draftKey, initialValues, boughtProductIds, notice, actions } = props;
   const formatters = useFormatters();
-  const { store, isRestored, resetForm, closeForm } = useOrderForm(
-    draftKey,
-    initialValues,
-    props.addedLines,
-  );
+  const draftForm = useOrderForm(draftKey, initialValues, props.addedLines);
+  const { store, isDraftRestored, closeForm } = draftForm;
   const [view, setView] = useState<ProductView>(() => {
     if (store.getState().lines.length > 0) return "order";
     return boughtProductIds.length > 0 ? "bought" : "all";
@@ -70,13 +68,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
     }
   }
 
-  const restoredNotice = (
-    <Banner
-      icon="history"
-      message="Your unsaved changes are back."
-      action={{ label: "Start over", onPress: resetForm }}
-    />
-  );
+  const header = isDraftRestored ? <RestoredDraftBanner draftForm={draftForm} /> : notice;
   return (
     <StackScreen
       title={title}
@@ -119,7 +111,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
         query={query}
         boughtProductIds={boughtProductIds}
         scrollTarget={scrollTarget}
-        header={query ? null : isRestored ? restoredNotice : notice}
+        header={query ? null : header}
         footer={view === "order" && <NoteRow store={store} onPress={() => setIsNoteOpen(true)} />}
         onShowAll={() => showView("all")}
       />

@@ -42,7 +42,7 @@ export function OrderFormFooter({
   onSave,
 }: OrderFormFooterProps): ReactElement {
   const formatters = useFormatters();
-  const { isStacked } = useLayout();
+  const { isShort, isStacked } = useLayout();
 
   const errorMessage = useStore(
     store,
@@ -56,7 +56,7 @@ export function OrderFormFooter({
       ) : (
         <LiveCreditWarning clientId={clientId} store={store} />
       )}
-      <LiveTotals store={store} isBrief={isStacked} />
+      <LiveTotals store={store} isBrief={isShort || isStacked} />
       <View style={isStacked ? styles.column : styles.row}>
         <Button
           label="Save draft"

@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { AppText, FieldError, StatusChip, Touchable } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
 import { findLine, type OrderFormStore } from "@/hooks/orders/order-form-store";
+import { useLayout } from "@/hooks/theme/use-layout";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { StockLevel } from "@/types/entities";
 import { type FormLine, type OfferedProduct, parseQty } from "@/utils/order-form";
@@ -27,6 +28,7 @@ interface OrderLineRowProps {
 export function OrderLineRow(props: OrderLineRowProps): ReactElement {
   const { store, product, stockLevel, isTakenFromStock, onEditDiscount } = props;
   const formatters = useFormatters();
+  const { isStacked } = useLayout();
   const { productId } = product;
   const line = useStore(store, (state) => findLine(state, productId));
   const isFocusRequested = useStore(store, (state) => state.focusProductId === productId);
@@ -45,7 +47,7 @@ export function OrderLineRow(props: OrderLineRowProps): ReactElement {
   return (
     <View role="group" aria-label={name} style={styles.row}>
       <View style={styles.line}>
-        <AppText variant="rowTitle" style={styles.name}>
+        <AppText variant="rowTitle" style={isStacked ? styles.stackedName : styles.name}>
           {name}
         </AppText>
         {line && qty ? (
@@ -93,6 +95,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm, maxWidth: "100%" },
   centered: { alignItems: "center" },
   name: { flex: 1, minWidth: "50%" },
+  stackedName: { width: "100%" },
   price: { flex: 1, minWidth: 88 },
   end: { marginLeft: "auto" },
   discount: { minHeight: sizes.touchTarget, justifyContent: "center" },

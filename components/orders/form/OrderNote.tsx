@@ -49,7 +49,6 @@ function NoteInput({ store }: NoteProps): ReactElement {
       onChangeText={(note) => store.setState({ note })}
       maxLength={MAX_ORDER_NOTE_LENGTH}
       multiline
-      autoFocus
     />
   );
 }

@@ -13,6 +13,7 @@ import { useToday } from "@/hooks/use-company-time";
 import { useMyVisits } from "@/hooks/visits/use-my-visits";
 import { useStartVisit } from "@/hooks/visits/use-start-visit";
 import type { Client, Visit } from "@/types/entities";
+import { joinCaption } from "@/utils/caption";
 import { canStart } from "@/utils/visits";
 
 import { VisitSections } from "./VisitSections";
@@ -24,7 +25,7 @@ function useSubtitle(visit: Visit, client: Client | undefined): string {
   const routeVisits = dayVisits.filter(({ status }) => status !== "cancelled");
   const index = routeVisits.findIndex(({ id }) => id === visit.id);
   const detail = index < 0 ? owner?.name : `Visit ${index + 1} of ${routeVisits.length}`;
-  return [client && CLIENT_TYPES[client.type].label, detail].filter(Boolean).join(" · ");
+  return joinCaption([client && CLIENT_TYPES[client.type].label, detail]);
 }
 
 interface VisitDetailProps {
@@ -64,7 +65,7 @@ export function VisitDetail({ visit, onRefresh }: VisitDetailProps): ReactElemen
     <StackScreen
       title={visit.clientName}
       subtitle={subtitle}
-      actions={<VisitStatusChip visit={visit} />}
+      status={<VisitStatusChip visit={visit} />}
       footer={isOwn && renderMainAction()}
       onRefresh={onRefresh}
     >
