@@ -5,7 +5,7 @@ from typing import Any
 from celery import Celery, Task
 from celery.schedules import crontab
 
-from fieldround.core.redis import TIMEOUT_SECONDS, get_redis_prefix
+from fieldround.core.redis import get_redis_prefix
 from fieldround.core.settings import get_settings
 
 
@@ -14,7 +14,7 @@ def build_celery_settings() -> dict[str, Any]:
         "broker_url": get_settings().redis_url,
         "broker_transport_options": {
             "global_keyprefix": get_redis_prefix(),
-            "socket_connect_timeout": TIMEOUT_SECONDS,
+            "socket_connect_timeout": get_settings().redis_timeout_seconds,
             # A request that enqueues a job must not wait for Redis. Workers still reconnect.
             "max_retries": 0,
         },

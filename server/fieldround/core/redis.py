@@ -7,16 +7,15 @@ from sqlalchemy import make_url
 
 from fieldround.core.settings import get_settings
 
-TIMEOUT_SECONDS = 0.5
-
 
 @cache
 def get_redis() -> Redis:
     """Return a client that fails fast, since requests succeed without Redis."""
+    settings = get_settings()
     return Redis.from_url(
-        get_settings().redis_url,
-        socket_connect_timeout=TIMEOUT_SECONDS,
-        socket_timeout=TIMEOUT_SECONDS,
+        settings.redis_url,
+        socket_connect_timeout=settings.redis_timeout_seconds,
+        socket_timeout=settings.redis_timeout_seconds,
         retry=Retry(NoBackoff(), retries=1),
     )
 

@@ -14,6 +14,8 @@ class Settings(BaseSettings):
     database_url: str
     database_pool_size: int = 10
     redis_url: str = "redis://127.0.0.1:6379/0"
+    # The longest that a request waits for Redis before it continues without it.
+    redis_timeout_seconds: float = 0.5
     # Uploaded photos. Every API process must see the same directory.
     media_directory: Path = Path("var/media")
 

@@ -12,7 +12,6 @@ from sqlalchemy import select
 
 from fieldround.core.database import open_transaction
 from fieldround.core.events import CompanyEvent, get_event_channel
-from fieldround.core.redis import TIMEOUT_SECONDS
 from fieldround.core.scope import AccessScope, load_access_scope
 from fieldround.core.settings import get_settings
 from fieldround.events.subscriber import CLOSE_FORBIDDEN, CLOSE_TRY_AGAIN_LATER, Subscriber
@@ -68,7 +67,7 @@ class EventHub:
     async def listen_to_channel(self) -> None:
         client = Redis.from_url(
             get_settings().redis_url,
-            socket_connect_timeout=TIMEOUT_SECONDS,
+            socket_connect_timeout=get_settings().redis_timeout_seconds,
             health_check_interval=HEALTH_CHECK_INTERVAL_SECONDS,
             retry=Retry(NoBackoff(), retries=0),
         )

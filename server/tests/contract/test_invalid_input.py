@@ -1,7 +1,7 @@
 """Changes one field of a valid request at a time, so that the value reaches the code behind it."""
 
 import pytest
-from hypothesis import HealthCheck, given, settings
+from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from tests.contract.examples import EXAMPLES
@@ -34,12 +34,7 @@ def test_no_boundary_value_causes_a_server_error(sandbox, dataset, name):
 
 
 @pytest.mark.parametrize("name", OPERATIONS_WITH_INPUT)
-@settings(
-    max_examples=EXAMPLES_PER_OPERATION,
-    derandomize=True,
-    deadline=None,
-    suppress_health_check=[HealthCheck.too_slow],
-)
+@settings(max_examples=EXAMPLES_PER_OPERATION)
 @given(data=st.data())
 def test_no_arbitrary_value_causes_a_server_error(sandbox, dataset, name, data):
     location = data.draw(st.sampled_from([field.location for field in OPERATIONS[name].fields]))
