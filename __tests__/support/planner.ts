@@ -5,24 +5,24 @@ import { buildMember } from "./records";
 import { renderApp } from "./render-app";
 import { buildVisit } from "./visit-records";
 
-export const amara = buildMember({ name: "Amara Obi" });
-export const dev = buildMember({ name: "Dev Kapoor" });
+export const AMARA = buildMember({ name: "Amara Obi" });
+export const DEV = buildMember({ name: "Dev Kapoor" });
 
 /** On a meridian, 1.1 km apart, in the order Alder, Cedar, Birch. */
-export const alder = buildClient({ name: "Alder Market", lat: 40.7 });
-export const birch = buildClient({ name: "Birch Pharmacy", lat: 40.72 });
-export const cedar = buildClient({ name: "Cedar Grocers", lat: 40.71 });
+export const ALDER = buildClient({ name: "Alder Market", lat: 40.7 });
+export const BIRCH = buildClient({ name: "Birch Pharmacy", lat: 40.72 });
+export const CEDAR = buildClient({ name: "Cedar Grocers", lat: 40.71 });
 
 /** Amara's Monday: Alder, Birch, Cedar. */
-export const visits = [alder, birch, cedar].map((client, index) =>
-  buildVisit(amara, client, { sequence: index + 1 }),
+export const visits = [ALDER, BIRCH, CEDAR].map((client, index) =>
+  buildVisit(AMARA, client, { sequence: index + 1 }),
 );
 
 export function renderManagerApp(route, records = {}, options = {}) {
   return renderApp({
     role: "manager",
     route,
-    records: { members: [amara, dev], clients: [alder, birch, cedar], visits, ...records },
+    records: { members: [AMARA, DEV], clients: [ALDER, BIRCH, CEDAR], visits, ...records },
     ...options,
   });
 }

@@ -9,7 +9,6 @@ import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Attendance } from "@/types/entities";
 
-import { AttendanceStatusChip } from "./AttendanceStatusChip";
 import { CorrectionHistory } from "./CorrectionHistory";
 import { SessionHours } from "./SessionHours";
 import { SessionTimes } from "./SessionTimes";
@@ -29,7 +28,7 @@ export function AttendanceDetail({ session, onRefresh }: AttendanceDetailProps):
     <StackScreen
       title={members.get(session.memberId)?.name ?? "Attendance"}
       subtitle={formatDate(session.date, "full")}
-      actions={<AttendanceStatusChip status={session.status} />}
+
       onRefresh={onRefresh}
       footer={
         canCorrect && (

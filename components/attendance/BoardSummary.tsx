@@ -16,7 +16,7 @@ export function BoardSummary({ days }: { days: readonly MemberDay[] }): ReactEle
         label="Present"
         value={`${presentCount} of ${days.length}`}
       />
-      <MetricTile icon="clock-outline" label="Hours worked" value={formatHours(totalHours)} />
+      <MetricTile icon="clock-outline" label="Hours" value={formatHours(totalHours)} />
     </TileRow>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { UnsentChip } from "@/components/sync/UnsentChip";
 import { AppText, Avatar, ListRow, StatusChip } from "@/components/ui";
+import { useTerritoryName } from "@/hooks/territories/use-territory-name";
 import { useFormatters } from "@/hooks/use-company-time";
 import { formatSessionTimes } from "@/utils/attendance";
 import type { MemberDay } from "@/utils/attendance-board";
@@ -19,12 +20,14 @@ export function MemberDayRow({ day, isToday, onPress }: MemberDayRowProps): Reac
   const { member, sessions, hours, status } = day;
   const { formatHours, formatTime } = useFormatters();
 
+  const territoryName = useTerritoryName(member.territoryId);
+
   if (status === null) {
     return (
       <ListRow
         leading={<Avatar name={member.name} size={40} tone="neutral" />}
         title={member.name}
-        subtitle="No check-in"
+        subtitle={territoryName}
         trailing={
           isToday ? <StatusChip label="Off duty" /> : <StatusChip label="Absent" tone="danger" />
         }

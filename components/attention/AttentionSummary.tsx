@@ -20,11 +20,12 @@ export function AttentionSummary(): ReactElement {
   const { formatNumber } = useFormatters();
   const count = countAttentionItems(groups ?? []);
   const isClear = groups?.length === 0;
+  const loadedTone = isClear ? "success" : "warning";
   return (
     <RowGroup>
       <ListRow
         icon={isClear ? "check-circle-outline" : "alert-circle-outline"}
-        tone={isClear ? "success" : "warning"}
+        tone={groups ? loadedTone : "neutral"}
         title="Needs attention"
         subtitle={groups ? describeGroups(groups) : "What to look at today"}
         trailing={count > 0 && <StatusChip label={formatNumber(count)} tone="warning" />}

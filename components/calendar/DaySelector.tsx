@@ -6,6 +6,9 @@ import { radius, sizes, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/theme/use-theme";
 import { useFormatters, useToday } from "@/hooks/use-company-time";
 
+/** The row is pinned above a list, which needs the height. */
+const MAX_FONT_SCALE = 1.4;
+
 interface DaySelectorProps {
   /** Company dates, in ascending order. */
   dates: readonly string[];
@@ -63,14 +66,28 @@ export function DaySelector({
             onPress={() => onChange(date)}
             style={[styles.day, isSelected && styles.selected]}
           >
-            <AppText variant="caption" color={secondaryColor}>
+            <AppText
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              variant="caption"
+              color={secondaryColor}
+            >
               {formatDate(date, "weekday")}
             </AppText>
-            <AppText variant="section" color={isSelected ? "onSelected" : numberColor} isNumeric>
+            <AppText
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              variant="section"
+              color={isSelected ? "onSelected" : numberColor}
+              isNumeric
+            >
               {formatNumber(date.slice(-2))}
             </AppText>
             {caption ? (
-              <AppText variant="caption" color={secondaryColor} style={styles.caption}>
+              <AppText
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                variant="caption"
+                color={secondaryColor}
+                style={styles.caption}
+              >
                 {caption}
               </AppText>
             ) : null}

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { AppText, MetricTile, TileRow } from "@/components/ui";
 import type { Trail } from "@/hooks/attendance/use-trail";
@@ -41,7 +42,9 @@ export function RepFigures({ presence, visits, trail }: RepFiguresProps): ReactE
         value={visits ? visitText : UNKNOWN_VALUE}
       >
         {plannedCount > 0 && unplannedCount > 0 && (
-          <AppText variant="caption">+{unplannedCount} unplanned</AppText>
+          <AppText variant="caption" style={styles.note}>
+            +{unplannedCount} unplanned
+          </AppText>
         )}
       </MetricTile>
       <MetricTile
@@ -53,3 +56,5 @@ export function RepFigures({ presence, visits, trail }: RepFiguresProps): ReactE
     </TileRow>
   );
 }
+
+const styles = StyleSheet.create({ note: { fontSize: 11, lineHeight: 14 } });

@@ -23,7 +23,13 @@ export function RepListPlaceholder({ state }: { state: LiveMapState }): ReactEle
 
   if (state.isLoading) return <SkeletonRows rowCount={3} />;
   if (state.error) {
-    return <FailureState message={describeError(state.error)} onRetry={state.refresh} />;
+    return (
+      <FailureState
+        title="Couldn't load your team"
+        message={describeError(state.error)}
+        onRetry={state.refresh}
+      />
+    );
   }
   if (reps.length === 0) return <EmptyState icon="account-group-outline" {...noRepsState} />;
   if (state.isSearching) {

@@ -34,7 +34,13 @@ export function DayPlan({ week, onAddClients }: DayPlanProps): ReactElement {
     );
   }
   if (week.error)
-    return <FailureState message={describeError(week.error)} onRetry={week.refresh} />;
+    return (
+      <FailureState
+        title="Couldn't load this week"
+        message={describeError(week.error)}
+        onRetry={week.refresh}
+      />
+    );
   if (stops.length === 0) return <EmptyDay day={day} onAddClients={onAddClients} />;
   return (
     <>

@@ -23,7 +23,13 @@ export function ReportPlaceholder({
   const setupAction = useSetupAction();
 
   if (report.error) {
-    return <FailureState message={describeError(report.error)} onRetry={report.refresh} />;
+    return (
+      <FailureState
+        title="Couldn't load the report"
+        message={describeError(report.error)}
+        onRetry={report.refresh}
+      />
+    );
   }
   if (report.isLoading) return <ReportSkeleton />;
   if (filters.memberId || filters.territoryId) {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { type Control, useController, useWatch } from "react-hook-form";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { AppText, Banner, ChoiceField, DateField, FieldFrame, Touchable } from "@/components/ui";
 import { radius, sizes, spacing } from "@/constants/theme";
@@ -17,6 +17,8 @@ import {
 } from "@/utils/schedules";
 
 const PREVIEW_DATE_COUNT = 3;
+/** The window width at which seven touch targets fit in one row. */
+const MIN_ONE_ROW_WIDTH = 360;
 const INTERVAL_OPTIONS = INTERVALS_IN_WEEKS.map((weekCount) => ({
   value: String(weekCount),
   label: formatInterval(weekCount),
@@ -78,6 +80,9 @@ function WeekdaysField({ control }: ScheduleControlProps): ReactElement {
     fieldState,
   } = useController({ control, name: "weekdays" });
 
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_ONE_ROW_WIDTH;
+
   function toggleWeekday(toggled: number): void {
     field.onChange(WEEKDAYS.filter((day) => field.value.includes(day) !== (day === toggled)));
   }
@@ -93,7 +98,7 @@ function WeekdaysField({ control }: ScheduleControlProps): ReactElement {
               role="checkbox"
               aria-checked={isChosen}
               onPress={() => toggleWeekday(weekday)}
-              style={[styles.day, isChosen && styles.chosenDay]}
+              style={[styles.day, isNarrow && styles.wrappedDay, isChosen && styles.chosenDay]}
             >
               <AppText variant="label" color={isChosen ? "onSelected" : "textSecondary"}>
                 {formatWeekday(weekday, formatters)}
@@ -111,7 +116,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   day: {
     flexGrow: 1,
     minWidth: sizes.touchTarget,
-    maxWidth: "25%",
+
     minHeight: sizes.touchTarget,
     alignItems: "center",
     justifyContent: "center",
@@ -121,5 +126,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.card,
   },
+  wrappedDay: { flexGrow: 0, flexBasis: "24%" },
   chosenDay: { borderColor: colors.selected, backgroundColor: colors.selected },
 }));

@@ -1,6 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 
+import { RecordPlaceholder } from "@/components/navigation/RecordPlaceholder";
 import { StaleReportBanner } from "@/components/reports/StaleReportBanner";
 import { FailureState, Skeleton, SkeletonRows, StackScreen } from "@/components/ui";
 import { radius } from "@/constants/theme";
@@ -9,6 +10,7 @@ import { REPORTS_KEY } from "@/hooks/reports/use-report-data";
 import { useEditableResults } from "@/hooks/targets/use-editable-results";
 import { useLeaderboard, useScorecard } from "@/hooks/targets/use-target-results";
 import { describeError } from "@/services/api/error-messages";
+import { toErrorDetails } from "@/services/api/errors";
 import { rankResults } from "@/utils/targets";
 
 import { MonthStepper } from "./MonthStepper";
@@ -30,12 +32,15 @@ export function Scorecard({ memberId, month, onMonthChange }: ScorecardProps): R
   const ranking = rankResults(useLeaderboard(month).data?.items ?? [], "orderValue");
   const rank = ranking.find(({ result }) => result.memberId === memberId)?.rank;
 
+  if (report.error && toErrorDetails(report.error).code === "not_found") {
+    return <RecordPlaceholder title="Scorecard" error={report.error} refresh={report.refresh} />;
+  }
   return (
     // The key scrolls to the top when the month changes.
     <StackScreen
       key={month}
       title={member?.name ?? "Scorecard"}
-      subtitle={rank ? `No. ${rank} of ${ranking.length} by order value` : "Scorecard"}
+      subtitle={rank ? `No. ${rank} of ${ranking.length} by order value` : member && "Scorecard"}
       toolbar={<MonthStepper month={month} onChange={onMonthChange} />}
       onRefresh={() => queryClient.invalidateQueries({ queryKey: [REPORTS_KEY] })}
       footer={
@@ -47,7 +52,11 @@ export function Scorecard({ memberId, month, onMonthChange }: ScorecardProps): R
       <StaleReportBanner report={report} />
       {scorecard && <ScorecardSections scorecard={scorecard} onMonthChange={onMonthChange} />}
       {report.error ? (
-        <FailureState message={describeError(report.error)} onRetry={report.refresh} />
+        <FailureState
+          title="Couldn't load the scorecard"
+          message={describeError(report.error)}
+          onRetry={report.refresh}
+        />
       ) : null}
       {report.isLoading && (
         <>

@@ -43,6 +43,7 @@ export function TargetMeter({
           variant={isOnHero ? "title" : "heading"}
           color={isOnHero ? "onHero" : "text"}
           isNumeric
+          maxFontSizeMultiplier={1.3}
         >
           {formatMetric(metric, actual, formatters)}
         </AppText>

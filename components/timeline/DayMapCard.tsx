@@ -38,7 +38,7 @@ export function DayMapCard({ day }: { day: RepDayData }): ReactElement {
   const footer = (
     <View role="group" aria-label="Totals" style={styles.totals}>
       {Object.entries(totalsByLabel).map(([label, value]) => (
-        <View key={label}>
+        <View key={label} style={styles.total}>
           <AppText variant="caption">{label}</AppText>
           <AppText variant="button">{value}</AppText>
         </View>
@@ -68,8 +68,9 @@ const styles = StyleSheet.create({
   totals: {
     flexDirection: "row",
     flexWrap: "wrap",
-    justifyContent: "space-between",
+
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  total: { flexGrow: 1 },
 });

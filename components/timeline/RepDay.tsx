@@ -50,7 +50,11 @@ export function RepDay({ memberId, date, onDateChange }: RepDayProps): ReactElem
       <StaleReportBanner report={report} />
       {report.data && <DaySections key={date} day={report.data} />}
       {report.error ? (
-        <FailureState message={describeError(report.error)} onRetry={report.refresh} />
+        <FailureState
+          title="Couldn't load this day"
+          message={describeError(report.error)}
+          onRetry={report.refresh}
+        />
       ) : null}
       {report.isLoading && (
         <>

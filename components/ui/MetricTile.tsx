@@ -57,7 +57,12 @@ export function MetricTile({
         </AppText>
         {icon && <Icon name={icon} size={18} color={isHero ? "onHeroAccent" : "accent"} />}
       </View>
-      <AppText variant="title" color={isHero ? "onHero" : "text"} style={styles.value}>
+      <AppText
+        variant="title"
+        color={isHero ? "onHero" : "text"}
+        maxFontSizeMultiplier={1.5}
+        style={styles.value}
+      >
         {value}
       </AppText>
       {children}
@@ -68,7 +73,7 @@ export function MetricTile({
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: { flexGrow: 1, flexShrink: 1, minWidth: "48.5%", gap: 2 },
   inset: {
-    minWidth: "31%",
+    minWidth: "29.5%",
     padding: spacing.md,
     borderRadius: radius.input,
     backgroundColor: colors.inset,

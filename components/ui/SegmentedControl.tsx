@@ -31,7 +31,8 @@ export function SegmentedControl<Value extends string>({
                 variant="label"
                 color={isSelected ? "text" : "textSecondary"}
                 align="center"
-                maxFontSizeMultiplier={1.5}
+                // A larger label would break inside a word.
+                maxFontSizeMultiplier={options.length > 3 ? 1.1 : 1.5}
               >
                 {option.label}
               </AppText>

@@ -26,7 +26,7 @@ export function TotalCard({ label, value, figures, children }: TotalCardProps): 
         <AppText variant="caption" color="onHeroSecondary">
           {label}
         </AppText>
-        <AppText variant="title" color="onHero" isNumeric>
+        <AppText variant="title" color="onHero" isNumeric maxFontSizeMultiplier={1.3}>
           {value}
         </AppText>
       </View>

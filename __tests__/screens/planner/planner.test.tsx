@@ -1,11 +1,11 @@
 import { act, screen } from "expo-router/testing-library";
 
 import {
-  alder,
-  amara,
-  birch,
-  cedar,
-  dev,
+  ALDER,
+  AMARA,
+  BIRCH,
+  CEDAR,
+  DEV,
   listRemainingClients,
   renderManagerApp,
   visits,
@@ -37,8 +37,8 @@ test("the week strip counts each day's visits without the cancelled ones", async
   const tuesday = { plannedDate: "2027-03-02" };
   await openOfflinePlanner({
     visits: [
-      buildVisit(amara, alder, tuesday),
-      buildVisit(amara, birch, { ...tuesday, status: "cancelled" }),
+      buildVisit(AMARA, ALDER, tuesday),
+      buildVisit(AMARA, BIRCH, { ...tuesday, status: "cancelled" }),
     ],
   });
 
@@ -57,16 +57,16 @@ test("several clients are added with one request", async () => {
   await advanceAppTime(200);
 
   expect(server.listRequests("POST /visits/plan").map(({ body }) => body)).toMatchObject([
-    { memberId: amara.id, visits: [{ clientId: cedar.id }, { clientId: alder.id }] },
+    { memberId: AMARA.id, visits: [{ clientId: CEDAR.id }, { clientId: ALDER.id }] },
   ]);
 });
 
 test("the 30-day filter hides a client that was visited lately", async () => {
   const visitOn = (plannedDate) => ({ summary: { lastVisit: { plannedDate } } });
   const clients = [
-    { ...alder, ...visitOn("2027-01-31") },
-    { ...birch, ...visitOn("2027-01-30") },
-    cedar,
+    { ...ALDER, ...visitOn("2027-01-31") },
+    { ...BIRCH, ...visitOn("2027-01-30") },
+    CEDAR,
   ];
   await openOfflinePlanner({ visits: [], clients });
 
@@ -131,7 +131,7 @@ test("a visit moves to another rep", async () => {
   await pressButton("Birch Pharmacy");
   await pressButton("Move to another day or rep");
   await pressButton("Rep: Amara Obi");
-  await pressRadio(dev.name);
+  await pressRadio(DEV.name);
   await pressButton(/^Move to /);
 
   expect(screen.getByText(/1 visit moved to Dev Kapoor/)).toBeOnTheScreen();
@@ -150,7 +150,7 @@ test("undoing a move restores the visit's position", async () => {
 });
 
 test("a copy leaves out the clients that the other day has", async () => {
-  const tuesdayVisit = buildVisit(amara, birch, { plannedDate: "2027-03-02" });
+  const tuesdayVisit = buildVisit(AMARA, BIRCH, { plannedDate: "2027-03-02" });
   await openOfflinePlanner({ visits: [...visits, tuesdayVisit] });
 
   await pressButton("Day actions");

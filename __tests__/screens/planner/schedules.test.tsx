@@ -1,14 +1,14 @@
 import { screen } from "expo-router/testing-library";
 
-import { alder, amara, birch, cedar, renderManagerApp } from "@/__tests__/support/planner";
+import { ALDER, AMARA, BIRCH, CEDAR, renderManagerApp } from "@/__tests__/support/planner";
 import { advanceAppTime } from "@/__tests__/support/render-app";
 import { fillFields, pressButton, pressElement } from "@/__tests__/support/user-actions";
 
 const schedule = {
   id: crypto.randomUUID(),
-  memberId: amara.id,
+  memberId: AMARA.id,
   name: "North loop",
-  clientIds: [alder.id, birch.id],
+  clientIds: [ALDER.id, BIRCH.id],
   weekdays: [3],
   intervalWeeks: 2,
   startDate: "2027-02-22",
@@ -29,7 +29,7 @@ test("the list shows a schedule's next date", async () => {
 });
 
 test("a new schedule is sent with its days and ordered clients", async () => {
-  const { server } = await renderManagerApp(`/schedules/new?memberId=${amara.id}`);
+  const { server } = await renderManagerApp(`/schedules/new?memberId=${AMARA.id}`);
 
   await fillFields({ Name: "South loop" });
   await pressElement(screen.getByRole("checkbox", { name: "Thu" }));
@@ -43,7 +43,7 @@ test("a new schedule is sent with its days and ordered clients", async () => {
   await advanceAppTime(200);
 
   expect(server.records.list("schedules")).toMatchObject([
-    { memberId: amara.id, weekdays: [1, 4], intervalWeeks: 3, clientIds: [birch.id, alder.id] },
+    { memberId: AMARA.id, weekdays: [1, 4], intervalWeeks: 3, clientIds: [BIRCH.id, ALDER.id] },
   ]);
 });
 
@@ -58,10 +58,10 @@ test("a planned day repeats from the next day on, with its weekday and clients",
 
   expect(server.records.list("schedules")).toMatchObject([
     {
-      memberId: amara.id,
+      memberId: AMARA.id,
       weekdays: [1],
       startDate: "2027-03-02",
-      clientIds: [alder.id, birch.id, cedar.id],
+      clientIds: [ALDER.id, BIRCH.id, CEDAR.id],
     },
   ]);
 });
@@ -84,7 +84,7 @@ test("an edit sends only the changed field", async () => {
   await advanceAppTime(200);
 
   const [request] = server.listRequests(`PATCH /schedules/${schedule.id}`);
-  expect(request.body).toEqual({ clientIds: [birch.id, alder.id] });
+  expect(request.body).toEqual({ clientIds: [BIRCH.id, ALDER.id] });
 });
 
 test("a paused schedule says so", async () => {

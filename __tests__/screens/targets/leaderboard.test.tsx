@@ -118,6 +118,16 @@ test("the scorecard removes that rep's targets only", async () => {
   ]);
 });
 
+test("the scorecard of a member out of scope offers a way back", async () => {
+  const refusal = { type: "refuse", status: 404, code: "not_found" };
+  await renderLeaderboard({
+    route: `/scorecards/${crypto.randomUUID()}`,
+    prepare: ({ server }) => server.injectFault("GET /targets/scorecard", refusal),
+  });
+
+  expect(screen.getByRole("button", { name: "Go back" })).toBeOnTheScreen();
+});
+
 test("a day of the scorecard opens its timeline", async () => {
   await renderLeaderboard({ route: `/scorecards/${AMARA.id}` });
 

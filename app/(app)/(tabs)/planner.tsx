@@ -13,7 +13,15 @@ export default function PlannerScreen(): ReactElement {
   }
   return (
     <TabScreen title="Visit Planner">
-      {error ? <FailureState message={describeError(error)} onRetry={refresh} /> : <SkeletonRows />}
+      {error ? (
+        <FailureState
+          title="Couldn't load your team"
+          message={describeError(error)}
+          onRetry={refresh}
+        />
+      ) : (
+        <SkeletonRows />
+      )}
     </TabScreen>
   );
 }
