@@ -9,13 +9,14 @@ The `context` dependency only parses the request into a `Call`, without I/O. The
 the transaction and passes the route a `Context` in its place.
 """
 
-from collections.abc import Callable
+from collections.abc import Awaitable, Callable
 from dataclasses import dataclass, replace
 from datetime import datetime
-from functools import wraps
+from functools import cache, wraps
 from typing import Annotated, Any
 from uuid import UUID
 
+from anyio import CapacityLimiter, to_thread
 from fastapi import Depends, Header, Request, Response
 from pydantic import BaseModel
 from sqlalchemy import select
@@ -29,6 +30,7 @@ from fieldround.core.idempotency import find_stored_response, store_response
 from fieldround.core.identity import load_membership
 from fieldround.core.limits import MAX_IDEMPOTENCY_KEY_LENGTH
 from fieldround.core.revisions import lock_company
+from fieldround.core.settings import get_settings
 from fieldround.core.tokens import Claims
 from fieldround.members.models import MemberRow
 
@@ -112,12 +114,16 @@ def render_result(result: RouteResult, status_code: int) -> Response:
     return Response(result.model_dump_json(), status_code, media_type="application/json")
 
 
-def run_in_transaction(route: Callable[..., RouteResult]) -> Callable[..., Response]:
+@cache
+def get_write_limiter() -> CapacityLimiter:
+    """Writes that wait for a company's lock must leave threads and connections to the rest."""
+    return CapacityLimiter(max(get_settings().database_pool_size // 2, 1))
+
+
+def run_in_transaction(route: Callable[..., RouteResult]) -> Callable[..., Awaitable[Response]]:
     """Decorate a synchronous route that has a parameter named `context`."""
 
-    @wraps(route)
-    def run_route(**arguments: Any) -> Response:
-        call: Call = arguments.pop("context")
+    def run_route(call: Call, arguments: dict[str, Any]) -> Response:
         key = call.idempotency_key
         with open_transaction() as session:
             context = create_context(session, call)
@@ -128,4 +134,10 @@ def run_in_transaction(route: Callable[..., RouteResult]) -> Callable[..., Respo
                 store_response(context, key, call.operation, response)
             return response
 
-    return run_route
+    @wraps(route)
+    async def dispatch_route(**arguments: Any) -> Response:
+        call: Call = arguments.pop("context")
+        limiter = get_write_limiter() if call.takes_lock else None
+        return await to_thread.run_sync(run_route, call, arguments, limiter=limiter)
+
+    return dispatch_route
