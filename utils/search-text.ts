@@ -12,10 +12,12 @@ const BASE_LETTERS: Record<string, string> = {
 
 /** Lower-cases `text` and removes diacritics and apostrophes: "L’Épicerie" becomes "lepicerie". */
 export function normalizeSearchText(text: string): string {
+  // `normalize` widens Latin-1 text to two bytes a character, which slows the steps after it.
   return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f'’]/g, "")
     .toLowerCase()
+    .replace(/['’]/g, "")
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
     .replace(/[æđıłøœßς]/g, (letter) => BASE_LETTERS[letter] ?? letter);
 }
 
