@@ -57,7 +57,10 @@ class RequestMiddleware:
 
 
 class BodyLimitMiddleware:
-    """Refuses an oversized body by its Content-Length, or as soon as a chunked one passes it."""
+    """Refuses an oversized body by its Content-Length, or as soon as a chunked one passes it.
+
+    FastAPI's `max_body_size` answers in plain text, where phones expect an `ErrorResponse`.
+    """
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app

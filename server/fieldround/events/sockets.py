@@ -1,9 +1,10 @@
+"""The life of one WebSocket: authentication, then heartbeats and events until it closes."""
+
 import asyncio
-from contextlib import suppress
 from typing import Annotated, Literal
 from uuid import UUID
 
-from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from fastapi import WebSocket, WebSocketDisconnect
 from fastapi.concurrency import run_in_threadpool
 from pydantic import Field, ValidationError
 
@@ -28,8 +29,6 @@ AUTHENTICATION_TIMEOUT_SECONDS = 10
 HUB_TIMEOUT_SECONDS = 2
 # Events within this interval reach a phone as one message.
 SEND_INTERVAL_SECONDS = 0.2
-
-router = APIRouter()
 
 
 class AuthenticateMessage(Schema):
@@ -79,12 +78,14 @@ async def send_events(websocket: WebSocket, subscriber: Subscriber) -> int:
         await asyncio.sleep(SEND_INTERVAL_SECONDS)
 
 
-async def serve_subscriber(websocket: WebSocket, subscriber: Subscriber, timeout: float) -> int:
+async def serve_subscriber(
+    websocket: WebSocket, subscriber: Subscriber, timeout_seconds: float
+) -> int:
     sender = asyncio.create_task(send_events(websocket, subscriber))
     receiver = asyncio.create_task(answer_heartbeats(websocket))
     try:
         done, _ = await asyncio.wait(
-            [sender, receiver], timeout=timeout, return_when=asyncio.FIRST_COMPLETED
+            [sender, receiver], timeout=timeout_seconds, return_when=asyncio.FIRST_COMPLETED
         )
     finally:
         sender.cancel()
@@ -115,11 +116,3 @@ async def serve_socket(websocket: WebSocket, hub: EventHub) -> int:
         await websocket.send_json({"type": "ready"})
         remaining_seconds = (claims.expires_at - get_now()).total_seconds()
         return await serve_subscriber(websocket, subscriber, remaining_seconds)
-
-
-@router.websocket("/events")
-async def stream_events(websocket: WebSocket) -> None:
-    await websocket.accept()
-    with suppress(WebSocketDisconnect):
-        close_code = await serve_socket(websocket, websocket.app.state.event_hub)
-        await websocket.close(close_code)

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from fieldround.core.events import CompanyEvent
 from fieldround.core.scope import AccessScope
+from fieldround.members.models import MemberRow
 
 CLOSE_TRY_AGAIN_LATER = 1013
 CLOSE_UNAUTHORIZED = 4401
@@ -28,7 +29,7 @@ class Subscriber:
         if self.sign_in_id in event.revoked_sign_in_ids:
             self.request_close(CLOSE_UNAUTHORIZED)
         for entity, member_ids in event.audiences.items():
-            if any(id is None or self.scope.has_member(id) for id in member_ids):
+            if None in member_ids or any(map(self.scope.has_member, filter(None, member_ids))):
                 self.entities.add(entity)
         for member_id, position in event.positions.items():
             if self.scope.has_member(member_id):
@@ -40,7 +41,7 @@ class Subscriber:
         if scope != self.scope:
             self.scope = scope
             self.positions.clear()
-            self.entities.add("members")
+            self.entities.add(MemberRow.get_entity_name())
             self.has_updates.set()
 
     def request_close(self, code: int) -> None:

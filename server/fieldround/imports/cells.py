@@ -4,6 +4,7 @@ import re
 import unicodedata
 from collections.abc import Callable, Mapping
 from decimal import Decimal
+from uuid import UUID
 
 from babel.numbers import list_currencies
 
@@ -54,6 +55,13 @@ def check_cell(text: str) -> None:
 def parse_text(text: str) -> str:
     formula = TEXT_FORMULA_PATTERN.fullmatch(text)
     return formula[1] if formula else unescape_formula(text)
+
+
+def parse_uuid(text: str) -> UUID:
+    try:
+        return UUID(text)
+    except ValueError:
+        raise RefusedRowError(RefusalCause.INVALID_VALUE) from None
 
 
 def parse_identifier(text: str) -> str:

@@ -11,9 +11,7 @@ from fieldround.core.context import Context
 from fieldround.core.csv_export import Cell
 from fieldround.core.models import Record
 from fieldround.core.schemas import PatchSchema
-from fieldround.imports.cells import CellParser, parse_text
-from fieldround.imports.errors import RefusedRowError
-from fieldround.imports.schemas import RefusalCause
+from fieldround.imports.cells import CellParser, parse_text, parse_uuid
 from fieldround.imports.text import normalize_header
 
 # Values by attribute name.
@@ -54,15 +52,8 @@ class ImportColumn:
     reference: Reference | None = None
 
 
-def parse_id(text: str) -> UUID:
-    try:
-        return UUID(text)
-    except ValueError:
-        raise RefusedRowError(RefusalCause.INVALID_VALUE) from None
-
-
 # Exports end with it, so that a row finds its record after a change of name or code.
-ID_COLUMN = ImportColumn("id", "Fieldround ID", parse_id, on_blank=OnBlank.KEEP)
+ID_COLUMN = ImportColumn("id", "Fieldround ID", parse_uuid, on_blank=OnBlank.KEEP)
 
 
 @dataclass(frozen=True)

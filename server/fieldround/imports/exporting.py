@@ -3,7 +3,7 @@ from collections.abc import Iterator
 from fieldround.core.context import Context
 from fieldround.core.csv_export import Cell
 from fieldround.imports.columns import ImportKind
-from fieldround.imports.planning import load_records
+from fieldround.imports.stored_records import load_records
 
 
 def generate_export_rows(context: Context, kind: ImportKind) -> Iterator[list[Cell]]:

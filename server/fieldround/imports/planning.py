@@ -1,11 +1,8 @@
 """Compares a parsed file with the company's records. It writes nothing."""
 
-from collections.abc import Iterator
 from dataclasses import dataclass, field
 from typing import NamedTuple
 from uuid import uuid4
-
-from sqlalchemy import select
 
 from fieldround.core.context import Context
 from fieldround.imports.columns import ID_COLUMN, ImportKind, Values
@@ -15,6 +12,7 @@ from fieldround.imports.parsing import ParsedFile
 from fieldround.imports.references import ReferenceResolver
 from fieldround.imports.schemas import ImportRefusal, RefusalCause
 from fieldround.imports.self_references import SelfReference
+from fieldround.imports.stored_records import load_records
 
 
 class MatchedRow(NamedTuple):
@@ -37,19 +35,6 @@ class ImportPlan:
     inserts: list[Values] = field(default_factory=list)
     updates: list[RecordUpdate] = field(default_factory=list)
     unchanged_count: int = 0
-
-
-def load_records(context: Context, kind: ImportKind) -> Iterator[Values]:
-    """Yield the id and the importable attributes of all the company's records, by name."""
-    columns = kind.model.__table__.c
-    attributes = [ID_COLUMN.attribute, *kind.defaults]
-    statement = (
-        select(*(columns[attribute] for attribute in attributes))
-        .where(columns.company_id == context.company.id)
-        .order_by(columns.name, columns.id)
-    )
-    for row in context.session.execute(statement):
-        yield dict(zip(attributes, row, strict=True))
 
 
 def check_required_values(kind: ImportKind, values: Values) -> None:
@@ -105,7 +90,11 @@ def plan_import(context: Context, kind: ImportKind, file: ParsedFile) -> ImportP
     ]
     plan = ImportPlan(resolvers, self_references, list(file.refusals))
     rows = match_rows(RecordMatcher(kind, records, file.mapping), file, plan)
-    rows.sort(key=lambda row: [it.get_priority(row.record, row.values) for it in self_references])
+    rows.sort(
+        key=lambda row: [
+            reference.get_priority(row.record, row.values) for reference in self_references
+        ]
+    )
     for number, values, record in rows:
         try:
             plan_row(kind, plan, values, record)

@@ -38,7 +38,9 @@ class SelfReference:
             raise RefusedRowError(
                 RefusalCause.STILL_REFERENCED, column_label=label, value=record["name"]
             )
-        own_names = [it["name"] for it in (record, values) if it and self.is_target(it)]
+        own_names = [
+            version["name"] for version in (record, values) if version and self.is_target(version)
+        ]
         if isinstance(name, str) and normalize_name(name) in map(normalize_name, own_names):
             raise RefusedRowError(RefusalCause.SELF_REFERENCE, column_label=label, value=name)
 

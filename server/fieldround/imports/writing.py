@@ -88,7 +88,7 @@ def update_records(
     context: Context, kind: ImportKind, updates: Sequence[RecordUpdate], revision: int
 ) -> None:
     rows_by_attributes = defaultdict(list)
-    for stored_values, changes in sorted(updates, key=lambda it: it.stored_values["id"].int):
+    for stored_values, changes in updates:
         rows_by_attributes[tuple(changes)].append((stored_values["id"], *changes.values()))
     for attributes, rows in rows_by_attributes.items():
         execute_in_batches(context, build_update(context, kind, attributes, revision), rows)
@@ -121,6 +121,7 @@ def write_plan(context: Context, kind: ImportKind, plan: ImportPlan) -> None:
         for record in resolver.new_records_by_name.values():
             add_record(context, record)
     revision = track_bulk_write(context.session, context.company.id, kind.model)
+    # The bulk statements refer to the records added above.
     context.session.flush()
     try:
         # An updated record can refer to a new one.

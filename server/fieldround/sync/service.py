@@ -44,7 +44,10 @@ def list_removed_records(
             id_column = entity.model.id
             statement = entity.select_rows(context).with_only_columns(id_column)
             kept_ids = set(context.session.scalars(statement.where(id_column.in_(record_ids))))
-            removed += [RemovedRecord(entity=name, id=id) for id in sorted(record_ids - kept_ids)]
+            removed += [
+                RemovedRecord(entity=name, id=record_id)
+                for record_id in sorted(record_ids - kept_ids)
+            ]
     return removed
 
 

@@ -20,7 +20,7 @@ def build_trail(context: Context, member_id: UUID, business_date: date) -> Trail
     segments = build_segments(pings)
     return Trail(
         segments=[
-            TrailSegment(points=[TrailPoint(lat=p.lat, lng=p.lng, at=p.at) for p in segment])
+            TrailSegment(points=[TrailPoint.model_validate(ping) for ping in segment])
             for segment in segments
         ],
         distance_km=calculate_distance_km(segments),

@@ -4,7 +4,7 @@ from fastapi.testclient import TestClient
 
 from fieldround.app import create_app
 from fieldround.core.settings import get_settings
-from fieldround.events import router
+from fieldround.events import sockets
 from tests.factories import update_row
 from tests.helpers import connect_events, create_token
 
@@ -26,7 +26,7 @@ def test_a_first_message_without_a_valid_token_closes_with_4401(client, message)
 
 
 def test_a_silent_socket_closes_with_4401(client, monkeypatch):
-    monkeypatch.setattr(router, "AUTHENTICATION_TIMEOUT_SECONDS", 0.01)
+    monkeypatch.setattr(sockets, "AUTHENTICATION_TIMEOUT_SECONDS", 0.01)
 
     with client.websocket_connect("/events") as socket:
         assert receive_close_code(socket) == 4401
@@ -63,7 +63,7 @@ def test_a_heartbeat_is_answered(client, rep):
 
 
 def test_without_redis_the_socket_closes_so_that_the_phone_polls(rep, redis_outage, monkeypatch):
-    monkeypatch.setattr(router, "HUB_TIMEOUT_SECONDS", 0.05)
+    monkeypatch.setattr(sockets, "HUB_TIMEOUT_SECONDS", 0.05)
 
     with TestClient(create_app()) as client, client.websocket_connect("/events") as socket:
         socket.send_json({"type": "authenticate", "accessToken": create_token(rep)})

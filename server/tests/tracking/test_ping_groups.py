@@ -9,15 +9,9 @@ from fieldround.core.tokens import decode_access_token
 from fieldround.tracking.ingest import commit_group
 from fieldround.tracking.schemas import PingCreate
 from fieldround.tracking.sessions import ReceivedBatch
-from tests.attendance.support import build_ping, check_in, end_day, set_clock
+from tests.attendance.support import build_ping, check_in, end_day
 from tests.factories import update_row
 from tests.helpers import build_headers, create_token
-
-
-@pytest.fixture
-def session(client, rep, time_machine):
-    set_clock(time_machine, "18:00")
-    return check_in(client, rep, "09:00")
 
 
 @pytest.fixture

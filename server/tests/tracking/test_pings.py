@@ -7,15 +7,9 @@ from fieldround.accounts.models import AccountRow
 from fieldround.core.clock import get_now
 from fieldround.core.database import open_transaction
 from fieldround.core.revisions import lock_company
-from tests.attendance.support import build_ping, check_in, check_out, post_pings, set_clock
+from tests.attendance.support import build_ping, check_out, post_pings, set_clock
 from tests.factories import update_row
 from tests.helpers import get_error, run_concurrently
-
-
-@pytest.fixture
-def session(client, rep, time_machine):
-    set_clock(time_machine, "18:00")
-    return check_in(client, rep, "09:00")
 
 
 def get_counts(response):
