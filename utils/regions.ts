@@ -1,4 +1,5 @@
 import type { Schemas } from "@/types/entities";
+import { compareText } from "@/utils/compare";
 
 interface RegionOption {
   value: string;
@@ -27,7 +28,7 @@ export function toRegionOptions({ currencies, timezones }: Schemas["Regions"]): 
   return {
     currencies: currencies
       .map(({ code, name }) => ({ value: code, label: `${name} (${code})` }))
-      .sort((first, second) => first.label.localeCompare(second.label)),
+      .sort((first, second) => compareText(first.label, second.label)),
     timezones: timezones.map(({ name, offsetMinutes }) =>
       toTimezoneOption(name, formatUtcOffset(offsetMinutes)),
     ),

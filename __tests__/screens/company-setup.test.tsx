@@ -25,14 +25,23 @@ async function renderWithoutCompany(role) {
   return renderApp({ hasCompany: false, member, handlers, prepare });
 }
 
-test("a company is created with the phone's currency and timezone", async () => {
-  const { server } = await renderWithoutCompany("admin");
+async function createCompany() {
+  const app = await renderWithoutCompany("admin");
   await pressButton(/Create a company/);
   await advanceAppTime(100);
   await fillFields({ "Company name": " Spice Route " });
   await pressButton("Create company");
+  return app;
+}
+
+test("a company is created with the phone's currency and timezone", async () => {
+  const { server } = await createCompany();
   const [{ body }] = server.listRequests("POST /companies");
   expect(body).toEqual({ name: "Spice Route", currency: "INR", timezone: "Asia/Kolkata" });
+});
+
+test("the owner of a new company lands on the Live Map", async () => {
+  await createCompany();
   expect(screen).toHavePathname("/live-map");
 });
 

@@ -5,7 +5,6 @@ import { DecisionButtons } from "@/components/approvals/DecisionButtons";
 import { PhotoGrid } from "@/components/photos";
 import { SyncBanner } from "@/components/sync/SyncBanner";
 import {
-  AppText,
   Banner,
   Button,
   IconButton,
@@ -85,11 +84,11 @@ export function ExpenseDetail({ expense, onRefresh }: ExpenseDetailProps): React
       )}
       <ExpenseSummaryCard expense={expense} />
       <ExpenseFacts expense={expense} />
-      <SectionHeader title="Receipt" />
-      {receiptUrl ? (
-        <PhotoGrid urls={[receiptUrl]} label="Receipt" tileSize={200} />
-      ) : (
-        <AppText color="textSecondary">No receipt was added.</AppText>
+      {receiptUrl !== null && (
+        <>
+          <SectionHeader title="Receipt" />
+          <PhotoGrid urls={[receiptUrl]} label="Receipt" tileSize={200} />
+        </>
       )}
       <RejectExpensesSheet
         expenses={isRejecting ? [expense] : []}

@@ -24,6 +24,7 @@ export function ExpenseFacts({ expense }: { expense: Expense }): ReactElement {
         />
       )}
       {decider && <ValueRow label="Decided by" value={decider.name} />}
+      {expense.receiptUrl === null && <ValueRow label="Receipt" value="None" />}
     </RowGroup>
   );
 }

@@ -7,6 +7,7 @@ import { EXPENSE_STATUSES } from "@/constants/expenses";
 import { useOwnerName } from "@/hooks/team/use-owner-name";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Expense } from "@/types/entities";
+import { joinCaption } from "@/utils/caption";
 import { getExpenseIcon, getExpenseTitle } from "@/utils/expenses";
 
 interface ExpenseRowProps {
@@ -37,7 +38,7 @@ export function ExpenseRow({ expense, showsOwner = false }: ExpenseRowProps): Re
       onPress={() => router.push(status === "draft" ? `/expenses/${id}/edit` : `/expenses/${id}`)}
     >
       <AppText variant="caption" numberOfLines={2}>
-        {[formatDate(expense.date, "short"), detail].filter(Boolean).join(" · ")}
+        {joinCaption([formatDate(expense.date, "short"), detail])}
       </AppText>
       {rejectReason ? (
         <AppText variant="caption" color="danger" numberOfLines={3}>

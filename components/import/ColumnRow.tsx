@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { AppText, Icon, ListRow, type Option } from "@/components/ui";
 import type { Schemas } from "@/types/entities";
+import { joinCaption } from "@/utils/caption";
 
 interface ColumnRowProps {
   column: Schemas["ImportColumnMatch"];
@@ -18,7 +19,7 @@ function MatchIcon({ column, source }: Omit<ColumnRowProps, "onPress">): ReactEl
 
 export function ColumnRow({ column, source, onPress }: ColumnRowProps): ReactElement {
   const sourceText = source
-    ? [`From “${source.label}”`, source.description].filter(Boolean).join(" · ")
+    ? joinCaption([`From “${source.label}”`, source.description])
     : `No column${column.isRequired ? " · required" : ""}`;
   return (
     <ListRow

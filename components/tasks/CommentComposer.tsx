@@ -3,7 +3,7 @@ import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { PhotoGrid, PhotoPickerSheet } from "@/components/photos";
-import { AppText, IconButton, Input } from "@/components/ui";
+import { FieldError, IconButton, Input } from "@/components/ui";
 import { MAX_PHOTOS_PER_RECORD } from "@/constants/photos";
 import { spacing } from "@/constants/theme";
 import { useCommentForm } from "@/hooks/tasks/use-comment-form";
@@ -53,11 +53,7 @@ export function CommentComposer({ task }: { task: Task }): ReactElement {
           </View>
         }
       />
-      {fieldState.error && (
-        <AppText role="alert" variant="caption" color="danger">
-          {fieldState.error.message}
-        </AppText>
-      )}
+      <FieldError message={fieldState.error?.message} />
       <PhotoPickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}

@@ -7,6 +7,7 @@ import { useInvitationActions } from "@/hooks/team/use-invitation-actions";
 import { useTerritoryName } from "@/hooks/territories/use-territory-name";
 import { useCompanyTime, useFormatters, useNow } from "@/hooks/use-company-time";
 import type { Invitation } from "@/types/entities";
+import { joinCaption } from "@/utils/caption";
 import { isInvitationExpired } from "@/utils/team";
 
 export function InvitationRow({ invitation }: { invitation: Invitation }): ReactElement {
@@ -22,7 +23,7 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
     <>
       <ListRow
         title={email}
-        subtitle={[ROLE_LABELS[role], territoryName].filter(Boolean).join(" · ")}
+        subtitle={joinCaption([ROLE_LABELS[role], territoryName])}
         leading={<TintedIcon name="email-outline" tone={isExpired ? "danger" : "info"} isRound />}
         onPress={() => setIsMenuOpen(true)}
       >

@@ -21,6 +21,7 @@ export const REP_CLIENT_SCREENS: Screen[] = [
     name: "client-pin",
     async prepare(phone) {
       await pressButton(phone, "Set pin");
+      await phone.waitUntilIdle();
       await phone.page.getByLabel("Coordinates or a maps link").fill("40.6872, -73.9745");
     },
   },

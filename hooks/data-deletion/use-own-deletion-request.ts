@@ -1,4 +1,5 @@
 import { useSaveFeedback } from "@/hooks/feedback/use-save-feedback";
+import { useEntryFields } from "@/hooks/records/use-entry-fields";
 import { type ReadState, useRecords } from "@/hooks/records/use-records";
 import { useCurrentMember, useOutbox } from "@/hooks/session/use-workspace";
 import { useOnlineWrite } from "@/hooks/sync/use-online-write";
@@ -25,13 +26,15 @@ export function useOwnDeletionRequest(): ReadState & { request: DeletionRequest 
 export function useDeletionRequestActions(): DeletionRequestActions {
   const outbox = useOutbox();
   const member = useCurrentMember();
+  const getEntryFields = useEntryFields();
   const writeOnline = useOnlineWrite();
   const { createUuid } = useAdapters();
   const reportSave = useSaveFeedback();
 
   function createRequest(reason: string): Promise<boolean> {
     const payload = { id: createUuid(), reason };
-    const enteredAt = outbox.getEntryTime();
+    const entryFields = getEntryFields();
+    const { enteredAt } = entryFields;
     const write = outbox.create({
       entity: "deletion-requests",
       label: { title: "Data deletion request", detail: member.name },
@@ -39,11 +42,9 @@ export function useDeletionRequestActions(): DeletionRequestActions {
       payload,
       record: {
         ...payload,
-        memberId: member.id,
+        ...entryFields,
         status: "pending",
         refusalReason: null,
-        enteredAt,
-        receivedAt: enteredAt,
         createdAt: enteredAt,
         decidedAt: null,
         isErasing: false,

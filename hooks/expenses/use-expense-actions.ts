@@ -1,5 +1,6 @@
 import { useSaveFeedback } from "@/hooks/feedback/use-save-feedback";
-import { useCurrentMember, useOutbox } from "@/hooks/session/use-workspace";
+import { useEntryFields } from "@/hooks/records/use-entry-fields";
+import { useOutbox } from "@/hooks/session/use-workspace";
 import { useAdapters } from "@/hooks/use-app-services";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { ItemLabel } from "@/services/outbox/outbox-item";
@@ -21,7 +22,7 @@ interface ExpenseActions {
 
 export function useExpenseActions(): ExpenseActions {
   const outbox = useOutbox();
-  const member = useCurrentMember();
+  const getEntryFields = useEntryFields();
   const { createUuid } = useAdapters();
   const { formatMoney } = useFormatters();
   const reportSave = useSaveFeedback();
@@ -33,7 +34,8 @@ export function useExpenseActions(): ExpenseActions {
 
   function createExpense(fields: ExpenseFields, status: OwnerStatus): Promise<boolean> {
     const payload = { ...fields, id: createUuid(), status };
-    const enteredAt = outbox.getEntryTime();
+    const entryFields = getEntryFields();
+    const { enteredAt } = entryFields;
     const write = outbox.create({
       entity: "expenses",
       label: createLabel(payload.id, fields),
@@ -41,9 +43,7 @@ export function useExpenseActions(): ExpenseActions {
       payload,
       record: {
         ...payload,
-        memberId: member.id,
-        enteredAt,
-        receivedAt: enteredAt,
+        ...entryFields,
         submittedAt: status === "submitted" ? enteredAt : null,
         submitReceivedAt: null,
         trackedDistanceKm: null,

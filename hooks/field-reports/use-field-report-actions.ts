@@ -1,7 +1,8 @@
 import { FIELD_REPORT_TYPES } from "@/constants/field-reports";
 import { useSaveFeedback } from "@/hooks/feedback/use-save-feedback";
+import { useEntryFields } from "@/hooks/records/use-entry-fields";
 import { useRecords } from "@/hooks/records/use-records";
-import { useCurrentMember, useOutbox } from "@/hooks/session/use-workspace";
+import { useOutbox } from "@/hooks/session/use-workspace";
 import { useAdapters } from "@/hooks/use-app-services";
 import { useCompanyTime } from "@/hooks/use-company-time";
 import type { ItemLabel } from "@/services/outbox/outbox-item";
@@ -23,7 +24,7 @@ function createLabel(id: string, { type }: FieldReportFields): ItemLabel {
 
 export function useFieldReportActions(): FieldReportActions {
   const outbox = useOutbox();
-  const member = useCurrentMember();
+  const getEntryFields = useEntryFields();
   const companyTime = useCompanyTime();
   const clientsById = useRecords("clients").recordsById;
   const { createUuid } = useAdapters();
@@ -35,7 +36,8 @@ export function useFieldReportActions(): FieldReportActions {
 
   function createReport(fields: FieldReportFields): Promise<boolean> {
     const payload = { ...fields, id: createUuid() };
-    const enteredAt = outbox.getEntryTime();
+    const entryFields = getEntryFields();
+    const { enteredAt } = entryFields;
     const write = outbox.create({
       entity: "field-reports",
       label: createLabel(payload.id, fields),
@@ -43,9 +45,7 @@ export function useFieldReportActions(): FieldReportActions {
       payload,
       record: {
         ...payload,
-        memberId: member.id,
-        enteredAt,
-        receivedAt: enteredAt,
+        ...entryFields,
         date: companyTime.getDate(enteredAt),
         clientName: getClientName(fields),
       },

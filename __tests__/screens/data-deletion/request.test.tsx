@@ -38,7 +38,7 @@ test("a blank reason is refused", async () => {
   expect(screen.getByText("Tell your admin why.")).toBeOnTheScreen();
 });
 
-test("a request made offline shows as unsent and is sent on reconnection", async () => {
+async function requestOffline() {
   const { server, adapters } = await renderApp({ route, member: rep });
   server.addRoute("POST /deletion-requests", ({ body }) => ({
     status: 201,
@@ -47,13 +47,21 @@ test("a request made offline shows as unsent and is sent on reconnection", async
   await setAirplaneMode(adapters, true);
   await fillFields({ Reason: "Moving abroad" });
   await pressButton("Request deletion");
-  expect(screen.getByText("Not sent yet")).toBeOnTheScreen();
+  return { server, adapters };
+}
 
+test("a request made offline shows as unsent", async () => {
+  await requestOffline();
+  expect(screen.getByText("Not sent yet")).toBeOnTheScreen();
+});
+
+test("a request made offline is sent on reconnection", async () => {
+  const { server, adapters } = await requestOffline();
   await setAirplaneMode(adapters, false);
   expect(server.records.list("deletion-requests")).toMatchObject([{ reason: "Moving abroad" }]);
 });
 
-test("a withdrawn request gives way to the form", async () => {
+test("a withdrawn request is replaced by the form", async () => {
   await renderRequest();
   await pressButton("Withdraw request");
   expect(screen.getByRole("button", { name: "Request deletion" })).toBeOnTheScreen();

@@ -43,7 +43,7 @@ test("a status chip hides the other expenses", async () => {
   expect(screen.queryByText(/Lunch/)).toBeNull();
 });
 
-test("the form's address shows a decided expense without inputs", async () => {
+test("the edit route shows a decided expense without inputs", async () => {
   await renderList(`/expenses/${REJECTED.id}/edit`);
   expect(screen.getByText("Rejected: Over the limit")).toBeOnTheScreen();
   expect(screen.queryByLabelText("Amount")).toBeNull();

@@ -4,6 +4,7 @@ import { type Control, useController } from "react-hook-form";
 import {
   AppText,
   Button,
+  FieldError,
   ListRow,
   MultiOptionSheet,
   RowGroup,
@@ -63,11 +64,7 @@ export function TemplateProducts({
         variant="secondary"
         onPress={() => setIsPickerOpen(true)}
       />
-      {fieldState.error && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
-          {fieldState.error.message}
-        </AppText>
-      )}
+      <FieldError message={fieldState.error?.message} />
       <MultiOptionSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
