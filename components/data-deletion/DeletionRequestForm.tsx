@@ -49,7 +49,7 @@ export function DeletionRequestForm({ previousRequest }: DeletionRequestFormProp
           control={form.control}
           name="reason"
           label={previousRequest ? "Reason for a new request" : "Reason"}
-          placeholder="For example, I'm leaving the company"
+          placeholder="I'm leaving the company"
           hint="Only admins can read this."
           multiline
         />

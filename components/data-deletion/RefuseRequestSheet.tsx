@@ -28,7 +28,7 @@ export function RefuseRequestSheet({ decision, onClose }: DecisionSheetProps): R
       onClose={onClose}
       title="Refuse this request?"
       message={`${decision.member.name} sees your reason and can ask again.`}
-      placeholder="For example, an expense claim is still open"
+      placeholder="An expense is still unpaid"
       confirmLabel="Refuse request"
       errorMessage={errorMessage}
       onConfirm={submitRefusal}

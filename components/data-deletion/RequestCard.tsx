@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { UnsentChip } from "@/components/sync/UnsentChip";
-import { AppText, Card, StatusChip } from "@/components/ui";
+import { AppText, Card, CardHeader, StatusChip } from "@/components/ui";
 import { DELETION_STATUSES } from "@/constants/data-deletion";
 import { radius, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/theme/use-theme";
@@ -24,20 +24,18 @@ export function RequestCard({ request, title, leading, children }: RequestCardPr
   const { label, tone } = DELETION_STATUSES[status];
   return (
     <Card>
-      <View style={styles.header}>
-        {leading}
-        <View style={styles.title}>
-          <AppText variant="rowTitle">{title}</AppText>
-          <AppText variant="caption">
-            Asked {formatDate(companyTime.getDate(createdAt), "short")}
-          </AppText>
-        </View>
-        {request.revision === 0 ? (
-          <UnsentChip id={request.id} />
-        ) : (
-          <StatusChip label={isErasing ? "Deleting" : label} tone={isErasing ? "info" : tone} />
-        )}
-      </View>
+      <CardHeader
+        leading={leading}
+        title={title}
+        subtitle={`Asked ${formatDate(companyTime.getDate(createdAt), "short")}`}
+        trailing={
+          request.revision === 0 ? (
+            <UnsentChip id={request.id} />
+          ) : (
+            <StatusChip label={isErasing ? "Deleting" : label} tone={isErasing ? "info" : tone} />
+          )
+        }
+      />
       {reason ? <AppText>“{reason}”</AppText> : null}
       {decidedAt && (
         <View style={styles.decision}>
@@ -59,8 +57,6 @@ function describeErasure({ isErasing }: DeletionRequest): string {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.md },
-  title: { flex: 1, minWidth: 96, gap: 2 },
   decision: {
     gap: spacing.xs,
     padding: spacing.md,

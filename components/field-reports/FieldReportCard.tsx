@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { PhotoThumbnail } from "@/components/photos";
 import { UnsentChip } from "@/components/sync/UnsentChip";
-import { AppText, Avatar, Card, StatusChip, TintedIcon } from "@/components/ui";
+import { AppText, Avatar, Card, CardHeader, StatusChip, TintedIcon } from "@/components/ui";
 import { FIELD_REPORT_TYPES } from "@/constants/field-reports";
 import { spacing } from "@/constants/theme";
 import { useOwnerName } from "@/hooks/team/use-owner-name";
@@ -27,14 +27,12 @@ export function FieldReportCard({ report, showsOwner }: FieldReportCardProps): R
   const hiddenPhotoCount = photoUrls.length - MAX_THUMBNAIL_COUNT;
   return (
     <Card onPress={() => router.push(`/field-reports/${id}`)}>
-      <View style={styles.row}>
-        {showsOwner ? <Avatar name={ownerName} /> : <TintedIcon name={icon} tone={tone} />}
-        <View style={styles.text}>
-          <AppText variant="rowTitle">{showsOwner ? ownerName : label}</AppText>
-          <AppText variant="caption">{formatDateTime(report.enteredAt)}</AppText>
-        </View>
-        {showsOwner && <StatusChip label={label} tone={tone} />}
-      </View>
+      <CardHeader
+        leading={showsOwner ? <Avatar name={ownerName} /> : <TintedIcon name={icon} tone={tone} />}
+        title={showsOwner ? ownerName : label}
+        subtitle={formatDateTime(report.enteredAt)}
+        trailing={showsOwner && <StatusChip label={label} tone={tone} />}
+      />
       <AppText numberOfLines={4}>{report.text}</AppText>
       {photoUrls.length > 0 && (
         <View style={styles.row}>
@@ -52,5 +50,4 @@ export function FieldReportCard({ report, showsOwner }: FieldReportCardProps): R
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.md },
-  text: { flex: 1, minWidth: 96, gap: 2 },
 });

@@ -5,6 +5,7 @@ import { AppText, HeroCard, Icon } from "@/components/ui";
 import { IMPORT_KINDS, type ImportKind } from "@/constants/import-kinds";
 import { spacing } from "@/constants/theme";
 import type { ImportDraft } from "@/hooks/import/use-import";
+import { useLayout } from "@/hooks/theme/use-layout";
 import { useFormatters } from "@/hooks/use-company-time";
 import { countWrittenRows } from "@/utils/import-mapping";
 
@@ -15,6 +16,7 @@ interface ReportSummaryProps {
 
 export function ReportSummary({ kind, draft }: ReportSummaryProps): ReactElement {
   const { formatNumber, formatQuantity } = useFormatters();
+  const { isStacked } = useLayout();
   const { report, document, step } = draft;
   const writtenCount = countWrittenRows(report);
   const quantity = formatQuantity(writtenCount, IMPORT_KINDS[kind].noun);
@@ -25,7 +27,7 @@ export function ReportSummary({ kind, draft }: ReportSummaryProps): ReactElement
     Unchanged: report.unchangedCount,
     Refused: report.refusals.length,
   };
-  const hasLongCount = Object.values(counts).some((count) => count >= 1000);
+  const hasTwoColumns = isStacked || Object.values(counts).some((count) => count >= 1000);
   return (
     <HeroCard>
       <View style={styles.header}>
@@ -46,7 +48,7 @@ export function ReportSummary({ kind, draft }: ReportSummaryProps): ReactElement
             accessible
             role="group"
             aria-label={`${label}: ${formatNumber(count)}`}
-            style={hasLongCount && styles.halfWidth}
+            style={hasTwoColumns && styles.halfWidth}
           >
             <AppText variant="title" color={count > 0 ? "onHero" : "onHeroSecondary"} isNumeric>
               {formatNumber(count)}

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { RecordPlaceholder } from "@/components/navigation/RecordPlaceholder";
 import { AppText, Button, HeroCard, ProgressBar, StackScreen } from "@/components/ui";
@@ -25,9 +26,14 @@ export function SetupChecklist(): ReactElement {
       footer={!hasOpenSteps && <Button label="Done" onPress={goBack} />}
     >
       <HeroCard>
-        <AppText variant="heading" color="onHero">
-          {hasOpenSteps ? `Get ${name} ready for the field` : `${name} is ready`}
-        </AppText>
+        <View>
+          <AppText variant="label" color="onHeroAccent">
+            {name}
+          </AppText>
+          <AppText variant="heading" color="onHero">
+            {hasOpenSteps ? "Get ready for the field" : "Ready for the field"}
+          </AppText>
+        </View>
         <ProgressBar isOnHero label="Setup progress" progress={doneCount / stepCount} />
         <AppText variant="label" color="onHeroSecondary">
           {doneCount} of {stepCount} steps done

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText, Avatar, HeroCard } from "@/components/ui";
 import { ROLE_LABELS } from "@/constants/roles";
 import { spacing } from "@/constants/theme";
+import { useLayout } from "@/hooks/theme/use-layout";
 import type { Member } from "@/types/entities";
 
 interface MemberHeroProps {
@@ -13,9 +14,10 @@ interface MemberHeroProps {
 
 export function MemberHero({ member, trailing }: MemberHeroProps): ReactElement {
   const { name, role, email, active } = member;
+  const { isStacked } = useLayout();
   return (
     <HeroCard style={styles.card}>
-      <Avatar name={name} size={56} tone={active ? "accent" : "neutral"} />
+      {!isStacked && <Avatar name={name} size={56} tone={active ? "accent" : "neutral"} />}
       <View style={styles.text}>
         <AppText variant="section" color="onHero">
           {name}

@@ -3,12 +3,13 @@ import type { Control, FieldPath, FieldValues, RefCallBack } from "react-hook-fo
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/constants/theme";
+import { useLayout } from "@/hooks/theme/use-layout";
 
 import { AppText } from "./AppText";
 import { FieldError } from "./FieldError";
+import { ScrollToViewContext } from "./screen-context";
 import type { Action } from "./SectionHeader";
 import { TextButton } from "./TextButton";
-import { ScrollToViewContext } from "./screen-context";
 
 /** What every form field takes. `Output` is the type that the form's zod schema produces. */
 export interface FieldProps<Values extends FieldValues, Output> {
@@ -38,6 +39,7 @@ export function FieldFrame({
   registerField,
   children,
 }: FieldFrameProps): ReactElement {
+  const { isStacked } = useLayout();
   const scrollToView = use(ScrollToViewContext);
 
   // The form calls `focus` on its first invalid field, and on a phone a View ignores that call.
@@ -51,7 +53,7 @@ export function FieldFrame({
         <AppText variant="label" color="textSecondary" style={styles.text}>
           {label}
         </AppText>
-        {labelAction && <TextButton {...labelAction} style={styles.labelAction} />}
+        {labelAction && <TextButton {...labelAction} style={!isStacked && styles.labelAction} />}
       </View>
       {children}
       <FieldError message={errorMessage} />

@@ -1,10 +1,13 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "@/constants/theme";
 
 import { Checkbox } from "./Checkbox";
 import { Icon } from "./Icon";
 import { ListRow } from "./ListRow";
-import { Touchable } from "./Touchable";
 import type { Option } from "./option";
+import { Touchable } from "./Touchable";
 
 interface OptionRowProps {
   option: Option;
@@ -25,18 +28,19 @@ export function OptionRow({ option, role, isSelected, onPress }: OptionRowProps)
     );
   }
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={onPress}>
-      <ListRow
-        title={option.label}
-        subtitle={option.description}
-        icon={option.icon}
-        trailing={
-          <Icon
-            name={isSelected ? "radiobox-marked" : "radiobox-blank"}
-            color={isSelected ? "accent" : "placeholder"}
-          />
-        }
+    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.row}>
+      <View style={styles.text}>
+        <ListRow title={option.label} subtitle={option.description} icon={option.icon} />
+      </View>
+      <Icon
+        name={isSelected ? "radiobox-marked" : "radiobox-blank"}
+        color={isSelected ? "accent" : "placeholder"}
       />
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  text: { flex: 1 },
+});

@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1, fontSize: 16 },
+  text: { flex: 1, minWidth: 0, fontSize: 16 },
 });

@@ -5,6 +5,7 @@ export { BrandMark } from "./BrandMark";
 export { Button, type ButtonProps } from "./Button";
 export { ButtonRow } from "./ButtonRow";
 export { Card } from "./Card";
+export { CardHeader } from "./CardHeader";
 export { Checkbox } from "./Checkbox";
 export { ChipRow } from "./ChipRow";
 export { ChoiceField } from "./ChoiceField";

@@ -43,6 +43,6 @@ export const MANAGER_EXPENSE_SCREENS: Screen[] = [
   {
     route: "/field-reports",
     name: "field-report",
-    prepare: (phone) => pressButton(phone, /Competitor/),
+    prepare: (phone) => pressButton(phone, /Market|Competitor|Stock|Issue/),
   },
 ];
