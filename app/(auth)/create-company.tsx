@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 
 import { CREATE_COMPANY_HEADING, CreateCompanyForm } from "@/components/auth/CreateCompanyForm";
 import { HeroScreen } from "@/components/auth/HeroScreen";
-import { StepHeading } from "@/components/auth/StepHeading";
 import { FailureState, Skeleton } from "@/components/ui";
 import { radius, sizes } from "@/constants/theme";
 import { useRegionOptions } from "@/hooks/company/use-region-options";
@@ -12,7 +11,7 @@ export default function CreateCompanyScreen(): ReactElement {
   const { data, error, isFetching, refetch } = useRegionOptions();
   if (data) return <CreateCompanyForm {...data} />;
   return (
-    <HeroScreen heading={<StepHeading {...CREATE_COMPANY_HEADING} />}>
+    <HeroScreen step={CREATE_COMPANY_HEADING}>
       {isFetching ? (
         ["name", "currency", "timezone"].map((field) => (
           <Skeleton key={field} height={sizes.control} borderRadius={radius.input} />

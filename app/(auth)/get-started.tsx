@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { BrandHeading } from "@/components/auth/BrandHeading";
 import { HeroScreen } from "@/components/auth/HeroScreen";
 import { LinkPrompt } from "@/components/auth/LinkPrompt";
 import { DeleteAccountSheet } from "@/components/data-deletion/DeleteAccountSheet";
@@ -18,7 +17,6 @@ export default function GetStartedScreen(): ReactElement {
   const account = state.status === "withoutCompany" ? state.account : null;
   return (
     <HeroScreen
-      heading={<BrandHeading />}
       footer={
         <View>
           <LinkPrompt

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { BrandHeading } from "@/components/auth/BrandHeading";
 import { HeroScreen } from "@/components/auth/HeroScreen";
 import { LinkPrompt } from "@/components/auth/LinkPrompt";
 import { EmailField } from "@/components/forms/EmailField";
@@ -29,7 +28,6 @@ export default function SignInScreen(): ReactElement {
 
   return (
     <HeroScreen
-      heading={<BrandHeading />}
       footer={
         <LinkPrompt
           question="New here?"

@@ -5,7 +5,6 @@ import { OnlineSubmit } from "@/components/forms/OnlineSubmit";
 import type { OnlineForm } from "@/hooks/forms/use-online-form";
 
 import { HeroScreen } from "./HeroScreen";
-import { StepHeading } from "./StepHeading";
 
 interface AuthFormScreenProps<Input extends FieldValues, Output> {
   title: string;
@@ -27,7 +26,7 @@ export function AuthFormScreen<Input extends FieldValues, Output>({
   children,
 }: AuthFormScreenProps<Input, Output>): ReactElement {
   return (
-    <HeroScreen heading={<StepHeading title={title} message={message} />} footer={footer}>
+    <HeroScreen step={{ title, message }} footer={footer}>
       {children}
       <OnlineSubmit label={submitLabel} form={form} />
     </HeroScreen>

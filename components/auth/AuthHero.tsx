@@ -1,5 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Circle, Path } from "react-native-svg";
@@ -7,12 +7,19 @@ import Svg, { Circle, Path } from "react-native-svg";
 import { sizes, spacing } from "@/constants/theme";
 import { useTheme } from "@/hooks/theme/use-theme";
 
+import { BrandHeading } from "./BrandHeading";
+import { BACK_AREA_HEIGHT, StepHeading, type StepText } from "./StepHeading";
+
 export const HERO_CARD_OVERLAP = 36;
 
-/** The navy header of the screens before the first tab, with a drawn route behind `children`. */
-export function AuthHero({ children }: { children: ReactNode }): ReactElement {
+const ROUTE_HEIGHT = 180;
+const ROUTE_ASPECT_RATIO = 220 / ROUTE_HEIGHT;
+
+/** The navy header of the screens before the first tab. Without `step`, it shows the brand. */
+export function AuthHero({ step }: { step?: StepText }): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const routeHeight = step ? BACK_AREA_HEIGHT : ROUTE_HEIGHT;
   return (
     <LinearGradient
       colors={[colors.hero, colors.heroEnd]}
@@ -21,7 +28,7 @@ export function AuthHero({ children }: { children: ReactNode }): ReactElement {
       style={{ paddingTop: insets.top }}
     >
       <View aria-hidden style={[styles.route, { top: insets.top }]}>
-        <Svg width={220} height={180} viewBox="0 0 220 180">
+        <Svg width={routeHeight * ROUTE_ASPECT_RATIO} height={routeHeight} viewBox="0 0 220 180">
           <Path
             d="M20 26C70 8 150 14 150 62c0 34-30 48-22 72 8 26 56 30 92 26"
             fill="none"
@@ -36,7 +43,7 @@ export function AuthHero({ children }: { children: ReactNode }): ReactElement {
           <Circle cx={139} cy={96} r={6} fill={colors.brand} />
         </Svg>
       </View>
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>{step ? <StepHeading {...step} /> : <BrandHeading />}</View>
     </LinearGradient>
   );
 }

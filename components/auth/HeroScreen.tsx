@@ -10,19 +10,21 @@ import { radius, sizes, spacing } from "@/constants/theme";
 import { useTheme } from "@/hooks/theme/use-theme";
 
 import { AuthHero, HERO_CARD_OVERLAP } from "./AuthHero";
+import type { StepText } from "./StepHeading";
 
 /** Keeps the submit button visible under the last field. */
 const KEYBOARD_OFFSET = 104;
 
 interface HeroScreenProps {
-  heading: ReactNode;
+  /** Replaces the brand with a back button and this text. */
+  step?: StepText;
   children: ReactNode;
   /** Shown under the card. */
   footer?: ReactNode;
 }
 
 /** The brand header with a card over its lower edge. */
-export function HeroScreen({ heading, children, footer }: HeroScreenProps): ReactElement {
+export function HeroScreen({ step, children, footer }: HeroScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -35,7 +37,7 @@ export function HeroScreen({ heading, children, footer }: HeroScreenProps): Reac
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
       >
-        <AuthHero>{heading}</AuthHero>
+        <AuthHero step={step} />
         <View style={styles.column}>
           <Card style={styles.card}>{children}</Card>
           {footer}

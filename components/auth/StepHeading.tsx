@@ -6,10 +6,15 @@ import { spacing } from "@/constants/theme";
 import { goBack } from "@/hooks/navigation/go-back";
 import { createThemedStyles } from "@/hooks/theme/use-theme";
 
-/** Starts the title under the last stop of the route that `AuthHero` draws. */
-const BACK_AREA_HEIGHT = 112;
+/** The height above the title, which holds the back button and the drawn route. */
+export const BACK_AREA_HEIGHT = 108;
 
-export function StepHeading({ title, message }: { title: string; message: string }): ReactElement {
+export interface StepText {
+  title: string;
+  message: string;
+}
+
+export function StepHeading({ title, message }: StepText): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.heading}>

@@ -94,6 +94,13 @@ export const MENU_SECTIONS: readonly MenuSection[] = [
         roles: ["admin"],
       },
       {
+        title: "Territories",
+        subtitle: "Which reps see which clients",
+        icon: "map-outline",
+        href: "/territories",
+        roles: ["admin"],
+      },
+      {
         title: "Clients",
         subtitle: "Shops, distributors and clinics",
         icon: "storefront-outline",
@@ -115,13 +122,6 @@ export const MENU_SECTIONS: readonly MenuSection[] = [
         roles: ["admin"],
       },
       {
-        title: "Deletion requests",
-        subtitle: "Members who asked to delete their data",
-        icon: "shield-account-outline",
-        href: "/deletion-requests",
-        roles: ["admin"],
-      },
-      {
         title: "Audit templates",
         subtitle: "What reps check on the shelf",
         icon: "clipboard-list-outline",
@@ -129,8 +129,15 @@ export const MENU_SECTIONS: readonly MenuSection[] = [
         roles: ["admin"],
       },
       {
+        title: "Deletion requests",
+        subtitle: "Members who asked to delete their data",
+        icon: "shield-account-outline",
+        href: "/deletion-requests",
+        roles: ["admin"],
+      },
+      {
         title: "Settings",
-        subtitle: "Timezone, territories and mileage rates",
+        subtitle: "Timezone, currency and mileage rates",
         icon: "cog-outline",
         href: "/settings",
         roles: ["admin"],

@@ -38,7 +38,7 @@ export function TerritoryList(): ReactElement {
         renderItem={(usage) => (
           <ListRow
             title={usage.territory.name}
-            subtitle={usage.summary ?? "Empty. Tap to add clients"}
+            subtitle={usage.summary ?? "No members or clients yet"}
             icon="map-outline"
             tone={usage.summary ? "accent" : "neutral"}
             onPress={() => setSelection(usage)}

@@ -1,6 +1,7 @@
 import { screen } from "expo-router/testing-library";
 
 import { buildMember } from "@/__tests__/support/records";
+import { renderApp } from "@/__tests__/support/render-app";
 import { QUESTION, renderAudits, TEMPLATE } from "@/__tests__/support/render-audits";
 import { COLD_BREW, OAT_BAR } from "@/__tests__/support/render-orders";
 import {
@@ -63,4 +64,10 @@ test("a deleted template leaves its client type without one", async () => {
   await pressButton("Delete template");
   await pressButton("Delete");
   expect(screen.getAllByText("No template yet")).toHaveLength(4);
+});
+
+test("a template leads to the catalog while that is empty", async () => {
+  await renderApp({ role: "admin", route: "/audit-templates/retailer" });
+  await pressButton("Your catalog has no products yet");
+  expect(screen).toHavePathname("/products");
 });

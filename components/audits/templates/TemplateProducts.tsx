@@ -1,8 +1,10 @@
+import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { type Control, useController } from "react-hook-form";
 
 import {
   AppText,
+  Banner,
   Button,
   FieldError,
   ListRow,
@@ -24,7 +26,7 @@ export function TemplateProducts({
   const { field, fieldState } = useController({ control, name: "productIds" });
   const { value: productIds, onChange } = field;
   const { recordsById } = useRecords("products");
-  const activeProducts = useProductSearch("").products;
+  const { products: activeProducts, isLoading } = useProductSearch("");
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const products = productIds.flatMap((id) => recordsById.get(id) ?? []);
 
@@ -58,19 +60,25 @@ export function TemplateProducts({
           ))}
         </RowGroup>
       )}
-      <Button
-        label="Choose products"
-        icon="plus"
-        variant="secondary"
-        onPress={() => setIsPickerOpen(true)}
-      />
+      {activeProducts.length === 0 && !isLoading ? (
+        <Banner
+          message="Your catalog has no products yet"
+          onPress={() => router.push("/products")}
+        />
+      ) : (
+        <Button
+          label="Choose products"
+          icon="plus"
+          variant="secondary"
+          onPress={() => setIsPickerOpen(true)}
+        />
+      )}
       <FieldError message={fieldState.error?.message} />
       <MultiOptionSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
         title="Must-stock products"
         searchPlaceholder="Search by product or SKU"
-        emptyMessage="Add products to the catalog first"
         options={activeProducts.map(({ id, name, sku }) => ({
           value: id,
           label: name,
