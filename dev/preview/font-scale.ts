@@ -9,7 +9,8 @@ interface Fiber {
   return: Fiber | null;
 }
 
-const UNSCALED_TEXT_SELECTOR = ":is([dir], input, textarea):not(html, [data-font-scale])";
+const UNSCALED_TEXT_SELECTOR =
+  ":is([dir], [dir] > span[style*=font-size], input, textarea):not(html, [data-font-scale])";
 
 let fontScale = 1;
 

@@ -1,6 +1,5 @@
 import { registerRootComponent } from "expo";
 import { router, type Href } from "expo-router";
-import { TextInput } from "react-native";
 
 import { AppRoot } from "@/components/AppRoot";
 import { readData } from "@/services/api/api-client";
@@ -10,11 +9,10 @@ import { mountDrawer } from "./controls/mount";
 import { setFontScale } from "./font-scale";
 import { PHONE_STARTED_EVENT } from "./phone";
 import { createPreviewAdapters } from "./preview-adapters";
-
-// BottomSheetTextInput calls this function, which react-native-web has only under its old name.
-Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+import { supportSheetInputs } from "./sheet-inputs";
 
 export function startPhone({ hasControls }: { hasControls: boolean }): void {
+  supportSheetInputs();
   const adapters = createPreviewAdapters();
   const services = createAppServices(adapters);
   registerRootComponent(() => <AppRoot services={services} />);

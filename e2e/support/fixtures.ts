@@ -1,4 +1,9 @@
-import { test as baseTest, expect, type BrowserContext } from "@playwright/test";
+import {
+  test as baseTest,
+  expect,
+  type BrowserContext,
+  type ConsoleMessage,
+} from "@playwright/test";
 
 import type { FakeLocationState } from "@/dev/fakes/location";
 import { PREVIEW_OPTIONS_KEY, type PreviewOptions } from "@/dev/preview/options";
@@ -8,8 +13,12 @@ import { getApiUrl } from "./api";
 import { createCompany, type TestCompany } from "./company";
 import { Phone } from "./phone";
 
-/** Chromium logs each refused request, such as a wrong password, as a console error. */
-const REFUSED_REQUEST_PATTERN = /^Failed to load resource: .* status of 4\d\d/;
+const CHROMIUM_MESSAGE_PATTERNS = [
+  // Each refused request, such as a wrong password.
+  /^Failed to load resource: .* status of 4\d\d/,
+  // Software rendering of a chart, on a machine without a GPU.
+  /GL Driver Message/,
+];
 const FAILING_CONSOLE_TYPES = ["error", "warning"];
 
 interface PhoneOptions {
@@ -22,6 +31,11 @@ interface Fixtures {
   company: TestCompany;
   /** Opens a fresh install in its own browser context, signed in when `user` is given. */
   openPhone(user?: Credentials, options?: PhoneOptions): Promise<Phone>;
+}
+
+function isAppProblem(message: ConsoleMessage): boolean {
+  const isFromChromium = CHROMIUM_MESSAGE_PATTERNS.some((pattern) => pattern.test(message.text()));
+  return FAILING_CONSOLE_TYPES.includes(message.type()) && !isFromChromium;
 }
 
 /** A route handler that is still running when its context closes would throw. */
@@ -46,10 +60,7 @@ export const test = baseTest.extend<Fixtures>({
       contexts.push(context);
       context.on("weberror", (event) => consoleErrors.push(String(event.error().stack)));
       context.on("console", (message) => {
-        if (
-          FAILING_CONSOLE_TYPES.includes(message.type()) &&
-          !REFUSED_REQUEST_PATTERN.test(message.text())
-        ) {
+        if (isAppProblem(message)) {
           consoleErrors.push(message.text());
         }
       });
