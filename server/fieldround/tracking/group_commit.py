@@ -8,13 +8,15 @@ ItemT = TypeVar("ItemT")
 ResultT = TypeVar("ResultT")
 
 MAX_GROUP_SIZE = 64
+# One writer prepares its group while the other waits for MySQL. More writers shrink the groups.
+WRITER_COUNT = 2
 
 
 class GroupCommitQueue(Generic[ItemT, ResultT]):
     """Lets concurrent requests share one transaction.
 
-    The items that arrive during a call of `commit_group` form the next group, so none waits for a
-    timer. `commit_group` runs in a thread, and returns one result per item, in order.
+    The items that arrive while all writers are busy form the next group, so none waits for a timer.
+    `commit_group` runs in a thread, and returns one result per item, in order.
     """
 
     def __init__(self, commit_group: Callable[[Sequence[ItemT]], Sequence[ResultT]]) -> None:
@@ -29,6 +31,9 @@ class GroupCommitQueue(Generic[ItemT, ResultT]):
         return await asyncio.shield(future)
 
     async def run_forever(self) -> None:
+        await asyncio.gather(*(self.run_writer() for _ in range(WRITER_COUNT)))
+
+    async def run_writer(self) -> None:
         while True:
             group = [await self.entries.get()]
             while not self.entries.empty() and len(group) < MAX_GROUP_SIZE:
