@@ -38,7 +38,7 @@ function describeTiming(
   ]);
 }
 
-/** Opens the visit. A highlighted row has its street on a second line, beside `action`. */
+/** Opens the visit. */
 export function VisitRow({ stop, position, isHighlighted, action }: VisitRowProps): ReactElement {
   const formatters = useFormatters();
   const { visit } = stop;
@@ -46,17 +46,19 @@ export function VisitRow({ stop, position, isHighlighted, action }: VisitRowProp
   const timing = describeTiming(stop, position, formatters);
   const amount = orderTotal !== null && formatters.formatMoney(orderTotal);
   const street = !visit.startAt && stop.client?.address.split(",")[0];
+  // A plan time, a distance and a street do not fit on one line beside `action`.
+  const hasStreetLine = Boolean(action && visit.plannedTime && street);
   return (
     <ListRow
       title={visit.clientName}
-      subtitle={joinCaption([timing, amount, !isHighlighted && street])}
+      subtitle={joinCaption([timing, amount, !hasStreetLine && street])}
       leading={<StopBadge stop={stop} isHighlighted={isHighlighted} />}
       trailing={!action && !isRemaining(visit) && <VisitStatusChip visit={visit} />}
       action={action}
       hasWideAction
       onPress={() => router.push(`/visits/${visit.id}`)}
     >
-      {isHighlighted && street ? <AppText variant="caption">{street}</AppText> : null}
+      {hasStreetLine && <AppText variant="caption">{street}</AppText>}
       <VisitFlags visit={visit} />
     </ListRow>
   );
