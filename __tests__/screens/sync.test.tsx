@@ -40,6 +40,15 @@ test("the list empties when the connection returns", async () => {
   expect(screen.getByText("Everything is synced")).toBeOnTheScreen();
 });
 
+test("a failed download is not reported as synced", async () => {
+  const { server } = await renderApp({ route: "/sync" });
+  server.injectFault("GET /sync", { type: "refuse", status: 500, code: "internal_error" });
+
+  await pressButton("Sync now");
+
+  expect(screen.getByText("Couldn't get the latest updates")).toBeOnTheScreen();
+});
+
 test("signing out warns about unsent records first", async () => {
   await renderWithUnsentRecord("/more");
   await pressButton(/Sign out/);

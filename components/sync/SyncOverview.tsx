@@ -6,12 +6,14 @@ import { useSyncStatus } from "@/hooks/sync/use-sync-status";
 import { useNow } from "@/hooks/use-company-time";
 import { formatAge } from "@/utils/formatters";
 
-import { summarizeSync } from "./sync-summary";
+import { summarizeDownload, summarizeSync } from "./sync-summary";
 
 export function SyncOverview(): ReactElement {
   const status = useSyncStatus();
   const now = useNow();
-  const { message, icon, tone } = summarizeSync(status, useCurrentMember().role);
+  const summary = summarizeSync(status, useCurrentMember().role);
+  const { message, icon, tone } =
+    (summary.tone === "success" && summarizeDownload(status)) || summary;
   const age =
     status.syncedAt === null
       ? "Not updated yet"

@@ -1,13 +1,10 @@
 import type { IconName } from "@/components/ui";
 import type { Role } from "@/constants/roles";
 import type { Tone } from "@/constants/theme";
-import { useSyncStatus } from "@/hooks/sync/use-sync-status";
+import type { SyncStatus } from "@/hooks/sync/use-sync-status";
 import { formatCount } from "@/utils/formatters";
 
-type SyncCounts = Pick<
-  ReturnType<typeof useSyncStatus>,
-  "isOnline" | "pendingCount" | "failedCount" | "notices"
->;
+type SyncCounts = Pick<SyncStatus, "isOnline" | "pendingCount" | "failedCount" | "notices">;
 
 interface SyncSummary {
   message: string;
@@ -48,4 +45,20 @@ export function summarizeSync(
   if (!isOnline)
     return { message: "Offline. You can keep working", icon: "cloud-off-outline", tone: "neutral" };
   return { message: "Everything is synced", icon: "cloud-check-outline", tone: "success" };
+}
+
+/** Returns null when the latest download succeeded. */
+export function summarizeDownload({
+  syncedAt,
+  downloadError,
+}: Pick<SyncStatus, "syncedAt" | "downloadError">): SyncSummary | null {
+  if (downloadError) {
+    return {
+      message: "Couldn't get the latest updates",
+      icon: "cloud-alert-outline",
+      tone: "warning",
+    };
+  }
+  if (syncedAt !== null) return null;
+  return { message: "Downloading your data", icon: "cloud-download-outline", tone: "info" };
 }

@@ -7,10 +7,12 @@ import type { ConflictNotice } from "@/services/outbox/conflict-notices";
 import { countRecords, type OutboxItem } from "@/services/outbox/outbox-item";
 import { isUpload } from "@/services/outbox/upload-items";
 
-type SyncStatus = {
+export type SyncStatus = {
   isOnline: boolean;
   /** When the phone's store last matched the server. */
   syncedAt: number | null;
+  /** Why the latest download failed, if it did. */
+  downloadError: unknown;
   /** A waiting upload is left out, because its record's item stands for it. */
   items: readonly OutboxItem[];
   /** Records with an unsent change, the failed ones included. */
@@ -30,6 +32,7 @@ export function useSyncStatus(): SyncStatus {
   return {
     isOnline: useIsOnline(),
     syncedAt: useStore(downloader.state, ({ syncedAt }) => syncedAt),
+    downloadError: useStore(downloader.state, ({ error }) => error),
     items: items.filter((item) => !isUpload(item) || item.isFailed),
     pendingCount: countRecords(items),
     failedCount: countRecords(items.filter((item) => item.isFailed)),
