@@ -33,6 +33,7 @@ export function Statement({ client }: { client: Client }): ReactElement {
     >
       <DataList
         {...listState}
+        errorTitle="Couldn't load the statement"
         getKey={({ id }) => id}
         renderItem={(entry) => <StatementRow entry={entry} />}
         getSectionTitle={({ date }) => formatDate(date, "month")}

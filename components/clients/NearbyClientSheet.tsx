@@ -1,21 +1,20 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { ClientPickerSheet } from "@/components/clients/ClientPickerSheet";
 import { useKnownPosition } from "@/hooks/location/use-known-position";
-import type { VisitStarter } from "@/hooks/visits/use-start-visit";
+import type { Client } from "@/types/entities";
 
-interface UnplannedVisitSheetProps {
+import { ClientPickerSheet } from "./ClientPickerSheet";
+
+interface NearbyClientSheetProps {
   isOpen: boolean;
   onClose: () => void;
-  starter: VisitStarter;
+  title: string;
+  onSelect: (client: Client) => void;
 }
 
-/** Lists the nearest clients first, and starts a visit to the chosen one. */
-export function UnplannedVisitSheet({
-  starter,
-  ...sheetProps
-}: UnplannedVisitSheetProps): ReactElement {
+/** Lists the nearest clients first, and offers to add one when none matches. */
+export function NearbyClientSheet(sheetProps: NearbyClientSheetProps): ReactElement {
   const position = useKnownPosition(sheetProps.isOpen);
 
   function openClientForm(): void {
@@ -26,10 +25,8 @@ export function UnplannedVisitSheet({
   return (
     <ClientPickerSheet
       {...sheetProps}
-      title="Who are you visiting?"
       origin={position}
       emptyAction={{ label: "Add client", onPress: openClientForm }}
-      onSelect={({ id, name }) => void starter.start({ clientId: id, clientName: name })}
     />
   );
 }

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from "react";
 
-import { ClientPickerSheet } from "@/components/clients/ClientPickerSheet";
+import { NearbyClientSheet } from "@/components/clients/NearbyClientSheet";
 import { SyncBanner } from "@/components/sync/SyncBanner";
 import { DataList, FloatingButton, SearchField, StackScreen, TabScreen } from "@/components/ui";
-import { useKnownPosition } from "@/hooks/location/use-known-position";
 import { useOrders } from "@/hooks/orders/use-orders";
 import { useListState } from "@/hooks/records/use-list-state";
 import { useDebouncedValue } from "@/hooks/search/use-debounced-value";
@@ -29,7 +28,6 @@ export function OrderDirectory({ isTeam = false }: { isTeam?: boolean }): ReactE
   const [query, setQuery] = useState("");
   const [choices, setChoices] = useState(DEFAULT_ORDER_CHOICES);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const position = useKnownPosition(isPickerOpen);
   const searchText = useDebouncedValue(query.trim().slice(0, MAX_SEARCH_LENGTH), SEARCH_DELAY_MS);
   const filters = {
     ...getPeriodDates(choices.period, today),
@@ -77,6 +75,7 @@ export function OrderDirectory({ isTeam = false }: { isTeam?: boolean }): ReactE
       <>
         <DataList
           {...listState}
+          errorTitle={isTeam ? "Couldn't load the orders" : "Couldn't load your orders"}
           getKey={({ id }) => id}
           renderItem={(order) => <OrderRow order={order} context="list" />}
           getSectionTitle={getSectionTitle}
@@ -99,11 +98,11 @@ export function OrderDirectory({ isTeam = false }: { isTeam?: boolean }): ReactE
               : undefined
           }
         />
-        <ClientPickerSheet
+        <NearbyClientSheet
           isOpen={isPickerOpen}
           onClose={() => setIsPickerOpen(false)}
           title="Who is the order for?"
-          origin={position}
+
           onSelect={({ id }) => openOrderForm({ clientId: id })}
         />
       </>

@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from "react";
 
-import { ClientPickerSheet } from "@/components/clients/ClientPickerSheet";
+import { NearbyClientSheet } from "@/components/clients/NearbyClientSheet";
 import { CollectionTotalsCard } from "@/components/collections/CollectionTotalsCard";
 import { SyncBanner } from "@/components/sync/SyncBanner";
 import { DataList, FloatingButton, StackScreen } from "@/components/ui";
-import { useKnownPosition } from "@/hooks/location/use-known-position";
 import { usePayments } from "@/hooks/payments/use-payments";
 import { useListState } from "@/hooks/records/use-list-state";
 import { useFormatters, useToday } from "@/hooks/use-company-time";
@@ -18,7 +17,6 @@ export function MyPayments(): ReactElement {
   const { formatDate } = useFormatters();
   const listState = useListState(usePayments("phone", {}));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const position = useKnownPosition(isPickerOpen);
   const recordAction = { label: "Record payment", onPress: () => setIsPickerOpen(true) };
   const hasPayments = listState.items.length > 0;
   const latestDate = listState.items[0]?.date ?? today;
@@ -32,6 +30,7 @@ export function MyPayments(): ReactElement {
     >
       <DataList
         {...listState}
+        errorTitle="Couldn't load your payments"
         getKey={({ id }) => id}
         renderItem={(payment) => <PaymentRow payment={payment} />}
         getSectionTitle={({ date }) => (date === today ? "Today" : formatDate(date, "full"))}
@@ -50,11 +49,11 @@ export function MyPayments(): ReactElement {
           action: recordAction,
         }}
       />
-      <ClientPickerSheet
+      <NearbyClientSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
         title="Who is paying?"
-        origin={position}
+
         onSelect={(client) => openPaymentForm({ clientId: client.id })}
       />
     </StackScreen>

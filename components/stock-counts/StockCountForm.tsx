@@ -140,6 +140,7 @@ export function StockCountForm({
             : undefined
         }
         isLoading={search.isLoading}
+        errorTitle="Couldn't load the catalog"
         errorMessage={search.error ? describeError(search.error) : null}
         onRefresh={search.refresh}
       />

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { SyncBanner } from "@/components/sync/SyncBanner";
 import { AttendanceHero } from "@/components/today/AttendanceHero";
@@ -10,8 +9,8 @@ import { TargetsSection } from "@/components/today/TargetsSection";
 import { TasksSection } from "@/components/today/TasksSection";
 import { VisitsSection } from "@/components/today/VisitsSection";
 import { WeekSection } from "@/components/today/WeekSection";
-import { FailureState, Skeleton } from "@/components/ui";
-import { radius, spacing } from "@/constants/theme";
+import { FailureState, Skeleton, SkeletonRows } from "@/components/ui";
+import { radius } from "@/constants/theme";
 import { useRecords } from "@/hooks/records/use-records";
 import { describeError } from "@/services/api/error-messages";
 
@@ -21,11 +20,11 @@ export function TodaySections(): ReactElement {
 
   if (isLoading) {
     return (
-      <View role="progressbar" aria-label="Loading" style={{ gap: spacing.lg }}>
+      <>
         <Skeleton height={180} borderRadius={radius.card} />
         <Skeleton width={120} height={20} />
-        <Skeleton height={210} borderRadius={radius.card} />
-      </View>
+        <SkeletonRows rowCount={4} />
+      </>
     );
   }
 
@@ -40,7 +39,15 @@ export function TodaySections(): ReactElement {
       <TargetsSection />
       <ComingDaysSection />
       <SessionsSection />
-      {error ? <FailureState message={describeError(error)} onRetry={refresh} /> : <WeekSection />}
+      {error ? (
+        <FailureState
+          title="Couldn't load your day"
+          message={describeError(error)}
+          onRetry={refresh}
+        />
+      ) : (
+        <WeekSection />
+      )}
     </>
   );
 }

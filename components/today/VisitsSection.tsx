@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { NearbyClientSheet } from "@/components/clients/NearbyClientSheet";
 import { ShortenRouteButton } from "@/components/route/ShortenRouteButton";
 import {
   Button,
@@ -13,7 +14,6 @@ import {
 } from "@/components/ui";
 import { CurrentVisitRow } from "@/components/visits/CurrentVisitRow";
 import { StartVisitSheets } from "@/components/visits/StartVisitSheets";
-import { UnplannedVisitSheet } from "@/components/visits/UnplannedVisitSheet";
 import { VisitRow } from "@/components/visits/VisitRow";
 import { spacing } from "@/constants/theme";
 import { useToday } from "@/hooks/use-company-time";
@@ -85,10 +85,11 @@ export function VisitsSection(): ReactElement | null {
         />
         <ShortenRouteButton stops={stops} start={position} size="compact" style={styles.button} />
       </View>
-      <UnplannedVisitSheet
+      <NearbyClientSheet
         isOpen={isChoosingClient}
         onClose={() => setIsChoosingClient(false)}
-        starter={starter}
+        title="Who are you visiting?"
+        onSelect={({ id, name }) => void starter.start({ clientId: id, clientName: name })}
       />
       <StartVisitSheets starter={starter} />
     </>

@@ -52,6 +52,8 @@ export interface DataListProps<Item> {
   isLoading?: boolean;
   /** Shown in place of an empty list, or as a banner above stored items. */
   errorMessage?: string | null;
+  /** Names what failed to load, above `errorMessage` in an empty list. */
+  errorTitle?: string;
   /** Pass while offline: the age of the stored items, such as "5 min ago". */
   offlineAge?: string | null;
   /** Pull to refresh, and Retry after an error. */
@@ -76,6 +78,7 @@ export function DataList<Item>({
   noMatch,
   isLoading = false,
   errorMessage,
+  errorTitle,
   offlineAge,
   onRefresh,
   onLoadMore,
@@ -102,7 +105,9 @@ export function DataList<Item>({
 
   function renderPlaceholder(): ReactElement | null {
     if (isLoading) return <SkeletonRows />;
-    if (errorMessage) return <FailureState message={errorMessage} onRetry={onRefresh} />;
+    if (errorMessage) {
+      return <FailureState title={errorTitle} message={errorMessage} onRetry={onRefresh} />;
+    }
     if (!noMatch) return empty ? <EmptyState {...empty} /> : null;
     return (
       <EmptyState

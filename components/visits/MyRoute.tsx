@@ -70,6 +70,7 @@ export function MyRoute({ date }: { date: string }): ReactElement {
           message: "Visits appear here as soon as they're planned for you.",
         }}
         isLoading={isLoading}
+        errorTitle="Couldn't load your route"
         errorMessage={error ? describeError(error) : null}
         onRefresh={refresh}
       />

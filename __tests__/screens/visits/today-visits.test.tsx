@@ -81,13 +81,20 @@ test("My route opens at the next visit of a long day", async () => {
   expect(screen.getByRole("button", { name: "Start visit to Shop 46" })).toBeOnTheScreen();
 });
 
-test("Shorten route works offline and names the distance saved", async () => {
+test("Shorten route reorders the visits while offline", async () => {
   const { adapters } = await renderVisits({ stops: ZIGZAG_STOPS });
   await act(() => adapters.network.setAirplaneMode(true));
 
   await pressButton("Shorten route");
 
   expect(listShownNames()).toEqual(["Shop Near", "Shop Middle", "Shop Far"]);
+});
+
+test("Shorten route names the distance saved", async () => {
+  await renderVisits({ stops: ZIGZAG_STOPS });
+
+  await pressButton("Shorten route");
+
   expect(screen.getByText("Route shortened by 3.0 km")).toBeOnTheScreen();
 });
 
@@ -147,15 +154,24 @@ test("check-out counts the planned visits that are left", async () => {
   expect(screen.getByText(/^3 planned visits left/)).toBeOnTheScreen();
 });
 
-test("a visit left overnight asks for its outcome, and the night is not counted", async () => {
-  const { listServerVisits } = await renderVisits({
-    stops: [{ name: "Shop A", visit: IN_PROGRESS }],
-    now: "2027-03-02T08:00:00Z",
+describe("a visit left overnight", () => {
+  async function endOvernightVisit() {
+    const stops = [{ name: "Shop A", visit: IN_PROGRESS }];
+    const app = await renderVisits({ stops, now: "2027-03-02T08:00:00Z" });
+    await pressButton("Choose outcome");
+    await saveOutcome("Closed");
+    return app;
+  }
+
+  test("leaves Today once it has an outcome", async () => {
+    await endOvernightVisit();
+
+    expect(screen.queryByText("How did Shop A go?")).not.toBeOnTheScreen();
   });
 
-  await pressButton("Choose outcome");
-  await saveOutcome("Closed");
+  test("does not count the night in its duration", async () => {
+    const { listServerVisits } = await endOvernightVisit();
 
-  expect(listServerVisits()).toMatchObject([{ outcome: "closed", endAt: IN_PROGRESS.startAt }]);
-  expect(screen.queryByText("How did Shop A go?")).not.toBeOnTheScreen();
+    expect(listServerVisits()).toMatchObject([{ outcome: "closed", endAt: IN_PROGRESS.startAt }]);
+  });
 });

@@ -84,6 +84,7 @@ export function OrderProductList({
           query ? { message: `No product matches “${query}”.`, onClear: onShowAll } : undefined
         }
         isLoading={isLoading}
+        errorTitle="Couldn't load the catalog"
         errorMessage={error ? describeError(error) : null}
         onRefresh={refresh}
       />
