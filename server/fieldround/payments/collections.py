@@ -11,7 +11,7 @@ from fieldround.core.schemas import Page
 from fieldround.payments.models import PaymentMethod
 from fieldround.payments.schemas import CollectionTotals, DailyCollection
 from fieldround.rollups.models import DailyTotalRow
-from fieldround.rollups.selection import Selection
+from fieldround.rollups.selection import Selection, invert_large_team
 from fieldround.rollups.totals import load_daily_sums
 
 SORT_KEY = (DailyTotalRow.date, DailyTotalRow.member_id)
@@ -23,6 +23,7 @@ COLUMN_NAMES_BY_FIELD = {"payment_count": "payment_count", "total": "payment_tot
 
 def sum_collections(context: Context, filters: TeamFilter) -> CollectionTotals:
     members = Selection(context.company.id, filters.resolve_member_ids(context))
+    members = invert_large_team(context.session, members)
     column_names = list(COLUMN_NAMES_BY_FIELD.values())
     daily_sums = load_daily_sums(
         context.session, members, filters.from_date, filters.to_date, column_names

@@ -1,4 +1,4 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 from typing import Annotated, Any
 from uuid import UUID
@@ -10,7 +10,7 @@ from fieldround.core.context import Context
 from fieldround.core.fields import BusinessDate
 from fieldround.core.records import check_date_range, get_record
 from fieldround.members.models import MemberRow
-from fieldround.rollups.selection import Selection
+from fieldround.rollups.selection import Selection, invert_large_team
 from fieldround.territories.models import TerritoryRow
 
 
@@ -56,6 +56,11 @@ class ReportFilter:
             )
         members = Selection(context.company.id, member_ids)
         return ReportScope(members, self.from_date, self.to_date, context.company.timezone)
+
+    def resolve_aggregate_scope(self, context: Context) -> ReportScope:
+        """As `resolve_scope`, in the form that is faster to sum. Not for a streamed response."""
+        scope = self.resolve_scope(context)
+        return replace(scope, members=invert_large_team(context.session, scope.members))
 
 
 ReportQuery = Annotated[ReportFilter, Depends()]

@@ -25,7 +25,7 @@ def get_report_summary(
     previous_to: Annotated[BusinessDate | None, Query(alias="previousTo")] = None,
 ) -> ReportSummary:
     """The charts' figures. The previous range defaults to as many days, just before `from`."""
-    scope = filters.resolve_scope(context)
+    scope = filters.resolve_aggregate_scope(context)
     return build_summary(context.session, scope, previous_from, previous_to)
 
 
@@ -33,14 +33,14 @@ def get_report_summary(
 @run_in_transaction
 def get_top_products(context: ReadContext, filters: ReportQuery) -> Ranking:
     """By the line totals of placed orders, before tax."""
-    return rankings.rank_products(context.session, filters.resolve_scope(context))
+    return rankings.rank_products(context.session, filters.resolve_aggregate_scope(context))
 
 
 @router.get("/top-clients")
 @run_in_transaction
 def get_top_clients(context: ReadContext, filters: ReportQuery) -> Ranking:
     """By the totals of placed orders, with tax."""
-    return rankings.rank_clients(context.session, filters.resolve_scope(context))
+    return rankings.rank_clients(context.session, filters.resolve_aggregate_scope(context))
 
 
 @router.get("/records/{kind}")

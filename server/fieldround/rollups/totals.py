@@ -1,7 +1,6 @@
 """Reads the sums of `daily_totals` columns by date, from the table that needs the fewest rows."""
 
 from collections.abc import Sequence
-from dataclasses import replace
 from datetime import date
 from decimal import Decimal
 
@@ -9,12 +8,8 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from fieldround.core.records import build_date_conditions
-from fieldround.members.models import MemberRow
 from fieldround.rollups.models import CompanyDailyTotalRow, DailyTotalRow
 from fieldround.rollups.selection import Selection
-
-# Summing a smaller team's rows costs less than listing the members outside it.
-MIN_LARGE_TEAM_SIZE = 25
 
 # By date, then by column name.
 DailySums = dict[date, dict[str, Decimal]]
@@ -38,16 +33,6 @@ def query_daily_sums(
     }
 
 
-def find_smaller_complement(session: Session, members: Selection) -> Selection | None:
-    """Return the company's other members if they are fewer than a large `members`."""
-    if members.member_ids is None or len(members.member_ids) < MIN_LARGE_TEAM_SIZE:
-        return None
-    statement = select(MemberRow.id).where(MemberRow.company_id == members.company_id)
-    other_ids = set(session.scalars(statement)) - set(members.member_ids)
-    is_smaller = len(other_ids) < len(members.member_ids)
-    return replace(members, member_ids=other_ids) if is_smaller else None
-
-
 def load_daily_sums(
     session: Session,
     members: Selection,
@@ -55,10 +40,10 @@ def load_daily_sums(
     to_date: date | None,
     column_names: Sequence[str],
 ) -> DailySums:
-    """A team that is most of its company is read as the company minus the other members."""
-    others = find_smaller_complement(session, members)
-    if others is None:
+    """With `excluded_member_ids`, subtract those members' sums from the company's."""
+    if not members.excluded_member_ids:
         return query_daily_sums(session, members, from_date, to_date, column_names)
+    others = Selection(members.company_id, members.excluded_member_ids)
     company = Selection(members.company_id)
     daily_sums = query_daily_sums(session, company, from_date, to_date, column_names)
     other_sums = query_daily_sums(session, others, from_date, to_date, column_names)

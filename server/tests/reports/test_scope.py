@@ -1,10 +1,11 @@
 import pytest
 
-from fieldround.rollups import totals
+from fieldround.rollups import selection
 from tests.expenses.factories import create_expense
 from tests.factories import create_territory, update_row
 from tests.helpers import get_error
-from tests.reports.support import fetch_totals, request_report
+from tests.orders.factories import build_line, create_order
+from tests.reports.support import fetch_report, fetch_totals, request_report
 
 
 @pytest.fixture
@@ -24,10 +25,20 @@ def test_each_role_sees_the_total_of_its_scope(client, expenses, rep, manager, a
     assert amounts == ["1.00", "21.00", "321.00"]
 
 
-def test_a_team_of_most_of_the_company_leaves_out_the_rest(client, expenses, manager, monkeypatch):
-    monkeypatch.setattr(totals, "MIN_LARGE_TEAM_SIZE", 2)
+def test_the_total_of_a_large_team_leaves_out_the_rest(client, expenses, manager, monkeypatch):
+    monkeypatch.setattr(selection, "MIN_LARGE_TEAM_SIZE", 2)
 
     assert fetch_totals(client, manager)["expenseTotal"] == "21.00"
+
+
+def test_the_ranking_of_a_large_team_leaves_out_the_rest(
+    client, manager, rep, other_rep, outlet, product, monkeypatch
+):
+    monkeypatch.setattr(selection, "MIN_LARGE_TEAM_SIZE", 2)
+    create_order(rep, outlet, [build_line(product, 2)])
+    create_order(other_rep, outlet, [build_line(product, 30)])
+
+    assert fetch_report(client, manager, "top-products")["items"][0]["count"] == 2
 
 
 def test_the_member_filter_excludes_that_members_team(client, expenses, admin, manager):
