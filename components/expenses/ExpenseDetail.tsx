@@ -62,11 +62,9 @@ export function ExpenseDetail({ expense, onRefresh }: ExpenseDetailProps): React
     <StackScreen
       title="Expense"
       subtitle={isOwn ? undefined : ownerName}
+      status={<StatusChip {...EXPENSE_STATUSES[status]} />}
       actions={
-        <>
-          <StatusChip {...EXPENSE_STATUSES[status]} />
-          {canEdit && <IconButton icon="pencil-outline" label="Edit expense" onPress={openForm} />}
-        </>
+        canEdit && <IconButton icon="pencil-outline" label="Edit expense" onPress={openForm} />
       }
       footer={renderFooter()}
       onRefresh={onRefresh}

@@ -5,6 +5,7 @@ import { UnsentChip } from "@/components/sync/UnsentChip";
 import { AppText, ListRow, StatusChip } from "@/components/ui";
 import { EXPENSE_STATUSES } from "@/constants/expenses";
 import { useOwnerName } from "@/hooks/team/use-owner-name";
+import { useLayout } from "@/hooks/theme/use-layout";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Expense } from "@/types/entities";
 import { joinCaption } from "@/utils/caption";
@@ -19,13 +20,14 @@ interface ExpenseRowProps {
 /** Opens the expense, or the form of a draft. */
 export function ExpenseRow({ expense, showsOwner = false }: ExpenseRowProps): ReactElement {
   const { formatDate, formatKilometers, formatMoney } = useFormatters();
+  const { isNarrow } = useLayout();
   const ownerName = useOwnerName(expense);
   const { id, status, distanceKm, note, rejectReason } = expense;
   const title = getExpenseTitle(expense);
   const detail = showsOwner ? title : distanceKm ? formatKilometers(distanceKm) : note;
   return (
     <ListRow
-      icon={getExpenseIcon(expense)}
+      icon={isNarrow ? undefined : getExpenseIcon(expense)}
       title={showsOwner ? ownerName : title}
       trailing={
         <>

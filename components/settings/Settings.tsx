@@ -5,15 +5,15 @@ import { SyncBanner } from "@/components/sync/SyncBanner";
 import { InviteCodeCard } from "@/components/team/InviteCodeCard";
 import { ListRow, RowGroup, SectionHeader, StackScreen } from "@/components/ui";
 import { TRAVEL_MODE_LABELS } from "@/constants/travel-modes";
+import { useRecords } from "@/hooks/records/use-records";
 import { useCompany } from "@/hooks/session/use-workspace";
-import { useTerritoryOptions } from "@/hooks/territories/use-territory-options";
 import { formatCount } from "@/utils/formatters";
 
 import { ReplaceCodeRow } from "./ReplaceCodeRow";
 
 export function Settings(): ReactElement {
   const { name, currency, timezone, inviteCode, mileageRates } = useCompany();
-  const territoryCount = useTerritoryOptions().length;
+  const territoryCount = useRecords("territories").records.length;
   const ratedModes = mileageRates.map(({ mode }) => TRAVEL_MODE_LABELS[mode]).join(", ");
   return (
     <StackScreen title="Settings" subtitle={name}>
@@ -30,14 +30,14 @@ export function Settings(): ReactElement {
           subtitle={
             territoryCount > 0
               ? formatCount(territoryCount, "territory", "territories")
-              : "None yet"
+              : "Which reps see which clients"
           }
           icon="map-outline"
           onPress={() => router.push("/territories")}
         />
         <ListRow
           title="Mileage rates"
-          subtitle={ratedModes || "None yet"}
+          subtitle={ratedModes || "What you pay per kilometre"}
           icon="speedometer"
           onPress={() => router.push("/settings/mileage")}
         />

@@ -7,6 +7,7 @@ import { AppText, Icon, ListRow, StatusChip } from "@/components/ui";
 import { TASK_STATE_STYLES } from "@/constants/tasks";
 import { spacing } from "@/constants/theme";
 import { useDueText } from "@/hooks/tasks/use-due-text";
+import { useLayout } from "@/hooks/theme/use-layout";
 import type { Task } from "@/types/entities";
 import { formatCount } from "@/utils/formatters";
 import { getTaskState, isActiveTask } from "@/utils/tasks";
@@ -18,6 +19,7 @@ interface TaskRowProps {
 }
 
 export function TaskRow({ task, nowMs, showsAssignee = false }: TaskRowProps): ReactElement {
+  const { isNarrow } = useLayout();
   const dueText = useDueText(task, nowMs);
   const state = getTaskState(task, nowMs);
   const { label, tone, icon } = TASK_STATE_STYLES[state];
@@ -25,7 +27,7 @@ export function TaskRow({ task, nowMs, showsAssignee = false }: TaskRowProps): R
   const commentCount = task.comments.length;
   return (
     <ListRow
-      icon={icon}
+      icon={isNarrow ? undefined : icon}
       tone={tone}
       title={task.title}
       subtitle={dueText}

@@ -25,6 +25,7 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
         title={email}
         subtitle={joinCaption([ROLE_LABELS[role], territoryName])}
         leading={<TintedIcon name="email-outline" tone={isExpired ? "danger" : "info"} isRound />}
+        hasChevron={false}
         onPress={() => setIsMenuOpen(true)}
       >
         <AppText variant="label" color={isExpired ? "danger" : "info"}>

@@ -33,6 +33,7 @@ export function MemberRow({ member, showsManager = true }: MemberRowProps): Reac
           <Avatar name={member.name} size={40} tone={member.active ? undefined : "neutral"} />
         }
         onPress={() => router.push(`/team/${member.id}`)}
+        hasWideAction
         action={
           isUnassigned && (
             <Button
