@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { requireData } from "./support/api";
 import { createClient, createProduct } from "./support/clients";
-import type { TestUser } from "./support/company";
+import type { TestCompany, TestUser } from "./support/company";
 import { expect, test } from "./support/fixtures";
 import { fillField, pressButton } from "./support/forms";
 import { createOrder, fetchOrders } from "./support/orders";
@@ -92,4 +92,39 @@ test("the only member deletes the company with their account", async ({ company,
 
   await expect(page.getByText(ERASED_MESSAGE)).toBeVisible();
   expect((await admin.api.GET("/me")).error?.code).toBe("member_erased");
+});
+
+async function deactivateRep({ admin, rep }: TestCompany): Promise<void> {
+  const params = { path: { id: rep.member.id } };
+  await requireData(admin.api.POST("/members/{id}/deactivate", { params }));
+}
+
+test("a deactivated member's request from Sign-in reaches the admin", async ({
+  company,
+  openPhone,
+}) => {
+  await deactivateRep(company);
+  const { page } = await openPhone();
+  await fillField(page, "Email", company.rep.email);
+  await fillField(page, "Password", company.rep.password);
+  await pressButton(page, "Sign in");
+  await pressButton(page, "Ask to delete my data");
+  await fillField(page, "Reason", "I have left");
+  await fillField(page, "Password", company.rep.password);
+  await pressButton(page, "Request deletion");
+  await expect(page.getByText("Request sent to your admin")).toBeVisible();
+
+  const adminPhone = await openPhone(company.admin, { route: "/deletion-requests" });
+  await expect(adminPhone.page.getByText("I have left")).toBeVisible();
+});
+
+test("an admin deletes a deactivated member's data from Team", async ({ company, openPhone }) => {
+  await deactivateRep(company);
+  const { page } = await openPhone(company.admin, { route: "/team" });
+  await page.getByRole("radio", { name: "Deactivated 1" }).click();
+  await pressButton(page, company.rep.name);
+  await pressButton(page, "Delete their data");
+  await pressButton(page, "Delete for good");
+
+  await expect(page.getByText("Nobody is deactivated")).toBeVisible();
 });
