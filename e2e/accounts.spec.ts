@@ -10,11 +10,11 @@ import { fillField, pressButton } from "./support/forms";
 /** The empty state that each list shows to the admin of a new company. */
 const EMPTY_TITLES_BY_ROUTE = {
   "/live-map": "No reps yet",
-  "/planner": "No visits planned",
+  "/planner": "No clients to visit yet",
   "/schedules": "No schedules yet",
   "/attendance": "No reps yet",
   "/attention": "Nothing needs attention",
-  "/leaderboard": "No reps to rank yet",
+  "/leaderboard": "No reps yet",
   "/rep-day": "Nothing recorded on this day",
   "/my-attendance": "No attendance yet",
   "/all-clients": "No clients yet",
