@@ -28,7 +28,7 @@ export function CancelOrdersSheet({ orders, onClose }: CancelOrdersSheetProps): 
           : `Cancel ${orders.length} orders?`
       }
       message="The rep sees your reason. A cancelled order can't be restored."
-      placeholder="Out of stock, entered twice"
+      placeholder="For example, out of stock"
       requiredMessage="Enter a reason, so that the rep can tell the client."
       confirmLabel={isSingle ? "Cancel this order" : "Cancel these orders"}
       isDestructive

@@ -15,7 +15,7 @@ interface OrderChoices {
 export const DEFAULT_ORDER_CHOICES: OrderChoices = { status: "all", period: "all", memberId: null };
 
 const STATUS_OPTIONS = [
-  { value: "all" as const, label: "Any status" },
+  { value: "all" as const, label: "Any status", icon: "format-list-bulleted" as const },
   ...Object.entries(ORDER_STATUSES).map(([status, { label, icon }]) => ({
     value: status as Order["status"],
     label,
