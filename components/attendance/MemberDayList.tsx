@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
+import { SyncBanner } from "@/components/sync/SyncBanner";
 import { DataList, MenuSheet, type MenuAction } from "@/components/ui";
 import type { AttendanceBoardState } from "@/hooks/attendance/use-attendance-board";
 import { useNoRepsState } from "@/hooks/setup/use-no-reps-state";
@@ -65,7 +66,12 @@ export function MemberDayList({
         renderItem={(day) => (
           <MemberDayRow day={day} isToday={isToday} onPress={() => openDay(day)} />
         )}
-        header={!hasMemberFilter && board.days.length > 0 && <BoardSummary days={board.days} />}
+        header={
+          <>
+            {board.offlineAge === null && <SyncBanner />}
+            {!hasMemberFilter && board.days.length > 0 && <BoardSummary days={board.days} />}
+          </>
+        }
         empty={{ icon: "calendar-clock-outline", ...noRepsState }}
         noMatch={
           hasMemberFilter || !isToday

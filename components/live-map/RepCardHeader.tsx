@@ -24,18 +24,18 @@ export function RepCardHeader({ rep: { member, presence } }: { rep: LiveRep }): 
     <View style={styles.header}>
       <Avatar name={member.name} />
       <View style={styles.content}>
-        <View style={styles.identity}>
-          <AppText role="heading" variant="section">
+        <View style={styles.titleRow}>
+          <AppText role="heading" variant="section" style={styles.name}>
             {member.name}
           </AppText>
-          <AppText variant="caption">
-            {joinCaption([
-              territoryName ?? ROLE_LABELS[member.role],
-              presence && `since ${formatTime(presence.checkInAt)}`,
-            ])}
-          </AppText>
+          <PresenceChip presence={presence} />
         </View>
-        <PresenceChip presence={presence} />
+        <AppText variant="caption">
+          {joinCaption([
+            territoryName ?? ROLE_LABELS[member.role],
+            presence && `since ${formatTime(presence.checkInAt)}`,
+          ])}
+        </AppText>
         {presence?.mocked && <MockLocationChip />}
         {accuracyM > MAX_GOOD_ACCURACY_M && (
           <StatusChip
@@ -50,12 +50,7 @@ export function RepCardHeader({ rep: { member, presence } }: { rep: LiveRep }): 
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: spacing.md, marginBottom: spacing.md },
-  content: {
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    gap: spacing.xs,
-  },
-  identity: { flexGrow: 1, flexShrink: 1 },
+  content: { flex: 1, gap: 2 },
+  titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.xs },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { FailureState, Skeleton, SkeletonRows } from "@/components/ui";
 import { radius } from "@/constants/theme";
 import { usePlanActions } from "@/hooks/planner/use-plan-actions";
 import type { WeekPlan } from "@/hooks/planner/use-week-plan";
+import { useRecords } from "@/hooks/records/use-records";
 import { useRouteStops } from "@/hooks/visits/use-route-stops";
 import { describeError } from "@/services/api/error-messages";
 
@@ -21,11 +22,13 @@ interface DayPlanProps {
 export function DayPlan({ week, onAddClients }: DayPlanProps): ReactElement {
   const { day } = week;
 
+  const clients = useRecords("clients");
   const stops = useRouteStops(day.visits);
   const { reorderVisits } = usePlanActions(day);
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
-  if (week.isLoading) {
+  // Without the clients, every stop would be shown as having no pin.
+  if (week.isLoading || clients.isLoading) {
     return (
       <>
         <Skeleton height={224} borderRadius={radius.card} />

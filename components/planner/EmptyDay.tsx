@@ -20,7 +20,7 @@ export function EmptyDay({ day, onAddClients }: EmptyDayProps): ReactElement {
   const clients = useRecords("clients");
   const setupAction = useSetupAction();
 
-  if (!clients.isLoading && clients.records.length === 0) {
+  if (!clients.error && clients.records.length === 0) {
     return (
       <EmptyState
         icon="storefront-outline"

@@ -9,6 +9,9 @@ import { Icon, type IconName } from "./Icon";
 import { TintedIcon } from "./TintedIcon";
 import { Touchable } from "./Touchable";
 
+/** On a narrow phone, a wide `trailing` moves under a longer title. */
+const MAX_SHORT_TITLE_LENGTH = 24;
+
 interface ListRowProps {
   title: string;
   subtitle?: string;
@@ -46,16 +49,21 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const { isNarrow, isStacked } = useLayout();
   const isActionBelow = isStacked || (hasWideAction && isNarrow);
+  const canWrapTrailing = isNarrow && Boolean(trailing) && title.length > MAX_SHORT_TITLE_LENGTH;
   const content = (
     <>
       {icon && !isStacked ? <TintedIcon name={icon} tone={tone} /> : leading}
-      <View style={styles.text}>
-        <AppText variant="rowTitle">{title}</AppText>
-        {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
-        {children}
-        {isStacked && trailing}
+      <View style={[styles.body, canWrapTrailing && styles.wrappingBody]}>
+        <View style={[styles.text, canWrapTrailing && styles.wideText]}>
+          <AppText variant="rowTitle">{title}</AppText>
+          {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+          {children}
+          {isStacked && trailing}
+        </View>
+        {!isStacked && trailing ? (
+          <View style={[styles.trailing, canWrapTrailing && styles.wideTrailing]}>{trailing}</View>
+        ) : null}
       </View>
-      {!isStacked && trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {onPress && hasChevron && !trailing && !action && (
         <Icon name="chevron-right" size={20} color="placeholder" />
       )}
@@ -87,7 +95,11 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1, gap: 2 },
+  body: { flex: 1, flexDirection: "row", alignItems: "center", columnGap: spacing.md },
+  wrappingBody: { flexWrap: "wrap", rowGap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 2 },
+  wideText: { flexBasis: 150 },
   trailing: { maxWidth: "45%", alignItems: "flex-end", gap: spacing.xs },
+  wideTrailing: { maxWidth: "100%", alignItems: "flex-start" },
   stackedAction: { paddingBottom: spacing.md },
 });

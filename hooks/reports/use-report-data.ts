@@ -3,6 +3,7 @@ import { useIsFocused } from "expo-router";
 
 import type { ReadState } from "@/hooks/records/use-records";
 import { useReportScope } from "@/hooks/reports/use-report-scope";
+import { useIsOnline } from "@/hooks/sync/use-sync-status";
 import { useApi } from "@/hooks/use-app-services";
 import { readData } from "@/services/api/api-client";
 import type { ReportSummary, Schemas } from "@/types/entities";
@@ -14,7 +15,7 @@ export const REPORTS_KEY = "reports";
 
 export interface ReportData<Data> extends ReadState {
   data: Data | undefined;
-  /** When `data` was fetched, if it is shown because fetching it again failed. */
+  /** When `data` was fetched, if the phone is offline or fetching it again failed. */
   staleSince: number | null;
 }
 
@@ -26,6 +27,7 @@ export function useReportData<Data>(
   key: unknown[],
   fetchData: () => Promise<Data>,
 ): ReportData<Data> {
+  const isOnline = useIsOnline();
   const { data, dataUpdatedAt, error, isPending, refetch } = useQuery({
     queryKey: [REPORTS_KEY, ...key],
     queryFn: fetchData,
@@ -36,7 +38,7 @@ export function useReportData<Data>(
     data,
     isLoading: isPending,
     error: data ? null : error,
-    staleSince: data && error ? dataUpdatedAt : null,
+    staleSince: data && (error || !isOnline) ? dataUpdatedAt : null,
     refresh: refetch,
   };
 }

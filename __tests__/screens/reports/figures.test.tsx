@@ -79,6 +79,13 @@ describe("the Reports tab", () => {
     expect(screen.getByText("Visits: 3 of 4")).toBeOnTheScreen();
   });
 
+  test("says at once that the phone is offline", async () => {
+    const { adapters } = await renderReports();
+    await act(async () => adapters.network.setAirplaneMode(true));
+
+    expect(screen.getByText("Offline. Updated just now")).toBeOnTheScreen();
+  });
+
   test("is closed to a rep", async () => {
     await renderReports({ role: "rep", route: "/reports/visits" });
 
