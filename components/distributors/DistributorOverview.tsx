@@ -4,7 +4,7 @@ import {
   AppText,
   Banner,
   MetricTile,
-  OfflineBanner,
+  DataAgeBanner,
   RowGroup,
   SectionHeader,
   Skeleton,
@@ -47,7 +47,7 @@ function Figures({ detail }: { detail: DistributorDetail }): ReactElement {
   }
   return (
     <>
-      {offlineAge ? <OfflineBanner age={offlineAge} /> : null}
+      {offlineAge ? <DataAgeBanner age={offlineAge} /> : null}
       <TileRow>
         <MetricTile
           variant="hero"

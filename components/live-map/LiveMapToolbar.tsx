@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { NotificationBell } from "@/components/notifications/NotificationBell";
-import { FilterChips, OfflineBanner, type Option, SearchField } from "@/components/ui";
+import { FilterChips, DataAgeBanner, type Option, SearchField } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
 import type { LiveMapState } from "@/hooks/live-map/use-live-map";
 import { filterByDuty, type DutyFilter } from "@/utils/live-team";
@@ -47,7 +47,7 @@ export function LiveMapToolbar({ state, onHeightChange }: LiveMapToolbarProps): 
           onChange={state.changeFilter}
         />
       )}
-      {offlineAge && <OfflineBanner age={offlineAge} />}
+      {offlineAge && <DataAgeBanner age={offlineAge} />}
     </View>
   );
 }

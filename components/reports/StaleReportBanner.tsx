@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { OfflineBanner } from "@/components/ui";
+import { DataAgeBanner } from "@/components/ui";
 import type { ReportData } from "@/hooks/reports/use-report-data";
 import { useNow } from "@/hooks/use-company-time";
 import { formatAge } from "@/utils/formatters";
@@ -12,5 +12,5 @@ export function StaleReportBanner({
 }): ReactElement | null {
   const now = useNow();
   if (report.staleSince === null) return null;
-  return <OfflineBanner age={formatAge(now - report.staleSince)} onRetry={report.refresh} />;
+  return <DataAgeBanner age={formatAge(now - report.staleSince)} onRetry={report.refresh} />;
 }

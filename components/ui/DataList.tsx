@@ -13,12 +13,12 @@ import { spacing } from "@/constants/theme";
 import { useTheme } from "@/hooks/theme/use-theme";
 
 import { Banner } from "./Banner";
+import { DataAgeBanner } from "./DataAgeBanner";
 import { EmptyState, type EmptyStateProps } from "./EmptyState";
 import { FailureState } from "./FailureState";
 import { GroupedRow } from "./GroupedRow";
 import { InputScrollView } from "./InputScrollView";
 import { ListCell } from "./ListCell";
-import { OfflineBanner } from "./OfflineBanner";
 import { SectionHeader } from "./SectionHeader";
 import { SkeletonRows } from "./SkeletonRows";
 import { BottomPaddingContext } from "./screen-context";
@@ -121,7 +121,7 @@ export function DataList<Item>({
   }
 
   function renderBanner(): ReactElement | null {
-    if (offlineAge) return <OfflineBanner age={offlineAge} />;
+    if (offlineAge) return <DataAgeBanner age={offlineAge} />;
     if (!errorMessage || items.length === 0) return null;
     return (
       <Banner

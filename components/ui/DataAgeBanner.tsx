@@ -2,13 +2,13 @@ import type { ReactElement } from "react";
 
 import { Banner } from "./Banner";
 
-interface OfflineBannerProps {
+interface DataAgeBannerProps {
   /** The age of the stored data, such as "5 min ago". */
   age: string;
   onRetry?: () => void;
 }
 
-export function OfflineBanner({ age, onRetry }: OfflineBannerProps): ReactElement {
+export function DataAgeBanner({ age, onRetry }: DataAgeBannerProps): ReactElement {
   return (
     <Banner
       tone="neutral"
