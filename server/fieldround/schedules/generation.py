@@ -41,7 +41,6 @@ class VisitGenerator:
         self.scheduled_rows: dict[date | None, dict[UUID, VisitRow]] = defaultdict(dict)
         # All of the member's visits by their current date.
         self.member_rows: dict[date, list[VisitRow]] = defaultdict(list)
-        self.refreshed_access: set[tuple[UUID, UUID]] = set()
         self.load_visits(first_date)
 
     def load_plannable_clients(self) -> list[ClientRow]:
@@ -106,27 +105,22 @@ class VisitGenerator:
             scheduled_date=day,
         )
         self.session.add(row)
-        self.refresh_access(row)
+        refresh_client_access(self.session, row)
         return row
 
     def cancel_visit(self, row: VisitRow) -> None:
         if row.status is VisitStatus.PLANNED:
             row.status = VisitStatus.CANCELLED
-            self.refresh_access(row)
+            refresh_client_access(self.session, row)
 
     def restore_visit(self, row: VisitRow) -> None:
         """Put back a visit that an edit cancelled, or hand it to the schedule's new member."""
         if row.member_id != self.member.id:
-            self.refresh_access(row)
+            refresh_client_access(self.session, row)
             record_reassignment(row, row.member_id)
             row.member_id = self.member.id
         row.status = VisitStatus.PLANNED
-        self.refresh_access(row)
-
-    def refresh_access(self, row: VisitRow) -> None:
-        if (row.member_id, row.client_id) not in self.refreshed_access:
-            self.refreshed_access.add((row.member_id, row.client_id))
-            refresh_client_access(self.session, row)
+        refresh_client_access(self.session, row)
 
 
 def generate_range(

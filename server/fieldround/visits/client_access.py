@@ -28,5 +28,9 @@ def refresh_client_access(session: Session, visit: VisitRow) -> None:
     has_all_clients = member.role is not Role.REP or member.territory_id is None
     if has_all_clients or client.territory_id in (None, member.territory_id):
         return
-    stamp_record(session, client)
-    add_tombstone(session, client, member.id)
+    # One tombstone serves all of a transaction's visits of this member to this client.
+    refreshed_pairs: set[tuple[UUID, UUID]] = session.info.setdefault("client_access", set())
+    if (member.id, client.id) not in refreshed_pairs:
+        refreshed_pairs.add((member.id, client.id))
+        stamp_record(session, client)
+        add_tombstone(session, client, member.id)
