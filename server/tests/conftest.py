@@ -13,6 +13,7 @@ from sqlalchemy import make_url
 
 from dev.database import create_database
 from fieldround.app import create_app
+from fieldround.core.domains import import_domain_modules
 from fieldround.core.redis import get_redis
 from fieldround.core.settings import get_settings
 from fieldround.members.models import Role
@@ -46,6 +47,8 @@ def pytest_configure():
         # Tests that move the clock keep their tokens.
         ACCESS_TOKEN_LIFETIME_SECONDS=str(20 * 365 * 24 * 60 * 60),
     )
+    # Celery builds its schedule once, from the tasks that are imported by then.
+    import_domain_modules("tasks")
 
 
 @pytest.fixture(scope="session", autouse=True)

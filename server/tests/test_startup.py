@@ -3,7 +3,6 @@ from fastapi.testclient import TestClient
 from pydantic import ValidationError
 
 from fieldround.app import create_app
-from fieldround.core.domains import import_domain_modules
 from fieldround.core.jobs import celery_app
 from fieldround.core.settings import get_settings
 
@@ -34,7 +33,6 @@ def test_the_production_api_has_no_dev_mailbox(client):
 
 
 def test_the_scheduler_finds_the_periodic_jobs_of_a_domain():
-    import_domain_modules("tasks")
     celery_app.finalize()
 
     assert "fieldround.accounts.tasks.delete_expired_credentials" in celery_app.conf.beat_schedule
