@@ -97,6 +97,28 @@ export function clusterPins<T extends Pin>(
   return clusters;
 }
 
+/**
+ * Joins each pin to the first earlier group whose first pin is within `spacing` points at `scale`.
+ * Unlike `clusterPins` it keeps the order of `pins`, and takes quadratic time.
+ */
+export function groupOverlappingPins<T extends Coordinates>(
+  pins: readonly T[],
+  scale: number,
+  spacing: number,
+): [T, ...T[]][] {
+  const groups: [T, ...T[]][] = [];
+  for (const pin of pins) {
+    const { x, y } = projectCoordinate(pin);
+    const group = groups.find(([firstPin]) => {
+      const anchor = projectCoordinate(firstPin);
+      return Math.hypot(anchor.x - x, anchor.y - y) * scale < spacing;
+    });
+    if (group) group.push(pin);
+    else groups.push([pin]);
+  }
+  return groups;
+}
+
 /** Whether zooming in splits `pins`. When it does not, the user needs a list to reach each one. */
 export function canSplitByZoom(pins: readonly Pin[]): boolean {
   return getStreetLevelExtent(pins) > MARKER_SPACING * 3;

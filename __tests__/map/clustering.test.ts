@@ -1,4 +1,9 @@
-import { canSplitByZoom, clusterPins, MARKER_SPACING } from "@/utils/clustering";
+import {
+  canSplitByZoom,
+  clusterPins,
+  groupOverlappingPins,
+  MARKER_SPACING,
+} from "@/utils/clustering";
 import { getFittingRegion, getMapScale, projectCoordinate } from "@/utils/map-projection";
 
 const VIEW_WIDTH = 390;
@@ -89,5 +94,23 @@ describe("canSplitByZoom", () => {
     });
 
     expect(new Set(markerCounts)).toEqual(new Set([2]));
+  });
+});
+
+describe("groupOverlappingPins", () => {
+  const scale = getMapScale(CITY_REGION, VIEW_WIDTH);
+  const firstPin = { lat: 41.88, lng: -87.63 };
+
+  test("joins a pin to an earlier pin that it overlaps", () => {
+    const distantPin = { lat: 41.95, lng: -87.7 };
+    const closePin = { lat: 41.881, lng: -87.631 };
+
+    const groups = groupOverlappingPins([firstPin, distantPin, closePin], scale, 24);
+
+    expect(groups).toEqual([[firstPin, closePin], [distantPin]]);
+  });
+
+  test("keeps identical pins separate at a spacing of 0", () => {
+    expect(groupOverlappingPins([firstPin, firstPin], scale, 0)).toEqual([[firstPin], [firstPin]]);
   });
 });

@@ -4,22 +4,13 @@ import { shallow } from "zustand/shallow";
 
 import { AppMap } from "@/components/map/AppMap";
 import { PositionMarker } from "@/components/map/PositionMarker";
-import { RoundMarker } from "@/components/map/RoundMarker";
 import { RouteLines } from "@/components/map/RouteLines";
-import type { ColorName } from "@/constants/theme";
-import type { Visit } from "@/types/entities";
 import type { Coordinates } from "@/utils/distance";
 import { listPins, type RouteStop } from "@/utils/route-plan";
 
-const FIT_PADDING = { top: 32, right: 32, bottom: 32, left: 32 };
+import { StopMarkers } from "./StopMarkers";
 
-const MARKER_COLORS: Record<Visit["status"], ColorName> = {
-  planned: "pinCluster",
-  in_progress: "accentFill",
-  completed: "pinFresh",
-  missed: "pinOld",
-  cancelled: "pinOld",
-};
+const FIT_PADDING = { top: 32, right: 32, bottom: 32, left: 32 };
 
 interface RouteMapProps {
   stops: readonly RouteStop[];
@@ -44,7 +35,7 @@ function usePinSet(pins: readonly Coordinates[]): readonly Coordinates[] {
 export function RouteMap({
   stops,
   position,
-  isInteractive,
+  isInteractive = true,
   onStopPress,
   style,
 }: RouteMapProps): ReactElement | null {
@@ -56,21 +47,7 @@ export function RouteMap({
     <AppMap focus={focus} padding={FIT_PADDING} isInteractive={isInteractive} style={style}>
       <RouteLines segments={[{ points }]} />
       {position && <PositionMarker position={position} />}
-      {routeStops.map(
-        (stop) =>
-          stop.pin && (
-            <RoundMarker
-              key={stop.visit.id}
-              {...stop.pin}
-              text={String(stop.number)}
-              color={MARKER_COLORS[stop.visit.status]}
-              diameter={28}
-              isSelected={stop.visit.status === "in_progress"}
-              label={`Stop ${stop.number}: ${stop.visit.clientName}`}
-              onPress={onStopPress && (() => onStopPress(stop))}
-            />
-          ),
-      )}
+      <StopMarkers stops={routeStops} isGrouped={!isInteractive} onStopPress={onStopPress} />
     </AppMap>
   );
 }
