@@ -65,7 +65,7 @@ export function ApprovalList<Item extends { id: string }>({
         empty={{ ...empty, icon: "check-decagram-outline", tone: "success", action: setupAction }}
         header={
           <>
-            <SyncBanner />
+            <SyncBanner isDataAgeShown={Boolean(listProps.offlineAge)} />
             {header}
             {(links !== undefined || items.length > 1) && (
               <View style={styles.links}>

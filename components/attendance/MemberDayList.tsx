@@ -68,7 +68,7 @@ export function MemberDayList({
         )}
         header={
           <>
-            {board.offlineAge === null && <SyncBanner />}
+            <SyncBanner isDataAgeShown={board.offlineAge !== null} />
             {!hasMemberFilter && board.days.length > 0 && <BoardSummary days={board.days} />}
           </>
         }

@@ -82,7 +82,7 @@ export function OrderDirectory({ isTeam = false }: { isTeam?: boolean }): ReactE
           scrollResetKey={JSON.stringify(filters)}
           header={
             <>
-              <SyncBanner />
+              <SyncBanner isDataAgeShown={listState.offlineAge !== null} />
               <UnfinishedOrders />
             </>
           }

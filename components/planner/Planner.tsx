@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react";
 import { DragScrollView } from "@/components/sortable/DragScrollView";
 import { SyncBanner } from "@/components/sync/SyncBanner";
 import { MemberPickerSheet } from "@/components/team/MemberPickerSheet";
-import { AppText, FloatingButton, IconButton, TabScreen } from "@/components/ui";
+import { DataAgeBanner, FloatingButton, IconButton, TabScreen } from "@/components/ui";
 import { usePlanActions } from "@/hooks/planner/use-plan-actions";
 import { useWeekPlan } from "@/hooks/planner/use-week-plan";
 import { useSyncStatus } from "@/hooks/sync/use-sync-status";
@@ -61,11 +61,9 @@ export function Planner({ member, date, onChange }: PlannerProps): ReactElement 
       }
     >
       <DragScrollView key={`${member.id}/${date}`} onRefresh={week.refresh}>
+        {staleSince !== null && <DataAgeBanner age={formatAge(now - staleSince)} />}
         {/* Online, the banner would move the rows for a moment after every drag. */}
-        {(!isOnline || failedCount > 0) && <SyncBanner />}
-        {staleSince !== null && (
-          <AppText variant="caption">Plan updated {formatAge(now - staleSince)}</AppText>
-        )}
+        {(!isOnline || failedCount > 0) && <SyncBanner isDataAgeShown={staleSince !== null} />}
         <DayPlan week={week} onAddClients={openClients} />
       </DragScrollView>
       <MemberPickerSheet

@@ -34,7 +34,7 @@ export function ScheduleList({ initialMemberId }: { initialMemberId?: string }):
         getKey={(schedule) => schedule.id}
         renderItem={(schedule) => <ScheduleCard schedule={schedule} />}
         scrollResetKey={memberId ?? ""}
-        header={list.offlineAge === null && <SyncBanner />}
+        header={<SyncBanner isDataAgeShown={list.offlineAge !== null} />}
         empty={{
           icon: "repeat",
           title: memberId ? "No schedules for this rep" : "No schedules yet",

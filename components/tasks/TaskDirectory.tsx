@@ -81,7 +81,7 @@ export function TaskDirectory({ initialAssigneeId }: { initialAssigneeId?: strin
         renderItem={(task) => <TaskRow task={task} nowMs={now} showsAssignee={isManager} />}
         getSectionTitle={isClosedView(view) ? undefined : getSectionTitle}
         scrollResetKey={`${view}/${assigneeId}`}
-        header={<SyncBanner />}
+        header={<SyncBanner isDataAgeShown={listState.offlineAge !== null} />}
         empty={{
           icon: "clipboard-check-outline",
           title: "No tasks to do",

@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 
 import { useDistributorStock } from "@/hooks/distributors/use-distributor-stock";
 import { useRecords } from "@/hooks/records/use-records";
+import { useIsOnline } from "@/hooks/sync/use-sync-status";
 import { useApi } from "@/hooks/use-app-services";
 import { useNow } from "@/hooks/use-company-time";
 import { readData } from "@/services/api/api-client";
@@ -13,7 +14,7 @@ export interface DistributorDetail {
   /** From the server, or its cache. */
   figures: Schemas["DistributorDetail"] | undefined;
   error: unknown;
-  /** The age of `figures`, when fetching them again has failed. */
+  /** The age of `figures`, if the phone is offline or a refetch failed. */
   offlineAge: string | null;
   /** From the phone's store. Only its days of cover need `figures`. */
   stock: readonly ProductStock[];
@@ -24,6 +25,7 @@ export interface DistributorDetail {
 export function useDistributorDetail(id: string): DistributorDetail {
   const api = useApi();
   const now = useNow();
+  const isOnline = useIsOnline();
   const products = useRecords("products");
   const { levels, isLoading } = useDistributorStock(id);
   const { data, dataUpdatedAt, error, refetch } = useQuery({
@@ -34,7 +36,7 @@ export function useDistributorDetail(id: string): DistributorDetail {
   return {
     figures: data,
     error: data ? null : error,
-    offlineAge: data && error ? formatAge(now - dataUpdatedAt) : null,
+    offlineAge: data && (error || !isOnline) ? formatAge(now - dataUpdatedAt) : null,
     stock: listProductStock(levels, products.recordsById, data?.stock ?? []),
     isStockLoading: isLoading || products.isLoading,
     refresh: () => Promise.all([refetch(), products.refresh()]),

@@ -1,6 +1,7 @@
 import { type QueryKey, useInfiniteQuery } from "@tanstack/react-query";
 
 import type { TeamRecordsResult } from "@/hooks/records/use-team-records";
+import { useIsOnline } from "@/hooks/sync/use-sync-status";
 import type { EntityName, Page } from "@/types/entities";
 
 interface PagedQueryOptions<Item> {
@@ -16,6 +17,7 @@ interface PagedQueryOptions<Item> {
 /** A paged, cached list from the server, without this phone's unsent changes. */
 export function usePagedQuery<Item>(options: PagedQueryOptions<Item>): TeamRecordsResult<Item> {
   const { queryKey, fetchPage, entities, isEnabled = true } = options;
+  const isOnline = useIsOnline();
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
@@ -29,7 +31,7 @@ export function usePagedQuery<Item>(options: PagedQueryOptions<Item>): TeamRecor
     isLoading: query.isPending,
     error: query.data ? null : query.error,
     refresh: query.refetch,
-    staleSince: query.isError && query.data ? query.dataUpdatedAt : null,
+    staleSince: query.data && (query.isError || !isOnline) ? query.dataUpdatedAt : null,
     hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     loadMore: () => {

@@ -21,7 +21,7 @@ export type TeamRecordsOptions<E extends EntityName> = {
 
 export type TeamRecordsResult<T> = ReadState & {
   records: readonly T[];
-  /** When the shown records were fetched, if they are shown because fetching them again failed. */
+  /** When the shown records were fetched, if the phone is offline or a refetch failed. */
   staleSince: number | null;
   hasMore: boolean;
   isLoadingMore: boolean;

@@ -1,4 +1,4 @@
-import { screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 
 import { buildOrder } from "@/__tests__/support/order-records";
 import { buildPayment, buildStatementEntry } from "@/__tests__/support/payment-records";
@@ -11,8 +11,9 @@ const LIMITED_CLIENT = { ...CLIENT, creditLimit: "500.00" };
 
 async function openStatement(entries) {
   const handlers = { [STATEMENT_REQUEST]: { items: entries, nextCursor: null } };
-  await renderPayments({ route: `/clients/${CLIENT.id}`, handlers });
+  const app = await renderPayments({ route: `/clients/${CLIENT.id}`, handlers });
   await pressButton(/Balance due \$310\.00/);
+  return app;
 }
 
 test("the balance row opens the statement with its running balance", async () => {
@@ -24,6 +25,12 @@ test("a colleague's entry cannot be opened", async () => {
   await openStatement([buildStatementEntry()]);
   expect(screen.getByText("Order #12")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /Order #12/ })).toBeNull();
+});
+
+test("the statement shows its age as soon as the phone is offline", async () => {
+  const { adapters } = await openStatement([buildStatementEntry()]);
+  await act(async () => adapters.network.setAirplaneMode(true));
+  expect(screen.getByText("Offline. Updated just now")).toBeOnTheScreen();
 });
 
 test("a statement that fails to load still lists the rep's own payments", async () => {
