@@ -3,14 +3,23 @@ import type { StyleProp, ViewStyle } from "react-native";
 import { shallow } from "zustand/shallow";
 
 import { AppMap } from "@/components/map/AppMap";
+import { NumberedMarkers, type NumberedPin } from "@/components/map/NumberedMarkers";
 import { PositionMarker } from "@/components/map/PositionMarker";
 import { RouteLines } from "@/components/map/RouteLines";
+import type { ColorName } from "@/constants/theme";
+import type { Visit } from "@/types/entities";
 import type { Coordinates } from "@/utils/distance";
 import { listPins, type RouteStop } from "@/utils/route-plan";
 
-import { StopMarkers } from "./StopMarkers";
-
 const FIT_PADDING = { top: 32, right: 32, bottom: 32, left: 32 };
+
+const MARKER_COLORS: Record<Visit["status"], ColorName> = {
+  planned: "pinCluster",
+  in_progress: "accentFill",
+  completed: "pinFresh",
+  missed: "pinOld",
+  cancelled: "pinOld",
+};
 
 interface RouteMapProps {
   stops: readonly RouteStop[];
@@ -42,12 +51,29 @@ export function RouteMap({
   const routeStops = stops.filter(({ number }) => number !== null);
   const points = listPins(routeStops);
   const focus = usePinSet(points);
+
+  function toNumberedPins(stop: RouteStop): NumberedPin[] {
+    const { visit, pin, number } = stop;
+    if (!pin || number === null) return [];
+    return [
+      {
+        ...pin,
+        id: visit.id,
+        number,
+        color: MARKER_COLORS[visit.status],
+        label: `Stop ${number}: ${visit.clientName}`,
+        isSelected: visit.status === "in_progress",
+        onPress: onStopPress && (() => onStopPress(stop)),
+      },
+    ];
+  }
+
   if (points.length === 0) return null;
   return (
     <AppMap focus={focus} padding={FIT_PADDING} isInteractive={isInteractive} style={style}>
       <RouteLines segments={[{ points }]} />
       {position && <PositionMarker position={position} />}
-      <StopMarkers stops={routeStops} isGrouped={!isInteractive} onStopPress={onStopPress} />
+      <NumberedMarkers pins={routeStops.flatMap(toNumberedPins)} isGrouped={!isInteractive} />
     </AppMap>
   );
 }

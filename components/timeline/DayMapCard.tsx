@@ -14,7 +14,7 @@ import { formatDuration } from "@/utils/formatters";
 import { summarizeTimeline } from "@/utils/timeline";
 
 const MAP_HEIGHT = 260;
-const MARKER_DIAMETER = 26;
+const MARKER_DIAMETER = 28;
 
 /** The trail with the timeline's numbered visits, over the day's totals. */
 export function DayMapCard({ day }: { day: RepDayData }): ReactElement {
@@ -59,7 +59,7 @@ export function DayMapCard({ day }: { day: RepDayData }): ReactElement {
           label="Check-in location"
         />
       ))}
-      <VisitMarkers visits={visits} />
+      <VisitMarkers visits={visits} isGrouped />
     </MapCard>
   );
 }
