@@ -71,7 +71,9 @@ export function AttendanceForm({ session, memberId, date }: AttendanceFormProps)
         control={control}
         name="note"
         label="Reason"
-        placeholder={session ? "Forgot to check out" : "Phone was out of battery"}
+        placeholder={
+          session ? "For example, forgot to check out" : "For example, the battery ran out"
+        }
         hint="The rep sees your reason in the record's history."
         multiline
       />

@@ -27,7 +27,7 @@ export function RejectExpensesSheet({ expenses, onClose }: RejectExpensesSheetPr
       onClose={onClose}
       title={isSingle ? `Reject ${total}?` : `Reject ${expenses.length} expenses?`}
       message="The rep sees your reason, and can send a corrected copy."
-      placeholder="Receipt missing, over the limit"
+      placeholder="For example, the receipt is missing"
       requiredMessage="Enter a reason, so that the rep knows what to fix."
       confirmLabel={isSingle ? "Reject expense" : "Reject expenses"}
       isDestructive

@@ -13,8 +13,8 @@ interface DeliverOrdersSheetProps {
 
 function describeEffect({ channel, clientName, distributorName }: Order): string {
   if (channel === "direct") return `${clientName} has received the products.`;
-  const direction = channel === "primary" ? "are added to" : "are taken from";
-  return `The products ${direction} the stock of ${distributorName}.`;
+  const direction = channel === "primary" ? "goes up" : "goes down";
+  return `The stock of ${distributorName} ${direction} by these products.`;
 }
 
 export function DeliverOrdersSheet({

@@ -88,7 +88,7 @@ export function PaymentForm(props: PaymentFormProps): ReactElement {
           isOpen
           onClose={() => setFieldsToConfirm(null)}
           title={`Record ${formatMoney(fieldsToConfirm.amount)}?`}
-          message={`${describeMethod(fieldsToConfirm.method, fieldsToConfirm.reference)} from ${clientName}. A payment can't be edited later, and only a manager can void it.`}
+          message={`From ${clientName} (${describeMethod(fieldsToConfirm.method, fieldsToConfirm.reference)}). A payment can't be edited later, and only a manager can void it.`}
           confirmLabel="Confirm payment"
           cancelLabel="Go back"
           onConfirm={() => void savePayment(fieldsToConfirm)}
