@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { OfflineRecordBanner } from "@/components/sync/OfflineRecordBanner";
 import { openRepDay } from "@/components/timeline/open-rep-day";
 import { Button, ListRow, RowGroup, StackScreen } from "@/components/ui";
 import { MANAGER_ROLES } from "@/constants/roles";
@@ -28,7 +29,6 @@ export function AttendanceDetail({ session, onRefresh }: AttendanceDetailProps):
     <StackScreen
       title={members.get(session.memberId)?.name ?? "Attendance"}
       subtitle={formatDate(session.date, "full")}
-
       onRefresh={onRefresh}
       footer={
         canCorrect && (
@@ -42,6 +42,7 @@ export function AttendanceDetail({ session, onRefresh }: AttendanceDetailProps):
         )
       }
     >
+      <OfflineRecordBanner ownerId={session.memberId} />
       <SessionHours session={session} />
       <SessionTimes session={session} />
       <TrailCard session={session} />
@@ -49,7 +50,7 @@ export function AttendanceDetail({ session, onRefresh }: AttendanceDetailProps):
         <ListRow
           icon="timeline-clock-outline"
           title="Day timeline"
-          subtitle="Travel, visits and orders in order"
+          subtitle="Travel, visits and orders, hour by hour"
           onPress={() => openRepDay(session.memberId, session.date)}
         />
       </RowGroup>

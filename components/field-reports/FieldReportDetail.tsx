@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { DeleteButton } from "@/components/forms/DeleteButton";
 import { PhotoGrid } from "@/components/photos";
 import { LateArrivalNote } from "@/components/sync/LateArrivalNote";
+import { OfflineRecordBanner } from "@/components/sync/OfflineRecordBanner";
 import { UnsentChip } from "@/components/sync/UnsentChip";
 import {
   AppText,
@@ -60,6 +61,7 @@ export function FieldReportDetail({ report, onRefresh }: FieldReportDetailProps)
       }
       onRefresh={onRefresh}
     >
+      <OfflineRecordBanner ownerId={report.memberId} />
       {refusal ? <Banner tone="danger" message={refusal} /> : null}
       <Card>
         <AppText selectable>{report.text}</AppText>

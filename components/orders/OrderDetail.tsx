@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
 import { CreditLimitWarning } from "@/components/balances/CreditLimitWarning";
+import { OfflineRecordBanner } from "@/components/sync/OfflineRecordBanner";
 import { UnsentChip } from "@/components/sync/UnsentChip";
 import {
   AppText,
@@ -108,6 +109,7 @@ export function OrderDetail({ order, onRefresh }: OrderDetailProps): ReactElemen
       footer={renderFooter()}
       onRefresh={onRefresh}
     >
+      <OfflineRecordBanner ownerId={order.memberId} />
       {refusal ? <Banner tone="danger" message={refusal} /> : <UnsentChip id={order.id} />}
       {order.cancelReason && <Banner tone="danger" message={`Reason: ${order.cancelReason}`} />}
       {order.status === "submitted" && (

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
 import { PhotoGrid } from "@/components/photos";
+import { OfflineRecordBanner } from "@/components/sync/OfflineRecordBanner";
 import {
   Banner,
   Button,
@@ -70,6 +71,7 @@ export function PaymentDetail({ payment, onRefresh }: PaymentDetailProps): React
       footer={renderFooter()}
       onRefresh={onRefresh}
     >
+      <OfflineRecordBanner ownerId={payment.memberId} />
       {refusal ? <Banner tone="danger" message={refusal} /> : null}
       {voidReason ? <Banner tone="danger" message={`Reason: ${voidReason}`} /> : null}
       <PaymentSummaryCard payment={payment} />
@@ -92,7 +94,7 @@ export function PaymentDetail({ payment, onRefresh }: PaymentDetailProps): React
         isOpen={isVoiding}
         onClose={() => setIsVoiding(false)}
         title="Void this payment?"
-        message={`${formatMoney(amount)} goes back on the balance of ${clientName}. This can't be undone.`}
+        message={`The balance of ${clientName} goes up by ${formatMoney(amount)}. This can't be undone.`}
         placeholder="For example, the cheque bounced"
         confirmLabel={`Void ${formatMoney(amount)}`}
         isDestructive

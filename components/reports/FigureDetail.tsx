@@ -9,6 +9,7 @@ import type { ReportFilters } from "@/utils/report-filters";
 import { FigureGroupRow } from "./FigureGroupRow";
 import { FigureHeader } from "./FigureHeader";
 import { NO_RECORDS, ReportRecordList } from "./ReportRecordList";
+import { StaleReportBanner } from "./StaleReportBanner";
 
 interface FigureDetailProps {
   figureKey: FigureKey;
@@ -19,7 +20,8 @@ interface FigureDetailProps {
 export function FigureDetail({ figureKey, filters }: FigureDetailProps): ReactElement {
   const { title, recordKind, channel } = FIGURES[figureKey];
   const { query, description } = useReportScope(filters);
-  const { data: summary, refresh } = useReportSummary(filters);
+  const report = useReportSummary(filters);
+  const { data: summary, refresh } = report;
   const [view, setView] = useState<"records" | "table">("records");
   const header = (
     <>
@@ -43,7 +45,12 @@ export function FigureDetail({ figureKey, filters }: FigureDetailProps): ReactEl
           items={[...summary.groups].reverse()}
           getKey={(group) => group.from}
           renderItem={(group) => <FigureGroupRow figureKey={figureKey} group={group} />}
-          header={header}
+          header={
+            <>
+              <StaleReportBanner report={report} />
+              {header}
+            </>
+          }
           empty={NO_RECORDS}
           onRefresh={refresh}
         />

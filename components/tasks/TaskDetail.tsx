@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { NoticeCard } from "@/components/sync/NoticeCard";
+import { OfflineRecordBanner } from "@/components/sync/OfflineRecordBanner";
 import { Banner, StackScreen } from "@/components/ui";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useRefusal } from "@/hooks/sync/use-refusal";
@@ -31,6 +32,7 @@ export function TaskDetail({ task, onRefresh }: TaskDetailProps): ReactElement {
       footer={<TaskStatusButtons task={task} />}
       onRefresh={onRefresh}
     >
+      <OfflineRecordBanner ownerId={task.assigneeId} />
       {refusal && <Banner tone="danger" message={refusal} />}
       {notices.map((notice) => (
         <NoticeCard

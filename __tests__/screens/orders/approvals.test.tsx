@@ -20,6 +20,13 @@ test("the header counts and totals the waiting orders", async () => {
   expect(screen.getByText("2 orders waiting · $945.00")).toBeOnTheScreen();
 });
 
+test("a rep's order says offline that it may be out of date", async () => {
+  const { adapters } = await renderAsManager([FIRST], `/orders/${FIRST.id}`);
+  await act(async () => adapters.network.setAirplaneMode(true));
+
+  expect(screen.getByText("Offline. This may be out of date")).toBeOnTheScreen();
+});
+
 test("the badge takes the server's count when the list has more pages", async () => {
   const handlers = {
     "GET /orders/queue-summary": { count: 140, total: "66150.00" },

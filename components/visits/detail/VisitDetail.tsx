@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
+import { OfflineRecordBanner } from "@/components/sync/OfflineRecordBanner";
 import { Button, StackScreen } from "@/components/ui";
 import { EndVisitSheet } from "@/components/visits/EndVisitSheet";
 import { StartVisitSheets } from "@/components/visits/StartVisitSheets";
@@ -69,6 +70,7 @@ export function VisitDetail({ visit, onRefresh }: VisitDetailProps): ReactElemen
       footer={isOwn && renderMainAction()}
       onRefresh={onRefresh}
     >
+      <OfflineRecordBanner ownerId={visit.memberId} />
       <VisitSections visit={visit} client={client} isOwn={isOwn} />
       <StartVisitSheets starter={starter} />
       {isEnding && (
