@@ -17,7 +17,11 @@ export default function CreateCompanyScreen(): ReactElement {
           <Skeleton key={field} height={sizes.control} borderRadius={radius.input} />
         ))
       ) : (
-        <FailureState message={describeError(error)} onRetry={() => void refetch()} />
+        <FailureState
+          title="Couldn't load the currencies"
+          message={describeError(error)}
+          onRetry={() => void refetch()}
+        />
       )}
     </HeroScreen>
   );

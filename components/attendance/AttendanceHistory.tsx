@@ -64,6 +64,7 @@ export function AttendanceHistory(): ReactElement {
         },
       }}
       isLoading={isLoading}
+      errorTitle="Couldn't load your attendance"
       errorMessage={error ? describeError(error) : null}
       onRefresh={refresh}
     />

@@ -79,6 +79,7 @@ export function MemberDayList({
             : undefined
         }
         isLoading={board.isLoading}
+        errorTitle="Couldn't load the team's attendance"
         errorMessage={board.error ? describeError(board.error) : null}
         offlineAge={board.offlineAge}
         onRefresh={board.refresh}

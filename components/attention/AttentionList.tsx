@@ -76,6 +76,7 @@ export function AttentionList(): ReactElement {
           message: "Missed visits, location problems and overdue tasks show up here.",
         }}
         isLoading={report.isLoading}
+        errorTitle="Couldn't load what needs attention"
         errorMessage={report.error ? describeError(report.error) : null}
         onRefresh={report.refresh}
       />

@@ -53,6 +53,7 @@ export function ClientList({
       scrollResetKey={JSON.stringify([query, filters, origin !== null])}
       header={<SyncBanner />}
       isLoading={search.isLoading}
+      errorTitle="Couldn't load the clients"
       errorMessage={search.error ? describeError(search.error) : null}
       onRefresh={search.refresh}
       noMatch={noMatchMessage ? { message: noMatchMessage, onClear: onClearFilters } : undefined}

@@ -75,7 +75,13 @@ export function ClientPickerList({
   function renderPlaceholder(): ReactElement {
     if (search.isLoading) return <SkeletonRows />;
     if (search.error) {
-      return <FailureState message={describeError(search.error)} onRetry={search.refresh} />;
+      return (
+        <FailureState
+          title="Couldn't load the clients"
+          message={describeError(search.error)}
+          onRetry={search.refresh}
+        />
+      );
     }
     if (query === "" && filters === DEFAULT_CLIENT_FILTERS && !isExtraFilterOn) {
       return (

@@ -30,6 +30,7 @@ export function NewClientApprovals(): ReactElement {
         onReject={setClientsToReject}
 
         isLoading={isLoading}
+        errorTitle="Couldn't load the new clients"
         errorMessage={error ? describeError(error) : null}
         onRefresh={refresh}
         empty={{

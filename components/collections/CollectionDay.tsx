@@ -24,6 +24,7 @@ export function CollectionDay({ memberId, date }: CollectionDayParams): ReactEle
     <StackScreen title={memberName} subtitle={formatDate(date, "full")} isScrollable={false}>
       <DataList
         {...listState}
+        errorTitle="Couldn't load this day's payments"
         getKey={({ id }) => id}
         renderItem={(payment) => <PaymentRow payment={payment} />}
         header={

@@ -50,6 +50,7 @@ export function DailyCollectionList({ choicesState }: DailyCollectionListProps):
   return (
     <DataList
       {...listState}
+      errorTitle="Couldn't load the collections"
       onRefresh={() => Promise.all([listState.onRefresh(), refetchTotals()])}
       getKey={({ date, memberId }) => `${date}/${memberId}`}
       renderItem={(collection) => <DailyCollectionRow collection={collection} />}

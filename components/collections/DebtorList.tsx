@@ -53,6 +53,7 @@ export function DebtorList(): ReactElement {
   return (
     <DataList
       {...listState}
+      errorTitle="Couldn't load the balances"
       onRefresh={() => Promise.all([listState.onRefresh(), refetchTotals()])}
       getKey={({ clientId }) => clientId}
       renderItem={(debtor) => <DebtorRow debtor={debtor} />}

@@ -17,7 +17,14 @@ export function DataDeletion(): ReactElement {
   const readError = error ?? team.error;
 
   if (readError || isLoading || team.isLoading) {
-    return <RecordPlaceholder title="Data Deletion Request" error={readError} refresh={refresh} />;
+    return (
+      <RecordPlaceholder
+        title="Data Deletion Request"
+        subject="your request"
+        error={readError}
+        refresh={refresh}
+      />
+    );
   }
   if (isOnlyMember(member, team.members)) return <CompanyDeletion />;
   if (request?.status === "pending") return <PendingRequest request={request} />;

@@ -46,6 +46,7 @@ export function DeletionQueue(): ReactElement {
     >
       <DataList
         {...listState}
+        errorTitle="Couldn't load the deletion requests"
         variant="cards"
         scrollResetKey={status}
         getKey={({ id }) => id}

@@ -18,6 +18,7 @@ export function AwaitingOrderList({ orders }: { orders: TeamRecordsResult<Order>
     <>
       <DataList
         {...useListState(orders)}
+        errorTitle="Couldn't load the orders"
         getKey={({ id }) => id}
         renderItem={(order) => (
           <ListRow

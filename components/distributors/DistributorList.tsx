@@ -43,6 +43,7 @@ export function DistributorList(): ReactElement {
             : undefined
         }
         isLoading={isLoading}
+        errorTitle="Couldn't load the distributors"
         errorMessage={error ? describeError(error) : null}
         onRefresh={refresh}
       />

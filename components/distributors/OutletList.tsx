@@ -37,6 +37,7 @@ export function OutletList({ distributorId, query, onClearQuery }: OutletListPro
         query ? { message: `No outlet matches “${query}”.`, onClear: onClearQuery } : undefined
       }
       isLoading={isLoading}
+      errorTitle="Couldn't load the outlets"
       errorMessage={error ? describeError(error) : null}
       onRefresh={refresh}
     />

@@ -26,6 +26,7 @@ export function ExpenseApprovals(): ReactElement {
     <>
       <ApprovalList
         {...listProps}
+        errorTitle="Couldn't load the expenses"
         renderCard={(expense, controls) => (
           <ExpenseApprovalCard expense={expense} controls={controls} />
         )}

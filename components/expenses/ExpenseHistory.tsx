@@ -32,6 +32,7 @@ export function ExpenseHistory(): ReactElement {
     >
       <DataList
         {...listProps}
+        errorTitle="Couldn't load the expense history"
         getKey={({ id }) => id}
         renderItem={(expense) => <ExpenseRow expense={expense} showsOwner />}
         getSectionTitle={({ date }) => formatDate(date, "month")}

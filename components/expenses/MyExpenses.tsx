@@ -55,6 +55,7 @@ export function MyExpenses(): ReactElement {
           </>
         }
         isLoading={isLoading}
+        errorTitle="Couldn't load your expenses"
         errorMessage={error ? describeError(error) : null}
         onRefresh={refresh}
         noMatch={

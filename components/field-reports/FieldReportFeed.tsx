@@ -50,6 +50,7 @@ export function FieldReportFeed(): ReactElement {
     >
       <DataList
         {...listState}
+        errorTitle="Couldn't load the field reports"
         variant="cards"
         getKey={({ id }) => id}
         renderItem={(report) => <FieldReportCard report={report} showsOwner />}

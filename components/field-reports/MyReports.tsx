@@ -20,6 +20,7 @@ export function MyReports(): ReactElement {
     >
       <DataList
         {...listState}
+        errorTitle="Couldn't load your reports"
         variant="cards"
         getKey={({ id }) => id}
         renderItem={(report) => <FieldReportCard report={report} />}

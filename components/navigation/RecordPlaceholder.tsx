@@ -7,16 +7,29 @@ import { toErrorDetails } from "@/services/api/errors";
 
 interface RecordPlaceholderProps {
   title: string;
+  /** Completes the error title "Couldn't load …", such as "this order". */
+  subject: string;
   error: unknown;
   refresh: () => unknown;
 }
 
 /** A stack screen whose record is still loading, or could not be loaded. */
-export function RecordPlaceholder({ title, error, refresh }: RecordPlaceholderProps): ReactElement {
+export function RecordPlaceholder({
+  title,
+  subject,
+  error,
+  refresh,
+}: RecordPlaceholderProps): ReactElement {
   function renderContent(): ReactElement {
     if (!error) return <SkeletonRows rowCount={3} />;
     if (toErrorDetails(error).code !== "not_found") {
-      return <FailureState message={describeError(error)} onRetry={refresh} />;
+      return (
+        <FailureState
+          title={`Couldn't load ${subject}`}
+          message={describeError(error)}
+          onRetry={refresh}
+        />
+      );
     }
     return (
       <EmptyState

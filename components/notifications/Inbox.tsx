@@ -44,6 +44,7 @@ export function Inbox(): ReactElement {
         getSectionTitle={getSectionTitle}
         header={<AlertPermissionBanner />}
         isLoading={isLoading}
+        errorTitle="Couldn't load your notifications"
         errorMessage={error ? describeError(error) : null}
         onRefresh={refresh}
         empty={{

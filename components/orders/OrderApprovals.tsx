@@ -17,6 +17,7 @@ export function OrderApprovals(): ReactElement {
     <>
       <ApprovalList
         {...listState}
+        errorTitle="Couldn't load the orders"
         labels={{ approve: "Confirm", reject: "Cancel" }}
         renderCard={(order, controls) => <OrderApprovalCard order={order} controls={controls} />}
         onApprove={(orders) => void reviewOrders(orders, { status: "confirmed" })}

@@ -11,7 +11,8 @@ import { PaymentForm } from "./PaymentForm";
 export function NewPaymentForm({ clientId, visitId }: NewPaymentParams): ReactElement {
   const { target, ...readState } = useEntryTarget(clientId, visitId);
   const { recordPayment } = usePaymentActions();
-  if (!target) return <RecordPlaceholder title="New payment" {...readState} />;
+  if (!target)
+    return <RecordPlaceholder title="New payment" subject="this client" {...readState} />;
   return (
     <PaymentForm
       clientId={clientId}

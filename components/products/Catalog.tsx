@@ -91,6 +91,7 @@ export function Catalog(): ReactElement {
         scrollResetKey={JSON.stringify([query, category, isArchived])}
         header={<SyncBanner />}
         isLoading={isLoading}
+        errorTitle="Couldn't load the catalog"
         errorMessage={error ? describeError(error) : null}
         onRefresh={refresh}
         noMatch={

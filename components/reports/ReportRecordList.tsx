@@ -67,6 +67,7 @@ export function ReportRecordList({ kind, query, header }: ReportRecordListProps)
   return (
     <DataList
       {...listState}
+      errorTitle="Couldn't load the records"
       getKey={({ record }) => record.id}
       renderItem={renderRecord}
       getSectionTitle={(item) =>

@@ -30,6 +30,7 @@ export function ScheduleList({ initialMemberId }: { initialMemberId?: string }):
     >
       <DataList
         {...list}
+        errorTitle="Couldn't load the schedules"
         variant="cards"
         getKey={(schedule) => schedule.id}
         renderItem={(schedule) => <ScheduleCard schedule={schedule} />}

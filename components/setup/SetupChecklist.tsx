@@ -18,7 +18,9 @@ export function SetupChecklist(): ReactElement {
   const { counts, doneCount, stepCount, hasOpenSteps, isLoading, error, refresh } =
     useSetupProgress();
   if (isLoading || error)
-    return <RecordPlaceholder title={TITLE} error={error} refresh={refresh} />;
+    return (
+      <RecordPlaceholder title={TITLE} subject="your setup steps" error={error} refresh={refresh} />
+    );
   return (
     <StackScreen
       title={TITLE}

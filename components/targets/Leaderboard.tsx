@@ -70,6 +70,7 @@ export function Leaderboard({ month, onMonthChange }: LeaderboardProps): ReactEl
         }
         empty={{ icon: "podium", ...noRepsState }}
         isLoading={leaderboard.isLoading}
+        errorTitle="Couldn't load the leaderboard"
         errorMessage={leaderboard.error ? describeError(leaderboard.error) : null}
         onRefresh={leaderboard.refresh}
       />

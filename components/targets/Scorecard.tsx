@@ -33,7 +33,14 @@ export function Scorecard({ memberId, month, onMonthChange }: ScorecardProps): R
   const rank = ranking.find(({ result }) => result.memberId === memberId)?.rank;
 
   if (report.error && toErrorDetails(report.error).code === "not_found") {
-    return <RecordPlaceholder title="Scorecard" error={report.error} refresh={report.refresh} />;
+    return (
+      <RecordPlaceholder
+        title="Scorecard"
+        subject="the scorecard"
+        error={report.error}
+        refresh={report.refresh}
+      />
+    );
   }
   return (
     // The key scrolls to the top when the month changes.

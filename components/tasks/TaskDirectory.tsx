@@ -77,6 +77,7 @@ export function TaskDirectory({ initialAssigneeId }: { initialAssigneeId?: strin
     >
       <DataList
         {...listState}
+        errorTitle="Couldn't load the tasks"
         getKey={({ id }) => id}
         renderItem={(task) => <TaskRow task={task} nowMs={now} showsAssignee={isManager} />}
         getSectionTitle={isClosedView(view) ? undefined : getSectionTitle}

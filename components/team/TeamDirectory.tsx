@@ -109,6 +109,7 @@ export function TeamDirectory(): ReactElement {
           )
         }
         isLoading={isLoading}
+        errorTitle="Couldn't load your team"
         errorMessage={error ? describeError(error) : null}
         onRefresh={refresh}
         noMatch={

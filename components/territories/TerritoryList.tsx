@@ -48,6 +48,7 @@ export function TerritoryList(): ReactElement {
         )}
         header={<SyncBanner />}
         isLoading={isLoading}
+        errorTitle="Couldn't load the territories"
         errorMessage={error ? describeError(error) : null}
         onRefresh={refresh}
         empty={{

@@ -8,6 +8,14 @@ import { useRecord } from "@/hooks/records/use-record";
 export default function AttendanceDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record: session, error, refresh } = useRecord("attendance", id);
-  if (!session) return <RecordPlaceholder title="Attendance" error={error} refresh={refresh} />;
+  if (!session)
+    return (
+      <RecordPlaceholder
+        title="Attendance"
+        subject="this attendance record"
+        error={error}
+        refresh={refresh}
+      />
+    );
   return <AttendanceDetail session={session} onRefresh={refresh} />;
 }

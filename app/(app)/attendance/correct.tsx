@@ -8,6 +8,14 @@ import { useRecord } from "@/hooks/records/use-record";
 export default function CorrectAttendanceScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record: session, error, refresh } = useRecord("attendance", id);
-  if (!session) return <RecordPlaceholder title="Correct times" error={error} refresh={refresh} />;
+  if (!session)
+    return (
+      <RecordPlaceholder
+        title="Correct times"
+        subject="this attendance record"
+        error={error}
+        refresh={refresh}
+      />
+    );
   return <AttendanceForm session={session} memberId={session.memberId} date={session.date} />;
 }

@@ -12,7 +12,7 @@ export default function AuditTemplateScreen(): ReactElement {
   const clientType = CLIENT_TYPE_OPTIONS.find(({ value }) => value === type)?.value;
   if (!clientType) return <Redirect href="/audit-templates" />;
   if (readState.isLoading || readState.error) {
-    return <RecordPlaceholder title="Audit template" {...readState} />;
+    return <RecordPlaceholder title="Audit template" subject="this template" {...readState} />;
   }
   const template = records.find((record) => record.clientType === clientType);
   return <AuditTemplateForm clientType={clientType} template={template} />;

@@ -8,7 +8,8 @@ import { useRecord } from "@/hooks/records/use-record";
 export default function DistributorDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record: client, ...readState } = useRecord("clients", id);
-  if (!client) return <RecordPlaceholder title="Distributor" {...readState} />;
+  if (!client)
+    return <RecordPlaceholder title="Distributor" subject="this distributor" {...readState} />;
   if (client.type !== "distributor") return <Redirect href={`/clients/${id}`} />;
   return <DistributorScreen distributor={client} />;
 }

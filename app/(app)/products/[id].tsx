@@ -8,6 +8,7 @@ import { useRecord } from "@/hooks/records/use-record";
 export default function EditProductScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record: product, ...readState } = useRecord("products", id);
-  if (!product) return <RecordPlaceholder title="Edit product" {...readState} />;
+  if (!product)
+    return <RecordPlaceholder title="Edit product" subject="this product" {...readState} />;
   return <ProductForm product={product} />;
 }

@@ -8,6 +8,7 @@ import { useRecord } from "@/hooks/records/use-record";
 export default function EditScheduleScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record: schedule, ...readState } = useRecord("schedules", id);
-  if (!schedule) return <RecordPlaceholder title="Edit schedule" {...readState} />;
+  if (!schedule)
+    return <RecordPlaceholder title="Edit schedule" subject="this schedule" {...readState} />;
   return <ScheduleForm schedule={schedule} />;
 }

@@ -14,6 +14,7 @@ export default function CompanyDetailsScreen(): ReactElement {
   return (
     <RecordPlaceholder
       title="Company details"
+      subject="the company details"
       error={regions.error ?? currencyStatus.error}
       refresh={() => void Promise.all([regions.refetch(), currencyStatus.refetch()])}
     />

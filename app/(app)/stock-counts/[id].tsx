@@ -8,6 +8,7 @@ import { useRecord } from "@/hooks/records/use-record";
 export default function StockCountScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record: count, ...readState } = useRecord("stock-counts", id);
-  if (!count) return <RecordPlaceholder title="Stock count" {...readState} />;
+  if (!count)
+    return <RecordPlaceholder title="Stock count" subject="this stock count" {...readState} />;
   return <StockCountDetail count={count} onRefresh={readState.refresh} />;
 }

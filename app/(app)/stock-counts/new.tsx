@@ -10,6 +10,7 @@ export default function NewStockCountScreen(): ReactElement {
   const { visitId } = useLocalSearchParams<{ visitId: string }>();
   const { record: visit, ...readState } = useRecord("visits", visitId);
   const { levels, isLoading } = useDistributorStock(visit?.clientId ?? null);
-  if (!visit || isLoading) return <RecordPlaceholder title="Stock count" {...readState} />;
+  if (!visit || isLoading)
+    return <RecordPlaceholder title="Stock count" subject="this visit" {...readState} />;
   return <StockCountForm visit={visit} levels={levels} />;
 }

@@ -8,6 +8,7 @@ import { useRecord } from "@/hooks/records/use-record";
 export default function MemberScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record: member, ...readState } = useRecord("members", id);
-  if (!member) return <RecordPlaceholder title="Team member" {...readState} />;
+  if (!member)
+    return <RecordPlaceholder title="Team member" subject="this member" {...readState} />;
   return <MemberDetail member={member} />;
 }

@@ -8,6 +8,6 @@ import { useRecord } from "@/hooks/records/use-record";
 export default function VisitScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record: visit, ...readState } = useRecord("visits", id);
-  if (!visit) return <RecordPlaceholder title="Visit" {...readState} />;
+  if (!visit) return <RecordPlaceholder title="Visit" subject="this visit" {...readState} />;
   return <VisitDetail visit={visit} onRefresh={readState.refresh} />;
 }

@@ -51,6 +51,7 @@ function LoadedForm(props: { visit: Visit; initialAudit: NewAudit | null }): Rea
 export function NewAuditForm({ visitId }: { visitId: string }): ReactElement {
   const { record: visit, ...readState } = useRecord("visits", visitId);
   const { newAudit, isLoading } = useNewAudit(visit?.clientId ?? "");
-  if (!visit || isLoading) return <RecordPlaceholder title={TITLE} {...readState} />;
+  if (!visit || isLoading)
+    return <RecordPlaceholder title={TITLE} subject="this visit" {...readState} />;
   return <LoadedForm visit={visit} initialAudit={newAudit} />;
 }

@@ -18,6 +18,7 @@ export function AuditList({ filters, empty }: AuditViewProps): ReactElement {
   return (
     <DataList
       {...listState}
+      errorTitle="Couldn't load the audits"
       getKey={({ id }) => id}
       getSectionTitle={({ date }) => formatDate(date)}
       renderItem={(audit) => <AuditRow audit={audit} />}

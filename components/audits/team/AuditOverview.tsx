@@ -102,6 +102,7 @@ export function AuditOverview({ filters, empty }: AuditViewProps): ReactElement 
       header={header}
       scrollResetKey={JSON.stringify(filters)}
       isLoading={report.isLoading}
+      errorTitle="Couldn't load the audit overview"
       errorMessage={report.error ? describeError(report.error) : null}
       onRefresh={report.refresh}
       empty={overview ? undefined : empty}

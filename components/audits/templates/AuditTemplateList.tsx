@@ -18,7 +18,7 @@ function describeTemplate({ productIds, questions }: AuditTemplate): string {
 export function AuditTemplateList(): ReactElement {
   const { records, ...readState } = useRecords("audit-templates");
   if (readState.isLoading || readState.error) {
-    return <RecordPlaceholder title={TITLE} {...readState} />;
+    return <RecordPlaceholder title={TITLE} subject="the templates" {...readState} />;
   }
   return (
     <StackScreen title={TITLE} onRefresh={readState.refresh}>

@@ -7,6 +7,7 @@ import { ExpenseForm } from "./ExpenseForm";
 
 export function ExpenseCopyForm({ expenseId }: { expenseId: string }): ReactElement {
   const { record, ...readState } = useRecord("expenses", expenseId);
-  if (!record) return <RecordPlaceholder title="New expense" {...readState} />;
+  if (!record)
+    return <RecordPlaceholder title="New expense" subject="this expense" {...readState} />;
   return <ExpenseForm copiedExpense={record} />;
 }

@@ -38,9 +38,9 @@ export function NewOrderForm({
   const history = useOrderHistory(clientId);
   const { createOrder } = useOrderActions();
 
-  if (!target) return <RecordPlaceholder title={TITLE} {...targetState} />;
+  if (!target) return <RecordPlaceholder title={TITLE} subject="this client" {...targetState} />;
   if (history.isLoading || products.isLoading) {
-    return <RecordPlaceholder title={TITLE} {...products} />;
+    return <RecordPlaceholder title={TITLE} subject="the catalog" {...products} />;
   }
 
   const { lastOrder, boughtProductIds } = history;

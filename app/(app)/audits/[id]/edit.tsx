@@ -8,6 +8,6 @@ import { useRecord } from "@/hooks/records/use-record";
 export default function EditAuditScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record: audit, ...readState } = useRecord("audits", id);
-  if (!audit) return <RecordPlaceholder title="Edit audit" {...readState} />;
+  if (!audit) return <RecordPlaceholder title="Edit audit" subject="this audit" {...readState} />;
   return <EditAuditForm audit={audit} />;
 }

@@ -8,6 +8,6 @@ import { useRecord } from "@/hooks/records/use-record";
 export default function AuditScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record: audit, ...readState } = useRecord("audits", id);
-  if (!audit) return <RecordPlaceholder title="Shelf audit" {...readState} />;
+  if (!audit) return <RecordPlaceholder title="Shelf audit" subject="this audit" {...readState} />;
   return <AuditDetail audit={audit} onRefresh={readState.refresh} />;
 }

@@ -11,7 +11,8 @@ export default function EditClientScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const member = useCurrentMember();
   const { record: client, ...readState } = useRecord("clients", id);
-  if (!client) return <RecordPlaceholder title="Edit client" {...readState} />;
+  if (!client)
+    return <RecordPlaceholder title="Edit client" subject="this client" {...readState} />;
   if (!canEditClient(member, client)) return <Redirect href={`/clients/${id}`} />;
   return <ClientForm client={client} />;
 }

@@ -15,7 +15,7 @@ export default function ClientScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const member = useCurrentMember();
   const { record: client, ...readState } = useRecord("clients", id);
-  if (!client) return <RecordPlaceholder title="Client" {...readState} />;
+  if (!client) return <RecordPlaceholder title="Client" subject="this client" {...readState} />;
   return (
     <StackScreen
       title={client.name}

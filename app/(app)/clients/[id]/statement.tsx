@@ -8,6 +8,7 @@ import { useRecord } from "@/hooks/records/use-record";
 export default function StatementScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record, ...readState } = useRecord("clients", id);
-  if (!record) return <RecordPlaceholder title="Statement" {...readState} />;
+  if (!record)
+    return <RecordPlaceholder title="Statement" subject="the statement" {...readState} />;
   return <Statement client={record} />;
 }

@@ -12,7 +12,8 @@ export default function EditExpenseScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const member = useCurrentMember();
   const { record, ...readState } = useRecord("expenses", id);
-  if (!record) return <RecordPlaceholder title="Edit expense" {...readState} />;
+  if (!record)
+    return <RecordPlaceholder title="Edit expense" subject="this expense" {...readState} />;
   if (isDecided(record) || record.memberId !== member.id) {
     return <ExpenseDetail expense={record} onRefresh={readState.refresh} />;
   }

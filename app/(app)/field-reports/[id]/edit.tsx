@@ -10,7 +10,8 @@ export default function EditFieldReportScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const member = useCurrentMember();
   const { record, ...readState } = useRecord("field-reports", id);
-  if (!record) return <RecordPlaceholder title="Edit report" {...readState} />;
+  if (!record)
+    return <RecordPlaceholder title="Edit report" subject="this report" {...readState} />;
   if (record.memberId !== member.id) return <Redirect href={`/field-reports/${id}`} />;
   return <FieldReportForm report={record} />;
 }

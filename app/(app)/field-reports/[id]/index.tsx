@@ -8,6 +8,7 @@ import { useRecord } from "@/hooks/records/use-record";
 export default function FieldReportScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record, ...readState } = useRecord("field-reports", id);
-  if (!record) return <RecordPlaceholder title="Field report" {...readState} />;
+  if (!record)
+    return <RecordPlaceholder title="Field report" subject="this report" {...readState} />;
   return <FieldReportDetail report={record} onRefresh={readState.refresh} />;
 }

@@ -8,6 +8,6 @@ import { useRecord } from "@/hooks/records/use-record";
 export default function EditOrderScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record: order, ...readState } = useRecord("orders", id);
-  if (!order) return <RecordPlaceholder title="Order" {...readState} />;
+  if (!order) return <RecordPlaceholder title="Order" subject="this order" {...readState} />;
   return <EditOrderForm order={order} />;
 }

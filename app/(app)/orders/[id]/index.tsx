@@ -8,6 +8,6 @@ import { useRecord } from "@/hooks/records/use-record";
 export default function OrderScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record: order, ...readState } = useRecord("orders", id);
-  if (!order) return <RecordPlaceholder title="Order" {...readState} />;
+  if (!order) return <RecordPlaceholder title="Order" subject="this order" {...readState} />;
   return <OrderDetail order={order} onRefresh={readState.refresh} />;
 }

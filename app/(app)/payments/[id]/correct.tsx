@@ -8,6 +8,7 @@ import { useRecord } from "@/hooks/records/use-record";
 export default function CorrectPaymentScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record, ...readState } = useRecord("payments", id);
-  if (!record) return <RecordPlaceholder title="Correct payment" {...readState} />;
+  if (!record)
+    return <RecordPlaceholder title="Correct payment" subject="this payment" {...readState} />;
   return <PaymentCorrectionForm payment={record} />;
 }

@@ -8,6 +8,6 @@ import { useRecord } from "@/hooks/records/use-record";
 export default function PaymentScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record, ...readState } = useRecord("payments", id);
-  if (!record) return <RecordPlaceholder title="Payment" {...readState} />;
+  if (!record) return <RecordPlaceholder title="Payment" subject="this payment" {...readState} />;
   return <PaymentDetail payment={record} onRefresh={readState.refresh} />;
 }

@@ -13,7 +13,7 @@ export default function EditTaskScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const member = useCurrentMember();
   const { record: task, ...readState } = useRecord("tasks", id);
-  if (!task) return <RecordPlaceholder title="Edit task" {...readState} />;
+  if (!task) return <RecordPlaceholder title="Edit task" subject="this task" {...readState} />;
   if (canEditTask(member, task)) return <TaskForm task={task} />;
   return (
     <StackScreen title="Edit task" subtitle={task.title}>

@@ -8,6 +8,6 @@ import { useRecord } from "@/hooks/records/use-record";
 export default function TaskScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record: task, ...readState } = useRecord("tasks", id);
-  if (!task) return <RecordPlaceholder title="Task" {...readState} />;
+  if (!task) return <RecordPlaceholder title="Task" subject="this task" {...readState} />;
   return <TaskDetail key={task.id} task={task} onRefresh={readState.refresh} />;
 }
