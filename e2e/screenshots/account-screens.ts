@@ -16,6 +16,14 @@ async function signInAsNewOwner(phone: Phone): Promise<void> {
   await phone.signIn(account);
 }
 
+async function openDeactivatedMember(phone: Phone): Promise<void> {
+  const { admin, rep } = await createCompany();
+  const params = { path: { id: rep.member.id } };
+  await requireData(admin.api.POST("/members/{id}/deactivate", { params }));
+  await phone.signIn(admin);
+  await phone.navigate(`/team/${rep.member.id}`);
+}
+
 /** A screen that `buttonNames` lead to from the landing screen of a new account. */
 function createSignUpScreen(name: string, ...buttonNames: RegExp[]): Screen {
   return {
@@ -49,15 +57,21 @@ export const SIGNED_OUT_SCREENS: Screen[] = [
       await pressButton(phone, "Set up your company");
     },
   },
+  { route: "/sign-in", name: "member-deactivated", prepare: openDeactivatedMember },
   {
     route: "/sign-in",
-    name: "member-deactivated",
+    name: "member-reactivate",
     async prepare(phone) {
-      const { admin, rep } = await createCompany();
-      const params = { path: { id: rep.member.id } };
-      await requireData(admin.api.POST("/members/{id}/deactivate", { params }));
-      await phone.signIn(admin);
-      await phone.navigate(`/team/${rep.member.id}`);
+      await openDeactivatedMember(phone);
+      await pressButton(phone, "Reactivate member");
+    },
+  },
+  {
+    route: "/sign-in",
+    name: "member-erase",
+    async prepare(phone) {
+      await openDeactivatedMember(phone);
+      await pressButton(phone, "Delete their data");
     },
   },
   {

@@ -1,6 +1,7 @@
 import { requireData } from "../support/api";
 import type { Phone } from "../support/phone";
 import { pressButton, waitForToastEnd } from "./actions";
+import { createScreen } from "./create-screen";
 import type { Screen } from "./screens";
 import { signInToApi } from "./visit-screens";
 
@@ -50,6 +51,7 @@ export const MANAGER_AUDIT_SCREENS: Screen[] = [
 export const ADMIN_AUDIT_SCREENS: Screen[] = [
   { route: "/audit-templates" },
   { route: "/audit-templates/retailer" },
+  createScreen("/audit-templates/retailer", "audit-template-delete", /Delete template/),
   {
     route: "/audit-templates/retailer",
     name: "audit-template-questions",

@@ -9,6 +9,7 @@ export const TEAM_SCREENS: Screen[] = [
   createScreen("/team", "member-detail", /Reports to/),
   createScreen("/team", "member-role", /Reports to/, /^Role/),
   createScreen("/team", "member-territory", /Reports to/, /^Territory/),
+  createScreen("/team", "member-manager", /Reports to/, /^Reports to/),
   createScreen("/team", "member-deactivate", /Reports to/, /^Deactivate/),
   { route: "/team/invite" },
   {

@@ -1,5 +1,6 @@
 import type { Phone } from "../support/phone";
 import { pressButton } from "./actions";
+import { createScreen } from "./create-screen";
 import type { Screen } from "./screens";
 
 /** Uses the date of a mileage claim, which is a day with a visit route. */
@@ -18,7 +19,14 @@ export const REP_EXPENSE_SCREENS: Screen[] = [
     name: "expense-rejected",
     prepare: (phone) => pressButton(phone, /\d.*Rejected/),
   },
+  createScreen("/expenses", "expense-draft-delete", /\d.*Draft/, /Delete draft/),
   { route: "/my-reports" },
+  createScreen(
+    "/my-reports",
+    "field-report-delete",
+    /Market|Competitor|Stock|Issue/,
+    /Delete report/,
+  ),
   { route: "/field-reports/new" },
 ];
 

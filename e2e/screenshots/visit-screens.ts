@@ -1,4 +1,5 @@
 import demoAccounts from "@/dev/demo-accounts.json";
+import type { FakeLocationState } from "@/dev/fakes/location";
 import type { Visit } from "@/types/entities";
 
 import { type Api, createApi, requireData } from "../support/api";
@@ -40,6 +41,18 @@ async function startFirstVisit(phone: Phone): Promise<void> {
   await waitForToastEnd(phone, "Visit started");
 }
 
+/** The sheet that explains why `locationState` prevents a check-in. */
+function createLocationScreen(name: string, locationState: Partial<FakeLocationState>): Screen {
+  return {
+    route: "/today",
+    name,
+    async prepare(phone) {
+      await phone.setLocationState(locationState);
+      await pressButton(phone, "Check in");
+    },
+  };
+}
+
 export const REP_VISIT_SCREENS: Screen[] = [
   { route: "/my-route" },
   {
@@ -52,14 +65,10 @@ export const REP_VISIT_SCREENS: Screen[] = [
     name: "today-check-in-first",
     prepare: (phone) => pressButton(phone, /^Start visit to/),
   },
-  {
-    route: "/today",
-    name: "today-disclosure",
-    async prepare(phone) {
-      await phone.setLocationState({ permission: "undetermined" });
-      await pressButton(phone, "Check in");
-    },
-  },
+  createLocationScreen("today-disclosure", { permission: "undetermined" }),
+  createLocationScreen("today-location-approximate", { permission: "approximate" }),
+  createLocationScreen("today-location-services-off", { hasServicesEnabled: false }),
+  createLocationScreen("today-location-no-fix", { position: null }),
   {
     route: "/today",
     name: "today-location-denied",
@@ -87,6 +96,19 @@ export const REP_VISIT_SCREENS: Screen[] = [
     async prepare(phone) {
       await startFirstVisit(phone);
       await pressButton(phone, "Add photo");
+    },
+  },
+  {
+    route: "/today",
+    name: "visit-camera-denied",
+    async prepare(phone) {
+      await startFirstVisit(phone);
+      await phone.page.evaluate(() =>
+        window.previewPhone.adapters.camera.state.setState({ isPermitted: false }),
+      );
+      await pressButton(phone, "Add photo");
+      await phone.waitUntilIdle();
+      await pressButton(phone, "Take photo");
     },
   },
   {
