@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 
+import { ConnectionRequiredBanner } from "@/components/sync/ConnectionRequiredBanner";
 import { ReasonSheet } from "@/components/ui";
 import { useDeletionDecisions } from "@/hooks/data-deletion/use-deletion-queue";
 import { useToast } from "@/hooks/feedback/use-toast";
@@ -32,6 +33,8 @@ export function RefuseRequestSheet({ decision, onClose }: DecisionSheetProps): R
       confirmLabel="Refuse request"
       errorMessage={errorMessage}
       onConfirm={submitRefusal}
-    />
+    >
+      {!errorMessage && <ConnectionRequiredBanner />}
+    </ReasonSheet>
   );
 }

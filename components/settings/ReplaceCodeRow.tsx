@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 
+import { ConnectionRequiredBanner } from "@/components/sync/ConnectionRequiredBanner";
 import { ConfirmSheet, ListRow } from "@/components/ui";
 import { useCompanyActions } from "@/hooks/company/use-company-actions";
 import { useConfirmedAction } from "@/hooks/feedback/use-confirmed-action";
@@ -26,7 +27,9 @@ export function ReplaceCodeRow(): ReactElement {
         title="Replace the invite code?"
         message="The current code stops working at once. Your members and emailed invitations aren't affected."
         confirmLabel="Replace code"
-      />
+      >
+        {!confirmation.errorMessage && <ConnectionRequiredBanner />}
+      </ConfirmSheet>
     </>
   );
 }

@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from "react";
 
+import { ConnectionRequiredBanner } from "@/components/sync/ConnectionRequiredBanner";
 import { AppText, ListRow, MenuSheet, TintedIcon } from "@/components/ui";
 import { ROLE_LABELS } from "@/constants/roles";
 import { useSaveFeedback } from "@/hooks/feedback/use-save-feedback";
 import { useInvitationActions } from "@/hooks/team/use-invitation-actions";
 import { useTerritoryName } from "@/hooks/territories/use-territory-name";
+import { useLayout } from "@/hooks/theme/use-layout";
 import { useCompanyTime, useFormatters, useNow } from "@/hooks/use-company-time";
 import type { Invitation } from "@/types/entities";
 import { joinCaption } from "@/utils/caption";
@@ -19,12 +21,18 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
   const expiryDate = formatDate(useCompanyTime().getDate(expiresAt), "short");
   const territoryName = useTerritoryName(territoryId);
   const isExpired = isInvitationExpired(invitation, useNow());
+  const { isNarrow, isStacked } = useLayout();
   return (
     <>
       <ListRow
         title={email}
         subtitle={joinCaption([ROLE_LABELS[role], territoryName])}
-        leading={<TintedIcon name="email-outline" tone={isExpired ? "danger" : "info"} isRound />}
+        leading={
+          !isNarrow &&
+          !isStacked && (
+            <TintedIcon name="email-outline" tone={isExpired ? "danger" : "info"} isRound />
+          )
+        }
         hasChevron={false}
         onPress={() => setIsMenuOpen(true)}
       >
@@ -35,7 +43,8 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
       <MenuSheet
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
-        title={email}
+        title="Invitation"
+        subtitle={email}
         actions={[
           {
             label: "Send again",
@@ -51,7 +60,9 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
             onPress: () => void reportSave(revokeInvitation(id), "Invitation revoked"),
           },
         ]}
-      />
+      >
+        <ConnectionRequiredBanner />
+      </MenuSheet>
     </>
   );
 }

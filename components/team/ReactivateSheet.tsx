@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { ConnectionRequiredBanner } from "@/components/sync/ConnectionRequiredBanner";
 import { ConfirmSheet } from "@/components/ui";
 import { ROLE_LABELS } from "@/constants/roles";
 import { useConfirmedAction } from "@/hooks/feedback/use-confirmed-action";
@@ -21,6 +22,8 @@ export function ReactivateSheet({ member, onClose }: MemberSheetProps): ReactEle
       title={`Reactivate ${member.name}?`}
       message={`They can sign in again with their password. Their role is still ${ROLE_LABELS[member.role].toLowerCase()}.`}
       confirmLabel="Reactivate"
-    />
+    >
+      {!confirmation.errorMessage && <ConnectionRequiredBanner />}
+    </ConfirmSheet>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
+import { ConnectionRequiredBanner } from "@/components/sync/ConnectionRequiredBanner";
 import { ConfirmSheet, OptionRow } from "@/components/ui";
 import { useConfirmedAction } from "@/hooks/feedback/use-confirmed-action";
 import { useMemberActions } from "@/hooks/team/use-member-actions";
@@ -37,6 +38,7 @@ export function RoleSheet({ member, onClose }: MemberSheetProps): ReactElement {
         ))}
       </View>
       {role === "rep" && <DirectReportsBanner manager={member} />}
+      {!confirmation.errorMessage && <ConnectionRequiredBanner />}
     </ConfirmSheet>
   );
 }

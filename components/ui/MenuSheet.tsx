@@ -13,6 +13,7 @@ export interface MenuAction extends Action {
 }
 
 interface MenuSheetProps extends SheetControlProps {
+  subtitle?: string;
   actions: readonly MenuAction[];
   /** Shown above the actions. */
   children?: ReactNode;

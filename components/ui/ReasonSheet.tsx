@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 
@@ -20,6 +20,8 @@ interface ReasonFormProps {
   maxLength?: number;
   isDestructive?: boolean;
   errorMessage?: string | null;
+  /** Shown under the text field. */
+  children?: ReactNode;
 }
 
 /** Asks for a required text before an action such as a rejection. */
@@ -46,6 +48,7 @@ function ReasonForm({
   maxLength = 500,
   isDestructive = false,
   errorMessage,
+  children,
 }: ReasonFormProps): ReactElement {
   const schema = z.object({
     reason: z
@@ -68,6 +71,7 @@ function ReasonForm({
         placeholder={placeholder}
         multiline
       />
+      {children}
       {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
       <Button
         label={confirmLabel}

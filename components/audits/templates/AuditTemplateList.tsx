@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { RecordPlaceholder } from "@/components/navigation/RecordPlaceholder";
+import { SyncBanner } from "@/components/sync/SyncBanner";
 import { UnsentChip } from "@/components/sync/UnsentChip";
 import { AppText, ListRow, RowGroup, StackScreen } from "@/components/ui";
 import { CLIENT_TYPE_OPTIONS, CLIENT_TYPES } from "@/constants/clients";
@@ -22,6 +23,7 @@ export function AuditTemplateList(): ReactElement {
   }
   return (
     <StackScreen title={TITLE} onRefresh={readState.refresh}>
+      <SyncBanner />
       <AppText color="textSecondary">
         Choose what reps check on the shelf at each type of client. A type with no template has no
         shelf audit.

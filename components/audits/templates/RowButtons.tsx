@@ -25,5 +25,10 @@ export function RowButtons({ name, isFirst, onMoveUp, onRemove }: RowButtonsProp
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", marginLeft: "auto", marginRight: -spacing.sm },
+  buttons: {
+    flexDirection: "row",
+    marginLeft: "auto",
+    marginRight: -spacing.sm,
+    marginVertical: -spacing.xs,
+  },
 });
