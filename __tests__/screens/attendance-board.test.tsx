@@ -123,4 +123,13 @@ describe("the detail", () => {
 
     expect(await screen.findByText(/no longer exists/)).toBeOnTheScreen();
   });
+
+  test("offers a way back from a link with a malformed id", async () => {
+    const refusal = { status: 422, body: { code: "validation_failed", message: "", fields: {} } };
+    await renderAttendance("/attendance/42", [], {
+      handlers: { "GET /attendance/*": () => refusal },
+    });
+
+    expect(await screen.findByRole("button", { name: "Go back" })).toBeOnTheScreen();
+  });
 });

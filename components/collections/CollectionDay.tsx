@@ -21,7 +21,11 @@ export function CollectionDay({ memberId, date }: CollectionDayParams): ReactEle
   const { records, hasMore } = payments;
   const canSum = records.length > 0 && !hasMore;
   return (
-    <StackScreen title={memberName} subtitle={formatDate(date, "full")} isScrollable={false}>
+    <StackScreen
+      title={memberName || "Collections"}
+      subtitle={formatDate(date, "full")}
+      isScrollable={false}
+    >
       <DataList
         {...listState}
         errorTitle="Couldn't load this day's payments"
@@ -30,7 +34,11 @@ export function CollectionDay({ memberId, date }: CollectionDayParams): ReactEle
         header={
           canSum && <CollectionTotalsCard label="Collected" totals={sumCollections(records)} />
         }
-        empty={{ icon: "cash-multiple", title: "No payments on this day" }}
+        empty={{
+          icon: "cash-multiple",
+          title: "No payments on this day",
+          message: "Payments show up here once their phone has synced.",
+        }}
       />
     </StackScreen>
   );

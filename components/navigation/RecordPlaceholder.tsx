@@ -2,8 +2,11 @@ import type { ReactElement } from "react";
 
 import { EmptyState, FailureState, SkeletonRows, StackScreen } from "@/components/ui";
 import { goBack } from "@/hooks/navigation/go-back";
-import { describeError } from "@/services/api/error-messages";
+import { describeError, describeErrorCode } from "@/services/api/error-messages";
 import { toErrorDetails } from "@/services/api/errors";
+
+/** The server answers `validation_failed` to a link whose record id is missing or malformed. */
+const MISSING_RECORD_CODES = ["not_found", "validation_failed"];
 
 interface RecordPlaceholderProps {
   title: string;
@@ -22,7 +25,7 @@ export function RecordPlaceholder({
 }: RecordPlaceholderProps): ReactElement {
   function renderContent(): ReactElement {
     if (!error) return <SkeletonRows rowCount={3} />;
-    if (toErrorDetails(error).code !== "not_found") {
+    if (!MISSING_RECORD_CODES.includes(toErrorDetails(error).code)) {
       return (
         <FailureState
           title={`Couldn't load ${subject}`}
@@ -36,7 +39,7 @@ export function RecordPlaceholder({
         icon="file-hidden"
         tone="neutral"
         title="Not available"
-        message={describeError(error)}
+        message={describeErrorCode({ code: "not_found" })}
         action={{ label: "Go back", onPress: goBack }}
       />
     );

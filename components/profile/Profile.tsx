@@ -21,7 +21,7 @@ export function Profile(): ReactElement {
       <RowGroup>
         <ListRow
           title="Name and phone"
-          subtitle={member.phone ?? "Add a number that your manager can call"}
+          subtitle={member.phone ?? "Add your phone number"}
           icon="account-edit-outline"
           onPress={() => router.push("/profile/edit")}
         />

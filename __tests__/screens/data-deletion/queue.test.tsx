@@ -72,6 +72,13 @@ test("a completion attempted offline is not queued", async () => {
   expect(server.records.list("deletion-requests")).toMatchObject([{ status: "pending" }]);
 });
 
+test("the refusal sheet warns that it needs a connection", async () => {
+  const { adapters } = await renderQueue();
+  act(() => adapters.network.setAirplaneMode(true));
+  await pressButton(/^Refuse the request/);
+  expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
+});
+
 test("a refused request moves to Refused with its reason", async () => {
   await renderQueue();
   await pressButton(/^Refuse the request/);
