@@ -68,8 +68,9 @@ export function getDisplayStatus({
   return status === "confirmed" && deliveredAt ? DELIVERED_STATUS : ORDER_STATUSES[status];
 }
 
+/** The no-break space keeps the rate and its word on one line. */
 export function describeTax(taxPct: string, { formatPercent }: Formatters): string {
-  return Number(taxPct) > 0 ? `${formatPercent(taxPct)} tax` : "No tax";
+  return Number(taxPct) > 0 ? `${formatPercent(taxPct)}\u00A0tax` : "No tax";
 }
 
 /** Lists how the catalog differed from `line` when the order reached the server. */

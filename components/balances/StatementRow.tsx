@@ -7,6 +7,7 @@ import { AppText, ListRow } from "@/components/ui";
 import { PAYMENT_METHODS } from "@/constants/payments";
 import { useRecords } from "@/hooks/records/use-records";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
+import { useLayout } from "@/hooks/theme/use-layout";
 import { useFormatters } from "@/hooks/use-company-time";
 import { joinCaption } from "@/utils/caption";
 import { describeMethod } from "@/utils/payments";
@@ -22,9 +23,11 @@ const KINDS = {
 export function StatementRow({ entry }: { entry: StatementEntry }): ReactElement {
   const { id, kind, amount, balance, memberId, method, orderNumber } = entry;
   const { formatDate, formatMoney } = useFormatters();
+  const { isNarrow } = useLayout();
   const isOwn = useCurrentMember().id === memberId;
   const owner = useRecords("members").recordsById.get(memberId ?? "");
   const { title, tone, route } = KINDS[kind];
+  const icon = method ? PAYMENT_METHODS[method].icon : "cart-outline";
   const details = [
     formatDate(entry.date, "short"),
     method && describeMethod(method, entry.reference),
@@ -32,7 +35,7 @@ export function StatementRow({ entry }: { entry: StatementEntry }): ReactElement
   ];
   return (
     <ListRow
-      icon={method ? PAYMENT_METHODS[method].icon : "cart-outline"}
+      icon={isNarrow ? undefined : icon}
       tone={tone}
       title={orderNumber === null ? title : `${title} #${orderNumber}`}
       subtitle={joinCaption(details)}

@@ -5,6 +5,7 @@ import { UnsentChip } from "@/components/sync/UnsentChip";
 import { AppText, ListRow, StatusChip } from "@/components/ui";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useOwnerName } from "@/hooks/team/use-owner-name";
+import { useLayout } from "@/hooks/theme/use-layout";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Order } from "@/types/entities";
 import { joinCaption } from "@/utils/caption";
@@ -20,6 +21,7 @@ interface OrderRowProps {
 /** Opens the order, or the form of a draft. */
 export function OrderRow({ order, context }: OrderRowProps): ReactElement {
   const { formatDate, formatMoney, formatTime } = useFormatters();
+  const { isNarrow } = useLayout();
   const isOwn = useCurrentMember().id === order.memberId;
   const memberName = useOwnerName(order);
   const { label, tone, icon } = getDisplayStatus(order);
@@ -31,7 +33,7 @@ export function OrderRow({ order, context }: OrderRowProps): ReactElement {
   ];
   return (
     <ListRow
-      icon={isInList ? undefined : icon}
+      icon={isInList || isNarrow ? undefined : icon}
       tone={tone}
       title={isInList ? order.clientName : getOrderTitle(order)}
       subtitle={joinCaption(details)}

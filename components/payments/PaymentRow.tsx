@@ -5,6 +5,7 @@ import { UnsentChip } from "@/components/sync/UnsentChip";
 import { ListRow, StatusChip } from "@/components/ui";
 import { PAYMENT_METHODS } from "@/constants/payments";
 import { useOwnerName } from "@/hooks/team/use-owner-name";
+import { useLayout } from "@/hooks/theme/use-layout";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Payment } from "@/types/entities";
 import { describeMethod } from "@/utils/payments";
@@ -25,12 +26,13 @@ export function PaymentRow({
   showsOwner = false,
 }: PaymentRowProps): ReactElement {
   const { formatTime } = useFormatters();
+  const { isNarrow } = useLayout();
   const ownerName = useOwnerName(payment);
   const { id, amount, method, reference, enteredAt } = payment;
   const isVoided = payment.status === "voided";
   return (
     <ListRow
-      icon={PAYMENT_METHODS[method].icon}
+      icon={isNarrow ? undefined : PAYMENT_METHODS[method].icon}
       tone={isVoided ? "neutral" : "success"}
       title={title}
       subtitle={`${showsOwner ? ownerName : formatTime(enteredAt)} · ${describeMethod(method, reference)}`}

@@ -24,7 +24,7 @@ test.each(["In this order · 2", "All"])(
 
     await fillFields({ "Quantity of Cold brew": "12" });
 
-    const lineTexts = ["Cold brew", "$600.00", "$50.00 · 5% tax", "Discount"];
+    const lineTexts = ["Cold brew", "$600.00", "$50.00 · 5%\u00A0tax", "Discount"];
     const totalTexts = ["Subtotal", "$614.40", "Tax", "$30.72", "Total", "$645.12"];
     expect(mockRenderedTexts).toEqual([...lineTexts, ...totalTexts]);
   },
