@@ -153,7 +153,6 @@ export function DataList<Item>({
     );
   }
 
-  const banner = renderBanner();
   return (
     <FlashList
       // FlashList can stay blank when items return to a list that became empty while hidden.
@@ -164,9 +163,11 @@ export function DataList<Item>({
       renderItem={renderRow}
       CellRendererComponent={ListCell}
       ListHeaderComponent={
-        <View style={[styles.block, Boolean(header || banner) && styles.spaced]}>
-          {banner}
+        <View style={styles.block}>
+          {renderBanner()}
           {header}
+          {/* Adds one gap under the header, and none when `header` renders nothing. */}
+          <View />
         </View>
       }
       ListEmptyComponent={renderPlaceholder()}
