@@ -68,6 +68,12 @@ test("Retry sends a refused record again", async () => {
   expect(server.records.get("territories", record.id)).toBeDefined();
 });
 
+test("the overview shows the offline state beside a refused record", async () => {
+  const { adapters } = await renderWithRefusedRecord();
+  await act(async () => adapters.network.setAirplaneMode(true));
+  expect(screen.getByText(/^Offline · Last updated/)).toBeOnTheScreen();
+});
+
 test("Correct opens the refused record's form", async () => {
   await renderWithRefusedRecord({ title: "North", correctionRoute: "/my-attendance" });
   await pressButton("Correct");
@@ -86,7 +92,7 @@ test("Discard lists the dependent records, then removes them too", async () => {
   const app = await renderWithRefusedRecord();
   await saveRecord(app, { title: "North East" }, { parentId: app.record.id });
   await pressButton("Discard");
-  expect(screen.getByLabelText("Discard “North”?")).toHaveTextContent(/North East/);
+  expect(screen.getByLabelText("Discard this record?")).toHaveTextContent(/North East/);
   await pressButton("Discard all 2");
   expect(app.services.session.workspace.queue.items).toEqual([]);
 });

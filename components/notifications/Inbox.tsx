@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
 
+import { SyncBanner } from "@/components/sync/SyncBanner";
 import { DataList, StackScreen, TextButton } from "@/components/ui";
 import { useInbox } from "@/hooks/notifications/use-inbox";
 import { useMarkAsRead } from "@/hooks/notifications/use-mark-as-read";
+import { useIsOnline } from "@/hooks/sync/use-sync-status";
 import { useCompanyTime, useNow } from "@/hooks/use-company-time";
 import { describeError } from "@/services/api/error-messages";
 import type { Notification } from "@/types/entities";
@@ -14,6 +16,7 @@ import { NotificationRow } from "./NotificationRow";
 export function Inbox(): ReactElement {
   const { notifications, unreadIds, isLoading, error, refresh } = useInbox();
   const markAsRead = useMarkAsRead();
+  const isOnline = useIsOnline();
   const now = useNow();
   const { getDate } = useCompanyTime();
 
@@ -42,7 +45,12 @@ export function Inbox(): ReactElement {
         getKey={({ id }) => id}
         renderItem={(notification) => <NotificationRow notification={notification} nowMs={now} />}
         getSectionTitle={getSectionTitle}
-        header={<AlertPermissionBanner />}
+        header={
+          <>
+            {!isOnline && <SyncBanner />}
+            <AlertPermissionBanner />
+          </>
+        }
         isLoading={isLoading}
         errorTitle="Couldn't load your notifications"
         errorMessage={error ? describeError(error) : null}

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { AppText, ConfirmSheet, ListRow } from "@/components/ui";
 import type { OutboxItem } from "@/services/outbox/outbox-item";
+import { joinCaption } from "@/utils/caption";
 
 interface DiscardSheetProps {
   item: OutboxItem;
@@ -22,8 +23,8 @@ export function DiscardSheet({
     <ConfirmSheet
       isOpen
       onClose={onClose}
-      title={`Discard “${item.label.title}”?`}
-      subtitle={item.label.detail}
+      title="Discard this record?"
+      subtitle={joinCaption([item.label.title, item.label.detail])}
       message="It will be removed from this phone and never sent. You can't undo this."
       confirmLabel={dependents.length > 0 ? `Discard all ${dependents.length + 1}` : "Discard"}
       cancelLabel="Keep it"

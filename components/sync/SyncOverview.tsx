@@ -4,6 +4,7 @@ import { ListRow, RowGroup } from "@/components/ui";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useSyncStatus } from "@/hooks/sync/use-sync-status";
 import { useNow } from "@/hooks/use-company-time";
+import { joinCaption } from "@/utils/caption";
 import { formatAge } from "@/utils/formatters";
 
 import { summarizeDownload, summarizeSync } from "./sync-summary";
@@ -18,9 +19,11 @@ export function SyncOverview(): ReactElement {
     status.syncedAt === null
       ? "Not updated yet"
       : `Last updated ${formatAge(now - status.syncedAt)}`;
+  // The message for failed records omits the connection state.
+  const subtitle = joinCaption([!status.isOnline && status.failedCount > 0 && "Offline", age]);
   return (
     <RowGroup>
-      <ListRow title={message} subtitle={age} icon={icon} tone={tone} />
+      <ListRow title={message} subtitle={subtitle} icon={icon} tone={tone} />
     </RowGroup>
   );
 }
