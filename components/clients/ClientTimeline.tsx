@@ -50,6 +50,7 @@ function VisitEntry({ visit }: { visit: Visit }): ReactElement {
 
 export function ClientTimeline({ clientId }: { clientId: string }): ReactElement {
   const { entries, isLoading, error, refresh, hasMore, loadMore } = useClientTimeline(clientId);
+  const isRep = useCurrentMember().role === "rep";
   const [entryCount, setEntryCount] = useState(INITIAL_ENTRY_COUNT);
 
   function showMore(): void {
@@ -69,7 +70,7 @@ export function ClientTimeline({ clientId }: { clientId: string }): ReactElement
           <ListRow
             icon="timeline-clock-outline"
             tone="neutral"
-            title="No visits or orders yet"
+            title={isRep ? "You have none here yet" : "No visits or orders yet"}
             subtitle="They show up here, newest first."
           />
         )}
@@ -91,7 +92,7 @@ export function ClientTimeline({ clientId }: { clientId: string }): ReactElement
 
   return (
     <>
-      <SectionHeader title="Visits and orders" />
+      <SectionHeader title={isRep ? "Your visits and orders" : "Visits and orders"} />
       {renderEntries()}
     </>
   );
