@@ -1,11 +1,9 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { AttendanceStatusChip } from "@/components/attendance/AttendanceStatusChip";
 import { UnsentChip } from "@/components/sync/UnsentChip";
 import { AppText, ListRow, StatusChip } from "@/components/ui";
-import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/hooks/use-company-time";
 import type { Attendance } from "@/types/entities";
 import { calculateHours, type CompanyNow, formatSessionTimes } from "@/utils/attendance";
@@ -34,12 +32,12 @@ export function SessionRow({ session, current, hasDate = false }: SessionRowProp
         isAwaitingAutoClose ? (
           <StatusChip label="No check-out" tone="warning" />
         ) : (
-          <View style={styles.trailing}>
+          <>
             <AppText variant="rowTitle" isNumeric>
               {formatHours(calculateHours([session], current))}
             </AppText>
             {hasDate && status !== "closed" && <AttendanceStatusChip status={status} />}
-          </View>
+          </>
         )
       }
     >
@@ -47,7 +45,3 @@ export function SessionRow({ session, current, hasDate = false }: SessionRowProp
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  trailing: { alignItems: "flex-end", gap: spacing.xs },
-});

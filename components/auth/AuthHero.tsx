@@ -1,10 +1,11 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Circle, Path } from "react-native-svg";
 
 import { sizes, spacing } from "@/constants/theme";
+import { useLayout } from "@/hooks/theme/use-layout";
 import { useTheme } from "@/hooks/theme/use-theme";
 
 import { BrandHeading } from "./BrandHeading";
@@ -12,6 +13,8 @@ import { BACK_AREA_HEIGHT, StepHeading, type StepText } from "./StepHeading";
 
 export const HERO_CARD_OVERLAP = 36;
 
+/** The share of the window height that moves the card toward the middle of a tablet. */
+const TABLET_OFFSET_RATIO = 0.15;
 const ROUTE_HEIGHT = 180;
 const ROUTE_ASPECT_RATIO = 220 / ROUTE_HEIGHT;
 
@@ -19,15 +22,18 @@ const ROUTE_ASPECT_RATIO = 220 / ROUTE_HEIGHT;
 export function AuthHero({ step }: { step?: StepText }): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const { isTablet } = useLayout();
+  const topOffset = insets.top + (isTablet ? height * TABLET_OFFSET_RATIO : 0);
   const routeHeight = step ? BACK_AREA_HEIGHT : ROUTE_HEIGHT;
   return (
     <LinearGradient
       colors={[colors.hero, colors.heroEnd]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
-      style={{ paddingTop: insets.top }}
+      style={{ paddingTop: topOffset }}
     >
-      <View aria-hidden style={[styles.route, { top: insets.top }]}>
+      <View aria-hidden style={[styles.route, { top: topOffset }]}>
         <Svg width={routeHeight * ROUTE_ASPECT_RATIO} height={routeHeight} viewBox="0 0 220 180">
           <Path
             d="M20 26C70 8 150 14 150 62c0 34-30 48-22 72 8 26 56 30 92 26"

@@ -7,12 +7,14 @@ import { PRIORITY_LABELS, TASK_STATE_STYLES } from "@/constants/tasks";
 import { spacing } from "@/constants/theme";
 import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useDueText } from "@/hooks/tasks/use-due-text";
+import { useLayout } from "@/hooks/theme/use-layout";
 import { useFormatters, useNow } from "@/hooks/use-company-time";
 import type { Task } from "@/types/entities";
 import { isActiveTask, isOverdue } from "@/utils/tasks";
 
 export function TaskSummary({ task }: { task: Task }): ReactElement {
   const member = useCurrentMember();
+  const { isStacked } = useLayout();
   const now = useNow();
   const { formatDateTime } = useFormatters();
   const dueText = useDueText(task, now);
@@ -53,7 +55,9 @@ export function TaskSummary({ task }: { task: Task }): ReactElement {
         />
         <Divider />
         <ListRow
-          leading={<Avatar name={isMine ? task.assignerName : task.assigneeName} size={40} />}
+          leading={
+            !isStacked && <Avatar name={isMine ? task.assignerName : task.assigneeName} size={40} />
+          }
           title={isMine ? `Assigned by ${assignerName}` : task.assigneeName}
           subtitle={isMine ? formatDateTime(task.enteredAt) : `Assigned by ${assignerName}`}
         />

@@ -13,11 +13,11 @@ interface MemberHeroProps {
 }
 
 export function MemberHero({ member, trailing }: MemberHeroProps): ReactElement {
-  const { name, role, email, active } = member;
+  const { name, role, email } = member;
   const { isStacked } = useLayout();
   return (
     <HeroCard style={styles.card}>
-      {!isStacked && <Avatar name={name} size={56} tone={active ? "accent" : "neutral"} />}
+      {!isStacked && <Avatar name={name} size={56} tone="accent" />}
       <View style={styles.text}>
         <AppText variant="section" color="onHero">
           {name}
