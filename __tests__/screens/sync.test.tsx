@@ -3,6 +3,7 @@ import { act, screen } from "expo-router/testing-library";
 import { advanceAppTime, renderApp } from "@/__tests__/support/render-app";
 import { pressButton } from "@/__tests__/support/user-actions";
 
+const POLL_INTERVAL_MS = 30_000;
 const REFUSAL = { type: "refuse", status: 422, code: "validation_failed" };
 
 async function saveRecord({ services }, label, fields = {}) {
@@ -45,6 +46,15 @@ test("a failed download is not reported as synced", async () => {
   server.injectFault("GET /sync", { type: "refuse", status: 500, code: "internal_error" });
 
   await pressButton("Sync now");
+
+  expect(screen.getByText("Couldn't get the latest updates")).toBeOnTheScreen();
+});
+
+test("More reports a failed download", async () => {
+  const { server } = await renderApp({ route: "/more" });
+  server.injectFault("GET /sync", { type: "refuse", status: 500, code: "internal_error" });
+
+  await advanceAppTime(POLL_INTERVAL_MS + 100);
 
   expect(screen.getByText("Couldn't get the latest updates")).toBeOnTheScreen();
 });
