@@ -108,7 +108,7 @@ export function ClientDirectory({ isTab = false }: { isTab?: boolean }): ReactEl
     ),
   };
   return isTab ? (
-    <TabScreen {...screenProps} eyebrow={countText} />
+    <TabScreen {...screenProps} eyebrow={countText ?? "Who you sell to"} />
   ) : (
     <StackScreen {...screenProps} subtitle={countText} />
   );
