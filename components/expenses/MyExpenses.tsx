@@ -5,7 +5,6 @@ import { SyncBanner } from "@/components/sync/SyncBanner";
 import { DataList, FilterChips, FloatingButton, StackScreen, TabScreen } from "@/components/ui";
 import { EXPENSE_STATUSES } from "@/constants/expenses";
 import { useMyExpenses } from "@/hooks/expenses/use-my-expenses";
-import { useCurrentMember } from "@/hooks/session/use-workspace";
 import { useFormatters, useToday } from "@/hooks/use-company-time";
 import { describeError } from "@/services/api/error-messages";
 import type { Expense } from "@/types/entities";
@@ -20,13 +19,12 @@ const STATUS_OPTIONS = listOptions({ all: { label: "All" }, ...EXPENSE_STATUSES 
 const ADD_ACTION = { label: "New expense", onPress: () => router.push("/expenses/new") };
 
 /** A tab for reps, and a stack screen under More for managers. */
-export function MyExpenses(): ReactElement {
+export function MyExpenses({ isTab = false }: { isTab?: boolean }): ReactElement {
   const today = useToday();
   const { formatDate, formatMoney } = useFormatters();
   const { expenses, isLoading, error, refresh } = useMyExpenses();
   const [status, setStatus] = useState<Expense["status"] | "all">("all");
   const hasExpenses = expenses.length > 0;
-  const isTab = useCurrentMember().role === "rep";
 
   function getMonthTitle({ date }: Expense): string {
     // The phone keeps only the undecided expenses of earlier months, so it has no total for them.

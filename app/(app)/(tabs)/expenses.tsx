@@ -3,5 +3,5 @@ import type { ReactElement } from "react";
 import { MyExpenses } from "@/components/expenses/MyExpenses";
 
 export default function ExpensesScreen(): ReactElement {
-  return <MyExpenses />;
+  return <MyExpenses isTab />;
 }

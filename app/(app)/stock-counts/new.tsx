@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
+import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
 import { RecordPlaceholder } from "@/components/navigation/RecordPlaceholder";
@@ -7,7 +7,11 @@ import { useDistributorStock } from "@/hooks/distributors/use-distributor-stock"
 import { useRecord } from "@/hooks/records/use-record";
 
 export default function NewStockCountScreen(): ReactElement {
-  const { visitId } = useLocalSearchParams<{ visitId: string }>();
+  const { visitId } = useLocalSearchParams<{ visitId?: string }>();
+  return visitId ? <NewStockCountForm visitId={visitId} /> : <Redirect href="/" />;
+}
+
+function NewStockCountForm({ visitId }: { visitId: string }): ReactElement {
   const { record: visit, ...readState } = useRecord("visits", visitId);
   const { levels, isLoading } = useDistributorStock(visit?.clientId ?? null);
   if (!visit || isLoading)
