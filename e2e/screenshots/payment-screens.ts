@@ -5,7 +5,7 @@ import type { Screen } from "./screens";
 const BALANCE_ROW = /^(Balance due|In credit|Nothing due)/;
 
 function openPayment(phone: Phone): Promise<void> {
-  return pressButton(phone, /Cheque/);
+  return pressButton(phone, /Cheque|Transfer/);
 }
 
 async function openStatement(phone: Phone): Promise<void> {
