@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radius, sizes, spacing, tones, type Tone } from "@/constants/theme";
+import { useLayout } from "@/hooks/theme/use-layout";
 import { useTheme } from "@/hooks/theme/use-theme";
 
 import { AppText } from "./AppText";
@@ -36,16 +37,22 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const hasActionBelow = useLayout().isStacked && action !== undefined;
   const { foreground, background } = tones[tone];
   // The suffix is the alpha channel of an #RRGGBBAA colour.
   const style = [
     styles.banner,
+    hasActionBelow && styles.wrapped,
     { backgroundColor: colors[background], borderColor: `${colors[foreground]}2E` },
   ];
   const content = (
     <>
       <Icon name={icon} size={18} color={foreground} />
-      <AppText variant="label" color={foreground} style={styles.message}>
+      <AppText
+        variant="label"
+        color={foreground}
+        style={[styles.message, hasActionBelow && styles.wideMessage]}
+      >
         {message}
       </AppText>
     </>
@@ -76,5 +83,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     borderWidth: 1,
   },
+  wrapped: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: 0 },
   message: { flex: 1, paddingVertical: 10 },
+  wideMessage: { minWidth: "80%" },
 });
